@@ -1,0 +1,27 @@
+export interface Statement {
+  sql: string;
+  params?: unknown[];
+  rowMode?: "array" | "object";
+}
+
+export interface StatementResult {
+  rows: unknown[];
+  command?: string;
+}
+
+export type Command =
+  | { kind: "open"; folder: string | undefined }
+  | ({ kind: "query" } & Statement)
+  | { kind: "close" };
+
+/** An Error loses its own fields between threads, so they travel as plain data. */
+export interface Failure {
+  message: string;
+  code?: string;
+  severity?: string;
+  detail?: string;
+  constraint?: string;
+}
+
+/** The worker sends one reply per command, in order. */
+export type Reply = { result: StatementResult } | { failure: Failure };

@@ -1,0 +1,38 @@
+const uniqueViolation = "23505";
+
+/** SQLSTATE classes: connection exception, insufficient resources, shutdown, system error. */
+const outageSqlState = /^(08...|53...|57P0.|58...)$/;
+
+/** What postgres-js and its socket report when the server is away. */
+const outageCodes = new Set([
+  "CONNECTION_CLOSED",
+  "CONNECTION_DESTROYED",
+  "CONNECTION_ENDED",
+  "CONNECT_TIMEOUT",
+  "QUERY_TIMEOUT",
+  "QUEUE_TIMEOUT",
+  "EAI_AGAIN",
+  "ECONNREFUSED",
+  "ECONNRESET",
+  "EHOSTUNREACH",
+  "ENETUNREACH",
+  "ENOTFOUND",
+  "EPIPE",
+  "ETIMEDOUT",
+]);
+
+/** Drizzle wraps the driver's error, so the code may be on any of the causes. */
+function codesOf(error: unknown): string[] {
+  if (!(error instanceof Error)) return [];
+  const own = "code" in error && typeof error.code === "string" ? [error.code] : [];
+  return [...own, ...codesOf(error.cause)];
+}
+
+/** The database is away or cannot write. The same request may succeed later. */
+export function isDatabaseOutage(error: unknown): boolean {
+  return codesOf(error).some((code) => outageSqlState.test(code) || outageCodes.has(code));
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return codesOf(error).includes(uniqueViolation);
+}

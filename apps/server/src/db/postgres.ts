@@ -1,0 +1,33 @@
+import { drizzle } from "drizzle-orm/postgres-js";
+import { migrate } from "drizzle-orm/postgres-js/migrator";
+import postgres from "postgres";
+import type { OpenedDatabase } from "./database";
+import { casing, idleTransactionLimitMs } from "./settings";
+
+const connectLimitSeconds = 3;
+const queryLimitSeconds = 15;
+const retryDelaySeconds = 0.25;
+const closeLimitSeconds = 5;
+
+const connectionOptions = { connect_timeout: connectLimitSeconds, backoff: retryDelaySeconds, onnotice: () => {} };
+
+export async function openPostgres(url: string, migrationsFolder: string): Promise<OpenedDatabase> {
+  await migrateInTurn(url, migrationsFolder);
+  const pool = postgres(url, {
+    ...connectionOptions,
+    query_timeout: queryLimitSeconds,
+    connection: { TimeZone: "UTC", idle_in_transaction_session_timeout: idleTransactionLimitMs },
+  });
+  return { db: drizzle({ client: pool, casing }), close: () => pool.end({ timeout: closeLimitSeconds }) };
+}
+
+/** Nodes that start together take turns. The lock ends with its connection. */
+async function migrateInTurn(url: string, migrationsFolder: string) {
+  const session = postgres(url, { ...connectionOptions, max: 1, max_lifetime: null });
+  try {
+    await session`select pg_advisory_lock(hashtext('push-talk migrations'))`;
+    await migrate(drizzle({ client: session, casing }), { migrationsFolder });
+  } finally {
+    await session.end();
+  }
+}

@@ -1,0 +1,5 @@
+/** Must match drizzle.config.ts. */
+export const casing = "snake_case";
+
+/** A transaction that sends nothing for this long is rolled back, since others wait behind it. */
+export const idleTransactionLimitMs = 10_000;
