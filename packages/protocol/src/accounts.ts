@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { userIdSchema } from "./ids";
+import { ACCOUNT_LIMITS } from "./limits";
+import { boundedName, countCharacters, problem, storableText, timeSchema } from "./text";
+
+export const languageSchema = z.enum(["en", "id"]);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(ACCOUNT_LIMITS.emailLength, problem("email_invalid"))
+  .regex(z.regexes.email, problem("email_invalid"));
+
+export const displayNameSchema = boundedName(ACCOUNT_LIMITS.displayName, "display_name_length");
+
+// Keyboards differ in how they compose accents, and the same password must work on each.
+const passwordText = () =>
+  storableText()
+    .normalize("NFC")
+    .refine((password) => countCharacters(password) <= ACCOUNT_LIMITS.password.max, problem("password_long"));
+
+export const typedPasswordSchema = passwordText().min(1, problem("password_required"));
+
+export const newPasswordSchema = passwordText()
+  .refine(
+    (password) =>
+      countCharacters(password) >= ACCOUNT_LIMITS.password.min && /\p{L}/u.test(password) && /\d/.test(password),
+    problem("password_weak"),
+  )
+  .describe("At least 8 characters, with a letter and a digit");
+
+export const userSchema = z
+  .object({
+    id: userIdSchema,
+    email: z.string(),
+    displayName: z.string(),
+    emailVerified: z.boolean(),
+    language: languageSchema,
+    batterySaver: z.boolean(),
+    pushToken: z.string().nullable(),
+    createdAt: timeSchema,
+  })
+  .meta({ id: "User" });
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+
+export const registrationSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+  language: languageSchema.default("en"),
+});
+
+export const credentialsSchema = z.object({ email: emailSchema, password: typedPasswordSchema });
+
+export const profileChangeSchema = z
+  .object({
+    displayName: displayNameSchema,
+    language: languageSchema,
+    batterySaver: z.boolean(),
+    pushToken: storableText().max(512).nullable(),
+  })
+  .partial();
+
+export type Language = z.infer<typeof languageSchema>;
+export type User = z.infer<typeof userSchema>;
+export type SignedIn = z.infer<typeof signedInSchema>;
+export type Registration = z.infer<typeof registrationSchema>;
+export type Credentials = z.infer<typeof credentialsSchema>;
+export type ProfileChange = z.infer<typeof profileChangeSchema>;

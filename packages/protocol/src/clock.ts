@@ -1,0 +1,49 @@
+export type Cancel = () => void;
+
+/** All time comes through here, so tests can move it and a phone can keep it running in the background. */
+export interface Clock {
+  /** Wall time in ms since 1970. It may be wrong, and it may jump. */
+  now(): number;
+  /** Ms since some fixed moment. It never goes back. */
+  elapsed(): number;
+  after(delayMs: number, run: () => void): Cancel;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  elapsed: () => performance.now(),
+  after(delayMs, run) {
+    const timer = setTimeout(run, Math.max(0, delayMs));
+    return () => clearTimeout(timer);
+  },
+};
+
+export interface Alarm {
+  /** Replaces whatever was pending. */
+  set(delayMs: number, run: () => void): void;
+  clear(): void;
+  readonly pending: boolean;
+}
+
+export function createAlarm(clock: Clock): Alarm {
+  let cancel: Cancel | undefined;
+  const clear = () => {
+    cancel?.();
+    cancel = undefined;
+  };
+  return {
+    set(delayMs, run) {
+      clear();
+      cancel = clock.after(delayMs, () => {
+        cancel = undefined;
+        run();
+      });
+    },
+    clear,
+    get pending() {
+      return cancel !== undefined;
+    },
+  };
+}
+
+export const toIsoTime = (timeMs: number) => new Date(timeMs).toISOString();

@@ -1,0 +1,63 @@
+import { z } from "zod";
+import { type Message, newMessageSchema } from "./chat";
+import type { ErrorDetail } from "./errors";
+import { type GroupId, groupIdSchema, type SessionId, sessionIdSchema, type UserId } from "./ids";
+import { type AudioPacket, audioPacketSchema, type Talk, type TalkEnding, type TalkMode } from "./talk";
+import { counterSchema } from "./text";
+
+export const handshakeSchema = z.object({ token: z.string().max(200), groupId: groupIdSchema.nullish() });
+
+const groupId = groupIdSchema.optional();
+const talkTarget = z.object({ sessionId: sessionIdSchema, groupId });
+const switchSchema = z.object({ on: z.boolean() });
+
+export const CLIENT_EVENTS = {
+  time: z.unknown(),
+  "presence.watch": switchSchema,
+  "msg.send": newMessageSchema,
+  "msg.read": z.object({ seq: counterSchema, groupId }),
+  "ptt.start": talkTarget.extend({ emergency: z.boolean().default(false) }),
+  "ptt.frame": talkTarget.extend(audioPacketSchema.shape),
+  "ptt.stop": talkTarget,
+  "broadcast.start": talkTarget,
+  "broadcast.stop": talkTarget,
+  "broadcast.listen": switchSchema,
+  "talk.heard": talkTarget,
+};
+
+export type ClientEvent = keyof typeof CLIENT_EVENTS;
+export type EventInput<Event extends ClientEvent> = z.input<(typeof CLIENT_EVENTS)[Event]>;
+export type EventPayload<Event extends ClientEvent> = z.output<(typeof CLIENT_EVENTS)[Event]>;
+
+interface Replies {
+  time: { serverNow: number };
+  "msg.send": { message: Message };
+  "ptt.start": { nextSeq: number };
+  "broadcast.start": { nextSeq: number };
+}
+
+export type EventReply<Event extends ClientEvent> = Event extends keyof Replies ? Replies[Event] : void;
+
+export type Acknowledgement<Reply> = ({ ok: true } & Reply) | { ok: false; error: ErrorDetail };
+
+export interface RelayedPacket extends AudioPacket {
+  sessionId: SessionId;
+  /** When the server relayed it, in ms since 1970. It tells a listener's own stall from the speaker's. */
+  at: number;
+}
+
+export interface ServerEvents {
+  resync(): void;
+  presence(presence: { listenerCount: number; onlineCount: number }): void;
+  "group.online"(change: { groupId: GroupId; onlineCount: number }): void;
+  /** Its settings or members changed, or the user's place in it did. */
+  "group.changed"(change: { groupId: GroupId }): void;
+  "me.changed"(): void;
+  msg(message: Message): void;
+  "msg.read"(position: { groupId: GroupId; readSeq: number }): void;
+  "talk.state"(state: { session: Talk | null; ended?: TalkEnding }): void;
+  "ptt.frame"(packet: RelayedPacket): void;
+  "ptt.busy"(holder: { speakerId: UserId; speakerName: string; mode: TalkMode }): void;
+  "talk.heard"(report: { sessionId: SessionId; heardBy: UserId[] }): void;
+  emergency(talk: Talk): void;
+}

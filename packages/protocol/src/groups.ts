@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { messageSchema } from "./chat";
+import { groupIdSchema, userIdSchema } from "./ids";
+import { GROUP_LIMITS } from "./limits";
+import { audioQualitySchema } from "./talk";
+import { boundedName, problem, timeSchema } from "./text";
+
+export const GPS_INTERVALS_SEC = [5, 10, 30, 60, 300] as const;
+
+/** No O, 0, I or 1, which people misread. */
+export const CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
+
+export const roleSchema = z.enum(["admin", "member"]);
+export const groupNameSchema = boundedName(GROUP_LIMITS.name, "group_name_length");
+const gpsIntervalSchema = z.literal(GPS_INTERVALS_SEC);
+
+export const groupCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, "").toUpperCase())
+  .refine((code) => code.length === GROUP_LIMITS.codeLength && /^[A-Z0-9]+$/.test(code), problem("code_invalid"));
+
+export const newGroupSchema = z.object({
+  name: groupNameSchema,
+  gpsIntervalSec: gpsIntervalSchema,
+  audioQuality: audioQualitySchema,
+});
+
+const membershipFields = {
+  role: roleSchema,
+  sharingLocation: z.boolean(),
+  notifyChat: z.boolean(),
+  notifyAnnouncements: z.boolean(),
+};
+
+/** A group as one member sees it, with their own membership. */
+export const groupSchema = z
+  .object({
+    id: groupIdSchema,
+    name: z.string(),
+    code: z.string().nullable().describe("Null for non-admins"),
+    gpsIntervalSec: gpsIntervalSchema,
+    audioQuality: audioQualitySchema,
+    allowEmergency: z.boolean(),
+    createdBy: userIdSchema.nullable(),
+    createdAt: timeSchema,
+    rev: z.int().describe("The change counter of its messages"),
+    ...membershipFields,
+    joinedAt: timeSchema,
+    readSeq: z.int(),
+    onlineCount: z.int(),
+    unreadCount: z.int().describe("Counted up to 100"),
+    lastMessage: messageSchema.nullable(),
+  })
+  .meta({ id: "Group" });
+
+export const memberSchema = z
+  .object({
+    groupId: groupIdSchema,
+    userId: userIdSchema,
+    displayName: z.string(),
+    ...membershipFields,
+    joinedAt: timeSchema,
+    online: z.boolean(),
+  })
+  .meta({ id: "Member" });
+
+export type Role = z.infer<typeof roleSchema>;
+export type GpsIntervalSec = z.infer<typeof gpsIntervalSchema>;
+export type NewGroup = z.infer<typeof newGroupSchema>;
+export type Group = z.infer<typeof groupSchema>;
+export type Member = z.infer<typeof memberSchema>;

@@ -1,0 +1,17 @@
+import { z } from "zod";
+
+const uuid = () => z.guid().toLowerCase();
+
+export const userIdSchema = uuid().brand<"UserId">();
+export const groupIdSchema = uuid().brand<"GroupId">();
+export const messageIdSchema = uuid().brand<"MessageId">();
+export const clientIdSchema = uuid().brand<"ClientId">();
+export const sessionIdSchema = uuid().brand<"SessionId">();
+
+export type UserId = z.infer<typeof userIdSchema>;
+export type GroupId = z.infer<typeof groupIdSchema>;
+export type MessageId = z.infer<typeof messageIdSchema>;
+/** Made by the sender's device, so that a repeated send is stored once. */
+export type ClientId = z.infer<typeof clientIdSchema>;
+/** Names one talk or broadcast. */
+export type SessionId = z.infer<typeof sessionIdSchema>;

@@ -1,0 +1,54 @@
+const SECOND_MS = 1_000;
+const MINUTE_MS = 60 * SECOND_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Text lengths count Unicode code points, after trimming. */
+export const ACCOUNT_LIMITS = {
+  displayName: { min: 2, max: 40 },
+  password: { min: 8, max: 256 },
+  emailLength: 254,
+  resendCooldownMs: MINUTE_MS,
+  verifyLinkLifeMs: 7 * 24 * HOUR_MS,
+  resetLinkLifeMs: HOUR_MS,
+} as const;
+
+export const GROUP_LIMITS = {
+  name: { min: 3, max: 40 },
+  codeLength: 6,
+  groupsPerUser: 20,
+  membersPerGroup: 200,
+  wrongCodes: 5,
+  wrongCodeWindowMs: 10 * MINUTE_MS,
+  wrongCodeBlockMs: 10 * MINUTE_MS,
+} as const;
+
+export const CHAT_LIMITS = {
+  body: { min: 1, max: 1_000 },
+  pageSize: 50,
+  largestPageSize: 200,
+  cachedPerGroup: 200,
+  unreadCount: 100,
+  quoteLength: 140,
+  searchLength: 200,
+  failAfterMs: 5 * MINUTE_MS,
+  typingShownMs: 5 * SECOND_MS,
+  reminderIntervalMs: 5 * MINUTE_MS,
+  reminderCount: 6,
+} as const;
+
+export const TALK_LIMITS = {
+  ptt: { durationMs: MINUTE_MS, silenceMs: 4 * SECOND_MS },
+  broadcast: { durationMs: 2 * HOUR_MS, silenceMs: 30 * SECOND_MS },
+  /** How far the server's clock may run past the duration, so a late tail still gets in. */
+  overrunMs: 4 * SECOND_MS,
+  /** How far audio may run ahead of the server's clock: speech recorded before the start arrived. */
+  burstMs: 6 * SECOND_MS,
+  broadcastBufferMs: 300,
+  heldOnServerMs: 10 * MINUTE_MS,
+  keptOnDeviceMs: 24 * HOUR_MS,
+  emergencies: 3,
+  emergencyWindowMs: 5 * MINUTE_MS,
+} as const;
+
+/** The server pings each socket, and either side gives up on one that stays silent for both spans. */
+export const HEARTBEAT = { intervalMs: 25 * SECOND_MS, timeoutMs: 10 * SECOND_MS } as const;

@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { SAMPLE_RATE } from "./audio-packet";
+import { groupIdSchema, sessionIdSchema, userIdSchema } from "./ids";
+import { counterSchema, timeSchema } from "./text";
+
+export const audioQualitySchema = z.enum(["low", "standard", "high"]);
+export type AudioQuality = z.infer<typeof audioQualitySchema>;
+
+export const BITRATE_BPS: Record<AudioQuality, number> = { low: 12_000, standard: 24_000, high: 48_000 };
+
+export const talkModeSchema = z.enum(["ptt", "broadcast"]);
+export const talkEndReasonSchema = z.enum(["released", "time_limit", "silence", "preempted", "cut_off", "removed"]);
+
+export const talkSchema = z
+  .object({
+    id: sessionIdSchema,
+    groupId: groupIdSchema,
+    speakerId: userIdSchema.nullable(),
+    speakerName: z.string().nullable(),
+    mode: talkModeSchema,
+    emergency: z.boolean(),
+    quality: audioQualitySchema,
+    codec: z.literal("opus"),
+    sampleRate: z.literal(SAMPLE_RATE),
+    startedAt: timeSchema,
+    endedAt: timeSchema.nullable(),
+    durationMs: z.int().describe("Of the audio that reached the server"),
+    listenerCount: z.int().describe("How many people's devices have played it"),
+    heardBy: z.array(userIdSchema),
+  })
+  .meta({ id: "TalkSession" });
+
+export const audioPacketSchema = z.object({ seq: counterSchema, payload: z.string() });
+
+export type TalkMode = z.infer<typeof talkModeSchema>;
+export type TalkEndReason = z.infer<typeof talkEndReasonSchema>;
+export type Talk = z.infer<typeof talkSchema>;
+export type AudioPacket = z.infer<typeof audioPacketSchema>;
+
+export interface TalkEnding {
+  sessionId: Talk["id"];
+  reason: TalkEndReason;
+  /** Of the audio that the server relayed, so that a listener can tell whether it got all of it. */
+  durationMs: number;
+}
