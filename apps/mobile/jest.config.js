@@ -1,0 +1,29 @@
+// Packages that ship only ES modules, or React Native source.
+const untranspiled = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "lucide-react-native",
+];
+
+const project = (platform) => {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    resolver: "react-native-reanimated/jest/resolver",
+    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiled.join("|")})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/src/$1" },
+    setupFilesAfterEnv: ["<rootDir>/src/testing/setup.js"],
+  };
+};
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };

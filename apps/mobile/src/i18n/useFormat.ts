@@ -1,0 +1,38 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { enUS } from "date-fns/locale/en-US";
+import { id } from "date-fns/locale/id";
+import { useTranslation } from "react-i18next";
+
+/** An ISO 8601 text or milliseconds since the epoch. */
+type Moment = string | number;
+
+/** Times, days and lengths of time, in the device's time zone and the reader's language. */
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  const locale = i18n.language === "id" ? id : enUS;
+
+  const time = (moment: Moment) => format(moment, "p", { locale });
+
+  const day = (moment: Moment, now: Moment = Date.now()) => {
+    const daysAgo = differenceInCalendarDays(now, moment);
+    if (daysAgo === 0) return t("common.today");
+    if (daysAgo === 1) return t("common.yesterday");
+    return format(moment, "PP", { locale });
+  };
+
+  return {
+    time,
+    day,
+    /** The time if it was today, and otherwise the day. */
+    timeOrDay: (moment: Moment, now: Moment = Date.now()) =>
+      differenceInCalendarDays(now, moment) === 0 ? time(moment) : day(moment, now),
+    /** "5 minutes ago". A moment from a clock that runs ahead counts as just past. */
+    age: (moment: Moment, nowMs = Date.now()) =>
+      formatDistanceStrict(Math.min(new Date(moment).getTime(), nowMs - 1), nowMs, { locale, addSuffix: true }),
+    /** "30 s" up to a minute, and beyond that "5 min", rounded up. */
+    duration: (seconds: number) =>
+      seconds <= 60 ? t("common.seconds", { count: seconds }) : t("common.minutes", { count: Math.ceil(seconds / 60) }),
+  };
+}

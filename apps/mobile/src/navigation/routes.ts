@@ -1,0 +1,24 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+export type TabRoutes = {
+  Groups: undefined;
+  Map: undefined;
+  Talk: undefined;
+  Chat: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Login: undefined;
+  Register: undefined;
+  VerifyEmail: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CreateGroup: undefined;
+  JoinGroup: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

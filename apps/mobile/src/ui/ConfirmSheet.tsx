@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { BottomSheet, type BottomSheetProps } from "./BottomSheet";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+import { Text } from "./Text";
+
+interface ConfirmSheetProps extends Omit<BottomSheetProps, "children"> {
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: string;
+}
+
+/** Asks before an action. Use it in place of `Alert.alert`, which does nothing in a browser. */
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  onConfirm,
+  destructive,
+  busy,
+  error,
+  ...sheet
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet {...sheet}>
+      <Text color="secondary">{message}</Text>
+      {!!error && <Notice tone="error" message={error} />}
+      <Button label={confirmLabel} variant={destructive ? "danger" : "filled"} busy={busy} onPress={onConfirm} />
+      <Button label={t("common.cancel")} variant="outline" onPress={sheet.onClose} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Screen, type ScreenProps } from "./Screen";
+import { size, space } from "./tokens";
+
+/** Room under the focused field for its error and the button that follows. */
+const keyboardClearance = 96;
+
+/** A screen with one scrolling column that keeps the focused field above the keyboard. */
+export function FormScreen({ children, ...header }: ScreenProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Screen {...header}>
+      <KeyboardAwareScrollView bottomOffset={keyboardClearance} keyboardShouldPersistTaps="handled">
+        <View style={[styles.column, { marginBottom: bottom }]}>{children}</View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: "100%",
+    maxWidth: size.column,
+    alignSelf: "center",
+    gap: space.xl,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xxl,
+  },
+});

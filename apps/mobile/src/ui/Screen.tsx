@@ -1,0 +1,30 @@
+import { createContext, use, type ReactNode } from "react";
+import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { Header, type HeaderProps } from "./Header";
+import { themedStyles } from "./theme";
+
+/** What every screen shows right under its header: the app puts the connection bar here. */
+export const UnderHeader = createContext<ReactNode>(null);
+
+export interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+}
+
+export function Screen({ children, ...header }: ScreenProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <Header {...header} />
+      {use(UnderHeader)}
+      <SafeAreaView edges={["left", "right"]} style={styles.body}>
+        {children}
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  body: { flex: 1 },
+}));

@@ -1,0 +1,53 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+import { Text } from "./Text";
+import { themedStyles } from "./theme";
+import { radius, size, space } from "./tokens";
+
+const visibleMs = 3500;
+/** Under the header, where neither the keyboard nor a thumb covers it. */
+const topOffset = 68;
+
+const useToast = create<{ toast?: { message: string } }>(() => ({}));
+
+/** Confirms something briefly. What the user must act on belongs in a `Notice`. */
+export function showToast(message: string) {
+  useToast.setState({ toast: { message } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost() {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { toast } = useToast();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => useToast.setState({ toast: undefined }), visibleMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View style={[styles.layer, { top: top + topOffset }]}>
+      <View role="alert" style={styles.toast}>
+        <Text variant="label" color="onFill" centered>
+          {toast.message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  layer: { position: "absolute", left: space.lg, right: space.lg, alignItems: "center", pointerEvents: "none" },
+  toast: {
+    maxWidth: size.column,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderRadius: radius.capsule,
+    backgroundColor: colors.toast,
+  },
+}));
