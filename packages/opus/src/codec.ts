@@ -1,11 +1,8 @@
-/** One frame is 20 ms of 48 kHz mono. */
-export const FRAME_SAMPLES = 960;
-
-/** Both implementations take their settings from here, so they cannot drift apart. */
+// cpp/VoiceCodec.h holds the same figures for phones.
 export const SAMPLE_RATE_HZ = 48_000;
+/** One frame is 20 ms of mono. */
+export const FRAME_SAMPLES = 960;
 export const MAX_FRAME_BYTES = 400;
-export const COMPLEXITY = 10;
-export const INITIAL_BITRATE_BPS = 24_000;
 
 /** Long-lived: open it once and reset it for each talk. Returned arrays are the caller's to keep. */
 export interface OpusEncoder {

@@ -1,8 +1,9 @@
 import { Application, createDecoder, createEncoder, Signal } from "libopus-wasm";
-import { COMPLEXITY, FRAME_SAMPLES, INITIAL_BITRATE_BPS, MAX_FRAME_BYTES, SAMPLE_RATE_HZ } from "./codec";
+import { FRAME_SAMPLES, MAX_FRAME_BYTES, SAMPLE_RATE_HZ } from "./codec";
 import type { OpusDecoder, OpusEncoder } from "./codec";
 
 export async function openEncoder(): Promise<OpusEncoder> {
+  // cpp/VoiceCodec.cpp makes the same settings for phones.
   const encoder = await createEncoder({
     sampleRate: SAMPLE_RATE_HZ,
     channels: 1,
@@ -11,8 +12,8 @@ export async function openEncoder(): Promise<OpusEncoder> {
     signal: Signal.Voice,
     vbr: true,
     vbrConstraint: true,
-    complexity: COMPLEXITY,
-    bitrate: INITIAL_BITRATE_BPS,
+    complexity: 10,
+    bitrate: 24_000,
   });
   return {
     reset(bitrateBps) {
