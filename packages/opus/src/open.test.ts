@@ -16,9 +16,9 @@ test("two decoders do not disturb each other", async () => {
   for (const frame of frames) expect(other.decode(frame)).toEqual(decoder.decode(frame));
 });
 
-test("any bytes either throw or give one frame of finite samples", () => {
+test("any bytes either throw or give one frame of finite samples", async () => {
   let decodedCount = 0;
-  fc.assert(
+  await fc.assert(
     fc.property(fc.uint8Array({ maxLength: MAX_FRAME_BYTES, size: "max" }), (bytes) => {
       let samples;
       try {
