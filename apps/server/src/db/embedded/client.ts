@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from "node:timers";
 import { idleTransactionLimitMs } from "../settings";
 import type { Statement, StatementResult } from "./messages";
 import { type EngineThread, toError } from "./thread";

@@ -1,0 +1,53 @@
+import { Interrupted, runAttached } from "./processes";
+import { chromium, provide } from "./programs";
+import { runTests } from "./test/runner";
+import { buildWebApp, settingsFromEnvFiles } from "./web-build";
+
+/** Resolves to an exit code. */
+type Step = (args: string[]) => Promise<number>;
+
+const script =
+  (path: string): Step =>
+  (args) =>
+    runAttached(["bun", path, ...args]);
+
+const build =
+  (settings = () => ({})): Step =>
+  async () => {
+    const { exitCode, output } = await buildWebApp(settings());
+    if (exitCode !== 0) console.error(output);
+    return exitCode;
+  };
+
+const needChromium: Step = async () => {
+  const found = await provide(chromium);
+  if ("path" in found) process.env.CHROMIUM_PATH = found.path;
+  else console.error(`Chromium is missing. To install it: ${found.enableWith}`);
+  return "path" in found ? 0 : 1;
+};
+
+/** Each command is its steps, run until one fails. The root package.json names them. */
+const commands: Record<string, Step[]> = {
+  start: [build(settingsFromEnvFiles), script("apps/server/src/main.ts")],
+  server: [script("apps/server/src/main.ts")],
+  test: [runTests],
+  bench: [needChromium, build(), script("apps/bench/src/main.ts")],
+  "check-native": [script("scripts/check-native.ts")],
+};
+
+const [name = "", ...args] = process.argv.slice(2);
+const steps = commands[name];
+if (!steps) {
+  console.error(`There is no command "${name}". Choose from: ${Object.keys(commands).join(", ")}`);
+  process.exit(2);
+}
+
+try {
+  for (const step of steps) {
+    const exitCode = await step(args);
+    if (exitCode !== 0) process.exit(exitCode);
+  }
+} catch (error) {
+  if (!(error instanceof Interrupted)) throw error;
+  process.exit(1);
+}

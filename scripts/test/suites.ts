@@ -1,0 +1,110 @@
+import { existsSync, readFileSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { appDir, exportApp } from "../expo";
+import { type Finished, repoRoot, run } from "../processes";
+import { chromium, postgres, type Program } from "../programs";
+import { buildWebApp } from "../web-build";
+import { checkOutcome, combine, type Counts, type Outcome, skippedOutcome, testOutcome } from "./outcome";
+import { withPostgresCluster } from "./postgres-cluster";
+import { readClosingLine, readJest, readJunit, readPlaywright } from "./reports";
+import { withScratchDir } from "./scratch";
+
+export interface Suite {
+  name: string;
+  /** `run` is given this program's path. */
+  needs?: Program;
+  /** Runs after the others, with the machine to itself. */
+  alone?: boolean;
+  run: (programPath: string) => Promise<Outcome>;
+}
+
+const skippedExitCode = 77;
+
+/** The slowest come first, so that the quick ones fill the gaps. */
+export const suites: Suite[] = [
+  { name: "unit", run: unitTests },
+  { name: "bundles", run: phoneBundles },
+  { name: "app", run: appTests },
+  { name: "postgres", needs: postgres, run: serverTestsOnPostgres },
+  { name: "native", run: nativeCheck },
+  { name: "types", run: typeCheck },
+  { name: "lint", run: async () => checkOutcome(await run(["oxlint", "--type-aware", "--deny-warnings"])) },
+  { name: "format", run: async () => checkOutcome(await run(["oxfmt", "--check"])) },
+  // It measures audio, which stutters on a busy machine.
+  { name: "browser", needs: chromium, alone: true, run: browserTests },
+];
+
+const matching = (...patterns: string[]) =>
+  patterns.flatMap((pattern) => [...new Bun.Glob(pattern).scanSync({ cwd: repoRoot })]).sort();
+
+async function inTurn<T>(items: T[], check: (item: T) => Promise<Outcome>) {
+  const outcomes: Outcome[] = [];
+  for (const item of items) outcomes.push(await check(item));
+  return combine(outcomes);
+}
+
+/** Runs a tool that writes its report to the given file. */
+function reported(read: (report: string) => Counts | undefined, tool: (file: string) => Promise<Finished>) {
+  return withScratchDir(async (dir) => {
+    const file = join(dir, "report");
+    const finished = await tool(file);
+    return testOutcome(finished, existsSync(file) ? read(readFileSync(file, "utf8")) : undefined);
+  });
+}
+
+function bunTests(dir: string, flags: string[] = [], databaseUrl?: string) {
+  const command = ["bun", "test", "--timeout=60000", "--only-failures", "--reporter=junit", ...flags];
+  return reported(readJunit, (file) =>
+    run([...command, `--reporter-outfile=${file}`], {
+      cwd: join(repoRoot, dir),
+      env: { TEST_DATABASE_URL: databaseUrl, DATABASE_URL: undefined },
+    }),
+  );
+}
+
+function unitTests() {
+  const workspaces = [...matching("packages/*/package.json").map(dirname), "apps/server", "apps/bench"];
+  const dirs = [...workspaces.map((workspace) => `${workspace}/src`), "scripts"];
+  return inTurn(
+    dirs.filter((dir) => matching(`${dir}/**/*.test.ts`).length > 0),
+    (dir) => bunTests(dir),
+  );
+}
+
+function serverTestsOnPostgres(postgresPath: string) {
+  return withPostgresCluster(postgresPath, (url) =>
+    bunTests("apps/server/src", ["--path-ignore-patterns=**/db/embedded/**"], url),
+  );
+}
+
+function appTests() {
+  return reported(readJest, (file) => run(["jest", "--ci", "--json", `--outputFile=${file}`], { cwd: appDir }));
+}
+
+function phoneBundles() {
+  return withScratchDir(async (dir) => checkOutcome(await exportApp(["ios", "android"], dir)));
+}
+
+function typeCheck() {
+  const projects = matching("apps/*/tsconfig.json", "packages/*/tsconfig.json", "scripts/tsconfig.json");
+  return inTurn(projects, async (project) => checkOutcome(await run(["tsc", "-p", project])));
+}
+
+async function nativeCheck() {
+  const finished = await run(["bun", "scripts/check-native.ts"]);
+  if (finished.exitCode === skippedExitCode) return skippedOutcome(finished.output.trim());
+  return testOutcome(finished, readClosingLine(finished.output));
+}
+
+async function browserTests(chromiumPath: string) {
+  const build = await buildWebApp();
+  if (build.exitCode !== 0) return checkOutcome(build);
+  return reported(readPlaywright, (file) =>
+    run(["playwright", "test", "--forbid-only", "--reporter=list,json"], {
+      cwd: join(repoRoot, "apps/e2e"),
+      env: { CHROMIUM_PATH: chromiumPath, PLAYWRIGHT_JSON_OUTPUT_FILE: file, DATABASE_URL: undefined },
+      // Playwright tears its fixtures down on SIGINT only.
+      stopSignal: "SIGINT",
+    }),
+  );
+}
