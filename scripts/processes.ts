@@ -1,6 +1,5 @@
 import { type ChildProcess, spawn, type SpawnOptions } from "node:child_process";
 import { join } from "node:path";
-import { setTimeout } from "node:timers";
 
 export const repoRoot = join(import.meta.dir, "..");
 
@@ -53,15 +52,19 @@ export function start([program = "", ...args]: string[], options: Options = {}):
   for (const stream of [child.stdout, child.stderr]) stream?.setEncoding("utf8").on("data", (text) => (output += text));
   child.on("exit", () => signalGroup(child, "SIGKILL"));
 
+  let killTimer: number | undefined;
   const handle: Running = {
     finished: new Promise<Finished>((resolve) => {
       child.on("error", (error) => resolve({ exitCode: 127, output: error.message }));
       child.on("close", (exitCode) => resolve({ exitCode: exitCode ?? 1, output }));
-    }).finally(() => running.delete(handle)),
+    }).finally(() => {
+      running.delete(handle);
+      clearTimeout(killTimer);
+    }),
     stop() {
       if (!running.has(handle)) return;
       signalGroup(child, stopSignal);
-      setTimeout(() => running.has(handle) && signalGroup(child, "SIGKILL"), stopLimitMs).unref();
+      killTimer ??= Number(setTimeout(() => signalGroup(child, "SIGKILL"), stopLimitMs));
     },
   };
   running.add(handle);

@@ -1,11 +1,12 @@
-import { clearTimeout, setTimeout } from "node:timers";
 import { idleTransactionLimitMs } from "../settings";
 import type { Statement, StatementResult } from "./messages";
-import { type EngineThread, toError } from "./thread";
+import { EngineThread, toError } from "./thread";
 
 interface Queryable {
   query(sql: string, params?: unknown[], options?: Pick<Statement, "rowMode">): Promise<StatementResult>;
 }
+
+const restartIntervalMs = 2000;
 
 const endedError = () => toError({ message: "The transaction has already ended", code: "25P01" });
 const abortedError = () => toError({ message: "A statement failed, so the transaction rolled back", code: "25P02" });
@@ -17,17 +18,26 @@ const idleError = () =>
  * transaction is open everything else waits.
  */
 export class EmbeddedClient implements Queryable {
-  readonly #thread: EngineThread;
+  readonly #folder: string | undefined;
   readonly #idleLimitMs: number;
+  #thread: EngineThread;
+  #nextRestartAtMs = 0;
   #lastTransaction: Promise<unknown> = Promise.resolve();
 
-  constructor(thread: EngineThread, idleLimitMs = idleTransactionLimitMs) {
-    this.#thread = thread;
+  constructor(folder: string | undefined, idleLimitMs = idleTransactionLimitMs) {
+    this.#folder = folder;
+    this.#thread = new EngineThread(folder);
     this.#idleLimitMs = idleLimitMs;
   }
 
+  get opened() {
+    return this.#thread.opened;
+  }
+
   query(sql: string, params?: unknown[], options?: Pick<Statement, "rowMode">) {
-    return this.#lastTransaction.then(() => this.#send({ sql, params, rowMode: options?.rowMode }));
+    return this.#lastTransaction.then(() =>
+      this.#liveThread().send({ kind: "query", sql, params, rowMode: options?.rowMode }),
+    );
   }
 
   transaction<T>(work: (tx: Queryable) => Promise<T>): Promise<T> {
@@ -37,33 +47,43 @@ export class EmbeddedClient implements Queryable {
   }
 
   close() {
+    this.#nextRestartAtMs = Infinity;
     return this.#lastTransaction.then(() => this.#thread.close());
   }
 
-  #send(statement: Statement) {
-    return this.#thread.send({ kind: "query", ...statement });
+  /** A full disk can crash the engine. A new one recovers from the log, as a PostgreSQL server would. */
+  #liveThread() {
+    if (this.#thread.isStopped && performance.now() >= this.#nextRestartAtMs) {
+      this.#nextRestartAtMs = performance.now() + restartIntervalMs;
+      this.#thread = new EngineThread(this.#folder);
+    }
+    return this.#thread;
   }
 
   async #transact<T>(work: (tx: Queryable) => Promise<T>): Promise<T> {
-    await this.#send({ sql: "begin" });
+    const thread = this.#liveThread();
+    const send = (statement: Statement) => thread.send({ kind: "query", ...statement });
+    await send({ sql: "begin" });
     let isOpen = true;
     let running = 0;
     const idle = Promise.withResolvers<never>();
-    const idleTimer = setTimeout(() => running === 0 && idle.reject(idleError()), this.#idleLimitMs);
+    const watchIdle = () => setTimeout(() => running === 0 && idle.reject(idleError()), this.#idleLimitMs);
+    let idleTimer = watchIdle();
     const tx: Queryable = {
       query: async (sql, params, options) => {
         if (!isOpen) throw endedError();
         running++;
-        return this.#send({ sql, params, rowMode: options?.rowMode }).finally(() => {
+        return send({ sql, params, rowMode: options?.rowMode }).finally(() => {
           running--;
-          if (isOpen) idleTimer.refresh();
+          clearTimeout(idleTimer);
+          if (isOpen) idleTimer = watchIdle();
         });
       },
     };
     const end = (sql: "commit" | "rollback") => {
       isOpen = false;
       clearTimeout(idleTimer);
-      return this.#send({ sql });
+      return send({ sql });
     };
 
     let value: T;

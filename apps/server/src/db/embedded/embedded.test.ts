@@ -1,12 +1,12 @@
 import { afterAll, afterEach, expect, setDefaultTimeout, spyOn, test } from "bun:test";
 import fs from "node:fs";
 import { join } from "node:path";
+import { sql } from "drizzle-orm";
 import { openDatabase } from "../database";
 import { isDatabaseOutage } from "../errors";
 import { createScratchFolder, notes } from "../scratch.fixture";
 import { EmbeddedClient } from "./client";
 import { startInFolder } from "./storage";
-import { EngineThread } from "./thread";
 import { runUpkeep } from "./upkeep";
 
 setDefaultTimeout(120_000);
@@ -90,7 +90,7 @@ test("each commit is synced to disk", async () => {
 });
 
 test("upkeep reclaims dead rows and checkpoints", async () => {
-  const client = new EmbeddedClient(new EngineThread(undefined));
+  const client = new EmbeddedClient(undefined);
   const state = "select pg_relation_size('churn')::int as bytes, redo_lsn from pg_control_checkpoint()";
   await client.query("create table churn as select generate_series(1, 5000) as id");
   await client.query("delete from churn");
@@ -105,7 +105,7 @@ test("upkeep reclaims dead rows and checkpoints", async () => {
 });
 
 test("a transaction that waits on the database outside itself fails, and blocks nobody for good", async () => {
-  const client = new EmbeddedClient(new EngineThread(undefined), 50);
+  const client = new EmbeddedClient(undefined, 50);
   let leaked;
   const stuck = client.transaction((tx) => {
     leaked = tx;
@@ -115,6 +115,21 @@ test("a transaction that waits on the database outside itself fails, and blocks 
   expect((await failureOf(leaked.query("select 1"))).code).toBe("25P01");
   expect((await client.query("select 1 as one")).rows).toEqual([{ one: 1 }]);
   await client.close();
+});
+
+test("a failure to write the log is an outage, and ends when the disk is back", async () => {
+  const { db, close } = await open();
+  const countBefore = await db.$count(notes);
+  const log = join(dataDir, "db/pg_wal");
+  const fillLog = () => failureOf(db.execute(sql`select pg_logical_emit_message(true, '', repeat('x', 40000000))`));
+
+  fs.renameSync(log, `${log}.away`);
+  const failures = await Promise.all([fillLog(), failureOf(db.$count(notes))]);
+  expect(failures.map(isDatabaseOutage)).toEqual([true, true]);
+
+  fs.renameSync(`${log}.away`, log);
+  expect(await db.$count(notes)).toBe(countBefore);
+  await close();
 });
 
 test("a query after closing is an outage", async () => {
