@@ -47,3 +47,29 @@ export function createAlarm(clock: Clock): Alarm {
 }
 
 export const toIsoTime = (timeMs: number) => new Date(timeMs).toISOString();
+
+/** A clock whose pending timers can all be dropped, so that nothing runs after its owner closes. */
+export function stoppableClock(clock: Clock): Clock & { stop(): void } {
+  const pending = new Set<Cancel>();
+  let stopped = false;
+  return {
+    now: () => clock.now(),
+    elapsed: () => clock.elapsed(),
+    after(delayMs, run) {
+      if (stopped) return () => {};
+      const cancel = clock.after(delayMs, () => {
+        pending.delete(cancel);
+        run();
+      });
+      pending.add(cancel);
+      return () => {
+        pending.delete(cancel);
+        cancel();
+      };
+    },
+    stop() {
+      stopped = true;
+      for (const cancel of pending) cancel();
+    },
+  };
+}

@@ -50,8 +50,9 @@ export interface ServerEvents {
   resync(): void;
   presence(presence: { listenerCount: number; onlineCount: number }): void;
   "group.online"(change: { groupId: GroupId; onlineCount: number }): void;
-  /** Its settings or members changed, or the user's place in it did. */
+  /** Its settings changed, or the user's place in it did. It may be new to them, or gone. */
   "group.changed"(change: { groupId: GroupId }): void;
+  "members.changed"(change: { groupId: GroupId }): void;
   "me.changed"(): void;
   msg(message: Message): void;
   "msg.read"(position: { groupId: GroupId; readSeq: number }): void;

@@ -1,0 +1,45 @@
+import { ACCOUNT_LIMITS, type UserId } from "@pushtalk/protocol";
+import { and, eq, gt } from "drizzle-orm";
+import type { Context, Core } from "../context";
+import { rooms } from "../realtime/rooms";
+import { type LinkPurpose, mailedLinks, users } from "./tables";
+import { hashToken, newToken } from "./tokens";
+
+const LINKS = {
+  verify: { path: "/auth/verify", lifeMs: ACCOUNT_LIMITS.verifyLinkLifeMs },
+  reset: { path: "/auth/password/reset", lifeMs: ACCOUNT_LIMITS.resetLinkLifeMs },
+};
+
+/** The path and query of a new link. */
+export async function issueLink({ db, clock }: Core, userId: UserId, purpose: LinkPurpose) {
+  const { path, lifeMs } = LINKS[purpose];
+  const { token, tokenHash } = newToken();
+  await db.insert(mailedLinks).values({ tokenHash, userId, purpose, expiresAt: new Date(clock.now() + lifeMs) });
+  return `${path}?token=${token}`;
+}
+
+/** Whose link it is, while it works. */
+export async function findLinkOwner({ db, clock }: Core, token: string, purpose: LinkPurpose) {
+  const [link] = await db
+    .select({ user: users })
+    .from(mailedLinks)
+    .innerJoin(users, eq(users.id, mailedLinks.userId))
+    .where(
+      and(
+        eq(mailedLinks.tokenHash, hashToken(token)),
+        eq(mailedLinks.purpose, purpose),
+        gt(mailedLinks.expiresAt, new Date(clock.now())),
+      ),
+    );
+  return link?.user;
+}
+
+/** The link stays good, since mail scanners open it before its owner does. */
+export async function verifyEmail(context: Context, token: string) {
+  const user = await findLinkOwner(context, token, "verify");
+  if (user && !user.emailVerified) {
+    await context.db.update(users).set({ emailVerified: true }).where(eq(users.id, user.id));
+    context.io.to(rooms.user(user.id)).emit("me.changed");
+  }
+  return user;
+}

@@ -1,0 +1,24 @@
+import { createTurns, Refusal } from "@pushtalk/protocol";
+
+/** OWASP's recommendation for Argon2id. */
+const COST = { algorithm: "argon2id", memoryCost: 19_456, timeCost: 2 } as const;
+const LONGEST_QUEUE = 500;
+
+const inTurn = createTurns<"hash">();
+let waiting = 0;
+
+// One hash at a time bounds the memory, and leaves the other cores to voice.
+async function queued<Result>(work: () => Promise<Result>) {
+  if (waiting >= LONGEST_QUEUE) throw new Refusal("unavailable", "Many people are logging in. Try again shortly.");
+  waiting++;
+  return inTurn("hash", work).finally(() => waiting--);
+}
+
+export const hashPassword = (password: string) => queued(() => Bun.password.hash(password, COST));
+
+/** Without a hash it does the same work, so that the time does not tell who has an account. */
+export async function passwordMatches(password: string, passwordHash: string | undefined) {
+  if (passwordHash) return queued(() => Bun.password.verify(password, passwordHash));
+  await hashPassword(password);
+  return false;
+}

@@ -1,0 +1,55 @@
+import type { Language, UserId } from "@pushtalk/protocol";
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { time } from "../db/columns";
+
+export const users = pgTable("users", {
+  id: uuid().$type<UserId>().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  displayName: text().notNull(),
+  passwordHash: text().notNull(),
+  emailVerified: boolean().notNull().default(false),
+  language: text().$type<Language>().notNull(),
+  batterySaver: boolean().notNull().default(false),
+  pushToken: text(),
+  createdAt: time().notNull(),
+});
+
+/** A user whose deletion takes the row with it. */
+export const owner = () =>
+  uuid()
+    .$type<UserId>()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
+/** A user whose deletion leaves the row, without them. */
+export const author = () =>
+  uuid()
+    .$type<UserId>()
+    .references(() => users.id, { onDelete: "set null" });
+
+/** One for each signed-in device. Deleting the row revokes its token. */
+export const logins = pgTable(
+  "logins",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: owner(),
+    tokenHash: text().notNull().unique(),
+    createdAt: time().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export type LinkPurpose = "verify" | "reset";
+
+export const mailedLinks = pgTable(
+  "mailed_links",
+  {
+    tokenHash: text().primaryKey(),
+    userId: owner(),
+    purpose: text().$type<LinkPurpose>().notNull(),
+    expiresAt: time().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,33 @@
+import type { Clock } from "@pushtalk/protocol";
+import type { Database } from "./db/database";
+import type { Log } from "./log";
+import type { MailQueue } from "./mail/queue";
+import type { AccessKeeper } from "./realtime/access";
+import type { LiveStore } from "./realtime/live-store";
+import type { Presence } from "./realtime/presence";
+import type { Io } from "./realtime/types";
+import type { Settings } from "./settings";
+import type { Floors } from "./talk/floors";
+import type { Hearings } from "./talk/hearings";
+import type { HeldAudio } from "./talk/held-audio";
+
+/** What everything stands on. */
+export interface Core {
+  settings: Settings;
+  db: Database;
+  /** Its timers die when the server stops. */
+  clock: Clock;
+  log: Log;
+  io: Io;
+  store: LiveStore;
+}
+
+/** The core, and the parts that keep state while the server runs. */
+export interface Context extends Core {
+  access: AccessKeeper;
+  presence: Presence;
+  floors: Floors;
+  heldAudio: HeldAudio;
+  hearings: Hearings;
+  mail: MailQueue;
+}

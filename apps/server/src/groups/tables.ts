@@ -1,0 +1,42 @@
+import type { AudioQuality, GpsIntervalSec, GroupId, Role } from "@pushtalk/protocol";
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { author, owner } from "../accounts/tables";
+import { time } from "../db/columns";
+
+export const groups = pgTable("groups", {
+  id: uuid().$type<GroupId>().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  code: text().notNull().unique(),
+  gpsIntervalSec: integer().$type<GpsIntervalSec>().notNull(),
+  audioQuality: text().$type<AudioQuality>().notNull(),
+  allowEmergency: boolean().notNull().default(false),
+  /** The change counter: each new or changed message takes the next number. */
+  rev: integer().notNull().default(0),
+  createdBy: author(),
+  createdAt: time().notNull(),
+});
+
+/** The group that a row belongs to, and goes with. */
+export const parentGroup = () =>
+  uuid()
+    .$type<GroupId>()
+    .notNull()
+    .references(() => groups.id, { onDelete: "cascade" });
+
+export const memberships = pgTable(
+  "memberships",
+  {
+    groupId: parentGroup(),
+    userId: owner(),
+    role: text().$type<Role>().notNull(),
+    sharingLocation: boolean().notNull().default(true),
+    notifyChat: boolean().notNull().default(true),
+    notifyAnnouncements: boolean().notNull().default(true),
+    readSeq: integer().notNull().default(0),
+    joinedAt: time().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
+export type GroupRow = typeof groups.$inferSelect;
+export type MembershipRow = typeof memberships.$inferSelect;

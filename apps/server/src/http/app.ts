@@ -1,0 +1,49 @@
+import { ERROR_STATUS } from "@pushtalk/protocol";
+import { bodyLimit } from "hono/body-limit";
+import { compress } from "hono/compress";
+import { accountRoutes } from "../accounts/routes";
+import { linkRoutes } from "../accounts/link-routes";
+import { chatRoutes } from "../chat/routes";
+import { notFound, tooLarge, toRefusal } from "../errors";
+import { groupRoutes } from "../groups/routes";
+import { talkRoutes } from "../talk/routes";
+import { serveReference } from "./reference";
+import { createRouter } from "./router";
+import { serveWebApp } from "./web-app";
+
+const LARGEST_BODY_BYTES = 256 * 1024;
+
+const api = createRouter()
+  .route("/", accountRoutes)
+  .route("/", linkRoutes)
+  .route("/", groupRoutes)
+  .route("/", chatRoutes)
+  .route("/", talkRoutes);
+
+/** For Hono's typed client. */
+export type Api = typeof api;
+
+export function createApp(webDir: string) {
+  const app = createRouter();
+  app.onError((error, c) => {
+    const { detail } = toRefusal(error, c.env.context.log);
+    if (detail.retryAfterSec) c.header("Retry-After", String(detail.retryAfterSec));
+    return c.json({ error: detail }, ERROR_STATUS[detail.code]);
+  });
+  app.notFound((c) => c.json({ error: notFound("page or call").detail }, 404));
+
+  app.use(
+    bodyLimit({
+      maxSize: LARGEST_BODY_BYTES,
+      onError() {
+        throw tooLarge();
+      },
+    }),
+  );
+  app.use(compress());
+  app.get("/health", (c) => c.json({ status: "ok" }));
+  app.route("/", api);
+  serveReference(app);
+  app.get("*", serveWebApp(webDir));
+  return app;
+}

@@ -1,0 +1,3 @@
+export type { Api } from "./http/app";
+export { type RunningServer, startServer } from "./server";
+export { readSettings, type Settings } from "./settings";

@@ -1,0 +1,16 @@
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { LinkPurpose } from "../accounts/tables";
+import { time } from "../db/columns";
+
+/** Mail still to send. Its link is made at sending, so no usable token waits here. */
+export const mailJobs = pgTable(
+  "mail_jobs",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    purpose: text().$type<LinkPurpose>().notNull(),
+    email: text().notNull(),
+    failures: integer().notNull().default(0),
+    dueAt: time().notNull(),
+  },
+  (table) => [index().on(table.dueAt)],
+);

@@ -1,0 +1,54 @@
+import { handshakeSchema, Refusal } from "@pushtalk/protocol";
+import { chatEvents } from "../chat/events";
+import type { Context } from "../context";
+import { notFound, notSignedIn, toRefusal } from "../errors";
+import { talkEvents } from "../talk/events";
+import { inBackground } from "../timers";
+import { answerEvents, type EventHandlers } from "./events";
+import { placeInRooms } from "./rooms";
+import type { DeviceSocket, SocketState } from "./types";
+
+const handlers: EventHandlers = {
+  time: ({ clock }) => ({ serverNow: clock.now() }),
+  "presence.watch"(_context, socket, { on }) {
+    socket.data.watchesPresence = on;
+    placeInRooms(socket);
+  },
+  ...chatEvents,
+  ...talkEvents,
+};
+
+async function identify(context: Context, socket: DeviceSocket): Promise<SocketState> {
+  const handshake = handshakeSchema.safeParse(socket.handshake.auth);
+  if (!handshake.success) {
+    throw handshake.error.issues.some(({ path }) => path[0] === "token")
+      ? notSignedIn()
+      : Refusal.invalid(handshake.error);
+  }
+  const { token, groupId } = handshake.data;
+  const access = await context.access.forToken(token);
+  if (!access) throw notSignedIn();
+  if (groupId && !access.groups.has(groupId)) throw notFound("group");
+  return { ...access, activeGroupId: groupId ?? null, watchesPresence: true };
+}
+
+export function acceptSockets(context: Context) {
+  context.io.use((socket, next) => {
+    identify(context, socket).then(
+      (state) => {
+        socket.data = state;
+        next();
+      },
+      (error: unknown) => {
+        const { detail } = toRefusal(error, context.log);
+        next(Object.assign(new Error(detail.code), { data: detail }));
+      },
+    );
+  });
+
+  context.io.on("connection", (socket) => {
+    context.access.admit(socket);
+    answerEvents(context, socket, handlers);
+    void inBackground(context, "send talk state", context.floors.greet(socket));
+  });
+}

@@ -1,0 +1,104 @@
+import { type GroupId, groupIdSchema, type UserId } from "@pushtalk/protocol";
+import type { Core } from "../context";
+import { inBackground, repeat } from "../timers";
+import { localSockets, rooms } from "./rooms";
+
+const ANNOUNCE_PAUSE_MS = 1_000;
+const GATHER_MS = 50;
+const RENEW_PAUSE_MS = 10_000;
+/** A node that has not renewed its share for this long is taken for dead. */
+const SHARE_LIFE_MS = 25_000;
+
+interface NodeShare {
+  online: UserId[];
+  listening: UserId[];
+  expiresAt: number;
+}
+
+interface GroupPresence {
+  shares: Record<string, NodeShare>;
+  announcedAt: number;
+  announcedCounts: string;
+}
+
+const keyOf = (groupId: GroupId) => `presence:${groupId}`;
+
+export type Presence = ReturnType<typeof createPresence>;
+
+/** Who has a group active, and who listens to its broadcast. It follows the rooms, and counts people. */
+export function createPresence(core: Core) {
+  const { io, store, clock } = core;
+  const nodeId = crypto.randomUUID();
+  const occupied = new Set<GroupId>();
+  /** Groups due for a publish, and whether a newcomer waits for the counts even if they stay the same. */
+  const due = new Map<GroupId, boolean>();
+
+  const peopleIn = (room: string) => [...new Set(localSockets(io, room).map((socket) => socket.data.userId))];
+
+  const shareOfThisNode = (groupId: GroupId): NodeShare => ({
+    online: peopleIn(rooms.channel(groupId)),
+    listening: peopleIn(rooms.listeners(groupId)),
+    expiresAt: clock.now() + SHARE_LIFE_MS,
+  });
+
+  function combine(stored: GroupPresence | undefined, own: NodeShare) {
+    const alive = Object.entries({ ...stored?.shares, [nodeId]: own }).filter(
+      ([, share]) => share.expiresAt > clock.now() && share.online.length > 0,
+    );
+    return {
+      shares: Object.fromEntries(alive),
+      online: new Set(alive.flatMap(([, share]) => share.online)),
+      listening: new Set(alive.flatMap(([, share]) => share.listening)),
+    };
+  }
+
+  async function publish(groupId: GroupId, forNewcomer: boolean) {
+    const own = shareOfThisNode(groupId);
+    if (own.online.length > 0) occupied.add(groupId);
+    else occupied.delete(groupId);
+
+    const { counts, wanted, waitMs } = await store.update(keyOf(groupId), SHARE_LIFE_MS, (stored?: GroupPresence) => {
+      const { shares, online, listening } = combine(stored, own);
+      const counts = { listenerCount: listening.size, onlineCount: online.size };
+      const announcedCounts = JSON.stringify(counts);
+      const before = { announcedAt: 0, announcedCounts: "", ...stored, shares };
+      const wanted = forNewcomer || announcedCounts !== before.announcedCounts;
+      const waitMs = before.announcedAt + ANNOUNCE_PAUSE_MS - clock.now();
+      const state = wanted && waitMs <= 0 ? { shares, announcedCounts, announcedAt: clock.now() } : before;
+      return { state, counts, wanted, waitMs };
+    });
+    if (!wanted) return;
+    if (waitMs > 0) return publishSoon(groupId, forNewcomer, waitMs);
+    io.to(rooms.presence(groupId)).emit("presence", counts);
+    io.to(rooms.roster(groupId)).emit("group.online", { groupId, onlineCount: counts.onlineCount });
+  }
+
+  function publishSoon(groupId: GroupId, forNewcomer: boolean, delayMs = GATHER_MS) {
+    if (!due.has(groupId)) {
+      clock.after(delayMs, () => {
+        const newcomerWaits = due.get(groupId) ?? false;
+        due.delete(groupId);
+        void inBackground(core, "publish presence", publish(groupId, newcomerWaits));
+      });
+    }
+    due.set(groupId, forNewcomer || (due.get(groupId) ?? false));
+  }
+
+  function roomChanged(room: string, joined: boolean) {
+    const [kind, id] = room.split(":");
+    const forNewcomer = kind === "presence" && joined;
+    if (forNewcomer || kind === "channel" || kind === "listeners") publishSoon(groupIdSchema.parse(id), forNewcomer);
+  }
+
+  io.sockets.adapter.on("join-room", (room: string) => roomChanged(room, true));
+  io.sockets.adapter.on("leave-room", (room: string) => roomChanged(room, false));
+  repeat(core, "renew presence", RENEW_PAUSE_MS, async () => {
+    for (const groupId of occupied) publishSoon(groupId, false);
+  });
+
+  return {
+    async onlineIn(groupId: GroupId): Promise<Set<UserId>> {
+      return combine(await store.read<GroupPresence>(keyOf(groupId)), shareOfThisNode(groupId)).online;
+    },
+  };
+}

@@ -1,0 +1,169 @@
+import {
+  type AudioQuality,
+  FRAME_MS,
+  PACKET_MS,
+  type SessionId,
+  TALK_LIMITS,
+  type TalkEndReason,
+  type TalkMode,
+  type UserId,
+} from "@pushtalk/protocol";
+
+export interface FloorRequest {
+  sessionId: SessionId;
+  loginId: string;
+  speakerId: UserId;
+  speakerName: string;
+  mode: TalkMode;
+  emergency: boolean;
+  quality: AudioQuality;
+}
+
+export interface LiveTalk extends FloorRequest {
+  startedAt: number;
+  lastAudioAt: number;
+  nextSeq: number;
+  durationMs: number;
+}
+
+export interface EndedTalk extends LiveTalk {
+  endedAt: number;
+  reason: TalkEndReason;
+}
+
+/** One group's floor. */
+export interface Floor {
+  talk: LiveTalk | null;
+  /** The newest first, to answer a speaker who comes back too late. */
+  ended: Pick<EndedTalk, "sessionId" | "loginId" | "reason" | "nextSeq">[];
+  emergencies: { speakerId: UserId; at: number }[];
+}
+
+export type FloorEvent =
+  | ({ type: "start" } & FloorRequest)
+  | { type: "audio"; sessionId: SessionId; loginId: string; seq: number; frameCount: number }
+  | { type: "stop"; sessionId: SessionId; loginId: string; byAdmin: boolean }
+  /** Ends the talk if it has all of the given marks. */
+  | { type: "evict"; reason: TalkEndReason; only: Partial<Pick<LiveTalk, "speakerId" | "loginId" | "mode">> }
+  | { type: "tick" };
+
+export type FloorAnswer =
+  | { type: "done" }
+  | { type: "granted"; nextSeq: number }
+  | { type: "busy"; holder: LiveTalk }
+  | { type: "ended"; reason: TalkEndReason; nextSeq: number }
+  | { type: "wait"; waitMs: number }
+  | { type: "not_yours" };
+
+export type FloorEffect =
+  | { type: "started"; talk: LiveTalk }
+  | { type: "relay"; talk: LiveTalk }
+  | { type: "ended"; talk: EndedTalk };
+
+export interface FloorStep {
+  state: Floor;
+  effects: FloorEffect[];
+  answer: FloorAnswer;
+}
+
+export const FREE_FLOOR: Floor = { talk: null, ended: [], emergencies: [] };
+
+const REMEMBERED_ENDINGS = 20;
+
+/** When the talk ends by itself unless more audio comes, and why. */
+export function deadlineOf({ mode, startedAt, lastAudioAt }: LiveTalk): { at: number; reason: TalkEndReason } {
+  const silentAt = lastAudioAt + TALK_LIMITS[mode].silenceMs;
+  const overAt = startedAt + TALK_LIMITS[mode].durationMs + TALK_LIMITS.overrunMs;
+  return silentAt < overAt ? { at: silentAt, reason: "silence" } : { at: overAt, reason: "time_limit" };
+}
+
+function end(step: FloorStep, reason: TalkEndReason, now: number): FloorStep {
+  const { talk, ended } = step.state;
+  if (!talk) return step;
+  const ending = { sessionId: talk.sessionId, loginId: talk.loginId, nextSeq: talk.nextSeq, reason };
+  return {
+    ...step,
+    state: { ...step.state, talk: null, ended: [ending, ...ended].slice(0, REMEMBERED_ENDINGS) },
+    effects: [...step.effects, { type: "ended", talk: { ...talk, reason, endedAt: now } }],
+  };
+}
+
+function start(step: FloorStep, request: FloorRequest, now: number): FloorStep {
+  const { talk: holder, ended } = step.state;
+  const known =
+    holder?.sessionId === request.sessionId ? holder : ended.find((past) => past.sessionId === request.sessionId);
+  if (known) {
+    if (known.loginId !== request.loginId) return { ...step, answer: { type: "not_yours" } };
+    const { nextSeq } = known;
+    return {
+      ...step,
+      answer: "reason" in known ? { type: "ended", reason: known.reason, nextSeq } : { type: "granted", nextSeq },
+    };
+  }
+
+  const takesOver = request.emergency && !holder?.emergency;
+  if (holder && !takesOver) return { ...step, answer: { type: "busy", holder } };
+
+  const emergencies = step.state.emergencies.filter(({ at }) => at + TALK_LIMITS.emergencyWindowMs > now);
+  if (request.emergency) {
+    const own = emergencies.filter(({ speakerId }) => speakerId === request.speakerId);
+    const blocking = own.at(-TALK_LIMITS.emergencies);
+    if (blocking)
+      return { ...step, answer: { type: "wait", waitMs: blocking.at + TALK_LIMITS.emergencyWindowMs - now } };
+    emergencies.push({ speakerId: request.speakerId, at: now });
+  }
+
+  const freed = end(step, "preempted", now);
+  const talk = { ...request, startedAt: now, lastAudioAt: now, nextSeq: 0, durationMs: 0 };
+  return {
+    state: { ...freed.state, talk, emergencies },
+    effects: [...freed.effects, { type: "started", talk }],
+    answer: { type: "granted", nextSeq: 0 },
+  };
+}
+
+function hear(step: FloorStep, audio: Extract<FloorEvent, { type: "audio" }>, now: number): FloorStep {
+  const holder = step.state.talk;
+  if (holder?.sessionId !== audio.sessionId || holder.loginId !== audio.loginId) return step;
+  const positionMs = audio.seq * PACKET_MS;
+  const limitMs = TALK_LIMITS[holder.mode].durationMs;
+  const tooEarly = positionMs > now - holder.startedAt + TALK_LIMITS.burstMs;
+  if (audio.seq < holder.nextSeq || tooEarly) return step;
+  if (positionMs >= limitMs) return end(step, "time_limit", now);
+
+  const durationMs = holder.durationMs + audio.frameCount * FRAME_MS;
+  const talk = { ...holder, nextSeq: audio.seq + 1, lastAudioAt: now, durationMs };
+  const relayed: FloorStep = {
+    ...step,
+    state: { ...step.state, talk },
+    effects: [...step.effects, { type: "relay", talk }],
+  };
+  return positionMs + PACKET_MS >= limitMs ? end(relayed, "time_limit", now) : relayed;
+}
+
+/** All the rules of who may talk. Every event first ends an overdue talk, so a lost timer leaves nothing stuck. */
+export function stepFloor(floor: Floor, event: FloorEvent, now: number): FloorStep {
+  let step: FloorStep = { state: floor, effects: [], answer: { type: "done" } };
+  const deadline = floor.talk && deadlineOf(floor.talk);
+  if (deadline && deadline.at <= now) step = end(step, deadline.reason, deadline.at);
+  const { talk } = step.state;
+
+  switch (event.type) {
+    case "start": {
+      const { type: _, ...request } = event;
+      return start(step, request, now);
+    }
+    case "audio":
+      return hear(step, event, now);
+    case "stop":
+      if (talk?.sessionId !== event.sessionId) return step;
+      if (talk.loginId === event.loginId) return end(step, "released", now);
+      return event.byAdmin ? end(step, "cut_off", now) : { ...step, answer: { type: "not_yours" } };
+    case "evict": {
+      const marks = Object.keys(event.only) as (keyof typeof event.only)[];
+      return marks.every((mark) => talk?.[mark] === event.only[mark]) ? end(step, event.reason, now) : step;
+    }
+    case "tick":
+      return step;
+  }
+}

@@ -1,0 +1,137 @@
+import {
+  type Alarm,
+  type AudioPacket,
+  createAlarm,
+  createTurns,
+  type GroupId,
+  type TalkEnding,
+} from "@pushtalk/protocol";
+import { appendSystemLine } from "../chat/counter";
+import { publishMessage } from "../chat/service";
+import type { Core } from "../context";
+import { rooms } from "../realtime/rooms";
+import type { DeviceSocket } from "../realtime/types";
+import { inBackground } from "../timers";
+import {
+  deadlineOf,
+  type Floor,
+  type FloorEffect,
+  type FloorEvent,
+  FREE_FLOOR,
+  type LiveTalk,
+  stepFloor,
+} from "./floor";
+import type { HeldAudio } from "./held-audio";
+import { describeLiveTalk, recordTalk } from "./talk-log";
+
+/** How long an idle floor remembers its last talks. */
+const FLOOR_LIFE_MS = 60 * 60_000;
+/** How long a talk's id stays tied to its group: past the longest broadcast. */
+const CLAIM_LIFE_MS = 3 * 60 * 60_000;
+
+export type Floors = ReturnType<typeof createFloors>;
+
+/** Applies the floor's rules through the shared store, and carries out their effects. Nothing here waits on the database. */
+export function createFloors(core: Core, heldAudio: HeldAudio) {
+  const { io, store, clock } = core;
+  // Audio may follow a start at once, and must not overtake it.
+  const inTurn = createTurns<GroupId>();
+  const alarms = new Map<GroupId, Alarm>();
+
+  function relay(groupId: GroupId, talk: LiveTalk, packet: AudioPacket) {
+    const audience = talk.mode === "broadcast" ? rooms.listeners(groupId) : rooms.channel(groupId);
+    io.to(audience)
+      .except(rooms.user(talk.speakerId))
+      .emit("ptt.frame", { sessionId: talk.sessionId, ...packet, at: clock.now() });
+    if (talk.mode === "ptt") heldAudio.hold(groupId, talk.sessionId, packet);
+  }
+
+  function raiseAlarm(groupId: GroupId, talk: LiveTalk) {
+    io.to(rooms.group(groupId)).except(rooms.user(talk.speakerId)).emit("emergency", describeLiveTalk(groupId, talk));
+    const written = appendSystemLine(core, groupId, { key: "emergency", actorId: talk.speakerId });
+    void inBackground(
+      core,
+      "note emergency",
+      written.then((line) => publishMessage(core, line)),
+    );
+  }
+
+  function announce(groupId: GroupId, floor: Floor, effects: FloorEffect[]) {
+    let ended: TalkEnding | undefined;
+    let changed = false;
+    for (const effect of effects) {
+      if (effect.type === "relay") continue;
+      changed = true;
+      recordTalk(core, groupId, effect.talk);
+      if (effect.type === "started" && effect.talk.emergency) raiseAlarm(groupId, effect.talk);
+      if (effect.type === "ended") {
+        const { sessionId, reason, durationMs, mode } = effect.talk;
+        ended = { sessionId, reason, durationMs };
+        // Listeners stay through an emergency, for when the broadcast goes on.
+        if (mode === "broadcast" && reason !== "preempted") io.socketsLeave(rooms.listeners(groupId));
+      }
+    }
+    if (!changed) return;
+    io.to(rooms.channel(groupId)).emit("talk.state", {
+      session: floor.talk && describeLiveTalk(groupId, floor.talk),
+      ended,
+    });
+  }
+
+  // Audio only moves the deadline later, so a pending alarm is left alone and sets itself again.
+  function watch(groupId: GroupId, { talk }: Floor, restart: boolean) {
+    const alarm = alarms.get(groupId) ?? createAlarm(clock);
+    if (!talk) {
+      alarm.clear();
+      alarms.delete(groupId);
+    } else if (restart || !alarm.pending) {
+      alarms.set(groupId, alarm);
+      alarm.set(
+        deadlineOf(talk).at - clock.now(),
+        () => void inBackground(core, "free floor", apply(groupId, { type: "tick" })),
+      );
+    }
+  }
+
+  async function step(groupId: GroupId, event: FloorEvent, packet?: AudioPacket) {
+    const outcome = await store.update(`floor:${groupId}`, FLOOR_LIFE_MS, (floor: Floor = FREE_FLOOR) =>
+      stepFloor(floor, event, clock.now()),
+    );
+    for (const effect of outcome.effects) if (effect.type === "relay" && packet) relay(groupId, effect.talk, packet);
+    announce(groupId, outcome.state, outcome.effects);
+    watch(groupId, outcome.state, event.type === "start");
+    return outcome;
+  }
+
+  /** Ties a talk's id to its first group and login, so that audio cannot be passed off as another's. */
+  async function claim(groupId: GroupId, { sessionId, loginId }: Extract<FloorEvent, { type: "start" }>) {
+    const claimant = `${groupId}:${loginId}`;
+    const { state } = await store.update(`talk:${sessionId}`, CLAIM_LIFE_MS, (first: string = claimant) => ({
+      state: first,
+    }));
+    return state === claimant;
+  }
+
+  function apply(groupId: GroupId, event: FloorEvent, packet?: AudioPacket) {
+    return inTurn(groupId, async () => {
+      if (event.type === "start" && !(await claim(groupId, event))) return { type: "not_yours" } as const;
+      return (await step(groupId, event, packet)).answer;
+    });
+  }
+
+  return {
+    apply,
+
+    /** Tells a new socket who is talking. */
+    async greet(socket: DeviceSocket) {
+      const groupId = socket.data.activeGroupId;
+      if (!groupId) return void socket.emit("talk.state", { session: null });
+      await inTurn(groupId, async () => {
+        const { talk } = (await step(groupId, { type: "tick" })).state;
+        socket.emit("talk.state", { session: talk && describeLiveTalk(groupId, talk) });
+      });
+    },
+
+    current: async (groupId: GroupId) => (await store.read<Floor>(`floor:${groupId}`))?.talk ?? null,
+  };
+}

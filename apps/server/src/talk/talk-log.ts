@@ -1,0 +1,95 @@
+import { createTurns, type GroupId, SAMPLE_RATE, type SessionId, type Talk } from "@pushtalk/protocol";
+import { and, desc, eq, isNotNull, isNull, lt, or } from "drizzle-orm";
+import { users } from "../accounts/tables";
+import type { Context, Core } from "../context";
+import { isoOrNull, toPage } from "../db/columns";
+import { isDatabaseOutage } from "../db/errors";
+import { notFound } from "../errors";
+import type { MembershipRow } from "../groups/tables";
+import type { EndedTalk, LiveTalk } from "./floor";
+import { talks } from "./tables";
+
+const RETRY_PAUSE_MS = 5_000;
+const RETRIES = 120;
+
+type TalkRow = typeof talks.$inferSelect;
+
+/** Writes to one talk's row keep their order. */
+export const inTalksTurn = createTurns<SessionId>();
+
+function toRow(groupId: GroupId, talk: LiveTalk | EndedTalk): TalkRow {
+  const { sessionId: id, speakerId, mode, emergency, quality, durationMs } = talk;
+  const endedAt = "endedAt" in talk ? new Date(talk.endedAt) : null;
+  return {
+    id,
+    groupId,
+    speakerId,
+    mode,
+    emergency,
+    quality,
+    durationMs,
+    heardBy: [],
+    startedAt: new Date(talk.startedAt),
+    endedAt,
+  };
+}
+
+function toTalk(row: TalkRow, speakerName: string | null): Talk {
+  return {
+    ...row,
+    speakerName,
+    codec: "opus",
+    sampleRate: SAMPLE_RATE,
+    listenerCount: row.heardBy.length,
+    startedAt: row.startedAt.toISOString(),
+    endedAt: isoOrNull(row.endedAt),
+  };
+}
+
+export const describeLiveTalk = (groupId: GroupId, talk: LiveTalk) => toTalk(toRow(groupId, talk), talk.speakerName);
+
+/** Notes a talk's start or end without anyone waiting for it, and keeps trying while the database is away. */
+export function recordTalk(core: Core, groupId: GroupId, talk: LiveTalk | EndedTalk, retriesLeft = RETRIES) {
+  const row = toRow(groupId, talk);
+  inTalksTurn(row.id, async () => {
+    await core.db
+      .insert(talks)
+      .values(row)
+      .onConflictDoUpdate({
+        target: talks.id,
+        set: { endedAt: row.endedAt, durationMs: row.durationMs },
+        setWhere: and(isNull(talks.endedAt), eq(talks.groupId, groupId), eq(talks.speakerId, talk.speakerId)),
+      });
+  }).catch((error: unknown) => {
+    if (!isDatabaseOutage(error) || retriesLeft === 0) return core.log.warn({ error }, "talk not recorded");
+    core.clock.after(RETRY_PAUSE_MS, () => recordTalk(core, groupId, talk, retriesLeft - 1));
+  });
+}
+
+export async function listTalks({ db, floors }: Context, groupId: GroupId, limit: number, before?: string) {
+  // A row that never ended and is not on the air was cut short by a crash, and its audio is gone.
+  const live = await floors.current(groupId);
+  const endedOrLive = or(isNotNull(talks.endedAt), live ? eq(talks.id, live.sessionId) : undefined);
+  const found = await db
+    .select({ row: talks, speakerName: users.displayName })
+    .from(talks)
+    .leftJoin(users, eq(users.id, talks.speakerId))
+    .where(and(eq(talks.groupId, groupId), endedOrLive, before ? lt(talks.startedAt, new Date(before)) : undefined))
+    .orderBy(desc(talks.startedAt))
+    .limit(limit + 1);
+  const { rows, hasMore } = toPage(found, limit);
+  return { talks: rows.map(({ row, speakerName }) => toTalk(row, speakerName)), hasMore };
+}
+
+/** Only for those who were members when it was spoken. */
+export async function readHeldAudio({ db, heldAudio }: Context, { groupId, joinedAt }: MembershipRow, id: SessionId) {
+  const [talk] = await inTalksTurn(id, async () =>
+    db
+      .select()
+      .from(talks)
+      .where(and(eq(talks.id, id), eq(talks.groupId, groupId))),
+  );
+  const packets = talk && joinedAt <= talk.startedAt ? await heldAudio.read(groupId, id) : [];
+  if (packets.length === 0) throw notFound("audio: the server holds a talk for 10 minutes");
+  return packets;
+}
