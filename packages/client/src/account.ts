@@ -1,0 +1,75 @@
+import { stoppableClock } from "@pushtalk/protocol";
+import { openChat } from "./chat/chat";
+import { createApi } from "./connection/api";
+import { createConnection } from "./connection/connection";
+import type { AppStore, Core } from "./core";
+import { openGroups } from "./groups/groups";
+import { openMembers } from "./groups/members";
+import type { Ports } from "./ports";
+import { openProfile } from "./session/profile";
+import type { SavedLogin } from "./session/saved-login";
+import { createShelf } from "./shelf";
+import { openTalk } from "./talk/talk";
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;
+
+interface AccountOptions {
+  ports: Ports;
+  app: AppStore;
+  login: SavedLogin;
+  justRegistered: boolean;
+  onRevoked(): void;
+}
+
+/** Everything that exists only while someone is signed in. It opens from the device's storage, without the network. */
+export async function openAccount({ ports, app, login, justRegistered, onRevoked }: AccountOptions) {
+  const { serverUrl, token, user } = login;
+  const clock = stoppableClock(ports.clock);
+  const prefix = `v1|${serverUrl}|${user.id}|`;
+  const shelf = createShelf(ports.storage, prefix, ports.reportFailure);
+  const recordings = createShelf(ports.audio.recordings, prefix, ports.reportFailure);
+  const connection = createConnection(clock, serverUrl, token);
+  const api = createApi(serverUrl, ports.clock, { token, onRevoked });
+  const core: Core = { ports, userId: user.id, clock, api, connection, shelf, app };
+
+  const profile = await openProfile(core, user, justRegistered);
+  const groups = await openGroups(core);
+  const members = await openMembers(core, groups);
+  const chat = await openChat(core, groups);
+  const talk = await openTalk(core, groups, recordings);
+
+  connection.onRefused((refusal) => refusal.code === "unauthorized" && onRevoked());
+  connection.onOpen(() => app.getState().visible || connection.send("presence.watch", { on: false }));
+  const stopWatchingApp = app.subscribe(({ visible }) => {
+    connection.send("presence.watch", { on: visible });
+    if (visible) connection.check();
+  });
+  const stopFollowingGroups = groups.store.subscribe(({ activeId }) => connection.openFor(activeId));
+  connection.openFor(groups.store.getState().activeId);
+
+  function close() {
+    stopWatchingApp();
+    stopFollowingGroups();
+    talk.close();
+    chat.close();
+    connection.close();
+    clock.stop();
+  }
+
+  return {
+    userId: user.id,
+    connection,
+    profile,
+    groups,
+    members,
+    chat,
+    talk,
+    close,
+
+    /** Closes, and leaves nothing of this account on the device. */
+    async erase() {
+      close();
+      await Promise.all([shelf.wipe(), recordings.wipe()]);
+    },
+  };
+}

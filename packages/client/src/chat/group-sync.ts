@@ -1,0 +1,116 @@
+import { CHAT_LIMITS, createAlarm, type GroupId, type Message } from "@pushtalk/protocol";
+import { bodyOf } from "../connection/api";
+import { syncJob } from "../connection/sync-job";
+import type { Core } from "../core";
+import { absorb, EMPTY_TIMELINE, restartFrom, type Timeline, withOlderPage } from "./timeline";
+
+/** Events from two nodes can cross, so a gap gets a moment to close by itself. */
+const GAP_PATIENCE_MS = 250;
+/** Past this many changes, the newest page is cheaper than catching up. */
+const LONGEST_CATCH_UP = 1_000;
+
+type PageQuery = Partial<Record<"before" | "after" | "since" | "limit", number>>;
+
+export function fetchPage({ api }: Core, groupId: GroupId, numbers: PageQuery) {
+  const query = Object.fromEntries(Object.entries(numbers).map(([name, value]) => [name, String(value)]));
+  return bodyOf(api.groups[":id"].messages.$get({ param: { id: groupId }, query }));
+}
+
+interface TimelineSlot {
+  get(): Timeline;
+  /** `changes` are messages that are new or changed since the device last knew. */
+  set(timeline: Timeline, changes: readonly Message[]): void;
+}
+
+export type GroupSync = ReturnType<typeof createGroupSync>;
+
+/** Keeps one group's timeline equal to the server's history, by the group's change counter alone. */
+export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot) {
+  const gap = createAlarm(core.clock);
+  /** Numbers that arrived ahead of the cursor. */
+  const early = new Set<number>();
+  let knownRev = 0;
+  let stopped = false;
+  let loadingOlder: Promise<void> | undefined;
+
+  function store(timeline: Timeline, changes: readonly Message[]) {
+    let { cursor } = timeline;
+    if (cursor !== null) {
+      while (early.has(cursor + 1)) cursor++;
+      for (const rev of early) if (rev <= cursor) early.delete(rev);
+    }
+    slot.set({ ...timeline, cursor }, changes);
+  }
+
+  const isBehind = () => !stopped && (slot.get().cursor ?? -1) < knownRev;
+
+  const catchUp = syncJob(core, async () => {
+    while (isBehind()) {
+      const { cursor } = slot.get();
+      const wantedRev = knownRev;
+      const afresh = cursor === null || wantedRev - cursor > LONGEST_CATCH_UP;
+      const query = afresh
+        ? { limit: CHAT_LIMITS.cachedPerGroup }
+        : { since: cursor, limit: CHAT_LIMITS.largestPageSize };
+      const page = await fetchPage(core, groupId, query);
+      if (page.rev < wantedRev) startOver();
+      knownRev = Math.max(knownRev, page.rev);
+      // The cursor may have moved, either way, while the page travelled.
+      const cursorNow = slot.get().cursor ?? -1;
+      if (afresh) {
+        early.clear();
+        store(restartFrom(slot.get(), page), page.messages);
+      } else if (cursorNow >= cursor) {
+        const reached = page.hasMore ? (page.messages.at(-1)?.rev ?? cursor) : page.rev;
+        store({ ...absorb(slot.get(), page.messages), cursor: Math.max(reached, cursorNow) }, page.messages);
+      }
+    }
+  });
+
+  /** The server's counter has gone back, as after a restore: what the device holds is no longer its history. */
+  function startOver() {
+    knownRev = 0;
+    early.clear();
+    slot.set(EMPTY_TIMELINE, []);
+  }
+
+  /** A page read at an older number may lack changes that went by while it travelled, so they are fetched again. */
+  function rewindTo(rev: number) {
+    const timeline = slot.get();
+    if (timeline.cursor === null || rev >= timeline.cursor) return;
+    slot.set({ ...timeline, cursor: rev }, []);
+    void catchUp();
+  }
+
+  async function fetchOlder() {
+    const { fromSeq } = slot.get();
+    if (fromSeq === 0) return;
+    const page = await fetchPage(core, groupId, { before: fromSeq });
+    if (slot.get().fromSeq !== fromSeq) return;
+    store(withOlderPage(slot.get(), page), []);
+    rewindTo(page.rev);
+  }
+
+  return {
+    rewindTo,
+    stop: () => void (stopped = true),
+
+    receive(message: Message) {
+      early.add(message.rev);
+      knownRev = Math.max(knownRev, message.rev);
+      store(absorb(slot.get(), [message]), [message]);
+      if (isBehind() && !gap.pending) gap.set(GAP_PATIENCE_MS, () => void catchUp());
+    },
+
+    /** With the server's counter. Settles once the timeline has caught up, or has failed to. */
+    compare(serverRev: number) {
+      // A lower number is mostly just older news. Asking for the higher one shows whether it is more than that.
+      const cursor = slot.get().cursor ?? 0;
+      knownRev = Math.max(knownRev, serverRev, cursor);
+      rewindTo(serverRev);
+      return catchUp();
+    },
+
+    loadOlder: () => (loadingOlder ??= fetchOlder().finally(() => (loadingOlder = undefined))),
+  };
+}

@@ -1,0 +1,103 @@
+import { CHAT_LIMITS, createAlarm, type GroupId, groupIdSchema, type Message, messageSchema } from "@pushtalk/protocol";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { Core } from "../core";
+import type { Groups } from "../groups/groups";
+import { createSignal } from "../signal";
+import { createGroupSync, type GroupSync } from "./group-sync";
+import { EMPTY_TIMELINE, keepNewest, type Timeline } from "./timeline";
+
+const savedSchema = z.object({
+  groupId: groupIdSchema,
+  timeline: z.object({
+    messages: z.array(messageSchema),
+    fromSeq: z.int(),
+    toSeq: z.null(),
+    cursor: z.int().nullable(),
+  }),
+});
+
+const SAVE_PAUSE_MS = 200;
+/** Shared by all groups. Devices allow about 5 MB, and the outbox must always fit beside it. */
+const CACHE_CHARACTERS = 3_500_000;
+/** How many messages stay in memory for a group that is not on screen. */
+const IDLE_MESSAGES = 2 * CHAT_LIMITS.cachedPerGroup;
+
+export type History = Awaited<ReturnType<typeof openHistory>>;
+
+/** The timelines of all the user's groups, kept in step with the server and cached for offline reading. */
+export async function openHistory(core: Core, groups: Groups) {
+  const { shelf, connection, clock } = core;
+  const saved = await shelf.readFolder("messages/", savedSchema);
+  const store = createStore<Partial<Record<GroupId, Timeline>>>(() =>
+    Object.fromEntries(saved.map(({ groupId, timeline }) => [groupId, timeline])),
+  );
+  const changed = createSignal<[GroupId, readonly Message[]]>();
+  const syncs = new Map<GroupId, GroupSync>();
+  const unsaved = new Set<GroupId>();
+  const saving = createAlarm(clock);
+  let onScreen: GroupId | undefined;
+
+  const timelineOf = (groupId: GroupId) => store.getState()[groupId] ?? EMPTY_TIMELINE;
+
+  function save() {
+    const budget = CACHE_CHARACTERS / groups.store.getState().list.length;
+    for (const groupId of unsaved) {
+      let timeline = keepNewest(timelineOf(groupId), CHAT_LIMITS.cachedPerGroup);
+      while (timeline.messages.length > 1 && JSON.stringify(timeline).length > budget) {
+        timeline = keepNewest(timeline, Math.floor(timeline.messages.length * 0.8));
+      }
+      shelf.cache(`messages/${groupId}`, { groupId, timeline });
+    }
+    unsaved.clear();
+  }
+
+  function set(groupId: GroupId, timeline: Timeline, changes: readonly Message[]) {
+    if (!groups.find(groupId)) return;
+    store.setState({ [groupId]: groupId === onScreen ? timeline : keepNewest(timeline, IDLE_MESSAGES) });
+    unsaved.add(groupId);
+    if (!saving.pending) saving.set(SAVE_PAUSE_MS, save);
+    if (changes.length > 0) changed.fire(groupId, changes);
+  }
+
+  function syncOf(groupId: GroupId) {
+    const slot = { get: () => timelineOf(groupId), set: set.bind(undefined, groupId) };
+    const sync = syncs.get(groupId) ?? createGroupSync(core, groupId, slot);
+    syncs.set(groupId, sync);
+    return sync;
+  }
+
+  function receive(message: Message) {
+    if (groups.find(message.groupId)) syncOf(message.groupId).receive(message);
+    else void groups.refresh();
+  }
+
+  connection.on("msg", receive);
+  groups.onFetched((fetched) => {
+    for (const group of fetched) void syncOf(group.id).compare(group.rev);
+  });
+  groups.onGone((groupId) => {
+    syncs.get(groupId)?.stop();
+    syncs.delete(groupId);
+    unsaved.delete(groupId);
+    store.setState({ [groupId]: undefined });
+    void shelf.remove(`messages/${groupId}`);
+  });
+
+  return {
+    store,
+    timelineOf,
+    receive,
+    save,
+    onChanged: changed.listen,
+
+    /** The group whose chat is on screen keeps all the pages that were loaded. */
+    setOnScreen: (groupId: GroupId | undefined) => void (onScreen = groupId),
+
+    /** Adds the 50 messages before the oldest one held, or throws a `Refusal`. */
+    loadOlder(groupId: GroupId) {
+      onScreen = groupId;
+      return syncOf(groupId).loadOlder();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { GroupId } from "@pushtalk/protocol";
+import type { Core } from "../core";
+import type { Groups } from "../groups/groups";
+import type { History } from "./history";
+
+/** Keeps the read position the same on all of a user's devices. Returns the action that marks a group as read. */
+export function followReading({ connection }: Core, groups: Groups, history: History) {
+  connection.on("msg.read", ({ groupId, readSeq }) => groups.advanceReading(groupId, readSeq));
+
+  // What was read offline reaches the server here.
+  groups.onFetched((fetched) => {
+    for (const { id: groupId, readSeq: serverSeq } of fetched) {
+      const seq = groups.find(groupId)?.readSeq ?? 0;
+      if (seq > serverSeq) connection.send("msg.read", { groupId, seq });
+    }
+  });
+
+  return function markRead(groupId: GroupId) {
+    const { messages, cursor } = history.timelineOf(groupId);
+    // Not past the cursor: a gap there may still fill with something unseen.
+    const seq = Math.min(messages.at(-1)?.seq ?? 0, cursor ?? 0);
+    if (seq <= (groups.find(groupId)?.readSeq ?? Infinity)) return;
+    groups.advanceReading(groupId, seq);
+    connection.send("msg.read", { groupId, seq });
+  };
+}

@@ -1,0 +1,105 @@
+import {
+  createTurns,
+  type Credentials,
+  credentialsSchema,
+  parseOrRefuse,
+  type Registration,
+  registrationSchema,
+  type SignedIn,
+  stoppableClock,
+} from "@pushtalk/protocol";
+import { createStore } from "zustand/vanilla";
+import { type Account, openAccount } from "./account";
+import { bodyOf, createApi } from "./connection/api";
+import type { Ports } from "./ports";
+import { createLoginKeeper, type SavedLogin } from "./session/saved-login";
+
+export type Session =
+  | { phase: "starting" }
+  /** `revoked` means that the server ended the login, not the user. */
+  | { phase: "signedOut"; revoked: boolean }
+  | { phase: "signedIn"; account: Account; serverUrl: string; logOut(): Promise<void> };
+
+export type Client = ReturnType<typeof createClient>;
+
+/** The whole app without its screens. Actions that need the server throw a `Refusal` when they fail. */
+export function createClient(ports: Ports) {
+  const session = createStore<Session>(() => ({ phase: "starting" }));
+  const app = createStore(() => ({ visible: true }));
+  const clock = stoppableClock(ports.clock);
+  const keeper = createLoginKeeper(ports.secrets, clock);
+  const inTurn = createTurns<"session">();
+
+  function currentAccount() {
+    const current = session.getState();
+    return current.phase === "signedIn" ? current.account : undefined;
+  }
+
+  const endPastLogins = () =>
+    void keeper.endOnServer().catch((error: unknown) => ports.reportFailure("storage", error));
+
+  async function enter(login: SavedLogin, justRegistered = false) {
+    const leave = (revoked: boolean) =>
+      inTurn("session", async () => {
+        if (currentAccount() !== account) return;
+        session.setState({ phase: "signedOut", revoked }, true);
+        await Promise.all([account.erase(), keeper.end(login)]);
+        endPastLogins();
+      });
+    const account: Account = await openAccount({
+      ports,
+      app,
+      login,
+      justRegistered,
+      onRevoked: () => void leave(true),
+    });
+    session.setState({ phase: "signedIn", account, serverUrl: login.serverUrl, logOut: () => leave(false) }, true);
+  }
+
+  const signIn = (serverUrl: string, signedIn: SignedIn, justRegistered = false) =>
+    inTurn("session", async () => {
+      const login = { serverUrl, ...signedIn };
+      await keeper.save(login);
+      currentAccount()?.close();
+      await enter(login, justRegistered);
+    });
+
+  return {
+    session,
+
+    /** Opens the saved login, if there is one. */
+    start: () =>
+      inTurn("session", async () => {
+        endPastLogins();
+        const login = await keeper.read().catch((error: unknown) => ports.reportFailure("storage", error));
+        if (login) await enter(login);
+        else session.setState({ phase: "signedOut", revoked: false }, true);
+      }),
+
+    async register(serverUrl: string, form: Registration) {
+      const json = parseOrRefuse(registrationSchema, form);
+      await signIn(serverUrl, await bodyOf(createApi(serverUrl, clock).auth.register.$post({ json })), true);
+    },
+
+    async logIn(serverUrl: string, form: Credentials) {
+      const json = parseOrRefuse(credentialsSchema, form);
+      await signIn(serverUrl, await bodyOf(createApi(serverUrl, clock).auth.login.$post({ json })));
+    },
+
+    /** Whether the app is on screen. */
+    setVisible(visible: boolean) {
+      if (visible !== app.getState().visible) app.setState({ visible });
+    },
+
+    networkChanged() {
+      currentAccount()?.connection.check();
+      endPastLogins();
+    },
+
+    /** Stops all work, and keeps what is stored. */
+    close() {
+      currentAccount()?.close();
+      clock.stop();
+    },
+  };
+}

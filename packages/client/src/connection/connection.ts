@@ -1,0 +1,148 @@
+import {
+  type ClientEvent,
+  type Clock,
+  createAlarm,
+  type EventInput,
+  type GroupId,
+  type Refusal,
+  type ServerEvents,
+} from "@pushtalk/protocol";
+import { createStore } from "zustand/vanilla";
+import { createSignal } from "../signal";
+import { unreachable } from "./api";
+import { backoffMs } from "./backoff";
+import { type Link, openLink } from "./link";
+import { createServerTime } from "./server-time";
+
+/** `connecting` is a first try, `offline` comes after a failure, and `closed` means that no socket is wanted. */
+export type ConnectionStatus = "closed" | "connecting" | "online" | "offline";
+
+const LONGEST_PAUSE_MS = 8_000;
+const HURRIED_PAUSE_MS = 300;
+const FIRST_OPEN_WITHIN_MS = 2_000;
+const LONGEST_OPEN_WITHIN_MS = 15_000;
+const SIGN_OF_LIFE_MS = 1_200;
+const CLOCK_CHECK_MS = 5 * 60_000;
+
+export type Connection = ReturnType<typeof createConnection>;
+
+/** Keeps one socket open for the active group, and never gives up. */
+export function createConnection(clock: Clock, serverUrl: string, token: string) {
+  const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "closed" }));
+  const serverTime = createServerTime(clock);
+  const events = createSignal<[event: string, payload: unknown]>();
+  const opened = createSignal();
+  const refused = createSignal<[Refusal]>();
+  const retry = createAlarm(clock);
+  const hurrying = new Set<object>();
+  let link: Link | undefined;
+  let groupId: GroupId | undefined;
+  let failures = 0;
+  /** Attempts that ran out of time: the next one gets longer, in case the network is only slow. */
+  let timeouts = 0;
+
+  const onlineLink = () => (store.getState().status === "online" ? link : undefined);
+
+  function request<Event extends ClientEvent>(event: Event, payload: EventInput<Event>) {
+    return onlineLink()?.request(event, payload) ?? Promise.reject(unreachable());
+  }
+
+  function checkClock() {
+    const askedAt = clock.elapsed();
+    request("time", null).then(
+      ({ serverNow }) => serverTime.measure(serverNow, askedAt),
+      () => {},
+    );
+  }
+
+  function attempt() {
+    retry.clear();
+    link?.close();
+    const openWithinMs = Math.min(
+      FIRST_OPEN_WITHIN_MS * 2 ** timeouts + 5 * serverTime.roundTripMs(),
+      LONGEST_OPEN_WITHIN_MS,
+    );
+    const startedAt = clock.elapsed();
+    link = openLink(clock, {
+      serverUrl,
+      auth: { token, groupId },
+      openWithinMs,
+      onEvent: events.fire,
+      onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && checkClock(),
+      onOpen() {
+        failures = timeouts = 0;
+        store.setState({ status: "online" });
+        checkClock();
+        opened.fire();
+      },
+      onDead(why) {
+        if (!onlineLink() && clock.elapsed() - startedAt > openWithinMs * 0.9) timeouts++;
+        link = undefined;
+        retry.set(backoffMs(failures++, hurrying.size > 0 ? HURRIED_PAUSE_MS : LONGEST_PAUSE_MS), attempt);
+        store.setState({ status: "offline" });
+        if (!why.worthRetrying) refused.fire(why);
+      },
+    });
+  }
+
+  function expectAnswer() {
+    onlineLink()?.expectSignOfLife(SIGN_OF_LIFE_MS + 2 * serverTime.roundTripMs());
+  }
+
+  return {
+    store,
+    serverTime,
+    request,
+    isOnline: () => onlineLink() !== undefined,
+    onOpen: opened.listen,
+    /** The server turned the handshake down for a reason that trying again will not mend. */
+    onRefused: refused.listen,
+
+    on<Event extends keyof ServerEvents>(wanted: Event, listener: ServerEvents[Event]) {
+      events.listen((event, payload) => event === wanted && (listener as (payload: unknown) => void)(payload));
+    },
+
+    /** Runs whenever events may have been missed. */
+    onCatchUp(listener: () => void) {
+      opened.listen(listener);
+      events.listen((event) => event === "resync" && listener());
+    },
+
+    /** Dropped while offline. */
+    send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => onlineLink()?.send(event, payload),
+
+    /** Call after a request that is answered at once: silence then means a half-dead socket, which is replaced. */
+    expectAnswer,
+
+    /** After a change of network or a wake-up: tests the socket, or tries for one without waiting. */
+    check() {
+      if (store.getState().status === "closed") return;
+      failures = 0;
+      if (!onlineLink()) return attempt();
+      checkClock();
+      expectAnswer();
+    },
+
+    /** Retries quickly until the returned function is called. */
+    hurry() {
+      const reason = {};
+      hurrying.add(reason);
+      return () => void hurrying.delete(reason);
+    },
+
+    openFor(activeGroupId: GroupId | undefined) {
+      const { status } = store.getState();
+      if (status !== "closed" && activeGroupId === groupId) return;
+      groupId = activeGroupId;
+      store.setState({ status: status === "offline" ? status : "connecting" });
+      attempt();
+    },
+
+    close() {
+      retry.clear();
+      store.setState({ status: "closed" });
+      link?.close();
+      link = undefined;
+    },
+  };
+}

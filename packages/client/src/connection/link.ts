@@ -1,0 +1,110 @@
+import {
+  type Acknowledgement,
+  type ClientEvent,
+  type Clock,
+  createAlarm,
+  errorDetailSchema,
+  type EventInput,
+  type EventReply,
+  type GroupId,
+  HEARTBEAT,
+  Refusal,
+} from "@pushtalk/protocol";
+import { Manager } from "socket.io-client";
+import { unreachable } from "./api";
+
+interface LinkOptions {
+  serverUrl: string;
+  auth: { token: string; groupId: GroupId | undefined };
+  openWithinMs: number;
+  onOpen(): void;
+  onEvent(event: string, payload: unknown): void;
+  onHeartbeat(): void;
+  /** Called once, unless the link is closed from here. */
+  onDead(why: Refusal): void;
+}
+
+const ANSWER_PATIENCE_MS = 20_000;
+
+export type Link = ReturnType<typeof openLink>;
+
+/**
+ * One attempt at a socket. It never reconnects and never buffers, and after its end it calls nothing back,
+ * so an old link cannot disturb a new one. Its timers are the clock port's, which run with the screen off.
+ */
+export function openLink(clock: Clock, options: LinkOptions) {
+  const manager = new Manager(options.serverUrl, {
+    transports: ["websocket"],
+    reconnection: false,
+    autoConnect: false,
+  });
+  const socket = manager.socket("/", { auth: options.auth });
+  const silence = createAlarm(clock);
+  const suspicion = createAlarm(clock);
+  const unanswered = new Set<() => void>();
+  let over = false;
+
+  function close() {
+    over = true;
+    silence.clear();
+    suspicion.clear();
+    socket.offAny().off().disconnect();
+    for (const fail of unanswered) fail();
+  }
+
+  function die(why = unreachable()) {
+    if (over) return;
+    close();
+    options.onDead(why);
+  }
+
+  function heardFromServer() {
+    suspicion.clear();
+    silence.set(HEARTBEAT.intervalMs + HEARTBEAT.timeoutMs, die);
+  }
+
+  socket.on("connect", () => {
+    heardFromServer();
+    options.onOpen();
+  });
+  socket.on("connect_error", (error) => {
+    const detail = errorDetailSchema.safeParse("data" in error && error.data);
+    die(detail.success ? Refusal.from(detail.data) : undefined);
+  });
+  socket.on("disconnect", () => die());
+  socket.onAny((event: string, payload: unknown) => options.onEvent(event, payload));
+  manager.on("packet", () => suspicion.clear());
+  manager.on("ping", () => {
+    if (over) return;
+    heardFromServer();
+    options.onHeartbeat();
+  });
+  silence.set(options.openWithinMs, die);
+  socket.connect();
+
+  return {
+    close,
+
+    send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) =>
+      void socket.emit<string>(event, payload),
+
+    request: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) =>
+      new Promise<EventReply<Event>>((resolve, reject) => {
+        const fail = () => settle({ ok: false, error: unreachable().detail });
+        const cancel = clock.after(ANSWER_PATIENCE_MS, fail);
+        function settle(reply: Acknowledgement<object>) {
+          cancel();
+          unanswered.delete(fail);
+          if (reply.ok) resolve(reply as unknown as EventReply<Event>);
+          else reject(Refusal.from(reply.error));
+        }
+        unanswered.add(fail);
+        socket.emit<string>(event, payload, settle);
+      }),
+
+    /** Gives the link up unless something arrives in time. */
+    expectSignOfLife(withinMs: number) {
+      if (!suspicion.pending) suspicion.set(withinMs, die);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { Clock, UserId } from "@pushtalk/protocol";
+import type { StoreApi } from "zustand/vanilla";
+import type { Api } from "./connection/api";
+import type { Connection } from "./connection/connection";
+import type { Ports } from "./ports";
+import type { Shelf } from "./shelf";
+
+export type AppStore = StoreApi<{ visible: boolean }>;
+
+/** What each feature of a signed-in account stands on. */
+export interface Core {
+  ports: Ports;
+  userId: UserId;
+  /** Its timers die with the account. */
+  clock: Clock;
+  api: Api;
+  connection: Connection;
+  shelf: Shelf;
+  app: AppStore;
+}

@@ -1,0 +1,115 @@
+import {
+  type Group,
+  groupCodeSchema,
+  type GroupId,
+  groupIdSchema,
+  groupSchema,
+  type NewGroup,
+  newGroupSchema,
+  parseOrRefuse,
+} from "@pushtalk/protocol";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import { bodyOf } from "../connection/api";
+import { syncJob } from "../connection/sync-job";
+import type { Core } from "../core";
+import { createSignal } from "../signal";
+
+const savedSchema = z.object({ list: z.array(groupSchema), activeId: groupIdSchema.optional() });
+
+export interface GroupsState {
+  list: Group[];
+  /** Whether the list has ever come from the server. */
+  loaded: boolean;
+  /** The group whose voice, presence and map the device follows. */
+  activeId: GroupId | undefined;
+}
+
+export const activeGroupOf = ({ list, activeId }: GroupsState) => list.find((group) => group.id === activeId);
+
+export type Groups = Awaited<ReturnType<typeof openGroups>>;
+
+export async function openGroups(core: Core) {
+  const { api, shelf, connection } = core;
+  const saved = await shelf.read("groups", savedSchema);
+  const store = createStore<GroupsState>(() => ({
+    list: saved?.list ?? [],
+    activeId: saved?.activeId,
+    loaded: !!saved,
+  }));
+  const fetched = createSignal<[Group[]]>();
+  const gone = createSignal<[GroupId]>();
+  /** Counts this device's own changes, so that a list fetched before one cannot undo it. */
+  let ownChanges = 0;
+
+  const find = (id: GroupId) => store.getState().list.find((group) => group.id === id);
+
+  function show(list: Group[], wantedId = store.getState().activeId) {
+    const before = store.getState().list;
+    const activeId = (list.find((group) => group.id === wantedId) ?? list[0])?.id;
+    store.setState({ list, activeId, loaded: true });
+    shelf.cache("groups", { list, activeId });
+    for (const { id } of before) if (!find(id)) gone.fire(id);
+  }
+
+  const withChange = (id: GroupId, change: Partial<Group>) =>
+    store.getState().list.map((group) => (group.id === id ? { ...group, ...change } : group));
+
+  /** The device may have read further than the server knows yet. */
+  const withOwnReading = (group: Group) => ({
+    ...group,
+    readSeq: Math.max(group.readSeq, find(group.id)?.readSeq ?? 0),
+  });
+
+  const refresh = syncJob(core, async () => {
+    const changesBefore = ownChanges;
+    const { groups } = await bodyOf(api.groups.$get());
+    if (ownChanges !== changesBefore) return void refresh();
+    show(groups.map(withOwnReading));
+    fetched.fire(groups);
+  });
+
+  function adopt(group: Group, activeId?: GroupId) {
+    ownChanges++;
+    show(find(group.id) ? withChange(group.id, withOwnReading(group)) : [...store.getState().list, group], activeId);
+    fetched.fire([group]);
+    return group;
+  }
+
+  connection.onCatchUp(() => void refresh());
+  connection.onRefused((refusal) => refusal.code === "not_found" && void refresh());
+  connection.on("group.changed", () => void refresh());
+  connection.on("group.online", ({ groupId, onlineCount }) =>
+    store.setState({ list: withChange(groupId, { onlineCount }) }),
+  );
+
+  return {
+    store,
+    find,
+    active: () => activeGroupOf(store.getState()),
+    refresh,
+    /** With groups just as the server sent them. */
+    onFetched: fetched.listen,
+    /** The user is no longer in it. */
+    onGone: gone.listen,
+
+    activate: (id: GroupId) => show(store.getState().list, id),
+
+    advanceReading(id: GroupId, readSeq: number) {
+      if (readSeq > (find(id)?.readSeq ?? Infinity)) show(withChange(id, { readSeq }));
+    },
+
+    /** The new group becomes the active one. */
+    async create(form: NewGroup) {
+      const group = await bodyOf(api.groups.$post({ json: parseOrRefuse(newGroupSchema, form) }));
+      return adopt(group, group.id);
+    },
+
+    /** The joined group becomes the active one. */
+    async join(code: string) {
+      const json = parseOrRefuse(z.object({ code: groupCodeSchema }), { code });
+      const group = await bodyOf(api.groups.join.$post({ json }));
+      return adopt(group, group.id);
+    },
+  };
+}

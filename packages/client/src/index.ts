@@ -1,0 +1,11 @@
+export type { Account } from "./account";
+export { type Draft, type OutboxEntry, StorageFullError } from "./chat/outbox";
+export { EMPTY_TIMELINE, isUnread, lastMessageOf, type Stretch, type Timeline, unreadCountOf } from "./chat/timeline";
+export { type Client, createClient, type Session } from "./client";
+export type { ConnectionStatus } from "./connection/connection";
+export { activeGroupOf, type GroupsState } from "./groups/groups";
+export type * from "./ports";
+export type { TalkNotice } from "./talk/notice";
+export type { ReceiverState } from "./talk/receiver";
+export type { Transmission } from "./talk/transmitter";
+export type { TalkKind } from "./talk/uplink";

@@ -1,0 +1,73 @@
+import type { Clock } from "@pushtalk/protocol";
+
+export interface KeyValueStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Storage extends KeyValueStore {
+  keys(): Promise<readonly string[]>;
+}
+
+export type Permission = "granted" | "denied" | "undetermined";
+
+export interface Capture {
+  /** Settles once the last samples have been handed over and the microphone is off. */
+  close(): Promise<void>;
+}
+
+/** All audio is 48 kHz mono. */
+export interface Microphone {
+  permission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
+  /** Settles once sound is being captured. `onLost` means a call or an unplugging has taken the microphone. */
+  open(listener: { onSamples(samples: Float32Array): void; onLost(): void }): Promise<Capture>;
+}
+
+export interface Speaker {
+  /** The output's own clock, in ms. It stands still while nothing can play. */
+  positionMs(): number;
+  /** Sounds that overlap are mixed. */
+  play(samples: Float32Array, atMs: number): void;
+  /** Drops everything that is playing or waiting. */
+  silence(): void;
+  /** Calls back at once and on each change. Sound is blocked during a call, and in a browser until the first touch. */
+  watchBlocked(listener: (blocked: boolean) => void): () => void;
+}
+
+export interface Encoder {
+  reset(bitrateBps: number): void;
+  encode(frame: Float32Array): Uint8Array;
+}
+
+export interface Decoder {
+  reset(): void;
+  /** Throws on a frame that it cannot decode. */
+  decode(frame: Uint8Array): Float32Array;
+  conceal(): Float32Array;
+}
+
+export type Cue = "go_ahead" | "busy" | "time_low" | "ended" | "link_lost" | "channel_free" | "unheard" | "emergency";
+
+export interface AudioPorts {
+  microphone: Microphone;
+  speaker: Speaker;
+  codec: { openEncoder(): Promise<Encoder>; openDecoder(): Promise<Decoder> };
+  vibrate(cue: Cue): void;
+  /** Room for recorded talks, apart from `storage` so that they can never crowd out the outbox. */
+  recordings: Storage;
+}
+
+export type FailedJob = "sync" | "audio" | "storage";
+
+/** Everything that the client needs from a device. */
+export interface Ports {
+  clock: Clock;
+  newUuid(): string;
+  storage: Storage;
+  /** For login tokens. */
+  secrets: KeyValueStore;
+  audio: AudioPorts;
+  reportFailure(job: FailedJob, error: unknown): void;
+}

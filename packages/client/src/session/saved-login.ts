@@ -1,0 +1,49 @@
+import { type Clock, createAlarm, createTurns, userSchema } from "@pushtalk/protocol";
+import { z } from "zod";
+import { createApi, isWorthRetrying } from "../connection/api";
+import { backoffMs } from "../connection/backoff";
+import type { KeyValueStore } from "../ports";
+
+const loginSchema = z.object({ serverUrl: z.string(), token: z.string(), user: userSchema });
+const unendedSchema = z.array(loginSchema.omit({ user: true }));
+
+export type SavedLogin = z.infer<typeof loginSchema>;
+
+const LONGEST_PAUSE_MS = 5 * 60_000;
+
+/** The device's login, and tokens of past ones that the server has yet to be told about. */
+export function createLoginKeeper(secrets: KeyValueStore, clock: Clock) {
+  const inTurn = createTurns<"unended">();
+  const retry = createAlarm(clock);
+  let failures = 0;
+
+  const read = async <Schema extends z.ZodType>(key: string, schema: Schema) =>
+    schema.safeParse(JSON.parse((await secrets.get(key)) ?? "null")).data;
+
+  const changeUnended = (change: (logins: z.infer<typeof unendedSchema>) => z.infer<typeof unendedSchema>) =>
+    inTurn("unended", async () => {
+      const logins = change((await read("unended", unendedSchema)) ?? []);
+      await (logins.length > 0 ? secrets.set("unended", JSON.stringify(logins)) : secrets.remove("unended"));
+    });
+
+  async function endOnServer() {
+    for (const { serverUrl, token } of (await read("unended", unendedSchema)) ?? []) {
+      const api = createApi(serverUrl, clock, { token, onRevoked() {} });
+      const failed = await api.auth.logout.$post().then(() => false, isWorthRetrying);
+      if (failed) retry.set(backoffMs(failures++, LONGEST_PAUSE_MS), () => void endOnServer());
+      else await changeUnended((logins) => logins.filter((login) => login.token !== token));
+    }
+  }
+
+  return {
+    read: () => read("login", loginSchema),
+    save: (login: SavedLogin) => secrets.set("login", JSON.stringify(login)),
+    endOnServer,
+
+    /** Works offline: the server is told when it can be reached. */
+    async end({ serverUrl, token }: SavedLogin) {
+      await changeUnended((logins) => [...logins, { serverUrl, token }]);
+      if ((await read("login", loginSchema))?.token === token) await secrets.remove("login");
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { createTurns } from "@pushtalk/protocol";
+import type { z } from "zod";
+import type { Ports, Storage } from "./ports";
+
+export type Shelf = ReturnType<typeof createShelf>;
+
+/** One account's part of a storage, as JSON. Writes to a key keep their order. */
+export function createShelf(storage: Storage, prefix: string, reportFailure: Ports["reportFailure"]) {
+  const inTurn = createTurns<string>();
+  const touched = new Set<string>();
+  let wiped = false;
+
+  const report = (error: unknown) => reportFailure("storage", error);
+
+  /** Undefined if it is missing or unreadable. */
+  async function read<Schema extends z.ZodType>(name: string, schema: Schema): Promise<z.output<Schema> | undefined> {
+    try {
+      const text = await inTurn(name, () => storage.get(prefix + name));
+      return text === null ? undefined : schema.parse(JSON.parse(text));
+    } catch (error) {
+      report(error);
+      return undefined;
+    }
+  }
+
+  async function names(folder: string) {
+    const keys = await storage.keys();
+    return keys.filter((key) => key.startsWith(prefix + folder)).map((key) => key.slice(prefix.length));
+  }
+
+  /** Rejects if the device cannot store it. */
+  async function write(name: string, value: unknown) {
+    if (wiped) return;
+    touched.add(name);
+    await inTurn(name, () => storage.set(prefix + name, JSON.stringify(value)));
+  }
+
+  function remove(name: string) {
+    touched.delete(name);
+    return inTurn(name, () => storage.remove(prefix + name)).catch(report);
+  }
+
+  return {
+    read,
+    write,
+    remove,
+    names,
+
+    async readFolder<Schema extends z.ZodType>(folder: string, schema: Schema) {
+      const values = await Promise.all((await names(folder)).map((name) => read(name, schema)));
+      return values.filter((value) => value !== undefined) as z.output<Schema>[];
+    },
+
+    /** For what can be fetched again: a failure is only reported. */
+    cache: (name: string, value: unknown) => void write(name, value).catch(report),
+
+    async wipe() {
+      wiped = true;
+      await Promise.all([...new Set([...touched, ...(await names(""))])].map(remove));
+    },
+  };
+}

@@ -1,0 +1,193 @@
+import {
+  type AudioPacket,
+  createAlarm,
+  FRAME_MS,
+  type RelayedPacket,
+  type SessionId,
+  type Talk,
+  TALK_LIMITS,
+  type TalkEnding,
+  toIsoTime,
+  unpackFrames,
+} from "@pushtalk/protocol";
+import { createStore } from "zustand/vanilla";
+import type { Core } from "../core";
+import type { Groups } from "../groups/groups";
+import type { Decoder } from "../ports";
+import { createSignal } from "../signal";
+import { createJitterMeter } from "./jitter";
+import type { Output } from "./output";
+import { type Playout, startPlayout } from "./playout";
+import { startReplay } from "./replay";
+
+export interface ReceiverState {
+  /** Who has the floor, as far as this device knows. */
+  live: Talk | null;
+  /** What the speaker is playing. It may be the tail of a talk that is over. */
+  audible: Talk | null;
+  replayingId: SessionId | null;
+  muted: boolean;
+  /** The device will not play sound now. */
+  blocked: boolean;
+}
+
+/** What this device got of one talk. */
+export interface Reception {
+  talk: Talk;
+  packets: AudioPacket[];
+  receivedMs: number;
+  playedMs: number;
+}
+
+/** Audio that reaches this device later than this is old: it is kept for replay, and does not play by itself. */
+const STALE_MS = 800;
+const SILENCE_GRACE_MS = 500;
+
+export type Receiver = ReturnType<typeof createReceiver>;
+
+/** The listening side: follows the floor, and plays what is live. */
+export function createReceiver(core: Core, groups: Groups, output: Output, decoder: Decoder) {
+  const { connection, clock, userId } = core;
+  const store = createStore<ReceiverState>(() => ({
+    live: null,
+    audible: null,
+    replayingId: null,
+    muted: false,
+    blocked: false,
+  }));
+  const counts = { decodedFrames: 0, concealedFrames: 0 };
+  const parts = { clock, output, decoder, counts, jitter: createJitterMeter(connection.serverTime.roundTripMs) };
+  const received = createSignal<[Reception]>();
+  const silence = createAlarm(clock);
+  let current: (Reception & { nextSeq: number; playout?: Playout }) | undefined;
+
+  // Only a new value may notify, or every packet would render the screen.
+  function set<Key extends keyof ReceiverState>(key: Key, value: ReceiverState[Key]) {
+    if (store.getState()[key] !== value) store.setState({ [key]: value });
+  }
+
+  const clearAudible = (talk: Talk) => store.getState().audible?.id === talk.id && set("audible", null);
+
+  function hush() {
+    current?.playout?.stop();
+    if (current) current.playout = undefined;
+    output.flush();
+    set("audible", null);
+  }
+
+  function stopReplay() {
+    if (store.getState().replayingId) output.flush();
+  }
+
+  function watchForSilence(talk: Talk) {
+    silence.set(TALK_LIMITS[talk.mode].silenceMs + SILENCE_GRACE_MS, () => {
+      set("live", null);
+      clearAudible(talk);
+      connection.check();
+    });
+  }
+
+  function closeCurrent(ending?: TalkEnding) {
+    const reception = current;
+    if (!reception) return;
+    current = undefined;
+    silence.clear();
+    reception.playout?.stop();
+    if (ending?.sessionId === reception.talk.id) {
+      reception.talk = {
+        ...reception.talk,
+        durationMs: ending.durationMs,
+        endedAt: toIsoTime(connection.serverTime.now()),
+      };
+    }
+    if (!reception.playout) return received.fire(reception);
+    output.afterQueued(() => {
+      clearAudible(reception.talk);
+      received.fire(reception);
+    });
+  }
+
+  function follow(talk: Talk | null, ending?: TalkEnding) {
+    if (talk?.id !== current?.talk.id) {
+      closeCurrent(ending);
+      if (talk) current = { talk, packets: [], receivedMs: 0, playedMs: 0, nextSeq: 0 };
+      if (talk?.emergency && talk.speakerId !== userId) {
+        hush();
+        output.cue("emergency");
+      }
+    }
+    set("live", current?.talk ?? null);
+    // A speaker's own devices get no audio, nor does someone who is not listening to a broadcast.
+    if (talk?.mode === "ptt" && talk.speakerId !== userId) watchForSilence(talk);
+  }
+
+  function hear({ sessionId, seq, payload, at }: RelayedPacket) {
+    const reception = current;
+    const frames = unpackFrames(payload);
+    if (reception?.talk.id !== sessionId || seq < reception.nextSeq || !frames) return;
+    const { talk } = reception;
+    const durationMs = frames.length * FRAME_MS;
+    reception.nextSeq = seq + 1;
+    reception.receivedMs += durationMs;
+    if (talk.mode === "ptt") reception.packets.push({ seq, payload });
+    set("live", talk);
+    watchForSilence(talk);
+
+    const { muted, blocked } = store.getState();
+    const stale = connection.serverTime.latenessMs(at) > STALE_MS;
+    if (stale || blocked || (muted && !talk.emergency)) return;
+    stopReplay();
+    if (store.getState().audible !== talk) output.afterQueued((played) => played && set("audible", talk));
+    (reception.playout ??= startPlayout(parts, talk.mode)).play(seq, frames);
+    output.afterQueued((played) => played && (reception.playedMs += durationMs));
+  }
+
+  connection.on("talk.state", ({ session, ended }) => follow(session, ended));
+  connection.on("ptt.frame", hear);
+  connection.store.subscribe(({ status }) => {
+    if (status === "online") return;
+    // The reception stays open, to go on if the talk is still live when the link is back.
+    set("live", null);
+    if (status === "closed") hush();
+  });
+  groups.store.subscribe(({ activeId }, before) => {
+    if (activeId === before.activeId) return;
+    hush();
+    follow(null);
+  });
+
+  return {
+    store,
+    counts,
+    stopReplay,
+    hush,
+    /** Once a talk is over and its tail has played. */
+    onReceived: received.listen,
+
+    setBlocked(blocked: boolean) {
+      set("blocked", blocked);
+      if (blocked) hush();
+    },
+
+    /** Muted talk is still kept, and shows as missed. An emergency sounds anyway. */
+    setMuted(muted: boolean) {
+      set("muted", muted);
+      const { audible, live, replayingId } = store.getState();
+      if (muted && !replayingId && !(audible ?? live)?.emergency) hush();
+    },
+
+    /** Resolves with whether it played to its end. Live talk comes first: it prevents a replay, or stops it. */
+    async replay(sessionId: SessionId, packets: readonly AudioPacket[]) {
+      stopReplay();
+      const { audible, blocked } = store.getState();
+      if (audible || blocked || current?.playout) return false;
+      set("replayingId", sessionId);
+      return new Promise<boolean>((resolve) =>
+        startReplay(output, decoder, packets, (played) => {
+          set("replayingId", null);
+          resolve(played);
+        }),
+      );
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { SAMPLE_RATE } from "@pushtalk/protocol";
+
+export const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
+
+export const durationOf = (samples: Float32Array) => samples.length / SAMPLES_PER_MS;
+
+export function joinSamples(parts: readonly Float32Array[]) {
+  const joined = new Float32Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    joined.set(part, offset);
+    offset += part.length;
+  }
+  return joined;
+}
+
+/** Every fourth sample is enough for speech. */
+export function loudnessOf(samples: Float32Array) {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index += 4) energy += (samples[index] ?? 0) ** 2;
+  return Math.sqrt((4 * energy) / Math.max(samples.length, 1));
+}
+
+const METER_RANGE_DB = 50;
+
+/** From 0 to 1, on a scale that moves as the ear does. */
+export const meterLevelOf = (samples: Float32Array) =>
+  Math.min(1, Math.max(0, 1.2 + (20 * Math.log10(loudnessOf(samples))) / METER_RANGE_DB));
