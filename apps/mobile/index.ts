@@ -1,5 +1,5 @@
 // Expo comes first: it installs the globals that the WebAssembly codec expects.
 import { registerRootComponent } from "expo";
-import { App } from "@/App";
+import { Root } from "@/Root";
 
-registerRootComponent(App);
+registerRootComponent(Root);

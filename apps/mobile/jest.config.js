@@ -11,7 +11,8 @@ const untranspiled = [
 ];
 
 const project = (platform) => {
-  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  // Jest takes these two only at the root.
+  const { watchPlugins: _watch, passWithNoTests: _pass, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],

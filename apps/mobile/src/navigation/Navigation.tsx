@@ -1,20 +1,63 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useColors, useScheme } from "@/ui";
+import { SignedInContext, useSession, useUser } from "@/client";
+import { LoginScreen } from "@/features/accounts/LoginScreen";
+import { RegisterScreen } from "@/features/accounts/RegisterScreen";
+import { VerifyEmailScreen } from "@/features/accounts/VerifyEmailScreen";
+import { ConnectionBar } from "@/features/connection/ConnectionBar";
+import { CreateGroupScreen } from "@/features/groups/CreateGroupScreen";
+import { JoinGroupScreen } from "@/features/groups/JoinGroupScreen";
+import { chooseLanguage } from "@/i18n/language";
+import { Loading, UnderHeader, useColors, useScheme } from "@/ui";
 import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** Every screen draws its own header. */
+const screenOptions = { headerShown: false };
+
 export function Navigation() {
   const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const session = useSession();
+
+  if (session.phase === "starting") return <Loading />;
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ formatter: () => t("common.appName") }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-      </Stack.Navigator>
+    // The key drops one user's screens, and all that they hold, when that user leaves.
+    <NavigationContainer
+      key={session.phase === "signedIn" ? session.account.userId : session.phase}
+      theme={theme}
+      documentTitle={{ formatter: () => t("common.appName") }}
+    >
+      {session.phase === "signedIn" ? (
+        <SignedInContext value={session}>
+          <SignedInScreens />
+        </SignedInContext>
+      ) : (
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Login" component={LoginScreen} />
+          <Stack.Screen name="Register" component={RegisterScreen} />
+        </Stack.Navigator>
+      )}
     </NavigationContainer>
+  );
+}
+
+function SignedInScreens() {
+  const { emailVerified, language } = useUser();
+  useEffect(() => chooseLanguage(language), [language]);
+  return (
+    <UnderHeader value={<ConnectionBar />}>
+      <Stack.Navigator screenOptions={screenOptions} initialRouteName={emailVerified ? "Tabs" : "VerifyEmail"}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+        <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
+        <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+      </Stack.Navigator>
+    </UnderHeader>
   );
 }
 

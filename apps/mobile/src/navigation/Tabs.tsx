@@ -1,13 +1,59 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import CircleUserRound from "lucide-react-native/icons/circle-user-round";
+import Map from "lucide-react-native/icons/map";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Mic from "lucide-react-native/icons/mic";
+import Users from "lucide-react-native/icons/users";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useActiveGroup, useGroups } from "@/client";
+import { ProfileScreen } from "@/features/accounts/ProfileScreen";
+import { ChatScreen } from "@/features/chat/ChatScreen";
+import { GroupsScreen } from "@/features/groups/GroupsScreen";
+import { MapScreen } from "@/features/location/MapScreen";
 import { TalkScreen } from "@/features/talk/TalkScreen";
+import { badgeText, Icon, typography, useColors } from "@/ui";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const glyphs = { Groups: Users, Map, Talk: Mic, Chat: MessageCircle, Profile: CircleUserRound };
+const barHeight = 56;
+
 export function Tabs() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const groups = useGroups();
+  const activeId = useActiveGroup()?.id;
+  const unreadHere = groups.find(({ id }) => id === activeId)?.unreadCount ?? 0;
+  const unreadElsewhere = groups.reduce((sum, group) => sum + group.unreadCount, 0) - unreadHere;
+
+  const withUnread = (name: keyof TabRoutes, count: number) =>
+    count === 0
+      ? {}
+      : {
+          tabBarBadge: badgeText(count),
+          tabBarAccessibilityLabel: `${t(`tabs.${name}`)}, ${t("groups.unread", { count })}`,
+        };
+
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: t(`tabs.${name}`),
+        tabBarAccessibilityLabel: t(`tabs.${name}`),
+        tabBarIcon: ({ focused }) => <Icon glyph={glyphs[name]} color={focused ? "link" : "muted"} size={24} />,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: { ...typography.small, fontWeight: "600" },
+        tabBarStyle: { height: barHeight + bottom },
+      })}
+    >
+      <Tab.Screen name="Groups" component={GroupsScreen} options={withUnread("Groups", unreadElsewhere)} />
+      <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Talk" component={TalkScreen} />
+      <Tab.Screen name="Chat" component={ChatScreen} options={withUnread("Chat", unreadHere)} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

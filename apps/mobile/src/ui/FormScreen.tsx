@@ -12,7 +12,11 @@ export function FormScreen({ children, ...header }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Screen {...header}>
-      <KeyboardAwareScrollView bottomOffset={keyboardClearance} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        bottomOffset={keyboardClearance}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.page}
+      >
         <View style={[styles.column, { marginBottom: bottom }]}>{children}</View>
       </KeyboardAwareScrollView>
     </Screen>
@@ -20,7 +24,9 @@ export function FormScreen({ children, ...header }: ScreenProps) {
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   column: {
+    flexGrow: 1,
     width: "100%",
     maxWidth: size.column,
     alignSelf: "center",

@@ -9,6 +9,7 @@ export { EmptyState } from "./EmptyState";
 export { FormScreen } from "./FormScreen";
 export { Icon, type Glyph } from "./Icon";
 export { IconButton } from "./IconButton";
+export { KeyboardDock } from "./KeyboardDock";
 export { ListRow } from "./ListRow";
 export { Loading } from "./Loading";
 export { Notice } from "./Notice";

@@ -17,7 +17,7 @@ export const common = defineStrings({
     minutes: "{{count}} min",
     deletedUser: "Deleted user",
     offline: "You're offline. Reconnecting…",
-    connecting: "Connecting…",
+    notLoaded: "Not loaded yet",
   },
   id: {
     appName: "Push Talk",
@@ -35,6 +35,6 @@ export const common = defineStrings({
     minutes: "{{count}} mnt",
     deletedUser: "Pengguna terhapus",
     offline: "Anda sedang offline. Menyambung ulang…",
-    connecting: "Menyambungkan…",
+    notLoaded: "Belum dimuat",
   },
 });

@@ -1,6 +1,10 @@
+import { accounts } from "./accounts";
+import { chat } from "./chat";
 import { common } from "./common";
+import { errors, problems } from "./errors";
+import { groups } from "./groups";
 import { tabs } from "./tabs";
 import { talk } from "./talk";
 
 /** Each name here starts its feature's keys, as in `t("common.back")`. */
-export const strings = { common, tabs, talk };
+export const strings = { accounts, chat, common, errors, groups, problems, tabs, talk };

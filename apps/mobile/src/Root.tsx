@@ -1,0 +1,19 @@
+import { createClient } from "@pushtalk/client";
+import { App } from "@/App";
+import { useLanguage } from "@/i18n/language";
+import { watchNetwork } from "@/platform/network";
+import { ports } from "@/platform/ports";
+import { useTypedServer } from "@/platform/serverAddress";
+import { useThemeChoice } from "@/ui";
+
+// Outside React, so that the socket and the audio outlive any screen.
+const client = createClient(ports);
+watchNetwork(() => client.networkChanged());
+
+// The first screen waits for the device's own choices, so that it opens with them.
+const choices = [useThemeChoice, useLanguage, useTypedServer].map(async (store) => store.persist.rehydrate());
+void Promise.all(choices).then(() => client.start());
+
+export function Root() {
+  return <App client={client} />;
+}

@@ -1,0 +1,53 @@
+import { activeGroupOf, lastMessageOf, unreadCountOf, type Client, type Session } from "@pushtalk/client";
+import type { Group } from "@pushtalk/protocol";
+import { createContext, use } from "react";
+import { useStore } from "zustand";
+
+export type SignedInSession = Extract<Session, { phase: "signedIn" }>;
+
+export const ClientContext = createContext<Client | null>(null);
+export const SignedInContext = createContext<SignedInSession | null>(null);
+
+export function useClient() {
+  const client = use(ClientContext);
+  if (!client) throw new Error("There is no ClientContext above this component.");
+  return client;
+}
+
+export function useSession() {
+  return useStore(useClient().session);
+}
+
+export function useSignedIn() {
+  const session = use(SignedInContext);
+  if (!session) throw new Error("This component works only while someone is signed in.");
+  return session;
+}
+
+/** Each feature's store and actions. Read a store with zustand's `useStore`. */
+export function useAccount() {
+  return useSignedIn().account;
+}
+
+export function useUser() {
+  return useStore(useAccount().profile.store, ({ user }) => user);
+}
+
+export function useConnectionStatus() {
+  return useStore(useAccount().connection.store, ({ status }) => status);
+}
+
+export function useActiveGroup() {
+  return useStore(useAccount().groups.store, activeGroupOf);
+}
+
+/** The user's groups, with unread counts and last messages that follow the live chat. */
+export function useGroups(): Group[] {
+  const { groups, chat, userId } = useAccount();
+  const timelines = useStore(chat.history.store);
+  return useStore(groups.store, ({ list }) => list).map((group) => ({
+    ...group,
+    unreadCount: unreadCountOf(group, timelines[group.id], userId),
+    lastMessage: lastMessageOf(group, timelines[group.id]),
+  }));
+}

@@ -1,0 +1,74 @@
+import { credentialsSchema } from "@pushtalk/protocol";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Image, StyleSheet, View } from "react-native";
+import { useClient, useSession } from "@/client";
+import { Form } from "@/forms/Form";
+import { FormField } from "@/forms/FormField";
+import { useSchemaForm } from "@/forms/useSchemaForm";
+import { serverAddressSchema } from "@/platform/serverAddress";
+import { Button, FormScreen, Notice, space, Text } from "@/ui";
+import { fieldKinds } from "./fieldKinds";
+import { LanguageToggle } from "./LanguageToggle";
+import { knownServerAddress, ServerField } from "./ServerField";
+
+const schema = credentialsSchema.extend({ server: serverAddressSchema });
+
+export function LoginScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const client = useClient();
+  const session = useSession();
+  const { control, focus, submit, busy, error } = useSchemaForm({
+    schema,
+    defaults: { server: knownServerAddress(), email: "", password: "" },
+    onSubmit: ({ server, ...credentials }) => client.logIn(server, credentials),
+    refusals: { unauthorized: { text: "accounts.wrongLogin" } },
+  });
+
+  return (
+    <FormScreen title={t("accounts.logIn")} actions={<LanguageToggle />}>
+      <View style={styles.brand}>
+        <Image aria-hidden source={require("../../../assets/favicon.png")} style={styles.logo} />
+        <Text variant="display">{t("common.appName")}</Text>
+        <Text color="muted" centered>
+          {t("accounts.tagline")}
+        </Text>
+      </View>
+      {session.phase === "signedOut" && session.revoked && <Notice tone="warning" message={t("errors.unauthorized")} />}
+      <Form>
+        <ServerField control={control} onNext={() => focus("email")} />
+        <FormField
+          {...fieldKinds.email}
+          control={control}
+          name="email"
+          label={t("accounts.email")}
+          enterKeyHint="next"
+          onSubmitEditing={() => focus("password")}
+        />
+        <FormField
+          {...fieldKinds.password}
+          control={control}
+          name="password"
+          label={t("accounts.password")}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+      </Form>
+      {!!error && <Notice tone="error" message={error} />}
+      <Button label={t("accounts.logIn")} busy={busy} onPress={submit} />
+      <View style={styles.newcomer}>
+        <Text variant="detail" color="muted" centered>
+          {t("accounts.newHere")}
+        </Text>
+        <Button label={t("accounts.register")} variant="outline" onPress={() => navigation.navigate("Register")} />
+      </View>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: "center", gap: space.xs, paddingVertical: space.md },
+  logo: { width: 72, height: 72, marginBottom: space.sm },
+  newcomer: { gap: space.sm, marginTop: space.sm },
+});

@@ -1,0 +1,22 @@
+import MailCheck from "lucide-react-native/icons/mail-check";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useUser } from "@/client";
+import { EmptyState } from "@/ui";
+import { VerifyButtons } from "./VerifyButtons";
+
+/** Stands in for its children, with a way to get the email again, until the address is verified. */
+export function VerifiedOnly({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  if (user.emailVerified) return children;
+  return (
+    <EmptyState
+      icon={MailCheck}
+      title={t("accounts.verifyFirst")}
+      message={t("accounts.verifyToContinue", { email: user.email })}
+    >
+      <VerifyButtons />
+    </EmptyState>
+  );
+}

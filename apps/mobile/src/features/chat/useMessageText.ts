@@ -1,0 +1,38 @@
+import { audioQualitySchema, type Message } from "@pushtalk/protocol";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "@/i18n/useFormat";
+
+type SystemLine = NonNullable<Message["system"]>;
+
+/** The words of a message that depend on the reader's language. */
+export function useMessageText() {
+  const { t } = useTranslation();
+  const { duration } = useFormat();
+
+  const nameOf = (name: string | null) => name ?? t("common.deletedUser");
+
+  const valueOf = ({ key, value }: SystemLine) => {
+    if (key === "gps_interval") return duration(Number(value));
+    if (key === "audio_quality") return t(`groups.quality_${audioQualitySchema.parse(value)}`);
+    return value ?? "";
+  };
+
+  const bodyOf = ({
+    system,
+    senderName,
+    deletedAt,
+    body,
+  }: Pick<Message, "system" | "senderName" | "deletedAt" | "body">) => {
+    if (!system) return deletedAt ? t("chat.deleted") : body;
+    const values = { name: nameOf(senderName), subject: nameOf(system.subjectName), value: valueOf(system) };
+    return t(`chat.system_${system.key}`, values);
+  };
+
+  /** One line, for a list of groups. */
+  const previewOf = (message: Message) =>
+    message.system
+      ? bodyOf(message)
+      : t("chat.preview", { name: nameOf(message.senderName), body: bodyOf(message).replace(/\s+/g, " ") });
+
+  return { nameOf, bodyOf, previewOf };
+}

@@ -1,0 +1,10 @@
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { useConnectionStatus } from "@/client";
+import { Banner } from "@/ui";
+
+/** A first try shows nothing, so that starting the app or changing group does not flash the bar. */
+export function ConnectionBar() {
+  const { t } = useTranslation();
+  return useConnectionStatus() === "offline" && <Banner icon={WifiOff} message={t("common.offline")} />;
+}

@@ -1,0 +1,53 @@
+import type { Group } from "@pushtalk/protocol";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useMessageText } from "@/features/chat/useMessageText";
+import { useFormat } from "@/i18n/useFormat";
+import { Avatar, Badge, ListRow, space, Text } from "@/ui";
+
+interface GroupRowProps {
+  group: Group;
+  active: boolean;
+  onPress: () => void;
+}
+
+export function GroupRow({ group, active, onPress }: GroupRowProps) {
+  const { t } = useTranslation();
+  const { previewOf } = useMessageText();
+  const { timeOrDay } = useFormat();
+  const { id, name, role, onlineCount, unreadCount, lastMessage } = group;
+  const quiet = active ? "secondary" : "muted";
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={lastMessage ? previewOf(lastMessage) : t("chat.emptyTitle")}
+      selected={active}
+      onPress={onPress}
+      leading={<Avatar name={name} seed={id} size={48} online={onlineCount > 0} />}
+      trailing={
+        <View style={styles.news}>
+          {lastMessage && (
+            <Text variant="small" color={quiet}>
+              {timeOrDay(lastMessage.createdAt)}
+            </Text>
+          )}
+          <Badge count={unreadCount} label={t("groups.unread", { count: unreadCount })} />
+        </View>
+      }
+    >
+      <Text variant="caption" color={quiet}>
+        {active && (
+          <Text variant="status" color="link">
+            {t("groups.active")} ·{" "}
+          </Text>
+        )}
+        {t(`groups.role_${role}`)} · {t("groups.online", { count: onlineCount })}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  news: { alignSelf: "flex-start", alignItems: "flex-end", gap: 6, paddingTop: space.xs },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Plus from "lucide-react-native/icons/plus";
+import Users from "lucide-react-native/icons/users";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useStore } from "zustand";
+import { useAccount, useActiveGroup, useGroups } from "@/client";
+import { NotLoaded } from "@/features/connection/NotLoaded";
+import { Button, EmptyState, Screen, space } from "@/ui";
+import { GroupRow } from "./GroupRow";
+import { useOpenGroup } from "./useOpenGroup";
+
+export function GroupsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("tabs.Groups")}>
+      <GroupList />
+    </Screen>
+  );
+}
+
+function GroupList() {
+  const { t } = useTranslation();
+  const groups = useGroups();
+  const { loaded } = useStore(useAccount().groups.store);
+  const active = useActiveGroup();
+  const openGroup = useOpenGroup();
+
+  if (!loaded) return <NotLoaded />;
+  if (groups.length === 0) {
+    return (
+      <EmptyState icon={Users} title={t("groups.emptyTitle")} message={t("groups.emptyMessage")}>
+        <WaysIn />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <ScrollView>
+        {groups.map((group) => (
+          <GroupRow key={group.id} group={group} active={group.id === active?.id} onPress={() => openGroup(group.id)} />
+        ))}
+      </ScrollView>
+      <View style={styles.footer}>
+        <WaysIn style={styles.half} />
+      </View>
+    </>
+  );
+}
+
+function WaysIn({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Button label={t("groups.create")} icon={Plus} style={style} onPress={() => navigation.navigate("CreateGroup")} />
+      <Button
+        label={t("groups.joinWithCode")}
+        icon={KeyRound}
+        variant="outline"
+        style={style}
+        onPress={() => navigation.navigate("JoinGroup")}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: "row", flexWrap: "wrap", gap: space.sm, padding: space.md },
+  half: { flexGrow: 1, paddingHorizontal: space.sm },
+});

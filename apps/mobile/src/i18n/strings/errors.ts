@@ -1,0 +1,76 @@
+import type { ErrorCode, FieldProblem } from "@pushtalk/protocol";
+import { ACCOUNT_LIMITS, CHAT_LIMITS, GROUP_LIMITS } from "@pushtalk/protocol";
+import { defineStrings } from "../defineStrings";
+
+const { displayName, password } = ACCOUNT_LIMITS;
+const { name, codeLength, groupsPerUser, membersPerGroup } = GROUP_LIMITS;
+
+/** Why the server said no, by error code. */
+export const errors = defineStrings({
+  en: {
+    invalid: "Something in that wasn't accepted. Check it and try again.",
+    unauthorized: "You've been logged out. Log in again.",
+    unverified: "Verify your email first.",
+    forbidden: "You aren't allowed to do that in this group.",
+    not_found: "That's no longer available.",
+    email_taken: "This email already has an account. Log in instead.",
+    group_limit: `You're already in ${groupsPerUser} groups, the most allowed.`,
+    group_full: `This group is full, with ${membersPerGroup} members.`,
+    last_admin: "Make another member an admin first.",
+    busy: "Channel busy",
+    ended: "That transmission has ended.",
+    too_large: "That's too large to send.",
+    rate_limited: "Too many attempts. Try again in {{wait}}.",
+    internal: "Something went wrong. Try again.",
+    unavailable: "Can't reach the server. Check your connection and try again.",
+  } satisfies Record<ErrorCode, string>,
+  id: {
+    invalid: "Ada isian yang tidak diterima. Periksa lalu coba lagi.",
+    unauthorized: "Sesi Anda berakhir. Silakan masuk lagi.",
+    unverified: "Verifikasi email Anda terlebih dahulu.",
+    forbidden: "Anda tidak diizinkan melakukan itu di grup ini.",
+    not_found: "Data itu sudah tidak tersedia.",
+    email_taken: "Email ini sudah terdaftar. Silakan masuk.",
+    group_limit: `Anda sudah mencapai batas ${groupsPerUser} grup.`,
+    group_full: `Grup ini sudah penuh (${membersPerGroup} anggota).`,
+    last_admin: "Jadikan anggota lain sebagai admin terlebih dahulu.",
+    busy: "Saluran sibuk",
+    ended: "Transmisi itu sudah berakhir.",
+    too_large: "Ukurannya terlalu besar untuk dikirim.",
+    rate_limited: "Terlalu banyak percobaan. Coba lagi dalam {{wait}}.",
+    internal: "Terjadi kesalahan. Coba lagi.",
+    unavailable: "Server tidak dapat dihubungi. Periksa koneksi Anda lalu coba lagi.",
+  },
+});
+
+/** What is wrong with one field of a form. */
+export const problems = defineStrings({
+  en: {
+    ...({
+      text_unreadable: "Remove the characters that can't be shown.",
+      email_invalid: "Enter an email address, like name@example.com.",
+      password_required: "Enter your password.",
+      password_weak: `Use at least ${password.min} characters, with a letter and a digit.`,
+      password_long: `Use at most ${password.max} characters.`,
+      display_name_length: `Use ${displayName.min} to ${displayName.max} characters.`,
+      group_name_length: `Use ${name.min} to ${name.max} characters.`,
+      code_invalid: `A code has ${codeLength} letters and digits.`,
+      message_length: `A message can have up to ${CHAT_LIMITS.body.max.toLocaleString("en")} characters.`,
+    } satisfies Record<FieldProblem, string>),
+    passwords_differ: "The two passwords don't match.",
+    server_invalid: "Enter the server's address, like talk.example.com.",
+  },
+  id: {
+    text_unreadable: "Hapus karakter yang tidak dapat ditampilkan.",
+    email_invalid: "Masukkan alamat email, misalnya nama@contoh.com.",
+    password_required: "Masukkan kata sandi Anda.",
+    password_weak: `Gunakan minimal ${password.min} karakter, dengan huruf dan angka.`,
+    password_long: `Gunakan maksimal ${password.max} karakter.`,
+    display_name_length: `Gunakan ${displayName.min} sampai ${displayName.max} karakter.`,
+    group_name_length: `Gunakan ${name.min} sampai ${name.max} karakter.`,
+    code_invalid: `Kode terdiri dari ${codeLength} huruf dan angka.`,
+    message_length: `Pesan maksimal ${CHAT_LIMITS.body.max.toLocaleString("id")} karakter.`,
+    passwords_differ: "Kedua kata sandi tidak sama.",
+    server_invalid: "Masukkan alamat server, misalnya talk.contoh.com.",
+  },
+});

@@ -1,0 +1,17 @@
+import { Refusal, type ErrorDetail } from "@pushtalk/protocol";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "./useFormat";
+
+type Failure = Pick<ErrorDetail, "code" | "retryAfterSec">;
+
+/** The client throws a `Refusal` for all that it foresees, an unreachable server included. */
+export function failureOf(error: unknown): Failure {
+  return error instanceof Refusal ? error.detail : { code: "internal" };
+}
+
+/** Words a failure in the reader's language. */
+export function useErrorText() {
+  const { t } = useTranslation();
+  const { duration } = useFormat();
+  return ({ code, retryAfterSec = 1 }: Failure) => t(`errors.${code}`, { wait: duration(retryAfterSec) });
+}

@@ -1,0 +1,13 @@
+import { serverAddressSchema } from "./serverAddress";
+
+test.each([
+  [" Talk.Example.com ", "https://talk.example.com"],
+  ["https://talk.example.com/auth/verify?token=1", "https://talk.example.com"],
+  ["http://192.168.1.5:3000/", "http://192.168.1.5:3000"],
+  ["", undefined],
+  ["two words", undefined],
+  ["ana@example.com", undefined],
+  ["ftp://example.com", undefined],
+])("%j means %s", (typed, origin) => {
+  expect(serverAddressSchema.safeParse(typed).data).toBe(origin);
+});

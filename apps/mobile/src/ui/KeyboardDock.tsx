@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+
+/** Fills a screen, and shrinks so that its last child sits on top of the keyboard. */
+export function KeyboardDock({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.dock}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { flex: 1 },
+});
