@@ -1,7 +1,9 @@
 import { z } from "zod";
+import { PACKET_MS } from "./audio-packet";
 import { type Message, newMessageSchema } from "./chat";
 import type { ErrorDetail } from "./errors";
 import { type GroupId, groupIdSchema, type SessionId, sessionIdSchema, type UserId } from "./ids";
+import { TALK_LIMITS } from "./limits";
 import { type AudioPacket, audioPacketSchema, type Talk, type TalkEnding, type TalkMode } from "./talk";
 import { counterSchema } from "./text";
 
@@ -9,6 +11,10 @@ export const handshakeSchema = z.object({ token: z.string().max(200), groupId: g
 
 const groupId = groupIdSchema.optional();
 const talkTarget = z.object({ sessionId: sessionIdSchema, groupId });
+/** `fromSeq` is what the server has confirmed, so that a talk goes on even if the server has since lost it. */
+const talkStart = talkTarget.extend({
+  fromSeq: counterSchema.max(TALK_LIMITS.broadcast.durationMs / PACKET_MS).default(0),
+});
 const switchSchema = z.object({ on: z.boolean() });
 
 export const CLIENT_EVENTS = {
@@ -16,10 +22,10 @@ export const CLIENT_EVENTS = {
   "presence.watch": switchSchema,
   "msg.send": newMessageSchema,
   "msg.read": z.object({ seq: counterSchema, groupId }),
-  "ptt.start": talkTarget.extend({ emergency: z.boolean().default(false) }),
+  "ptt.start": talkStart.extend({ emergency: z.boolean().default(false) }),
   "ptt.frame": talkTarget.extend(audioPacketSchema.shape),
   "ptt.stop": talkTarget,
-  "broadcast.start": talkTarget,
+  "broadcast.start": talkStart,
   "broadcast.stop": talkTarget,
   "broadcast.listen": switchSchema,
   "talk.heard": talkTarget,

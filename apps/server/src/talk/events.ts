@@ -9,7 +9,7 @@ const notYours = () => new Refusal("forbidden", "That talk is someone else's.");
 
 async function start({ floors }: Context, socket: DeviceSocket, mode: TalkMode, request: EventPayload<"ptt.start">) {
   const { groupId, role, audioQuality: quality, allowEmergency } = groupOf(socket, request.groupId);
-  const { sessionId, emergency } = request;
+  const { sessionId, emergency, fromSeq } = request;
   if (mode === "broadcast" && role !== "admin") throw adminsOnly();
   if (emergency && !allowEmergency) throw new Refusal("forbidden", "This group has not switched on emergency talk.");
 
@@ -17,6 +17,7 @@ async function start({ floors }: Context, socket: DeviceSocket, mode: TalkMode, 
   const answer = await floors.apply(groupId, {
     type: "start",
     sessionId,
+    fromSeq,
     loginId,
     speakerId,
     speakerName,

@@ -40,7 +40,7 @@ export interface Floor {
 }
 
 export type FloorEvent =
-  | ({ type: "start" } & FloorRequest)
+  | ({ type: "start"; fromSeq: number } & FloorRequest)
   | { type: "audio"; sessionId: SessionId; loginId: string; seq: number; frameCount: number }
   | { type: "stop"; sessionId: SessionId; loginId: string; byAdmin: boolean }
   /** Ends the talk if it has all of the given marks. */
@@ -88,7 +88,7 @@ function end(step: FloorStep, reason: TalkEndReason, now: number): FloorStep {
   };
 }
 
-function start(step: FloorStep, request: FloorRequest, now: number): FloorStep {
+function start(step: FloorStep, request: FloorRequest, fromSeq: number, now: number): FloorStep {
   const { talk: holder, ended } = step.state;
   const known =
     holder?.sessionId === request.sessionId ? holder : ended.find((past) => past.sessionId === request.sessionId);
@@ -114,11 +114,12 @@ function start(step: FloorStep, request: FloorRequest, now: number): FloorStep {
   }
 
   const freed = end(step, "preempted", now);
-  const talk = { ...request, startedAt: now, lastAudioAt: now, nextSeq: 0, durationMs: 0 };
+  const durationMs = fromSeq * PACKET_MS;
+  const talk = { ...request, startedAt: now - durationMs, lastAudioAt: now, nextSeq: fromSeq, durationMs };
   return {
     state: { ...freed.state, talk, emergencies },
     effects: [...freed.effects, { type: "started", talk }],
-    answer: { type: "granted", nextSeq: 0 },
+    answer: { type: "granted", nextSeq: fromSeq },
   };
 }
 
@@ -150,8 +151,8 @@ export function stepFloor(floor: Floor, event: FloorEvent, now: number): FloorSt
 
   switch (event.type) {
     case "start": {
-      const { type: _, ...request } = event;
-      return start(step, request, now);
+      const { type: _, fromSeq, ...request } = event;
+      return start(step, request, fromSeq, now);
     }
     case "audio":
       return hear(step, event, now);

@@ -30,7 +30,8 @@ export function createTalkButton(
       connection.check();
       return transmitter.tell({ type: "busy" });
     }
-    receiver.stopReplay();
+    if (kind === "emergency") receiver.hush();
+    else receiver.stopReplay();
     transmitter.begin(group, kind);
   }
 

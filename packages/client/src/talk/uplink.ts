@@ -69,16 +69,18 @@ export function createUplink(
     const { code, reason, nextSeq: reachedSeq = 0 } = error.detail;
     if (reason) end({ type: "ended", reason, deliveredMs: reachedSeq * PACKET_MS });
     else if (code === "unavailable") confirming.set(CONFIRM_PAUSE_MS, resume);
+    else if (confirmedSeq > 0) end({ type: "lost", deliveredMs: confirmedSeq * PACKET_MS });
     else end({ type: "refused", error: error.detail });
   }
 
   // Asked again only after a grant: a second try while a refusal is on its way could take a floor that has come free.
   function confirm() {
     confirming.clear();
+    const start = { ...target, fromSeq: confirmedSeq };
     const request =
       mode === "broadcast"
-        ? connection.request("broadcast.start", target)
-        : connection.request("ptt.start", { ...target, emergency: kind === "emergency" });
+        ? connection.request("broadcast.start", start)
+        : connection.request("ptt.start", { ...start, emergency: kind === "emergency" });
     connection.expectAnswer();
     request.then((reply) => {
       if (over) return;

@@ -1,0 +1,61 @@
+import { type Clock, systemClock } from "@pushtalk/protocol";
+
+interface Timer {
+  dueAt: number;
+  run(): void;
+  cancel(): void;
+}
+
+export type TestClock = ReturnType<typeof createTestClock>;
+
+/** Runs at real speed, or not at all if `frozen`, and can be pushed ahead. */
+export function createTestClock({ frozen = false, dateErrorMs = 0 } = {}) {
+  const startedAt = Date.now() + dateErrorMs;
+  const origin = performance.now();
+  const timers = new Set<Timer>();
+  let aheadMs = 0;
+
+  const elapsed = () => aheadMs + (frozen ? 0 : performance.now() - origin);
+
+  function fire(timer: Timer) {
+    timer.cancel();
+    if (timers.delete(timer)) timer.run();
+  }
+
+  function arm(timer: Timer) {
+    timer.cancel();
+    if (!frozen) timer.cancel = systemClock.after(Math.ceil(timer.dueAt - elapsed()), () => fire(timer));
+  }
+
+  const clock: Clock = {
+    now: () => Math.floor(startedAt + elapsed()),
+    elapsed,
+    after(delayMs, run) {
+      const timer = { dueAt: elapsed() + Math.max(0, delayMs), run, cancel() {} };
+      timers.add(timer);
+      arm(timer);
+      return () => {
+        timer.cancel();
+        timers.delete(timer);
+      };
+    },
+  };
+
+  return {
+    ...clock,
+    pendingTimers: () => timers.size,
+
+    /** Fires what falls due on the way, in order. */
+    advance(spanMs: number) {
+      for (let leftMs = spanMs; ;) {
+        const [next] = [...timers].sort((a, b) => a.dueAt - b.dueAt);
+        const stepMs = Math.max(0, (next?.dueAt ?? Infinity) - elapsed());
+        aheadMs += Math.min(stepMs, leftMs);
+        if (!next || stepMs > leftMs) break;
+        leftMs -= stepMs;
+        fire(next);
+      }
+      timers.forEach(arm);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { createClient } from "@pushtalk/client";
+import { PASSWORD } from "./people";
+import { createTestPorts } from "./ports";
+import { until } from "./wait";
+
+export type Device = Awaited<ReturnType<typeof openDevice>>;
+
+/** The real client without a screen, signed in, online and caught up. */
+export async function openDevice(serverUrl: string, { email }: { email: string }, ports = createTestPorts()) {
+  let client = createClient(ports);
+  await client.start();
+  await client.logIn(serverUrl, { email, password: PASSWORD });
+
+  function session() {
+    const current = client.session.getState();
+    if (current.phase !== "signedIn") throw new Error("The device is signed out");
+    return current;
+  }
+
+  const device = {
+    ports,
+    get client() {
+      return client;
+    },
+    get account() {
+      return session().account;
+    },
+    logOut: () => session().logOut(),
+    close: () => client.close(),
+
+    /** Closes the app and opens it again from the device's storage. */
+    async restart() {
+      client.close();
+      client = createClient(ports);
+      await client.start();
+    },
+
+    ready: () =>
+      until(() => {
+        const { connection, groups, chat } = device.account;
+        const { loaded, list } = groups.store.getState();
+        return loaded && connection.isOnline() && list.every(({ id }) => chat.history.timelineOf(id).cursor !== null);
+      }),
+  };
+  await device.ready();
+  return device;
+}

@@ -1,0 +1,42 @@
+import type { FailedJob, Ports, Storage } from "@pushtalk/client";
+import { openDecoder, openEncoder } from "@pushtalk/opus";
+import { createTestMicrophone, createTestSpeaker } from "./audio-ports";
+import { createTestClock } from "./clock";
+
+export function createMemoryStorage() {
+  const storage = {
+    items: new Map<string, string>(),
+    isFull: false,
+    get: async (key: string) => storage.items.get(key) ?? null,
+    async set(key: string, value: string) {
+      if (storage.isFull) throw new Error("The storage is full");
+      storage.items.set(key, value);
+    },
+    remove: async (key: string) => void storage.items.delete(key),
+    keys: async () => [...storage.items.keys()],
+  };
+  return storage satisfies Storage;
+}
+
+export type TestPorts = ReturnType<typeof createTestPorts>;
+
+/** Stand-ins for the parts that only a device has. The codec is the real one. */
+export function createTestPorts(clock = createTestClock()) {
+  const speaker = createTestSpeaker(clock);
+  const failures: { job: FailedJob; error: unknown }[] = [];
+  const ports = {
+    clock,
+    newUuid: () => crypto.randomUUID(),
+    storage: createMemoryStorage(),
+    secrets: createMemoryStorage(),
+    audio: {
+      microphone: createTestMicrophone(clock),
+      speaker,
+      codec: { openEncoder, openDecoder },
+      vibrate: (cue) => void speaker.cues.push(cue),
+      recordings: createMemoryStorage(),
+    },
+    reportFailure: (job, error) => void failures.push({ job, error }),
+  } satisfies Ports;
+  return { ...ports, failures };
+}

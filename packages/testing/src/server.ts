@@ -1,0 +1,50 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { readSettings, startServer } from "@pushtalk/server";
+import { SQL } from "bun";
+import { createTestClock } from "./clock";
+
+/** A new database on the PostgreSQL that the test run has started, if it has. */
+export async function newPostgresDatabase() {
+  const adminUrl = process.env.TEST_DATABASE_URL;
+  if (!adminUrl) return undefined;
+  const name = `test_${crypto.randomUUID().replaceAll("-", "")}`;
+  const admin = new SQL(adminUrl, { max: 1 });
+  await admin.unsafe(`create database ${name}`);
+  await admin.close();
+  return Object.assign(new URL(adminUrl), { pathname: name }).href;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server in this process, on loopback. Its database is in memory unless it must be `durable`. */
+export async function startTestServer({ durable = false, env = {} as Record<string, string | undefined> } = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
+  const clock = createTestClock();
+  const DATABASE_URL = env.DATABASE_URL ?? (await newPostgresDatabase());
+  const settings = readSettings({ PORT: "0", DATA_DIR: dataDir, LOG_LEVEL: "silent", ...env, DATABASE_URL });
+  if (!DATABASE_URL && !durable) settings.database = { kind: "memory" };
+  let running = await startServer(settings, clock);
+  const { port } = running;
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    dataDir,
+    clock,
+    get context() {
+      return running.context;
+    },
+
+    async restart(whileDown?: () => Promise<unknown>) {
+      await running.stop();
+      await whileDown?.();
+      running = await startServer({ ...settings, port }, clock);
+    },
+
+    async stop() {
+      await running.stop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}

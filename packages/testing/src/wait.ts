@@ -1,0 +1,15 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+export { sleep };
+
+/** Long enough for a busy machine: only a failing test waits it out. */
+const PATIENCE_MS = 20_000;
+
+/** Polls until `check` gives something truthy, and returns that. */
+export async function until<Value>(check: () => Value | Promise<Value>, patienceMs = PATIENCE_MS) {
+  for (const deadline = performance.now() + patienceMs; performance.now() < deadline; await sleep(5)) {
+    const value = await check();
+    if (value) return value;
+  }
+  throw new Error(`Never came true: ${check.toString()}`);
+}
