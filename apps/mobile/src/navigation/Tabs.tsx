@@ -14,6 +14,7 @@ import { MapScreen } from "@/features/location/MapScreen";
 import { TalkScreen } from "@/features/talk/TalkScreen";
 import { badgeText, Icon, typography, useColors } from "@/ui";
 import type { TabRoutes } from "./routes";
+import { TabScene } from "./TabScene";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -39,13 +40,14 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),
         tabBarAccessibilityLabel: t(`tabs.${name}`),
         tabBarIcon: ({ focused }) => <Icon glyph={glyphs[name]} color={focused ? "link" : "muted"} size={24} />,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { ...typography.small, fontWeight: "600" },
+        tabBarLabelStyle: { ...typography.small, fontFamily: "System", fontWeight: "600" },
         tabBarStyle: { height: barHeight + bottom },
       })}
     >

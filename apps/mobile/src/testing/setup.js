@@ -8,3 +8,20 @@ jest.mock("@react-native-community/netinfo", () => require("@react-native-commun
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+// A socket that never opens, so that no test reaches a network.
+jest.mock("socket.io-client", () => {
+  const socket = new Proxy({}, { get: () => () => socket });
+  return { Manager: jest.fn(() => ({ socket: () => socket, on() {} })) };
+});
+
+// Nothing is laid out here, so lists are told the size of a phone.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(50),
+  };
+});

@@ -7,8 +7,8 @@ import { themedStyles } from "./theme";
 import { radius, size, space } from "./tokens";
 
 const visibleMs = 3500;
-/** Under the header, where neither the keyboard nor a thumb covers it. */
-const topOffset = 68;
+/** Above the tab bar and the controls that sit on it. */
+const bottomOffset = 136;
 
 const useToast = create<{ toast?: { message: string } }>(() => ({}));
 
@@ -20,7 +20,7 @@ export function showToast(message: string) {
 
 export function ToastHost() {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { toast } = useToast();
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.layer, { top: top + topOffset }]}>
+    <View style={[styles.layer, { bottom: bottom + bottomOffset }]}>
       <View role="alert" style={styles.toast}>
         <Text variant="label" color="onFill" centered>
           {toast.message}

@@ -9,7 +9,6 @@ const bothThemes = {
   /** Text and icons on any strong fill: primary, danger, the header, an avatar. */
   onFill: "#ffffff",
   onHeaderMuted: "#d1d5db",
-  headerControl: "rgba(255,255,255,0.12)",
   scrim: "rgba(0,0,0,0.5)",
 };
 

@@ -43,7 +43,7 @@ export function Composer({ placeholder, text, onChange, onSend }: ComposerProps)
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={onChange}
-          onKeyPress={Platform.select({ web: sendOnEnter })}
+          {...Platform.select({ web: { onKeyPress: sendOnEnter, rows: 1 } })}
           style={styles.input}
         />
         <IconButton

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { useConnectionStatus } from "@/client";
@@ -6,5 +7,6 @@ import { Banner } from "@/ui";
 /** A first try shows nothing, so that starting the app or changing group does not flash the bar. */
 export function ConnectionBar() {
   const { t } = useTranslation();
-  return useConnectionStatus() === "offline" && <Banner icon={WifiOff} message={t("common.offline")} />;
+  const focused = useIsFocused();
+  return useConnectionStatus() === "offline" && focused && <Banner icon={WifiOff} message={t("common.offline")} />;
 }

@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+
+function memoryStorage() {
+  const items = new Map();
+  return {
+    get: async (key) => items.get(key) ?? null,
+    set: async (key, value) => void items.set(key, value),
+    remove: async (key) => void items.delete(key),
+    keys: async () => [...items.keys()],
+  };
+}
+
+const nothing = () => {};
+
+/** A device with storage in memory, no sound, and timers that never fire. */
+export function standInPorts() {
+  return {
+    clock: { now: Date.now, elapsed: () => 0, after: () => nothing },
+    newUuid: randomUUID,
+    storage: memoryStorage(),
+    secrets: memoryStorage(),
+    audio: {
+      microphone: {
+        permission: async () => "granted",
+        requestPermission: async () => "granted",
+        open: async () => ({ close: async () => {} }),
+      },
+      speaker: { positionMs: () => 0, play: nothing, silence: nothing, watchBlocked: () => nothing },
+      codec: { openEncoder: async () => ({ reset: nothing }), openDecoder: async () => ({ reset: nothing }) },
+      vibrate: nothing,
+      recordings: memoryStorage(),
+    },
+    reportFailure: jest.fn(),
+  };
+}
