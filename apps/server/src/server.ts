@@ -52,7 +52,7 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
 
   return {
     url,
-    port: listener.port,
+    port: Number(listener.url.port),
     context,
     async stop() {
       clock.stop();

@@ -9,3 +9,4 @@ export type { TalkNotice } from "./talk/notice";
 export type { ReceiverState } from "./talk/receiver";
 export type { Transmission } from "./talk/transmitter";
 export type { TalkKind } from "./talk/uplink";
+export { audienceOf, isHeldByServer, standingOf, type TalkEntry } from "./talk/log-entry";

@@ -18,8 +18,13 @@ export async function newPostgresDatabase() {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+interface Options {
+  durable?: boolean;
+  env?: Record<string, string | undefined>;
+}
+
 /** The real server in this process, on loopback. Its database is in memory unless it must be `durable`. */
-export async function startTestServer({ durable = false, env = {} as Record<string, string | undefined> } = {}) {
+export async function startTestServer({ durable, env = {} }: Options = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
   const clock = createTestClock();
   const DATABASE_URL = env.DATABASE_URL ?? (await newPostgresDatabase());

@@ -1,25 +1,63 @@
+import type { SessionId, Talk } from "@pushtalk/protocol";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import type { Shelf } from "../shelf";
+import { openArchive } from "./archive";
+import { createBroadcastListening } from "./broadcast-listening";
 import { createOutput } from "./output";
 import { createReceiver } from "./receiver";
 import { createTalkButton } from "./talk-button";
+import { createTalkLog } from "./talk-log";
 import { createTransmitter } from "./transmitter";
+import { watchForUnheard } from "./unheard";
 
-export async function openTalk(core: Core, groups: Groups, _recordings: Shelf) {
-  const { audio } = core.ports;
-  const [encoder, decoder] = await Promise.all([audio.codec.openEncoder(), audio.codec.openDecoder()]);
-  const output = createOutput(core.clock, audio);
+const preferencesSchema = z.object({ tapToTalk: z.boolean().default(false) });
+
+export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
+  const { connection, shelf, ports } = core;
+  const [encoder, decoder, archive, savedPreferences] = await Promise.all([
+    ports.audio.codec.openEncoder(),
+    ports.audio.codec.openDecoder(),
+    openArchive(core, recordings),
+    shelf.read("talk", preferencesSchema),
+  ]);
+  const output = createOutput(core.clock, ports.audio);
   const receiver = createReceiver(core, groups, output, decoder);
   const transmitter = createTransmitter(core, output, encoder);
   const button = createTalkButton(core, groups, transmitter, receiver);
-  const stopWatchingSpeaker = audio.speaker.watchBlocked(receiver.setBlocked);
+  const log = createTalkLog(core, groups, archive, receiver, transmitter);
+  const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
+
+  const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
+  preferences.subscribe((chosen) => shelf.cache("talk", chosen));
+
+  /** An emergency in a group other than the active one, until the user goes there or dismisses it. */
+  const emergencyElsewhere = createStore<{ talk: Talk | null }>(() => ({ talk: null }));
+  connection.on("emergency", (talk) => {
+    if (talk.groupId === groups.active()?.id) return;
+    emergencyElsewhere.setState({ talk });
+    output.cue("emergency");
+  });
+  groups.store.subscribe(({ activeId }) => {
+    if (emergencyElsewhere.getState().talk?.groupId === activeId) emergencyElsewhere.setState({ talk: null });
+  });
 
   return {
     button,
     transmitter,
     receiver,
+    log,
+    preferences,
+    emergencyElsewhere,
+    broadcast: createBroadcastListening(core, groups, receiver),
+    unheard: watchForUnheard(core, transmitter, log, output),
     incomingLevel: output.level,
+
+    /** For admins: ends someone else's talk. */
+    cutOff: (sessionId: SessionId) => connection.request("ptt.stop", { sessionId }),
+
     close() {
       stopWatchingSpeaker();
       button.stop();

@@ -1,4 +1,5 @@
 import {
+  type AudioPacket,
   BITRATE_BPS,
   createTurns,
   type Group,
@@ -53,6 +54,8 @@ export function createTransmitter(core: Core, output: Output, encoder: Encoder) 
   const level = createStore(() => ({ level: 0 }));
   const inTurn = createTurns<"microphone">();
   const uplinks = new Map<SessionId, Uplink>();
+  /** The audio of the last talks, until the archive takes it. */
+  let spoken: { sessionId: SessionId; packets: AudioPacket[] }[] = [];
   let latest: Press | undefined;
 
   const show = (press: Press, state: Transmission) => press === latest && store.setState(state, true);
@@ -85,9 +88,12 @@ export function createTransmitter(core: Core, output: Output, encoder: Encoder) 
     const limitMs = TALK_LIMITS[kind === "broadcast" ? kind : "ptt"].durationMs;
     let uplink: Uplink | undefined;
     let spokenMs = 0;
+    const packets: AudioPacket[] = [];
+    spoken = [{ sessionId, packets }, ...spoken.slice(0, 2)];
     const packetizer = createPacketizer(encoder, BITRATE_BPS[group.audioQuality], (payload, lastFrame) => {
       if (spokenMs >= limitMs) return;
       uplink?.add(payload);
+      if (kind !== "broadcast") packets.push({ seq: packets.length, payload });
       spokenMs += PACKET_MS;
       level.setState({ level: meterLevelOf(lastFrame) });
       if (spokenMs === limitMs - WARNING_MS) output.cue("time_low");
@@ -130,6 +136,7 @@ export function createTransmitter(core: Core, output: Output, encoder: Encoder) 
     store,
     level,
     tell,
+    spokenPackets: (sessionId: SessionId) => spoken.find((talk) => talk.sessionId === sessionId)?.packets,
     isSending: (sessionId: SessionId) => uplinks.has(sessionId),
 
     begin(group: Group, kind: TalkKind) {

@@ -1,0 +1,26 @@
+import type { Storage } from "@pushtalk/client";
+import { Directory, File, Paths } from "expo-file-system";
+
+// The cache folder is left out of the phone's cloud backups.
+const folder = () => new Directory(Paths.cache, "recordings");
+
+// Not percent signs, which the file API would decode again as part of an address.
+const nameOf = (key: string) => key.replace(/[^a-z0-9.-]/g, (character) => `_${character.charCodeAt(0).toString(16)}_`);
+const keyOf = (name: string) =>
+  name.replace(/_([0-9a-f]+)_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+const fileOf = (key: string) => new File(folder(), nameOf(key));
+
+export const recordings: Storage = {
+  get: async (key) => (fileOf(key).exists ? fileOf(key).text() : null),
+
+  async set(key, value) {
+    folder().create({ idempotent: true });
+    await fileOf(key).write(value);
+  },
+
+  async remove(key) {
+    if (fileOf(key).exists) fileOf(key).delete();
+  },
+
+  keys: async () => (folder().exists ? folder().list() : []).map(({ name }) => keyOf(name)),
+};

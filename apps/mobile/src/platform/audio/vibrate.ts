@@ -1,0 +1,23 @@
+import type { Cue } from "@pushtalk/client";
+import { systemClock } from "@pushtalk/protocol";
+import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
+
+const { Light, Medium, Heavy } = ImpactFeedbackStyle;
+
+/** Each cue has its own strength and rhythm, to be told apart through a glove. */
+const patterns: Record<Cue, { strength: ImpactFeedbackStyle; beatsMs: number[] }> = {
+  go_ahead: { strength: Heavy, beatsMs: [0] },
+  busy: { strength: Heavy, beatsMs: [0, 200] },
+  time_low: { strength: Medium, beatsMs: [0, 100, 200] },
+  ended: { strength: Light, beatsMs: [0] },
+  link_lost: { strength: Heavy, beatsMs: [0, 120, 480] },
+  channel_free: { strength: Light, beatsMs: [0, 80] },
+  unheard: { strength: Heavy, beatsMs: [0, 300, 600, 900] },
+  emergency: { strength: Heavy, beatsMs: [0, 110, 220, 330, 440, 550] },
+};
+
+export function vibrate(cue: Cue) {
+  const { strength, beatsMs } = patterns[cue];
+  // A device without a motor refuses, and the tone is enough.
+  for (const atMs of beatsMs) systemClock.after(atMs, () => void impactAsync(strength).catch(() => {}));
+}

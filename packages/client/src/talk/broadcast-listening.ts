@@ -1,0 +1,43 @@
+import { createAlarm, type SessionId } from "@pushtalk/protocol";
+import { createStore } from "zustand/vanilla";
+import type { Core } from "../core";
+import type { Groups } from "../groups/groups";
+import type { Receiver } from "./receiver";
+
+/** How long a listener stays tuned in for a broadcast that an emergency has interrupted. */
+const STAY_TUNED_MS = 5 * 60_000;
+
+/** Whether this device listens to the group's broadcast, and how many people do. */
+export function createBroadcastListening({ connection, clock }: Core, groups: Groups, receiver: Receiver) {
+  const store = createStore(() => ({ listening: false, listenerCount: 0 }));
+  const tunedIn = createAlarm(clock);
+  let broadcastId: SessionId | undefined;
+
+  function setListening(listening: boolean) {
+    tunedIn.clear();
+    if (listening !== store.getState().listening) connection.send("broadcast.listen", { on: listening });
+    store.setState({ listening });
+  }
+
+  connection.onOpen(() => store.getState().listening && connection.send("broadcast.listen", { on: true }));
+  connection.on("presence", ({ listenerCount }) => store.setState({ listenerCount }));
+  connection.on("talk.state", ({ session, ended }) => {
+    const interrupted = ended ? ended.reason === "preempted" : session?.emergency;
+    if (broadcastId && session?.id !== broadcastId) {
+      if (interrupted) tunedIn.set(STAY_TUNED_MS, () => setListening(false));
+      else setListening(false);
+    }
+    broadcastId = session?.mode === "broadcast" ? session.id : undefined;
+    if (broadcastId) tunedIn.clear();
+  });
+  groups.store.subscribe(({ activeId }, before) => activeId !== before.activeId && setListening(false));
+
+  return {
+    store,
+    listen: () => setListening(true),
+    stopListening() {
+      setListening(false);
+      receiver.hush();
+    },
+  };
+}
