@@ -1,5 +1,6 @@
 import type { Language } from "@pushtalk/protocol";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { deviceLanguage, i18n } from ".";
@@ -16,4 +17,8 @@ export function chooseLanguage(language: Language) {
   useLanguage.setState({ language });
 }
 
-useLanguage.subscribe(({ language }) => void i18n.changeLanguage(language));
+useLanguage.subscribe(({ language }) => {
+  void i18n.changeLanguage(language);
+  // Screen readers pick their voice by it.
+  if (Platform.OS === "web") document.documentElement.lang = language;
+});
