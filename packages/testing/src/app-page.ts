@@ -1,0 +1,13 @@
+import type { Page } from "playwright-core";
+
+export type Tab = "Groups" | "Map" | "Talk" | "Chat" | "Profile";
+
+export const tabOf = (page: Page, tab: Tab) => page.getByRole("tab", { name: new RegExp(`^${tab}`) });
+export const openTab = (page: Page, tab: Tab) => tabOf(page, tab).click();
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
+
+/** Screens that are not on top stay in the page, so text is looked for on the top one alone. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)'));

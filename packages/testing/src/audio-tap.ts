@@ -1,0 +1,45 @@
+import { join } from "node:path";
+import type { BrowserContext, Page } from "playwright-core";
+import { lengthMsOf, type Sound } from "./sound";
+
+type Side = "input" | "output";
+
+/** Defined in the page by audio-tap.page.js. */
+declare const audioTap: {
+  read(side: Side): { sampleRate: number; blockTimes: number[]; base64: string };
+  bufferLengthsMs(): number[];
+  isMicrophoneOpen(): boolean;
+  forget(): void;
+};
+
+export interface Recording extends Sound {
+  /** When the audio graph handled the sound at this place, in ms since 1970. */
+  timeAt(placeMs: number): number;
+}
+
+/** Records what the context's pages take in and play out, with no help from the app. */
+export async function installAudioTap(context: BrowserContext) {
+  // From the page's own origin, which a strict content policy allows.
+  await context.route("**/audio-tap.worklet.js", (route) =>
+    route.fulfill({ path: join(import.meta.dirname, "audio-tap.worklet.js") }),
+  );
+  await context.addInitScript({ path: join(import.meta.dirname, "audio-tap.page.js") });
+}
+
+export function audioOf(page: Page) {
+  async function read(side: Side): Promise<Recording> {
+    const { sampleRate, blockTimes, base64 } = await page.evaluate((side) => audioTap.read(side), side);
+    const sound = { samples: new Float32Array(new Uint8Array(Buffer.from(base64, "base64")).buffer), sampleRate };
+    const blockMs = lengthMsOf(sound) / blockTimes.length;
+    return { ...sound, timeAt: (placeMs) => blockTimes[Math.floor(placeMs / blockMs)] ?? NaN };
+  }
+
+  return {
+    captured: () => read("input"),
+    played: () => read("output"),
+    /** Of each piece of sound that the page queued, in order. */
+    bufferLengthsMs: () => page.evaluate(() => audioTap.bufferLengthsMs()),
+    isMicrophoneOpen: () => page.evaluate(() => audioTap.isMicrophoneOpen()),
+    forget: () => page.evaluate(() => audioTap.forget()),
+  };
+}

@@ -1,0 +1,40 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createInterface } from "node:readline";
+import pidusage from "pidusage";
+
+/** Runs a script under Bun with only these settings, and settles once it prints the address that it listens on. */
+export async function startListening(script: string, settings: Record<string, string | undefined> = {}) {
+  const child = spawn("bun", ["--no-env-file", script], {
+    env: { PATH: process.env.PATH, ...settings },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const killNow = () => child.kill("SIGKILL");
+  process.on("exit", killNow);
+  const exited = once(child, "exit").finally(() => process.off("exit", killNow));
+
+  const port = await new Promise<number>((resolve, reject) => {
+    createInterface(child.stdout).on("line", (line) => {
+      const address = /running at (\S+)/.exec(line)?.[1];
+      if (address) resolve(Number(new URL(address).port));
+    });
+    exited.then(() => reject(new Error(`${script} ended before it listened`)), reject);
+  });
+
+  return {
+    port,
+    url: `http://127.0.0.1:${port}`,
+
+    async end(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
+      await exited;
+    },
+
+    /** CPU time of all its threads since it started, and its resident memory. */
+    async usage() {
+      const { ctime, memory } = await pidusage(Number(child.pid));
+      pidusage.clear();
+      return { cpuMs: ctime, memoryBytes: memory };
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { startListening } from "./child-process";
+
+const SERVER_SCRIPT = join(import.meta.dirname, "../../../apps/server/src/main.ts");
+
+interface ServerProcessOptions {
+  env?: Record<string, string | undefined>;
+  /** Fills the data folder before the first start. */
+  prepare?: (dataDir: string) => Promise<unknown>;
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+
+/** The real server as its own process, on loopback, with a throwaway data folder. */
+export async function startServerProcess({ env, prepare }: ServerProcessOptions = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
+  await prepare?.(dataDir);
+  const start = (port: number) =>
+    startListening(SERVER_SCRIPT, {
+      WEB_DIR: process.env.WEB_DIR,
+      ...env,
+      HOST: "127.0.0.1",
+      PORT: String(port),
+      DATA_DIR: dataDir,
+    });
+  let running = await start(0);
+
+  return {
+    url: running.url,
+    dataDir,
+    usage: () => running.usage(),
+    /** As a crash would. The data folder stays, for `restart`. */
+    kill: () => running.end("SIGKILL"),
+
+    /** On the same port and folder. */
+    async restart(whileDown?: () => Promise<unknown>) {
+      await running.end();
+      await whileDown?.();
+      running = await start(running.port);
+    },
+
+    async stop() {
+      await running.end();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
