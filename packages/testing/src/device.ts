@@ -42,6 +42,6 @@ export async function openDevice(serverUrl: string, { email }: { email: string }
         return loaded && connection.isOnline() && list.every(({ id }) => chat.history.timelineOf(id).cursor !== null);
       }),
   };
-  await device.ready();
+  await Promise.all([device.ready(), device.account.talk.codec.load()]);
   return device;
 }

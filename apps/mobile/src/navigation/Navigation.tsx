@@ -9,6 +9,8 @@ import { VerifyEmailScreen } from "@/features/accounts/VerifyEmailScreen";
 import { ConnectionBar } from "@/features/connection/ConnectionBar";
 import { CreateGroupScreen } from "@/features/groups/CreateGroupScreen";
 import { JoinGroupScreen } from "@/features/groups/JoinGroupScreen";
+import { KeepAwakeOnAir } from "@/features/talk/KeepAwakeOnAir";
+import { TalkAlerts } from "@/features/talk/TalkAlerts";
 import { chooseLanguage } from "@/i18n/language";
 import { Loading, UnderHeader, useColors, useScheme } from "@/ui";
 import type { StackRoutes } from "./routes";
@@ -50,7 +52,15 @@ function SignedInScreens() {
   const { emailVerified, language } = useUser();
   useEffect(() => chooseLanguage(language), [language]);
   return (
-    <UnderHeader value={<ConnectionBar />}>
+    <UnderHeader
+      value={
+        <>
+          <ConnectionBar />
+          <TalkAlerts />
+        </>
+      }
+    >
+      <KeepAwakeOnAir />
       <Stack.Navigator screenOptions={screenOptions} initialRouteName={emailVerified ? "Tabs" : "VerifyEmail"}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />

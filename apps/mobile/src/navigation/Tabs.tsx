@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { BottomTabBar, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import Map from "lucide-react-native/icons/map";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -11,6 +11,7 @@ import { ProfileScreen } from "@/features/accounts/ProfileScreen";
 import { ChatScreen } from "@/features/chat/ChatScreen";
 import { GroupsScreen } from "@/features/groups/GroupsScreen";
 import { MapScreen } from "@/features/location/MapScreen";
+import { OnAirBar } from "@/features/talk/OnAirBar";
 import { TalkScreen } from "@/features/talk/TalkScreen";
 import { badgeText, Icon, typography, useColors } from "@/ui";
 import type { TabRoutes } from "./routes";
@@ -40,6 +41,14 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          {props.state.routes[props.state.index]?.name !== "Talk" && (
+            <OnAirBar onOpen={() => props.navigation.navigate("Talk")} />
+          )}
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,

@@ -3,6 +3,8 @@ const bothThemes = {
   success: "#007a5a",
   danger: "#dc2626",
   transmitting: "#e53935",
+  /** The talk button while it cannot be used. */
+  unusable: "#6b7280",
   online: "#22c55e",
   offlineBar: "#f59e0b",
   onOfflineBar: "#000000",

@@ -13,8 +13,8 @@ import {
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
-import type { Decoder } from "../ports";
 import { createSignal } from "../signal";
+import { type Codec } from "./codec";
 import { createJitterMeter } from "./jitter";
 import type { Output } from "./output";
 import { type Playout, startPlayout } from "./playout";
@@ -46,7 +46,7 @@ const SILENCE_GRACE_MS = 500;
 export type Receiver = ReturnType<typeof createReceiver>;
 
 /** The listening side: follows the floor, and plays what is live. */
-export function createReceiver(core: Core, groups: Groups, output: Output, decoder: Decoder) {
+export function createReceiver(core: Core, groups: Groups, output: Output, codec: Codec) {
   const { connection, clock, userId } = core;
   const store = createStore<ReceiverState>(() => ({
     live: null,
@@ -56,7 +56,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, decod
     blocked: false,
   }));
   const counts = { decodedFrames: 0, concealedFrames: 0 };
-  const parts = { clock, output, decoder, counts, jitter: createJitterMeter(connection.serverTime.roundTripMs) };
+  const parts = { clock, output, counts, jitter: createJitterMeter(connection.serverTime.roundTripMs) };
   const received = createSignal<[Reception]>();
   const silence = createAlarm(clock);
   let current: (Reception & { nextSeq: number; playout?: Playout }) | undefined;
@@ -135,10 +135,11 @@ export function createReceiver(core: Core, groups: Groups, output: Output, decod
 
     const { muted, blocked } = store.getState();
     const stale = connection.serverTime.latenessMs(at) > STALE_MS;
-    if (stale || blocked || (muted && !talk.emergency)) return;
+    const decoder = codec.decoderIfLoaded();
+    if (stale || blocked || !decoder || (muted && !talk.emergency)) return;
     stopReplay();
     if (store.getState().audible !== talk) output.afterQueued((played) => played && set("audible", talk));
-    (reception.playout ??= startPlayout(parts, talk.mode)).play(seq, frames);
+    (reception.playout ??= startPlayout({ ...parts, decoder }, talk.mode)).play(seq, frames);
     output.afterQueued((played) => played && (reception.playedMs += durationMs));
   }
 
@@ -178,6 +179,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, decod
 
     /** Resolves with whether it played to its end. Live talk comes first: it prevents a replay, or stops it. */
     async replay(sessionId: SessionId, packets: readonly AudioPacket[]) {
+      const { decoder } = await codec.load();
       stopReplay();
       const { audible, blocked } = store.getState();
       if (audible || blocked || current?.playout) return false;

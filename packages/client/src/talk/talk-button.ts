@@ -1,3 +1,4 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import type { Receiver } from "./receiver";
@@ -9,33 +10,43 @@ const WAITING_MS = 65_000;
 
 /** What the talk controls do: who may begin, and what several fingers and keys at once mean. */
 export function createTalkButton(
-  { connection, clock }: Core,
+  { connection, clock, app }: Core,
   groups: Groups,
   transmitter: Transmitter,
   receiver: Receiver,
+  preferences: StoreApi<{ tapToTalk: boolean }>,
 ) {
+  /** Whether the talk that is on goes on without a finger, until the next tap. */
+  const store = createStore(() => ({ handsFree: false }));
   const holders = new Set<string>();
   let busyAt = -Infinity;
 
-  function begin(kind: TalkKind) {
+  function isBroadcasting() {
+    const state = transmitter.store.getState();
+    return transmitter.isOn() && state.phase !== "idle" && state.kind === "broadcast";
+  }
+
+  function begin(kind: TalkKind, handsFree: boolean) {
     const group = groups.active();
     if (!group) return;
+    transmitter.end();
     if (!connection.isOnline()) {
       connection.check();
       return transmitter.tell({ type: "offline" });
     }
     const { live } = receiver.store.getState();
     const mayTakeOver = kind === "emergency" && !live?.emergency;
-    if (live && !mayTakeOver && !transmitter.isSending(live.id)) {
+    if (live && !mayTakeOver && !transmitter.isOwn(live.id)) {
       connection.check();
       return transmitter.tell({ type: "busy" });
     }
     if (kind === "emergency") receiver.hush();
     else receiver.stopReplay();
+    store.setState({ handsFree });
     transmitter.begin(group, kind);
   }
 
-  /** Ends the talk whatever holds it: for a lost focus, a call, or a change of group. */
+  /** Ends the talk whatever holds it. */
   function stop() {
     holders.clear();
     transmitter.end();
@@ -67,23 +78,43 @@ export function createTalkButton(
     transmitter.dismissNotice();
   });
 
-  return {
-    stop,
+  function toggle(kind: TalkKind = "ptt") {
+    if (!transmitter.isOn()) return begin(kind, true);
+    stop();
+  }
 
-    /** The talk lasts while any source, such as "touch" or "space", is down. After it ends, all must lift first. */
-    press(source: string, kind: TalkKind = "ptt") {
+  /** For a lost focus or a hidden app. A broadcast is meant to outlast those. */
+  function interrupt() {
+    if (!isBroadcasting()) stop();
+  }
+
+  const stopWatchingApp = app.subscribe(({ visible }) => visible || interrupt());
+
+  return {
+    store,
+    stop,
+    interrupt,
+    /** Begins a talk that needs no finger, or ends the one that is on. */
+    toggle,
+    /** Takes the floor for an emergency, hands free, whatever this device was sending. */
+    raiseEmergency: () => begin("emergency", true),
+
+    /** The talk lasts while any source, such as a finger or the space bar, is down. After it ends, all must lift first. */
+    press(source: string) {
       const first = holders.size === 0;
-      // A hold must not end a broadcast or a tapped talk that it did not begin.
-      if (first && transmitter.isOn()) return;
       holders.add(source);
-      if (first) begin(kind);
+      if (!first || isBroadcasting()) return;
+      if (transmitter.isOn()) transmitter.end();
+      else begin("ptt", preferences.getState().tapToTalk);
     },
 
     release(source: string) {
-      if (holders.delete(source) && holders.size === 0) transmitter.end();
+      if (holders.delete(source) && holders.size === 0 && !store.getState().handsFree) transmitter.end();
     },
 
-    /** For tap-to-talk, a headset's button and broadcasts. */
-    toggle: (kind: TalkKind = "ptt") => (transmitter.isOn() ? stop() : begin(kind)),
+    close() {
+      stopWatchingApp();
+      stop();
+    },
   };
 }

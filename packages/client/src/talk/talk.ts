@@ -6,6 +6,7 @@ import type { Groups } from "../groups/groups";
 import type { Shelf } from "../shelf";
 import { openArchive } from "./archive";
 import { createBroadcastListening } from "./broadcast-listening";
+import { createCodec } from "./codec";
 import { createOutput } from "./output";
 import { createReceiver } from "./receiver";
 import { createTalkButton } from "./talk-button";
@@ -17,21 +18,20 @@ const preferencesSchema = z.object({ tapToTalk: z.boolean().default(false) });
 
 export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
   const { connection, shelf, ports } = core;
-  const [encoder, decoder, archive, savedPreferences] = await Promise.all([
-    ports.audio.codec.openEncoder(),
-    ports.audio.codec.openDecoder(),
+  const codec = createCodec(core);
+  const [archive, savedPreferences] = await Promise.all([
     openArchive(core, recordings),
     shelf.read("talk", preferencesSchema),
   ]);
-  const output = createOutput(core.clock, ports.audio);
-  const receiver = createReceiver(core, groups, output, decoder);
-  const transmitter = createTransmitter(core, output, encoder);
-  const button = createTalkButton(core, groups, transmitter, receiver);
-  const log = createTalkLog(core, groups, archive, receiver, transmitter);
-  const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
-
   const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
   preferences.subscribe((chosen) => shelf.cache("talk", chosen));
+
+  const output = createOutput(core.clock, ports.audio);
+  const receiver = createReceiver(core, groups, output, codec);
+  const transmitter = createTransmitter(core, output, codec);
+  const button = createTalkButton(core, groups, transmitter, receiver, preferences);
+  const log = createTalkLog(core, groups, archive, receiver, transmitter);
+  const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
 
   /** An emergency in a group other than the active one, until the user goes there or dismisses it. */
   const emergencyElsewhere = createStore<{ talk: Talk | null }>(() => ({ talk: null }));
@@ -45,6 +45,7 @@ export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
   });
 
   return {
+    codec,
     button,
     transmitter,
     receiver,
@@ -60,7 +61,7 @@ export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
 
     close() {
       stopWatchingSpeaker();
-      button.stop();
+      button.close();
       receiver.hush();
     },
   };

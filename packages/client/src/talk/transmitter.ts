@@ -10,7 +10,7 @@ import {
 } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
-import type { Encoder } from "../ports";
+import { type Codec } from "./codec";
 import { cueOf, noticeOf, type TalkNotice } from "./notice";
 import type { Output } from "./output";
 import { createPacketizer } from "./packetizer";
@@ -47,7 +47,7 @@ type Press = ReturnType<typeof createPress>;
 export type Transmitter = ReturnType<typeof createTransmitter>;
 
 /** The speaking side: microphone to uplink. Presses take turns, so one talk's audio never reaches the next. */
-export function createTransmitter(core: Core, output: Output, encoder: Encoder) {
+export function createTransmitter(core: Core, output: Output, codec: Codec) {
   const { connection, clock, ports } = core;
   const { microphone } = ports.audio;
   const store = createStore<Transmission>(() => ({ phase: "idle", notice: null }));
@@ -82,6 +82,7 @@ export function createTransmitter(core: Core, output: Output, encoder: Encoder) 
       const allowed = (await microphone.requestPermission()) === "granted";
       return conclude(press, { type: allowed ? "microphone_ready" : "microphone_denied" });
     }
+    const { encoder } = await codec.load();
     if (!press.down) return conclude(press, { type: "too_short" });
 
     const sessionId = sessionIdSchema.parse(ports.newUuid());
@@ -137,7 +138,8 @@ export function createTransmitter(core: Core, output: Output, encoder: Encoder) 
     level,
     tell,
     spokenPackets: (sessionId: SessionId) => spoken.find((talk) => talk.sessionId === sessionId)?.packets,
-    isSending: (sessionId: SessionId) => uplinks.has(sessionId),
+    /** Spoken on this device, lately. */
+    isOwn: (sessionId: SessionId) => spoken.some((talk) => talk.sessionId === sessionId),
 
     begin(group: Group, kind: TalkKind) {
       latest?.release();

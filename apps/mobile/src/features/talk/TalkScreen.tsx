@@ -1,7 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/ui";
+import { ActiveGroupScreen } from "@/features/groups/ActiveGroupScreen";
+import { BroadcastBanner } from "./BroadcastBanner";
+import { RecentTalks } from "./RecentTalks";
+import { TalkControls } from "./TalkControls";
+import { TalkOptions } from "./TalkOptions";
 
 export function TalkScreen() {
   const { t } = useTranslation();
-  return <Screen title={t("tabs.Talk")}>{null}</Screen>;
+  return (
+    <ActiveGroupScreen title={t("tabs.Talk")} actions={<TalkOptions />}>
+      {(group) => (
+        <>
+          <BroadcastBanner />
+          <RecentTalks groupId={group.id} />
+          <TalkControls group={group} />
+        </>
+      )}
+    </ActiveGroupScreen>
+  );
 }

@@ -1,8 +1,13 @@
 import type { AudioPorts } from "@pushtalk/client";
-import { openDecoder, openEncoder } from "@pushtalk/opus";
 import { microphone } from "./microphone";
 import { recordings } from "./recordings";
 import { speaker } from "./speaker";
 import { vibrate } from "./vibrate";
 
-export const audioPorts: AudioPorts = { microphone, speaker, recordings, vibrate, codec: { openEncoder, openDecoder } };
+// In a browser the codec is a large file, which must not hold up the first screen.
+const codec: AudioPorts["codec"] = {
+  openEncoder: async () => (await import("@pushtalk/opus")).openEncoder(),
+  openDecoder: async () => (await import("@pushtalk/opus")).openDecoder(),
+};
+
+export const audioPorts: AudioPorts = { microphone, speaker, recordings, vibrate, codec };

@@ -1,0 +1,57 @@
+import type { Group } from "@pushtalk/protocol";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount, useConnectionStatus } from "@/client";
+import { useAction } from "@/forms/useAction";
+import { Button, size, space, Text } from "@/ui";
+import { LevelMeter } from "./LevelMeter";
+import { useOnAir } from "./useOnAir";
+
+/** Who is talking, and how loud. */
+export function ChannelStatus({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const { receiver, cutOff } = useAccount().talk;
+  const muted = useStore(receiver.store, (state) => state.muted);
+  const online = useConnectionStatus() === "online";
+  const cutting = useAction(cutOff);
+  const onAir = useOnAir();
+
+  if (!onAir) {
+    return (
+      <View style={styles.line}>
+        <Text variant="detail" color="muted" centered>
+          {muted ? t("talk.muted") : online && t("talk.clear")}
+        </Text>
+      </View>
+    );
+  }
+  const color = onAir.side === "own" || onAir.talk.emergency ? "errorText" : "successText";
+  return (
+    <View style={styles.line}>
+      <LevelMeter side={onAir.side} color={color} />
+      <Text aria-live="polite" variant="heading" color={color} numberOfLines={2} style={styles.words}>
+        {onAir.words}
+      </Text>
+      {onAir.side === "other" && onAir.holdsFloor && group.role === "admin" && (
+        <Button
+          variant="link"
+          label={t("talk.cutOff")}
+          busy={cutting.busy}
+          onPress={() => cutting.run(onAir.talk.id)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: size.touch + 4,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.md,
+  },
+  words: { flexShrink: 1 },
+});

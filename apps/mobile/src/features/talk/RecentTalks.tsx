@@ -1,0 +1,35 @@
+import type { GroupId } from "@pushtalk/protocol";
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { SectionTitle, space, Text } from "@/ui";
+import { TalkRow } from "./TalkRow";
+
+export function RecentTalks({ groupId }: { groupId: GroupId }) {
+  const { t } = useTranslation();
+  const { entries } = useStore(useAccount().talk.log.store);
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={entries.filter(({ talk }) => talk.groupId === groupId)}
+        keyExtractor={({ talk }) => talk.id}
+        renderItem={({ item }) => <TalkRow entry={item} />}
+        // New talks come in at the top, and must show.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<SectionTitle>{t("talk.recent")}</SectionTitle>}
+        ListEmptyComponent={
+          <Text variant="detail" color="muted" style={styles.empty}>
+            {t("talk.noneYet")}
+          </Text>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, minHeight: 64 },
+  empty: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,81 @@
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Mic from "lucide-react-native/icons/mic";
+import Radio from "lucide-react-native/icons/radio";
+import Siren from "lucide-react-native/icons/siren";
+import Volume2 from "lucide-react-native/icons/volume-2";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount, useConnectionStatus } from "@/client";
+import { type ColorName, type Glyph, Icon, radius, space, Text, useColors } from "@/ui";
+import { CountdownRing, TalkClock } from "./Countdown";
+import { HoldArea } from "./HoldArea";
+import { useOnAir } from "./useOnAir";
+
+const diameter = 200;
+const ringDiameter = diameter + 20;
+
+interface Look {
+  fill: ColorName;
+  glyph: Glyph;
+  words: string;
+}
+
+/** Each state has its own words and icon, so that colour is never the only sign. */
+function useLook(): Look {
+  const { t } = useTranslation();
+  const { transmitter, button, preferences } = useAccount().talk;
+  const transmission = useStore(transmitter.store);
+  const { handsFree } = useStore(button.store);
+  const { tapToTalk } = useStore(preferences);
+  const status = useConnectionStatus();
+  const onAir = useOnAir();
+
+  if (transmission.phase === "opening") return { fill: "primary", glyph: Hourglass, words: t("talk.opening") };
+  if (transmission.phase === "talking") {
+    if (transmission.kind === "broadcast") return { fill: "transmitting", glyph: Radio, words: t("talk.live") };
+    const glyph = transmission.kind === "emergency" ? Siren : Mic;
+    return { fill: "transmitting", glyph, words: t(handsFree ? "talk.tapToEnd" : "talk.releaseToEnd") };
+  }
+  if (transmission.phase === "finishing") return { fill: "primary", glyph: Hourglass, words: t("talk.sending") };
+  if (status === "connecting") return { fill: "unusable", glyph: Hourglass, words: t("talk.connecting") };
+  if (status !== "online") return { fill: "unusable", glyph: WifiOff, words: t("talk.offline") };
+  if (onAir?.side === "other") {
+    return onAir.talk.mode === "broadcast"
+      ? { fill: "unusable", glyph: Radio, words: t("talk.blockedByBroadcast") }
+      : { fill: "success", glyph: Volume2, words: t("talk.receiving") };
+  }
+  return { fill: "primary", glyph: Mic, words: t(tapToTalk ? "talk.tap" : "talk.hold") };
+}
+
+export function TalkButton() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const transmission = useStore(useAccount().talk.transmitter.store);
+  const { fill, glyph, words } = useLook();
+  const talking = transmission.phase === "talking" ? transmission : undefined;
+
+  return (
+    <HoldArea label={`${t("talk.button")}: ${words}`} disabled={fill === "unusable"}>
+      <View style={[styles.ring, { backgroundColor: colors.sunken }]}>
+        {talking && talking.kind !== "broadcast" && <CountdownRing startedAt={talking.startedAt} size={ringDiameter} />}
+        <View style={[styles.disc, { backgroundColor: colors[fill] }]}>
+          <Icon glyph={glyph} color="onFill" size={talking ? 44 : 60} />
+          {talking && <TalkClock startedAt={talking.startedAt} countsUp={talking.kind === "broadcast"} />}
+          <Text variant="title" color="onFill" centered maxFontSizeMultiplier={1.3}>
+            {words}
+          </Text>
+        </View>
+      </View>
+    </HoldArea>
+  );
+}
+
+const circle = (size: number) =>
+  ({ width: size, height: size, borderRadius: radius.round, alignItems: "center", justifyContent: "center" }) as const;
+
+const styles = StyleSheet.create({
+  ring: circle(ringDiameter),
+  disc: { ...circle(diameter), gap: space.xs, padding: space.xl },
+});

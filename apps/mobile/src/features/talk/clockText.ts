@@ -1,0 +1,9 @@
+const twoDigits = (value: number) => String(value).padStart(2, "0");
+
+/** "0:07", or "1:02:07" from an hour up. */
+export function clockText(spanMs: number) {
+  const seconds = Math.round(spanMs / 1000);
+  const minutes = Math.floor(seconds / 60);
+  const lead = minutes < 60 ? String(minutes) : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+  return `${lead}:${twoDigits(seconds % 60)}`;
+}

@@ -1,0 +1,28 @@
+import type { Core } from "../core";
+import type { Decoder, Encoder } from "../ports";
+
+export type Codec = ReturnType<typeof createCodec>;
+
+/** Loads the codec beside the first screen, not before it. After a failure it tries again at each connect and press. */
+export function createCodec({ ports, connection }: Core) {
+  const { codec } = ports.audio;
+  let loading: Promise<{ encoder: Encoder; decoder: Decoder }> | undefined;
+  let decoder: Decoder | undefined;
+
+  function load() {
+    loading ??= Promise.all([codec.openEncoder(), codec.openDecoder()]).then(
+      ([encoder, opened]) => ({ encoder, decoder: (decoder = opened) }),
+      (error: unknown) => {
+        loading = undefined;
+        throw error;
+      },
+    );
+    return loading;
+  }
+
+  const preload = () => void load().catch((error: unknown) => ports.reportFailure("audio", error));
+  connection.onOpen(preload);
+  preload();
+
+  return { load, decoderIfLoaded: () => decoder };
+}
