@@ -11,3 +11,15 @@ export const field = (page: Page, name: string) => page.getByRole("textbox", { n
 /** Screens that are not on top stay in the page, so text is looked for on the top one alone. */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+
+/** Its name ends in the words that it shows. */
+export const talkButton = (page: Page, words?: string) =>
+  button(page, words ? `Push to talk: ${words}` : /^Push to talk/);
+
+/** Holds it with the mouse until the page is recording, and gives the way to let go. */
+export async function holdTalkButton(page: Page) {
+  await talkButton(page, "Hold to talk").hover();
+  await page.mouse.down();
+  await talkButton(page, "Release to end").waitFor();
+  return () => page.mouse.up();
+}

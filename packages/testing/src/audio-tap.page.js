@@ -1,5 +1,5 @@
 // Runs in the page before the app, and listens in on its audio graph. See audio-tap.ts.
-{
+if (isSecureContext) {
   const { connect } = AudioNode.prototype;
   const { start } = AudioBufferSourceNode.prototype;
   const { addModule } = Worklet.prototype;

@@ -1,6 +1,11 @@
+import { cp } from "node:fs/promises";
 import { join } from "node:path";
 import type { BrowserContext, Page } from "playwright-core";
+import { startServerProcess } from "./server-process";
 import { lengthMsOf, type Sound } from "./sound";
+
+const BUILT_APP = join(import.meta.dirname, "../../../apps/mobile/dist");
+const WORKLET = "audio-tap.worklet.js";
 
 type Side = "input" | "output";
 
@@ -17,14 +22,23 @@ export interface Recording extends Sound {
   timeAt(placeMs: number): number;
 }
 
+/**
+ * A server whose copy of the browser app has the tap's worklet beside it. The content policy allows
+ * no other origin, and Playwright cannot route a worklet's request.
+ */
+export const startTappableServer = () =>
+  startServerProcess({
+    async prepare(dataDir) {
+      const WEB_DIR = join(dataDir, "web");
+      await cp(process.env.WEB_DIR ?? BUILT_APP, WEB_DIR, { recursive: true });
+      await cp(join(import.meta.dirname, WORKLET), join(WEB_DIR, WORKLET));
+      return { WEB_DIR };
+    },
+  });
+
 /** Records what the context's pages take in and play out, with no help from the app. */
-export async function installAudioTap(context: BrowserContext) {
-  // From the page's own origin, which a strict content policy allows.
-  await context.route("**/audio-tap.worklet.js", (route) =>
-    route.fulfill({ path: join(import.meta.dirname, "audio-tap.worklet.js") }),
-  );
-  await context.addInitScript({ path: join(import.meta.dirname, "audio-tap.page.js") });
-}
+export const installAudioTap = (context: BrowserContext) =>
+  context.addInitScript({ path: join(import.meta.dirname, "audio-tap.page.js") });
 
 export function audioOf(page: Page) {
   async function read(side: Side): Promise<Recording> {

@@ -7,8 +7,8 @@ const SERVER_SCRIPT = join(import.meta.dirname, "../../../apps/server/src/main.t
 
 interface ServerProcessOptions {
   env?: Record<string, string | undefined>;
-  /** Fills the data folder before the first start. */
-  prepare?: (dataDir: string) => Promise<unknown>;
+  /** Fills the data folder before the first start. It may give further settings. */
+  prepare?: (dataDir: string) => Promise<Record<string, string> | void>;
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
@@ -16,11 +16,11 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 /** The real server as its own process, on loopback, with a throwaway data folder. */
 export async function startServerProcess({ env, prepare }: ServerProcessOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
-  await prepare?.(dataDir);
+  const prepared = await prepare?.(dataDir);
   const start = (port: number) =>
     startListening(SERVER_SCRIPT, {
-      WEB_DIR: process.env.WEB_DIR,
       ...env,
+      ...prepared,
       HOST: "127.0.0.1",
       PORT: String(port),
       DATA_DIR: dataDir,

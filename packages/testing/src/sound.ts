@@ -6,7 +6,10 @@ export interface Sound {
   sampleRate: number;
 }
 
-/** One synthesised sentence, with 0.6 s of silence on each side. */
+/**
+ * One synthesised sentence, with 0.6 s of silence on each side. It is as quiet as a real microphone (peaks of
+ * -20 dB): the browser's gain control would turn a louder one down in mid-sentence.
+ */
 export const SPEECH_WAV = join(import.meta.dirname, "speech.wav");
 
 const WAV_HEADER_BYTES = 44;

@@ -1,0 +1,66 @@
+import { button, holdTalkButton, openTab, shown, talkButton } from "@pushtalk/testing/app-page";
+import { audioOf } from "@pushtalk/testing/audio-tap";
+import { expect, test } from "../support/fixtures";
+import {
+  expectOffAir,
+  expectToHaveHeardNothing,
+  expectToHaveHeardSentence,
+  saySentence,
+  whileSentenceIsSpoken,
+} from "../support/talking";
+
+const onTalk = { tab: "Talk", tapped: true };
+
+test("acceptance check 6: while A talks, B is told the channel is busy and C hears A", async ({ crew, open }) => {
+  const { group, people } = await crew(["Ayu", "Budi", "Citra"]);
+  const [ayu, budi, citra] = await Promise.all(people.map((person) => open(person, onTalk)));
+  await expect(talkButton(citra, "Hold to talk")).toBeVisible();
+
+  const release = await holdTalkButton(ayu);
+  const spoken = whileSentenceIsSpoken();
+  await expect(shown(budi, "Ayu is talking")).toBeVisible();
+  await talkButton(budi).click({ delay: 200 });
+  await expect(shown(budi, "Channel busy")).toBeVisible();
+  await spoken;
+  await release();
+
+  await expectToHaveHeardSentence(citra);
+  await expectOffAir(ayu);
+  await expect(shown(budi, /The channel is free/)).toBeVisible();
+  const { talks } = await people[0].must("GET", `/groups/${group.id}/talks`);
+  expect(talks.map(({ speakerName }) => speakerName)).toEqual(["Ayu"]);
+});
+
+test("a talk missed while muted is played on request, and only then counts as heard", async ({ crew, open }) => {
+  const { people } = await crew(["Ayu", "Budi", "Citra"]);
+  const [ayu, budi] = await Promise.all(people.slice(0, 2).map((person) => open(person, onTalk)));
+  await button(budi, "Mute").click();
+
+  await saySentence(ayu);
+  await expect(shown(budi, "Missed")).toBeVisible();
+  await expect(ayu.getByRole("alert").filter({ hasText: "Nobody heard that" })).toBeVisible();
+  await button(budi, "Unmute").click();
+  await budi.waitForTimeout(1_000);
+  await expectToHaveHeardNothing(budi);
+
+  await button(budi, /^Play Ayu/).click();
+  await button(ayu, "Heard by 1 of 2").click();
+  await expect(ayu.getByRole("list", { name: "Heard", exact: true })).toContainText("Budi");
+  await expect(ayu.getByRole("list", { name: "Not heard" })).toContainText("Citra");
+  await expectToHaveHeardSentence(budi);
+  await expect(shown(budi, "Missed")).toHaveCount(0);
+});
+
+test("on another tab, the on-air bar shows who talks and the talk plays", async ({ crew, open }) => {
+  const { people } = await crew(["Ayu", "Budi"], { audioQuality: "low" });
+  const [ayu, budi] = await Promise.all(people.map((person) => open(person, onTalk)));
+  await expect(talkButton(budi, "Hold to talk")).toBeVisible();
+  await openTab(budi, "Chat");
+
+  await Promise.all([saySentence(ayu), expect(button(budi, "Ayu is talking")).toBeVisible()]);
+  await expect(button(budi, "Ayu is talking")).toBeHidden();
+  await expect(button(ayu, "Heard by 1 of 1")).toBeVisible();
+  await openTab(budi, "Talk");
+  await expectToHaveHeardSentence(budi);
+  expect(await audioOf(budi).isMicrophoneOpen()).toBe(false);
+});

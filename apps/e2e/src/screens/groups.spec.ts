@@ -1,0 +1,26 @@
+import { button, field, shown } from "@pushtalk/testing/app-page";
+import { registerPerson } from "@pushtalk/testing/people";
+import { expect, test } from "../support/fixtures";
+
+const roleOf = (page, name) => shown(page, name).locator("..");
+
+test("acceptance check 3: a new group shows its code and its admin, and the code lets another in", async ({
+  open,
+  server,
+}) => {
+  const ayu = await open(await registerPerson(server, "Ayu"));
+  await button(ayu, "Create group").click();
+  await field(ayu, "Group name").fill("Night Shift");
+  await button(ayu, "Create group").click();
+  const code = await shown(ayu, /^[A-Z0-9]{6}$/).innerText();
+  await button(ayu, "Open group").click();
+  await expect(roleOf(ayu, "Ayu (you)")).toContainText("Admin");
+
+  const budi = await open(await registerPerson(server, "Budi"));
+  await button(budi, "Join with code").click();
+  await field(budi, "Group code").fill(` ${code.toLowerCase()} `);
+  await button(budi, "Join group").click();
+  await expect(roleOf(budi, "Budi (you)")).toContainText("Member");
+  await expect(shown(budi, code)).toHaveCount(0);
+  await expect(roleOf(ayu, "Budi")).toContainText("Member");
+});
