@@ -32,6 +32,9 @@ const membershipFields = {
   notifyAnnouncements: z.boolean(),
 };
 
+export const groupChangeSchema = newGroupSchema.extend({ allowEmergency: z.boolean() }).partial();
+export const memberChangeSchema = z.object(membershipFields).partial();
+
 /** A group as one member sees it, with their own membership. */
 export const groupSchema = z
   .object({
@@ -69,3 +72,5 @@ export type GpsIntervalSec = z.infer<typeof gpsIntervalSchema>;
 export type NewGroup = z.infer<typeof newGroupSchema>;
 export type Group = z.infer<typeof groupSchema>;
 export type Member = z.infer<typeof memberSchema>;
+export type GroupChange = z.infer<typeof groupChangeSchema>;
+export type MemberChange = z.infer<typeof memberChangeSchema>;

@@ -1,11 +1,12 @@
 import { createRoute } from "@hono/zod-openapi";
-import { groupCodeSchema, groupSchema, memberSchema, newGroupSchema } from "@pushtalk/protocol";
+import { groupChangeSchema, groupCodeSchema, groupSchema, newGroupSchema } from "@pushtalk/protocol";
 import { z } from "zod";
 import { signedIn } from "../accounts/guard";
-import { BEARER, createRouter, jsonBody, replies } from "../http/router";
-import { forMembers, forVerified, groupParams } from "./guard";
-import { listGroups, listMembers } from "./queries";
-import { createGroup, joinGroup } from "./service";
+import { BEARER, createRouter, DONE, jsonBody, replies, repliesDone } from "../http/router";
+import { forAdmins, forVerified, groupParams } from "./guard";
+import { joinGroup } from "./joining";
+import { listGroups } from "./queries";
+import { changeSettings, createGroup, deleteGroup, regenerateCode } from "./service";
 
 const tags = ["Groups"];
 const repliesGroup = replies("The group", groupSchema);
@@ -49,13 +50,40 @@ export const groupRoutes = createRouter()
   )
   .openapi(
     createRoute({
-      ...forMembers,
-      method: "get",
-      path: "/groups/{id}/members",
+      ...forAdmins,
+      method: "patch",
+      path: "/groups/{id}",
       tags,
-      summary: "List the members",
-      request: { params: groupParams },
-      responses: replies("In the order of joining", z.object({ members: z.array(memberSchema) })),
+      summary: "Change the settings",
+      request: { params: groupParams, body: jsonBody(groupChangeSchema) },
+      responses: repliesGroup,
     }),
-    async (c) => c.json({ members: await listMembers(c.env.context, c.var.group.id) }, 200),
+    async (c) => c.json(await changeSettings(c.env.context, c.var.user.id, c.var.group.id, c.req.valid("json")), 200),
+  )
+  .openapi(
+    createRoute({
+      ...forAdmins,
+      method: "post",
+      path: "/groups/{id}/code",
+      tags,
+      summary: "Replace the code; the old one stops working",
+      request: { params: groupParams },
+      responses: repliesGroup,
+    }),
+    async (c) => c.json(await regenerateCode(c.env.context, c.var.user.id, c.var.group.id), 200),
+  )
+  .openapi(
+    createRoute({
+      ...forAdmins,
+      method: "delete",
+      path: "/groups/{id}",
+      tags,
+      summary: "Delete the group with its memberships, messages and fixes",
+      request: { params: groupParams },
+      responses: repliesDone,
+    }),
+    async (c) => {
+      await deleteGroup(c.env.context, c.var.user.id, c.var.group.id);
+      return c.json(DONE, 200);
+    },
   );

@@ -1,40 +1,29 @@
 import { randomInt } from "node:crypto";
-import { CODE_ALPHABET, GROUP_LIMITS, type GroupId, type NewGroup, Refusal, type UserId } from "@pushtalk/protocol";
+import {
+  CODE_ALPHABET,
+  GROUP_LIMITS,
+  type GroupChange,
+  type GroupId,
+  type NewGroup,
+  type UserId,
+} from "@pushtalk/protocol";
 import { eq } from "drizzle-orm";
-import { users } from "../accounts/tables";
+import type { SystemLine } from "../chat/counter";
 import type { Context } from "../context";
 import { theRow } from "../db/columns";
 import type { Database } from "../db/database";
-import { notFound, notSignedIn } from "../errors";
 import { rooms } from "../realtime/rooms";
-import { findMembership, readGroup } from "./queries";
-import { groups, memberships } from "./tables";
+import { commitChange, lockGroup, lockUser, membershipChanged } from "./change";
+import { refuseIfInTooMany } from "./joining";
+import { readGroup, readMemberRows } from "./queries";
+import { type GroupRow, groups, memberships, removals } from "./tables";
 
-export async function unusedCode(db: Database): Promise<string> {
+async function unusedCode(db: Database): Promise<string> {
   const code = Array.from(
     { length: GROUP_LIMITS.codeLength },
     () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
   ).join("");
   return (await db.$count(groups, eq(groups.code, code))) === 0 ? code : unusedCode(db);
-}
-
-/** Makes a user's joins take turns. Always lock the user before any group, or two requests can deadlock. */
-export async function lockUser(tx: Database, userId: UserId) {
-  const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
-  if (!user) throw notSignedIn();
-}
-
-async function refuseIfInTooMany(tx: Database, userId: UserId) {
-  if ((await tx.$count(memberships, eq(memberships.userId, userId))) >= GROUP_LIMITS.groupsPerUser) {
-    throw new Refusal("group_limit", `You can be in at most ${GROUP_LIMITS.groupsPerUser} groups.`);
-  }
-}
-
-/** Gives the user's sockets their new rights, and tells the group and the user. */
-export async function membershipChanged({ access, io }: Context, groupId: GroupId, userId: UserId) {
-  await access.changed({ userId });
-  io.to(rooms.user(userId)).emit("group.changed", { groupId });
-  io.to(rooms.channel(groupId)).emit("members.changed", { groupId });
 }
 
 export async function createGroup(context: Context, userId: UserId, settings: NewGroup) {
@@ -51,20 +40,55 @@ export async function createGroup(context: Context, userId: UserId, settings: Ne
   return readGroup(context, userId, groupId);
 }
 
-export async function joinGroup(context: Context, userId: UserId, code: string) {
-  const groupId = await context.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    const [group] = await tx.select().from(groups).where(eq(groups.code, code)).for("no key update");
-    if (!group) throw notFound("code");
-    if (await findMembership(tx, group.id, userId)) return group.id;
-    await refuseIfInTooMany(tx, userId);
-    if ((await tx.$count(memberships, eq(memberships.groupId, group.id))) >= GROUP_LIMITS.membersPerGroup) {
-      throw new Refusal("group_full", `A group can have at most ${GROUP_LIMITS.membersPerGroup} members.`);
-    }
-    const joinedAt = new Date(context.clock.now());
-    await tx.insert(memberships).values({ groupId: group.id, userId, role: "member", readSeq: group.rev, joinedAt });
-    return group.id;
+async function settingsChanged({ access, io }: Context, groupId: GroupId) {
+  await access.changed({ groupId });
+  io.to(rooms.group(groupId)).emit("group.changed", { groupId });
+}
+
+function* linesFor(before: GroupRow, after: GroupRow): Generator<Omit<SystemLine, "actorId">> {
+  if (after.name !== before.name) yield { key: "renamed", value: after.name };
+  if (after.gpsIntervalSec !== before.gpsIntervalSec)
+    yield { key: "gps_interval", value: String(after.gpsIntervalSec) };
+  if (after.audioQuality !== before.audioQuality) yield { key: "audio_quality", value: after.audioQuality };
+  if (after.allowEmergency !== before.allowEmergency)
+    yield { key: after.allowEmergency ? "emergency_allowed" : "emergency_disallowed" };
+}
+
+export async function changeSettings(context: Context, actorId: UserId, groupId: GroupId, change: GroupChange) {
+  await commitChange(
+    context,
+    async ({ tx, note }) => {
+      const { group: before } = await lockGroup(tx, groupId, actorId, "admin");
+      if (Object.keys(change).length === 0) return;
+      const after = theRow(await tx.update(groups).set(change).where(eq(groups.id, groupId)).returning());
+      for (const line of linesFor(before, after)) await note(groupId, { ...line, actorId });
+    },
+    () => settingsChanged(context, groupId),
+  );
+  return readGroup(context, actorId, groupId);
+}
+
+export async function regenerateCode(context: Context, actorId: UserId, groupId: GroupId) {
+  await context.db.transaction(async (tx) => {
+    await lockGroup(tx, groupId, actorId, "admin");
+    await tx
+      .update(groups)
+      .set({ code: await unusedCode(tx) })
+      .where(eq(groups.id, groupId));
+    await tx.delete(removals).where(eq(removals.groupId, groupId));
   });
-  await membershipChanged(context, groupId, userId);
-  return readGroup(context, userId, groupId);
+  await settingsChanged(context, groupId);
+  return readGroup(context, actorId, groupId);
+}
+
+export async function deleteGroup(context: Context, actorId: UserId, groupId: GroupId) {
+  const members = await context.db.transaction(async (tx) => {
+    await lockGroup(tx, groupId, actorId, "admin");
+    const members = await readMemberRows(tx, groupId);
+    await tx.delete(groups).where(eq(groups.id, groupId));
+    return members;
+  });
+  await context.floors.evict(groupId, "removed", {});
+  await context.access.changed({ groupId });
+  context.io.to(members.map(({ membership }) => rooms.user(membership.userId))).emit("group.changed", { groupId });
 }

@@ -40,3 +40,12 @@ export const memberships = pgTable(
 
 export type GroupRow = typeof groups.$inferSelect;
 export type MembershipRow = typeof memberships.$inferSelect;
+
+/** People whom the group's present code does not let back in. */
+export const removals = pgTable("removals", { groupId: parentGroup(), userId: owner() }, (table) => [
+  primaryKey({ columns: [table.groupId, table.userId] }),
+]);
+
+export const wrongCodes = pgTable("wrong_codes", { userId: owner(), triedAt: time().notNull() }, (table) => [
+  index().on(table.userId),
+]);

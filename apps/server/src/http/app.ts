@@ -5,6 +5,7 @@ import { accountRoutes } from "../accounts/routes";
 import { linkRoutes } from "../accounts/link-routes";
 import { chatRoutes } from "../chat/routes";
 import { notFound, tooLarge, toRefusal } from "../errors";
+import { memberRoutes } from "../groups/member-routes";
 import { groupRoutes } from "../groups/routes";
 import { talkRoutes } from "../talk/routes";
 import { serveReference } from "./reference";
@@ -17,6 +18,7 @@ const api = createRouter()
   .route("/", accountRoutes)
   .route("/", linkRoutes)
   .route("/", groupRoutes)
+  .route("/", memberRoutes)
   .route("/", chatRoutes)
   .route("/", talkRoutes);
 

@@ -39,12 +39,14 @@ export interface Floor {
   emergencies: { speakerId: UserId; at: number }[];
 }
 
+export type TalkMarks = Partial<Pick<LiveTalk, "speakerId" | "mode">>;
+
 export type FloorEvent =
   | ({ type: "start"; fromSeq: number } & FloorRequest)
   | { type: "audio"; sessionId: SessionId; loginId: string; seq: number; frameCount: number }
   | { type: "stop"; sessionId: SessionId; loginId: string; byAdmin: boolean }
   /** Ends the talk if it has all of the given marks. */
-  | { type: "evict"; reason: TalkEndReason; only: Partial<Pick<LiveTalk, "speakerId" | "loginId" | "mode">> }
+  | { type: "evict"; reason: TalkEndReason; only: TalkMarks }
   | { type: "tick" };
 
 export type FloorAnswer =
@@ -161,7 +163,7 @@ export function stepFloor(floor: Floor, event: FloorEvent, now: number): FloorSt
       if (talk.loginId === event.loginId) return end(step, "released", now);
       return event.byAdmin ? end(step, "cut_off", now) : { ...step, answer: { type: "not_yours" } };
     case "evict": {
-      const marks = Object.keys(event.only) as (keyof typeof event.only)[];
+      const marks = Object.keys(event.only) as (keyof TalkMarks)[];
       return marks.every((mark) => talk?.[mark] === event.only[mark]) ? end(step, event.reason, now) : step;
     }
     case "tick":

@@ -5,6 +5,7 @@ import {
   createTurns,
   type GroupId,
   type TalkEnding,
+  type TalkEndReason,
 } from "@pushtalk/protocol";
 import { appendSystemLine } from "../chat/counter";
 import { publishMessage } from "../chat/service";
@@ -20,6 +21,7 @@ import {
   FREE_FLOOR,
   type LiveTalk,
   stepFloor,
+  type TalkMarks,
 } from "./floor";
 import type { HeldAudio } from "./held-audio";
 import { describeLiveTalk, recordTalk } from "./talk-log";
@@ -121,6 +123,10 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
 
   return {
     apply,
+
+    /** Ends the group's talk if it has all the given marks. Should that fail, silence ends it soon after. */
+    evict: (groupId: GroupId, reason: TalkEndReason, only: TalkMarks) =>
+      inBackground(core, "evict speaker", apply(groupId, { type: "evict", reason, only })),
 
     /** Tells a new socket who is talking. */
     async greet(socket: DeviceSocket) {

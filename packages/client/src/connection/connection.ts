@@ -22,6 +22,8 @@ const HURRIED_PAUSE_MS = 300;
 const FIRST_OPEN_WITHIN_MS = 2_000;
 const LONGEST_OPEN_WITHIN_MS = 15_000;
 const SIGN_OF_LIFE_MS = 1_200;
+/** These wait on no database, so silence after one means a half-dead socket, which is then replaced. */
+const ANSWERED_AT_ONCE = new Set<ClientEvent>(["time", "ptt.start", "broadcast.start"]);
 const CLOCK_CHECK_MS = 5 * 60_000;
 
 export type Connection = ReturnType<typeof createConnection>;
@@ -44,7 +46,8 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   const onlineLink = () => (store.getState().status === "online" ? link : undefined);
 
   function request<Event extends ClientEvent>(event: Event, payload: EventInput<Event>) {
-    return onlineLink()?.request(event, payload) ?? Promise.reject(unreachable());
+    const silenceLimitMs = ANSWERED_AT_ONCE.has(event) ? SIGN_OF_LIFE_MS + 2 * serverTime.roundTripMs() : undefined;
+    return onlineLink()?.request(event, payload, silenceLimitMs) ?? Promise.reject(unreachable());
   }
 
   function checkClock() {
@@ -71,6 +74,8 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && checkClock(),
       onOpen() {
         failures = timeouts = 0;
+        // Until it is measured: the handshake has taken at least two round trips.
+        serverTime.guessRoundTrip((clock.elapsed() - startedAt) / 2);
         store.setState({ status: "online" });
         checkClock();
         opened.fire();
@@ -83,10 +88,6 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
         if (!why.worthRetrying) refused.fire(why);
       },
     });
-  }
-
-  function expectAnswer() {
-    onlineLink()?.expectSignOfLife(SIGN_OF_LIFE_MS + 2 * serverTime.roundTripMs());
   }
 
   return {
@@ -111,16 +112,12 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     /** Dropped while offline. */
     send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => onlineLink()?.send(event, payload),
 
-    /** Call after a request that is answered at once: silence then means a half-dead socket, which is replaced. */
-    expectAnswer,
-
     /** After a change of network or a wake-up: tests the socket, or tries for one without waiting. */
     check() {
       if (store.getState().status === "closed") return;
       failures = 0;
       if (!onlineLink()) return attempt();
       checkClock();
-      expectAnswer();
     },
 
     /** Retries quickly until the returned function is called. */

@@ -39,15 +39,16 @@ export function openLink(clock: Clock, options: LinkOptions) {
     autoConnect: false,
   });
   const socket = manager.socket("/", { auth: options.auth });
-  const silence = createAlarm(clock);
-  const suspicion = createAlarm(clock);
+  const opening = createAlarm(clock);
   const unanswered = new Set<() => void>();
+  let stopHeartbeatWatch = () => {};
+  let lastHeardAt = 0;
   let over = false;
 
   function close() {
     over = true;
-    silence.clear();
-    suspicion.clear();
+    opening.clear();
+    stopHeartbeatWatch();
     socket.offAny().off().disconnect();
     for (const fail of unanswered) fail();
   }
@@ -58,13 +59,21 @@ export function openLink(clock: Clock, options: LinkOptions) {
     options.onDead(why);
   }
 
-  function heardFromServer() {
-    suspicion.clear();
-    silence.set(HEARTBEAT.intervalMs + HEARTBEAT.timeoutMs, die);
+  /** Gives the link up once nothing at all has arrived for this long, until the returned function is called. */
+  function dieIfSilentFor(limitMs: number) {
+    const alarm = createAlarm(clock);
+    function judge() {
+      const leftMs = lastHeardAt + limitMs - clock.elapsed();
+      if (leftMs > 0) alarm.set(leftMs, judge);
+      else die();
+    }
+    alarm.set(limitMs, judge);
+    return alarm.clear;
   }
 
   socket.on("connect", () => {
-    heardFromServer();
+    opening.clear();
+    stopHeartbeatWatch = dieIfSilentFor(HEARTBEAT.intervalMs + HEARTBEAT.timeoutMs);
     options.onOpen();
   });
   socket.on("connect_error", (error) => {
@@ -73,13 +82,12 @@ export function openLink(clock: Clock, options: LinkOptions) {
   });
   socket.on("disconnect", () => die());
   socket.onAny((event: string, payload: unknown) => options.onEvent(event, payload));
-  manager.on("packet", () => suspicion.clear());
+  manager.on("packet", () => (lastHeardAt = clock.elapsed()));
   manager.on("ping", () => {
-    if (over) return;
-    heardFromServer();
-    options.onHeartbeat();
+    lastHeardAt = clock.elapsed();
+    if (!over) options.onHeartbeat();
   });
-  silence.set(options.openWithinMs, die);
+  opening.set(options.openWithinMs, die);
   socket.connect();
 
   return {
@@ -88,12 +96,15 @@ export function openLink(clock: Clock, options: LinkOptions) {
     send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) =>
       void socket.emit<string>(event, payload),
 
-    request: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) =>
+    /** With `silenceLimitMs`, that much silence before the answer means a half-dead socket. */
+    request: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>, silenceLimitMs?: number) =>
       new Promise<EventReply<Event>>((resolve, reject) => {
         const fail = () => settle({ ok: false, error: unreachable().detail });
-        const cancel = clock.after(ANSWER_PATIENCE_MS, fail);
+        const stopWaiting = clock.after(ANSWER_PATIENCE_MS, fail);
+        const stopWatching = silenceLimitMs === undefined ? undefined : dieIfSilentFor(silenceLimitMs);
         function settle(reply: Acknowledgement<object>) {
-          cancel();
+          stopWaiting();
+          stopWatching?.();
           unanswered.delete(fail);
           if (reply.ok) resolve(reply as unknown as EventReply<Event>);
           else reject(Refusal.from(reply.error));
@@ -101,10 +112,5 @@ export function openLink(clock: Clock, options: LinkOptions) {
         unanswered.add(fail);
         socket.emit<string>(event, payload, settle);
       }),
-
-    /** Gives the link up unless something arrives in time. */
-    expectSignOfLife(withinMs: number) {
-      if (!suspicion.pending) suspicion.set(withinMs, die);
-    },
   };
 }

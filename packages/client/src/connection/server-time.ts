@@ -13,6 +13,8 @@ export function createServerTime(clock: Clock) {
     roundTripMs: () => roundTripMs,
     ageMs: () => clock.elapsed() - measuredAt,
 
+    guessRoundTrip: (guessMs: number) => void (roundTripMs = guessMs),
+
     measure(serverNow: number, askedAt: number) {
       measuredAt = clock.elapsed();
       roundTripMs = measuredAt - askedAt;

@@ -1,9 +1,12 @@
 import {
   type Group,
+  type GroupChange,
+  groupChangeSchema,
   groupCodeSchema,
   type GroupId,
   groupIdSchema,
   groupSchema,
+  type MemberChange,
   type NewGroup,
   newGroupSchema,
   parseOrRefuse,
@@ -76,6 +79,14 @@ export async function openGroups(core: Core) {
     return group;
   }
 
+  function forget(id: GroupId) {
+    ownChanges++;
+    show(store.getState().list.filter((group) => group.id !== id));
+  }
+
+  const groupCalls = api.groups[":id"];
+  const ownMembership = (id: GroupId) => ({ param: { id, userId: core.userId } });
+
   connection.onCatchUp(() => void refresh());
   connection.onRefused((refusal) => refusal.code === "not_found" && void refresh());
   connection.on("group.changed", () => void refresh());
@@ -103,6 +114,27 @@ export async function openGroups(core: Core) {
     async create(form: NewGroup) {
       const group = await bodyOf(api.groups.$post({ json: parseOrRefuse(newGroupSchema, form) }));
       return adopt(group, group.id);
+    },
+
+    changeSettings: async (id: GroupId, change: GroupChange) =>
+      adopt(await bodyOf(groupCalls.$patch({ param: { id }, json: parseOrRefuse(groupChangeSchema, change) }))),
+
+    regenerateCode: async (id: GroupId) => adopt(await bodyOf(groupCalls.code.$post({ param: { id } }))),
+
+    async delete(id: GroupId) {
+      await groupCalls.$delete({ param: { id } });
+      forget(id);
+    },
+
+    async leave(id: GroupId) {
+      await groupCalls.members[":userId"].$delete(ownMembership(id));
+      forget(id);
+    },
+
+    async setSwitches(id: GroupId, switches: Omit<MemberChange, "role">) {
+      await groupCalls.members[":userId"].$patch({ ...ownMembership(id), json: switches });
+      ownChanges++;
+      show(withChange(id, switches));
     },
 
     /** The joined group becomes the active one. */

@@ -1,4 +1,4 @@
-import { type GroupId, groupIdSchema, type Member, memberSchema } from "@pushtalk/protocol";
+import { type GroupId, groupIdSchema, type Member, memberSchema, type Role, type UserId } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
@@ -38,5 +38,15 @@ export async function openMembers(core: Core, groups: Groups) {
     store,
     /** A screen that shows who is online calls this whenever the group's online count changes. */
     refresh,
+
+    async setRole(id: GroupId, userId: UserId, role: Role) {
+      await api.groups[":id"].members[":userId"].$patch({ param: { id, userId }, json: { role } });
+      await refresh();
+    },
+
+    async remove(id: GroupId, userId: UserId) {
+      await api.groups[":id"].members[":userId"].$delete({ param: { id, userId } });
+      await refresh();
+    },
   };
 }

@@ -4,6 +4,8 @@ const WINDOW_PACKETS = 50;
 /** A longer hold-up is an outage to catch up from, not jitter to allow for. */
 const STALL_MS = 400;
 const LARGEST_GUESS_MS = 150;
+/** Waiting out the very slowest packets would delay every word, to save a rare concealed frame. */
+const COVERED_SPREAD = 0.75;
 
 const meanOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
@@ -40,11 +42,11 @@ export function createJitterMeter(roundTripMs: () => number) {
 
     quickestMs: () => Math.min(...delays),
 
-    /** The delay that the next packet is unlikely to pass. Early in a talk, earlier talks fill in for what is unseen. */
+    /** The delay that nine packets in ten stay within. Earlier talks fill in for what this one has not shown yet. */
     slowestMs() {
-      const spreadMs = learntSpreadMs ?? Math.min(0.6 * roundTripMs(), LARGEST_GUESS_MS);
-      const doubt = 1 + 0.6 / delays.length - (0.5 * delays.length) / WINDOW_PACKETS;
-      return Math.max(...delays, meanOf(delays) + spreadMs * doubt);
+      const spreadMs = learntSpreadMs ?? Math.min(0.55 * roundTripMs(), LARGEST_GUESS_MS);
+      const slowMs = [...delays].sort((a, b) => b - a)[Math.floor(delays.length / 10)] ?? -Infinity;
+      return Math.max(slowMs, meanOf(delays) + COVERED_SPREAD * spreadMs);
     },
   };
 }

@@ -81,7 +81,6 @@ export function createUplink(
       mode === "broadcast"
         ? connection.request("broadcast.start", start)
         : connection.request("ptt.start", { ...start, emergency: kind === "emergency" });
-    connection.expectAnswer();
     request.then((reply) => {
       if (over) return;
       confirmedSeq = Math.max(confirmedSeq, reply.nextSeq);

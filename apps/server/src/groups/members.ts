@@ -1,0 +1,79 @@
+import { type GroupId, type MemberChange, Refusal, type UserId } from "@pushtalk/protocol";
+import { and, eq, ne } from "drizzle-orm";
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+import { notFound } from "../errors";
+import { commitChange, lockGroup, membershipChanged } from "./change";
+import { findMembership, isMembership } from "./queries";
+import { type MembershipRow, memberships, removals } from "./tables";
+
+async function findMember(tx: Database, groupId: GroupId, userId: UserId) {
+  const found = await findMembership(tx, groupId, userId);
+  if (!found) throw notFound("member");
+  return found.membership;
+}
+
+export async function refuseIfLastAdmin(tx: Database, { groupId, userId, role }: MembershipRow) {
+  const otherAdmins = and(
+    eq(memberships.groupId, groupId),
+    eq(memberships.role, "admin"),
+    ne(memberships.userId, userId),
+  );
+  if (role === "admin" && (await tx.$count(memberships, otherAdmins)) === 0) {
+    throw new Refusal("last_admin", "A group needs an admin. Promote another member first, or delete the group.");
+  }
+}
+
+export async function changeMember(
+  context: Context,
+  actorId: UserId,
+  groupId: GroupId,
+  userId: UserId,
+  change: MemberChange,
+) {
+  const { role, ...switches } = change;
+  if (actorId !== userId && Object.keys(switches).length > 0) {
+    throw new Refusal("forbidden", "Only a member may set their own switches.");
+  }
+  await commitChange(
+    context,
+    async ({ tx, note }) => {
+      await lockGroup(tx, groupId, actorId, role ? "admin" : "member");
+      const member = await findMember(tx, groupId, userId);
+      if (role === "member") await refuseIfLastAdmin(tx, member);
+      if (Object.keys(change).length > 0) await tx.update(memberships).set(change).where(isMembership(groupId, userId));
+      if (role && role !== member.role) {
+        await note(groupId, { key: role === "admin" ? "promoted" : "demoted", actorId, subjectId: userId });
+      }
+    },
+    async () => {
+      await membershipChanged(context, groupId, userId);
+      if (role === "member") await context.floors.evict(groupId, "cut_off", { speakerId: userId, mode: "broadcast" });
+    },
+  );
+}
+
+/** Call after the commit that ended a membership. */
+export async function memberGone(context: Context, groupId: GroupId, userId: UserId) {
+  const evict = () => context.floors.evict(groupId, "removed", { speakerId: userId });
+  // First while they can still be told why, and again in case they pressed in between.
+  await evict();
+  await membershipChanged(context, groupId, userId);
+  await evict();
+}
+
+/** Leaving if the actor is the member, and otherwise a removal. */
+export function endMembership(context: Context, actorId: UserId, groupId: GroupId, userId: UserId) {
+  const leaving = actorId === userId;
+  return commitChange(
+    context,
+    async ({ tx, note }) => {
+      await lockGroup(tx, groupId, actorId, leaving ? "member" : "admin");
+      await refuseIfLastAdmin(tx, await findMember(tx, groupId, userId));
+      await tx.delete(memberships).where(isMembership(groupId, userId));
+      if (!leaving) await tx.insert(removals).values({ groupId, userId });
+      await note(groupId, leaving ? { key: "left", actorId } : { key: "removed", actorId, subjectId: userId });
+    },
+    () => memberGone(context, groupId, userId),
+  );
+}
