@@ -11,7 +11,10 @@ async function start({ floors }: Context, socket: DeviceSocket, mode: TalkMode, 
   const { groupId, role, audioQuality: quality, allowEmergency } = groupOf(socket, request.groupId);
   const { sessionId, emergency, fromSeq } = request;
   if (mode === "broadcast" && role !== "admin") throw adminsOnly();
-  if (emergency && !allowEmergency) throw new Refusal("forbidden", "This group has not switched on emergency talk.");
+  // A speaker repeats the start to confirm, and an emergency that is under way may finish.
+  if (emergency && !allowEmergency && (await floors.current(groupId))?.sessionId !== sessionId) {
+    throw new Refusal("forbidden", "This group has not switched on emergency talk.");
+  }
 
   const { loginId, userId: speakerId, displayName: speakerName } = socket.data;
   const answer = await floors.apply(groupId, {

@@ -8,7 +8,7 @@ import {
   type TalkEndReason,
 } from "@pushtalk/protocol";
 import { appendSystemLine } from "../chat/counter";
-import { publishMessage } from "../chat/service";
+import { publishMessage } from "../chat/publish";
 import type { Core } from "../context";
 import { rooms } from "../realtime/rooms";
 import type { DeviceSocket } from "../realtime/types";

@@ -42,6 +42,16 @@ export async function openArchive({ connection }: Core, recordings: Shelf, capBy
     store.setState({ entries: kept });
   }
 
+  function save(given: TalkEntry, packets: readonly AudioPacket[] = []) {
+    const { id } = given.talk;
+    const storedMs = packets.reduce((sum, { payload }) => sum + (unpackFrames(payload)?.length ?? 0) * FRAME_MS, 0);
+    const storedBytes = packets.reduce((sum, { payload }) => sum + payload.length, 0);
+    const entry = storedMs > given.storedMs ? { ...given, storedMs, storedBytes } : given;
+    recordings.cache(`talk/${id}`, entry);
+    if (entry !== given) recordings.cache(`audio/${id}`, packets);
+    return entry;
+  }
+
   show(await recordings.readFolder("talk/", talkEntrySchema));
 
   return {
@@ -50,16 +60,12 @@ export async function openArchive({ connection }: Core, recordings: Shelf, capBy
     readAudio: async (id: SessionId) => (await recordings.read(`audio/${id}`, z.array(audioPacketSchema))) ?? [],
     dropWhere: (isUnwanted: (entry: TalkEntry) => boolean) => show([...entries()], isUnwanted),
 
-    /** Adds or replaces an entry. Its audio is replaced only by more. */
-    put(given: TalkEntry, packets: readonly AudioPacket[] = []) {
-      const { id } = given.talk;
-      const storedMs = packets.reduce((sum, { payload }) => sum + (unpackFrames(payload)?.length ?? 0) * FRAME_MS, 0);
-      const storedBytes = packets.reduce((sum, { payload }) => sum + payload.length, 0);
-      const entry = storedMs > given.storedMs ? { ...given, storedMs, storedBytes } : given;
-      recordings.cache(`talk/${id}`, entry);
-      if (entry !== given) recordings.cache(`audio/${id}`, packets);
-      show([entry, ...entries().filter(({ talk }) => talk.id !== id)]);
-      return entry;
+    /** Adds or replaces entries in one update. An entry's audio is replaced only by more. */
+    put(given: readonly { entry: TalkEntry; packets?: readonly AudioPacket[] }[]) {
+      const saved = given.map(({ entry, packets }) => save(entry, packets));
+      const byId = new Map([...entries(), ...saved].map((entry) => [entry.talk.id, entry]));
+      if (saved.length > 0) show([...byId.values()]);
+      return saved;
     },
   };
 }

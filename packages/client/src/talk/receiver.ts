@@ -181,8 +181,10 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     async replay(sessionId: SessionId, packets: readonly AudioPacket[]) {
       const { decoder } = await codec.load();
       stopReplay();
-      const { audible, blocked } = store.getState();
-      if (audible || blocked || current?.playout) return false;
+      const { live, audible, blocked } = store.getState();
+      if (audible || blocked || (live && current?.playout)) return false;
+      // A talk that broke off with the link gives up the decoder, and starts afresh if it comes back.
+      if (current?.playout) hush();
       set("replayingId", sessionId);
       return new Promise<boolean>((resolve) =>
         startReplay(output, decoder, packets, (played) => {

@@ -75,7 +75,10 @@ export function createTalkButton(
   groups.store.subscribe(({ activeId }, before) => {
     if (activeId === before.activeId) return;
     stop();
-    transmitter.dismissNotice();
+    const state = transmitter.store.getState();
+    // Being removed is itself what changes the group, so that notice has yet to be read.
+    const removed = state.phase === "idle" && state.notice?.type === "cut_short" && state.notice.why === "removed";
+    if (!removed) transmitter.dismissNotice();
   });
 
   function toggle(kind: TalkKind = "ptt") {

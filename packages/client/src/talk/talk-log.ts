@@ -11,6 +11,14 @@ import type { Transmitter } from "./transmitter";
 /** Most reconnects have missed little, so the first page is small. */
 const PAGE_SIZES = [5, 50, 200, 200];
 
+interface TalkNews {
+  talk: Talk;
+  playedMs?: number;
+  packets?: readonly AudioPacket[];
+}
+
+const isEmpty = ({ talk }: TalkNews) => talk.endedAt !== null && talk.durationMs === 0;
+
 export type ReplayResult = "played" | "interrupted" | "gone" | "offline";
 
 export type TalkLog = ReturnType<typeof createTalkLog>;
@@ -42,10 +50,21 @@ export function createTalkLog(
   }
 
   function note(talk: Talk, playedMs = 0, packets?: readonly AudioPacket[]) {
+    noteAll([{ talk, playedMs, packets }]);
+  }
+
+  function noteAll(news: TalkNews[]) {
+    const emptyIds = new Set(news.filter(isEmpty).map(({ talk }) => talk.id));
+    if ([...emptyIds].some(archive.find)) archive.dropWhere(({ talk }) => emptyIds.has(talk.id));
+    archive.put(news.filter((one) => !isEmpty(one) && concernsUser(one)).map(withWhatIsKnown)).forEach(reportIfHeard);
+  }
+
+  function concernsUser({ talk, packets }: TalkNews) {
     const group = groups.find(talk.groupId);
-    const isEmpty = talk.endedAt !== null && talk.durationMs === 0;
-    if (isEmpty) return archive.dropWhere((entry) => entry.talk.id === talk.id);
-    if (!group || (talk.startedAt < group.joinedAt && !packets?.length)) return;
+    return !!group && (talk.startedAt >= group.joinedAt || !!packets?.length);
+  }
+
+  function withWhatIsKnown({ talk, playedMs = 0, packets }: TalkNews) {
     const known = archive.find(talk.id) ?? { talk, playedMs: 0, storedMs: 0, storedBytes: 0 };
     // Only the speaker needs everyone's names.
     const heardBy = [...new Set([...known.talk.heardBy, ...talk.heardBy])].filter(
@@ -53,7 +72,7 @@ export function createTalkLog(
     );
     const merged = { ...(talk.endedAt ? talk : known.talk), heardBy };
     const entry = { ...known, talk: merged, playedMs: Math.max(known.playedMs, playedMs) };
-    reportIfHeard(archive.put(entry, transmitter.spokenPackets(talk.id) ?? packets));
+    return { entry, packets: transmitter.spokenPackets(talk.id) ?? packets };
   }
 
   const refresh = syncJob(core, async () => {
@@ -69,7 +88,7 @@ export function createTalkLog(
       if (!hasMore || (talks.at(-1)?.startedAt ?? "") <= floor) break;
     }
     const ended = listed.filter((talk) => talk.endedAt !== null && talk.startedAt > dayAgo);
-    for (const talk of ended) note(talk);
+    noteAll(ended.map((talk) => ({ talk })));
     if (ended[0]) listedUpTo.set(groupId, ended[0].startedAt);
   });
 

@@ -325,3 +325,61 @@ test("an emergency sounds through mute and in other groups, and the broadcast go
   expect(wordsHeardBy(citra)).toEqual(wordsUpTo(6));
   expect(citra.account.talk.broadcast.store.getState().listening).toBe(false);
 });
+
+describe("after a talk is broken off", () => {
+  test("a listener who loses the link mid-talk can replay an earlier one offline", async () => {
+    const { ani, budi } = await crew();
+    const { receiver, log } = budi.account.talk;
+    await speak(ani, wordsUpTo(2));
+    await logged(budi);
+    const earlierId = entriesOf(budi)[0].talk.id;
+    const finish = await begin(ani, wordsUpTo(8, 4));
+    await receiving(budi);
+    budi.link.cut();
+    await finish();
+    await until(() => !receiver.store.getState().audible);
+    budi.ports.audio.speaker.forget();
+    expect(await log.replay(earlierId)).toBe("played");
+    expect(wordsHeardBy(budi)).toEqual(wordsUpTo(2));
+  });
+
+  test("a removed speaker is still told why once the group has gone", async () => {
+    const { group, people, ani, budi } = await crew();
+    await begin(budi, wordsUpTo(10));
+    await receiving(ani);
+    await ani.account.members.remove(group.id, people[1].id);
+    await until(() => !budi.account.groups.active());
+    expect(stateOf(budi).notice).toMatchObject({ type: "cut_short", why: "removed" });
+  });
+
+  test("an emergency under way is heard to its end though an admin switches emergency talk off", async () => {
+    const { group, ani, budi } = await crew();
+    const allow = (allowEmergency) => ani.account.groups.changeSettings(group.id, { allowEmergency });
+    await allow(true);
+    const finish = await begin(budi, wordsUpTo(8), budi.account.talk.button.raiseEmergency);
+    await receiving(ani);
+    await allow(false);
+    await finish();
+    budi.account.talk.button.stop();
+    expect(await noticeOf(budi)).toMatchObject({ type: "sent", kind: "emergency" });
+    budi.account.talk.button.raiseEmergency();
+    expect(await noticeOf(budi)).toMatchObject({ type: "refused", error: { code: "forbidden" } });
+  });
+
+  test("catching up on many talks updates the log once", async () => {
+    const { group, people } = await formCrew(server, ["Ani", "Budi"]);
+    const budi = await open(people[1]);
+    budi.link.cut();
+    const ani = await open(people[0]);
+    for (const count of [1, 2, 3]) {
+      await speak(ani, [count]);
+      await logged(ani, count);
+    }
+    await until(async () => (await people[0].must("GET", `/groups/${group.id}/talks`)).talks[0].endedAt);
+    const lengths = new Set();
+    budi.account.talk.log.store.subscribe(({ entries }) => lengths.add(entries.length));
+    budi.link.restore();
+    await logged(budi, 3);
+    expect([...lengths]).toEqual([3]);
+  });
+});
