@@ -9,11 +9,13 @@ import { VerifyEmailScreen } from "@/features/accounts/VerifyEmailScreen";
 import { ConnectionBar } from "@/features/connection/ConnectionBar";
 import { CreateGroupScreen } from "@/features/groups/CreateGroupScreen";
 import { JoinGroupScreen } from "@/features/groups/JoinGroupScreen";
+import { GroupSettingsScreen } from "@/features/groups/settings/GroupSettingsScreen";
 import { KeepAwakeOnAir } from "@/features/talk/KeepAwakeOnAir";
 import { TalkAlerts } from "@/features/talk/TalkAlerts";
 import { chooseLanguage } from "@/i18n/language";
 import { Loading, UnderHeader, useColors, useScheme } from "@/ui";
 import type { StackRoutes } from "./routes";
+import { StackScene } from "./StackScene";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -64,8 +66,11 @@ function SignedInScreens() {
       <Stack.Navigator screenOptions={screenOptions} initialRouteName={emailVerified ? "Tabs" : "VerifyEmail"}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
-        <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
-        <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+        <Stack.Group screenLayout={({ children }) => <StackScene>{children}</StackScene>}>
+          <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
+          <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+          <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </UnderHeader>
   );

@@ -11,7 +11,7 @@ import { ProfileScreen } from "@/features/accounts/ProfileScreen";
 import { ChatScreen } from "@/features/chat/ChatScreen";
 import { GroupsScreen } from "@/features/groups/GroupsScreen";
 import { MapScreen } from "@/features/location/MapScreen";
-import { OnAirBar } from "@/features/talk/OnAirBar";
+import { TalkDock } from "@/features/talk/TalkDock";
 import { TalkScreen } from "@/features/talk/TalkScreen";
 import { badgeText, Icon, typography, useColors } from "@/ui";
 import type { TabRoutes } from "./routes";
@@ -43,9 +43,7 @@ export function Tabs() {
     <Tab.Navigator
       tabBar={(props) => (
         <>
-          {props.state.routes[props.state.index]?.name !== "Talk" && (
-            <OnAirBar onOpen={() => props.navigation.navigate("Talk")} />
-          )}
+          {props.state.routes[props.state.index]?.name !== "Talk" && <TalkDock />}
           <BottomTabBar {...props} />
         </>
       )}

@@ -1,3 +1,4 @@
+import type { GroupId } from "@pushtalk/protocol";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
 export type TabRoutes = {
@@ -15,6 +16,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CreateGroup: undefined;
   JoinGroup: undefined;
+  GroupSettings: { groupId: GroupId };
 };
 
 declare global {

@@ -25,3 +25,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: sized(50),
   };
 });
+
+// It starts playing by a command to its native view.
+jest.mock("lottie-react-native", () => require("react-native").View);

@@ -2,7 +2,7 @@ import type { GroupId, Message, UserId } from "@pushtalk/protocol";
 import { eq } from "drizzle-orm";
 import { users } from "../accounts/tables";
 import { appendSystemLine, type SystemLine } from "../chat/counter";
-import { publishMessage } from "../chat/service";
+import { publishMessage } from "../chat/publish";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { adminsOnly, notFound, notSignedIn } from "../errors";
@@ -40,9 +40,14 @@ export async function lockUser(tx: Database, userId: UserId) {
   if (!user) throw notSignedIn();
 }
 
-/** Makes a group's changes take turns, and checks the actor's rights again, since the change before may have taken them. */
-export async function lockGroup(tx: Database, groupId: GroupId, actorId: UserId, needs: "member" | "admin") {
+/** Makes a group's changes take turns. */
+export async function lockGroupRow(tx: Database, groupId: GroupId) {
   await tx.select({ id: groups.id }).from(groups).where(eq(groups.id, groupId)).for("no key update");
+}
+
+/** Locks the group, and checks the actor's rights again, since the change before may have taken them. */
+export async function lockGroup(tx: Database, groupId: GroupId, actorId: UserId, needs: "member" | "admin") {
+  await lockGroupRow(tx, groupId);
   const found = await findMembership(tx, groupId, actorId);
   if (!found) throw notFound("group");
   if (needs === "admin" && found.membership.role !== "admin") throw adminsOnly();
@@ -53,5 +58,5 @@ export async function lockGroup(tx: Database, groupId: GroupId, actorId: UserId,
 export async function membershipChanged({ access, io }: Context, groupId: GroupId, userId: UserId) {
   await access.changed({ userId });
   io.to(rooms.user(userId)).emit("group.changed", { groupId });
-  io.to(rooms.channel(groupId)).emit("members.changed", { groupId });
+  io.to([rooms.channel(groupId), rooms.roster(groupId)]).emit("members.changed", { groupId });
 }

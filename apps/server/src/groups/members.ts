@@ -1,5 +1,6 @@
 import { type GroupId, type MemberChange, Refusal, type UserId } from "@pushtalk/protocol";
 import { and, eq, ne } from "drizzle-orm";
+import { dropRecipient } from "../announcements/recipients";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { notFound } from "../errors";
@@ -71,6 +72,7 @@ export function endMembership(context: Context, actorId: UserId, groupId: GroupI
       await lockGroup(tx, groupId, actorId, leaving ? "member" : "admin");
       await refuseIfLastAdmin(tx, await findMember(tx, groupId, userId));
       await tx.delete(memberships).where(isMembership(groupId, userId));
+      await dropRecipient(tx, groupId, userId);
       if (!leaving) await tx.insert(removals).values({ groupId, userId });
       await note(groupId, leaving ? { key: "left", actorId } : { key: "removed", actorId, subjectId: userId });
     },

@@ -1,4 +1,5 @@
 import {
+  createTurns,
   type Group,
   type GroupChange,
   groupChangeSchema,
@@ -87,6 +88,9 @@ export async function openGroups(core: Core) {
   const groupCalls = api.groups[":id"];
   const ownMembership = (id: GroupId) => ({ param: { id, userId: core.userId } });
 
+  /** Quick changes reach the server in the order that they were made. */
+  const inTurn = createTurns<GroupId>();
+
   connection.onCatchUp(() => void refresh());
   connection.onRefused((refusal) => refusal.code === "not_found" && void refresh());
   connection.on("group.changed", () => void refresh());
@@ -116,8 +120,10 @@ export async function openGroups(core: Core) {
       return adopt(group, group.id);
     },
 
-    changeSettings: async (id: GroupId, change: GroupChange) =>
-      adopt(await bodyOf(groupCalls.$patch({ param: { id }, json: parseOrRefuse(groupChangeSchema, change) }))),
+    changeSettings: (id: GroupId, change: GroupChange) =>
+      inTurn(id, async () =>
+        adopt(await bodyOf(groupCalls.$patch({ param: { id }, json: parseOrRefuse(groupChangeSchema, change) }))),
+      ),
 
     regenerateCode: async (id: GroupId) => adopt(await bodyOf(groupCalls.code.$post({ param: { id } }))),
 

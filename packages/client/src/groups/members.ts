@@ -4,13 +4,14 @@ import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
+import { createSignal } from "../signal";
 import type { Groups } from "./groups";
 
 const savedSchema = z.object({ groupId: groupIdSchema, members: z.array(memberSchema) });
 
 export type Members = Awaited<ReturnType<typeof openMembers>>;
 
-/** The members of each group as last seen. Only the active group's are kept fresh. */
+/** The members of each group as last seen. Those of the active group and of watched ones are kept fresh. */
 export async function openMembers(core: Core, groups: Groups) {
   const { api, shelf, connection } = core;
   const saved = await shelf.readFolder("members/", savedSchema);
@@ -18,17 +19,27 @@ export async function openMembers(core: Core, groups: Groups) {
     Object.fromEntries(saved.map(({ groupId, members }) => [groupId, members])),
   );
 
-  const refresh = syncJob(core, async () => {
-    const groupId = groups.active()?.id;
-    if (!groupId) return;
+  const fetched = createSignal<[GroupId, Member[]]>();
+  const watchers = new Set<{ groupId: GroupId }>();
+  const isWatched = (id: GroupId) => [...watchers].some(({ groupId }) => groupId === id);
+  const isFollowed = (id: GroupId) => id === groups.active()?.id || isWatched(id);
+
+  async function fetchMembers(groupId: GroupId) {
     const { members } = await bodyOf(api.groups[":id"].members.$get({ param: { id: groupId } }));
     if (!groups.find(groupId)) return;
     store.setState({ [groupId]: members });
     shelf.cache(`members/${groupId}`, { groupId, members });
+    fetched.fire(groupId, members);
+  }
+
+  const refresh = syncJob(core, async () => {
+    const followed = groups.store.getState().list.filter(({ id }) => isFollowed(id));
+    await Promise.all(followed.map(({ id }) => fetchMembers(id)));
   });
 
   connection.onCatchUp(() => void refresh());
-  connection.on("members.changed", () => void refresh());
+  connection.on("members.changed", ({ groupId }) => isFollowed(groupId) && void refresh());
+  connection.on("group.online", ({ groupId }) => isWatched(groupId) && void refresh());
   groups.onGone((groupId) => {
     store.setState({ [groupId]: undefined });
     void shelf.remove(`members/${groupId}`);
@@ -36,8 +47,17 @@ export async function openMembers(core: Core, groups: Groups) {
 
   return {
     store,
+    onFetched: fetched.listen,
     /** A screen that shows who is online calls this whenever the group's online count changes. */
     refresh,
+
+    /** Keeps any group's members fresh, and who of them is online, until the returned function is called. */
+    watch(groupId: GroupId) {
+      const watcher = { groupId };
+      watchers.add(watcher);
+      void refresh();
+      return () => void watchers.delete(watcher);
+    },
 
     async setRole(id: GroupId, userId: UserId, role: Role) {
       await api.groups[":id"].members[":userId"].$patch({ param: { id, userId }, json: { role } });

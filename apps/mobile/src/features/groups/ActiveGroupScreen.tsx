@@ -5,6 +5,7 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useActiveGroup, useConnectionStatus } from "@/client";
 import { Button, EmptyState, Screen } from "@/ui";
+import { SettingsButton } from "./SettingsButton";
 
 interface ActiveGroupScreenProps {
   /** The header's title while no group is active. */
@@ -33,7 +34,12 @@ export function ActiveGroupScreen({ title, actions, children }: ActiveGroupScree
     <Screen
       title={group.name}
       subtitle={offline ? undefined : t("groups.online", { count: group.onlineCount })}
-      actions={actions}
+      actions={
+        <>
+          {actions}
+          <SettingsButton group={group} color="onFill" />
+        </>
+      }
     >
       <Fragment key={group.id}>{children(group)}</Fragment>
     </Screen>

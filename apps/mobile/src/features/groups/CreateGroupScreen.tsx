@@ -1,4 +1,4 @@
-import { audioQualitySchema, GPS_INTERVALS_SEC, newGroupSchema, type Group } from "@pushtalk/protocol";
+import { newGroupSchema, type Group } from "@pushtalk/protocol";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Controller } from "react-hook-form";
@@ -7,9 +7,9 @@ import { useAccount } from "@/client";
 import { VerifiedOnly } from "@/features/accounts/VerifiedOnly";
 import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
-import { useFormat } from "@/i18n/useFormat";
-import { Button, Choice, FormScreen, Notice } from "@/ui";
+import { Button, FormScreen, Notice } from "@/ui";
 import { CreatedGroup } from "./CreatedGroup";
+import { AudioQualityChoice, GpsIntervalChoice } from "./GroupChoices";
 
 export function CreateGroupScreen() {
   const { t } = useTranslation();
@@ -26,7 +26,6 @@ export function CreateGroupScreen() {
 
 function NewGroupForm({ onCreated }: { onCreated: (group: Group) => void }) {
   const { t } = useTranslation();
-  const { duration } = useFormat();
   const { groups } = useAccount();
   const { control, submit, busy, error } = useSchemaForm({
     schema: newGroupSchema,
@@ -48,28 +47,12 @@ function NewGroupForm({ onCreated }: { onCreated: (group: Group) => void }) {
       <Controller
         control={control}
         name="gpsIntervalSec"
-        render={({ field }) => (
-          <Choice
-            label={t("groups.gpsInterval")}
-            hint={t("groups.gpsIntervalHint")}
-            options={GPS_INTERVALS_SEC.map((value) => ({ value, label: duration(value) }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        render={({ field }) => <GpsIntervalChoice value={field.value} onChange={field.onChange} />}
       />
       <Controller
         control={control}
         name="audioQuality"
-        render={({ field }) => (
-          <Choice
-            label={t("groups.audioQuality")}
-            hint={t("groups.audioQualityHint")}
-            options={audioQualitySchema.options.map((value) => ({ value, label: t(`groups.quality_${value}`) }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        render={({ field }) => <AudioQualityChoice value={field.value} onChange={field.onChange} />}
       />
       {!!error && <Notice tone="error" message={error} />}
       <Button label={t("groups.create")} busy={busy} onPress={submit} />

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useMessageText } from "@/features/chat/useMessageText";
 import { useFormat } from "@/i18n/useFormat";
-import { Avatar, Badge, ListRow, space, Text } from "@/ui";
+import { Avatar, Badge, ListRow, space, Text, themedStyles } from "@/ui";
+import { SettingsButton } from "./SettingsButton";
 
 interface GroupRowProps {
   group: Group;
@@ -13,41 +14,53 @@ interface GroupRowProps {
 
 export function GroupRow({ group, active, onPress }: GroupRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { previewOf } = useMessageText();
   const { timeOrDay } = useFormat();
   const { id, name, role, onlineCount, unreadCount, lastMessage } = group;
   const quiet = active ? "secondary" : "muted";
 
   return (
-    <ListRow
-      title={name}
-      subtitle={lastMessage ? previewOf(lastMessage) : t("chat.emptyTitle")}
-      selected={active}
-      onPress={onPress}
-      leading={<Avatar name={name} seed={id} size={48} online={onlineCount > 0} />}
-      trailing={
-        <View style={styles.news}>
-          {lastMessage && (
-            <Text variant="small" color={quiet}>
-              {timeOrDay(lastMessage.createdAt)}
-            </Text>
-          )}
-          <Badge count={unreadCount} label={t("groups.unread", { count: unreadCount })} />
-        </View>
-      }
-    >
-      <Text variant="caption" color={quiet}>
-        {active && (
-          <Text variant="status" color="link">
-            {t("groups.active")} ·{" "}
+    <View style={styles.row}>
+      <View style={styles.main}>
+        <ListRow
+          title={name}
+          subtitle={lastMessage ? previewOf(lastMessage) : t("chat.emptyTitle")}
+          selected={active}
+          onPress={onPress}
+          leading={<Avatar name={name} seed={id} size={48} online={onlineCount > 0} />}
+          trailing={
+            <View style={styles.news}>
+              {lastMessage && (
+                <Text variant="small" color={quiet}>
+                  {timeOrDay(lastMessage.createdAt)}
+                </Text>
+              )}
+              <Badge count={unreadCount} label={t("groups.unread", { count: unreadCount })} />
+            </View>
+          }
+        >
+          <Text variant="caption" color={quiet}>
+            {active && (
+              <Text variant="status" color="link">
+                {t("groups.active")} ·{" "}
+              </Text>
+            )}
+            {t(`groups.role_${role}`)} · {t("groups.online", { count: onlineCount })}
           </Text>
-        )}
-        {t(`groups.role_${role}`)} · {t("groups.online", { count: onlineCount })}
-      </Text>
-    </ListRow>
+        </ListRow>
+      </View>
+      <View style={[styles.side, active && styles.selected]}>
+        <SettingsButton group={group} color={quiet} />
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: "row" },
+  main: { flex: 1 },
+  side: { justifyContent: "center", borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  selected: { backgroundColor: colors.selected },
   news: { alignSelf: "flex-start", alignItems: "flex-end", gap: 6, paddingTop: space.xs },
-});
+}));

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Plus from "lucide-react-native/icons/plus";
-import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useStore } from "zustand";
 import { useAccount, useActiveGroup, useGroups } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
-import { Button, EmptyState, Screen, space } from "@/ui";
+import { Button, Screen, space } from "@/ui";
 import { GroupRow } from "./GroupRow";
+import { NoGroups } from "./NoGroups";
 import { useOpenGroup } from "./useOpenGroup";
 
 export function GroupsScreen() {
@@ -21,7 +21,6 @@ export function GroupsScreen() {
 }
 
 function GroupList() {
-  const { t } = useTranslation();
   const groups = useGroups();
   const { loaded } = useStore(useAccount().groups.store);
   const active = useActiveGroup();
@@ -30,9 +29,9 @@ function GroupList() {
   if (!loaded) return <NotLoaded />;
   if (groups.length === 0) {
     return (
-      <EmptyState icon={Users} title={t("groups.emptyTitle")} message={t("groups.emptyMessage")}>
+      <NoGroups>
         <WaysIn />
-      </EmptyState>
+      </NoGroups>
     );
   }
   return (

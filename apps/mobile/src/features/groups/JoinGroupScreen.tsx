@@ -22,7 +22,7 @@ export function JoinGroupScreen() {
     schema,
     defaults: { code: "" },
     onSubmit: async ({ code }) => openGroup((await groups.join(code)).id),
-    refusals: { not_found: { text: "groups.wrongCode", field: "code" } },
+    refusals: { not_found: { text: "groups.wrongCode", field: "code" }, forbidden: { text: "groups.wasRemoved" } },
   });
 
   return (

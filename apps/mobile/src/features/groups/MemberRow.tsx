@@ -1,19 +1,30 @@
 import type { Member } from "@pushtalk/protocol";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
-import { Avatar, ListRow, Text } from "@/ui";
+import { Avatar, Icon, ListRow, Text } from "@/ui";
 
-export function MemberRow({ member, isMe }: { member: Member; isMe: boolean }) {
+interface MemberRowProps {
+  member: Member;
+  isMe: boolean;
+  onPress?: () => void;
+}
+
+export function MemberRow({ member, isMe, onPress }: MemberRowProps) {
   const { t } = useTranslation();
   const { userId, displayName, role, online } = member;
   return (
     <ListRow
       title={isMe ? t("groups.you", { name: displayName }) : displayName}
       subtitle={t(`groups.role_${role}`)}
+      onPress={onPress}
       leading={<Avatar name={displayName} seed={userId} online={online} />}
       trailing={
-        <Text variant="status" color={online ? "successText" : "muted"}>
-          {t(online ? "groups.isOnline" : "groups.isOffline")}
-        </Text>
+        <>
+          <Text variant="status" color={online ? "successText" : "muted"}>
+            {t(online ? "groups.isOnline" : "groups.isOffline")}
+          </Text>
+          {onPress && <Icon glyph={ChevronRight} color="faint" />}
+        </>
       }
     />
   );

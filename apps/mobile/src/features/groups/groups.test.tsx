@@ -33,6 +33,7 @@ test("creating a group sends the chosen settings and shows the code", async () =
 test.each([
   [refusal("not_found"), /No group has this code/],
   [refusal("rate_limited", { retryAfterSec: 590 }), /Try again in 10 min/],
+  [refusal("forbidden"), /You were removed from this group/],
   [undefined, /Can't reach the server/],
 ])("Join explains the reply %j and keeps the code", async (reply, words) => {
   await openApp({ user: ana, replies: { "POST /groups/join": reply } });

@@ -15,7 +15,7 @@ export function BroadcastButton() {
     return <Button variant="danger" label={t("talk.endBroadcast")} onPress={button.stop} style={styles.grows} />;
   }
   const notice = transmission.phase === "idle" ? transmission.notice : null;
-  const interrupted = notice?.type === "cut_short" && notice.kind === "broadcast";
+  const interrupted = notice?.type === "cut_short" && notice.kind === "broadcast" && notice.why !== "removed";
   return (
     <Button
       variant={interrupted ? "filled" : "outline"}

@@ -1,0 +1,69 @@
+import { button, field, openTab, shown, talkButton } from "@pushtalk/testing/app-page";
+import { expect, test } from "../support/fixtures";
+
+const openSettings = (page) => button(page, /^Settings of/).click();
+const inSheet = (page, name) => page.getByRole("dialog").getByRole("button", { name, exact: true });
+
+test("settings take effect live, and a removed member is shut out", async ({ crew, open }) => {
+  const { group, people } = await crew(["Ayu", "Budi"]);
+  const [ayu, budi] = await Promise.all(people.map((person) => open(person)));
+  await openSettings(ayu);
+  await openSettings(budi);
+
+  await ayu.getByRole("radio", { name: "5 min" }).click();
+  await ayu.getByRole("radio", { name: "Low" }).click();
+  await button(ayu, /^Group name/).click();
+  await field(ayu, "Group name").fill("Late Shift");
+  await inSheet(ayu, "Save").click();
+  for (const words of ["5 min", "Low", "Late Shift"]) await expect(shown(budi, words).first()).toBeVisible();
+  await expect(shown(budi, group.code)).toHaveCount(0);
+
+  await button(ayu, "Leave group").click();
+  await inSheet(ayu, "Leave group").click();
+  await expect(shown(ayu, "Make another member an admin first.")).toBeVisible();
+  await inSheet(ayu, "Cancel").click();
+
+  await button(ayu, /Budi/).click();
+  await inSheet(ayu, "Remove from group").click();
+  await expect(shown(ayu, "Remove Budi?")).toBeVisible();
+  await inSheet(ayu, "Remove from group").click();
+  await expect(shown(ayu, "1 member")).toBeVisible();
+  await expect(shown(budi, "No groups yet")).toBeVisible();
+  await expect(budi.getByTestId("crew-picture").locator("svg")).toBeVisible();
+
+  await button(budi, "Join with code").click();
+  await field(budi, "Group code").fill(group.code);
+  await button(budi, "Join group").click();
+  await expect(shown(budi, /^You were removed from this group/)).toBeVisible();
+
+  await button(ayu, "Delete group").click();
+  await inSheet(ayu, "Delete group").click();
+  await expect(shown(ayu, "No groups yet")).toBeVisible();
+});
+
+test("once switched on, an emergency takes the floor from a broadcast, which goes live again with its listener", async ({
+  crew,
+  open,
+}) => {
+  const { people } = await crew(["Ayu", "Budi"]);
+  const [ayu, budi] = await Promise.all(people.map((person) => open(person, { tab: "Talk" })));
+  await button(ayu, "Start live broadcast").click();
+  await button(budi, "Listen").click();
+  await expect(button(budi, "Emergency")).toHaveCount(0);
+
+  await openSettings(ayu);
+  await expect(button(ayu, "You're live")).toBeVisible();
+  await ayu.getByRole("switch", { name: "Emergency talk" }).click();
+  await button(budi, "Emergency").click();
+  await inSheet(budi, "Take the channel now").click();
+  await expect(shown(ayu, "An emergency took the channel.")).toBeVisible();
+  await button(ayu, "Emergency: Budi").click();
+
+  await talkButton(budi, "Tap to end").click();
+  await expect(talkButton(ayu, "Hold to talk")).toBeVisible();
+  await button(ayu, "Go live again").click();
+  await expect(shown(ayu, "1 listening")).toBeVisible();
+  await expect(button(budi, "Stop listening")).toBeVisible();
+  await openTab(budi, "Chat");
+  await expect(button(budi, "Ayu is broadcasting")).toBeVisible();
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { useAction } from "@/forms/useAction";
+import { ConfirmSheet } from "@/ui";
+
+export type Question = "regenerate" | "promote" | "demote" | "remove" | "leave" | "delete";
+
+interface ConfirmActionProps {
+  question: Question;
+  /** Of the group or the member that it is about. */
+  name: string;
+  action: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks, then acts. A refusal is shown in the sheet, which stays open. */
+export function ConfirmAction({ question, name, action, onClose }: ConfirmActionProps) {
+  const { t } = useTranslation();
+  const { run, busy, error } = useAction(() => action().then(onClose));
+  return (
+    <ConfirmSheet
+      visible
+      title={t(`groups.${question}Question`, { name })}
+      message={t(`groups.${question}Warning`)}
+      confirmLabel={t(`groups.${question}`)}
+      destructive={question !== "promote" && question !== "demote"}
+      busy={busy}
+      error={error}
+      onConfirm={run}
+      onClose={onClose}
+    />
+  );
+}

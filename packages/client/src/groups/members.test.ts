@@ -1,0 +1,25 @@
+import { expect, test } from "bun:test";
+import { formCrew } from "@pushtalk/testing/people";
+import { devicesForTests, serverForFile } from "@pushtalk/testing/suite";
+import { until } from "@pushtalk/testing/wait";
+
+const server = serverForFile();
+const open = devicesForTests(server);
+
+test("a group that is not active has live members while watched, and a live online count", async () => {
+  const { group, people } = await formCrew(server, ["Ani", "Budi"]);
+  const [ani, budi] = people;
+  const device = await open(ani);
+  const { groups, members } = device.account;
+  await groups.create({ name: "Day Shift", gpsIntervalSec: 30, audioQuality: "low" });
+  await until(() => groups.find(group.id).onlineCount === 0);
+  const budiAsSeen = () => members.store.getState()[group.id]?.find(({ userId }) => userId === budi.id);
+
+  members.watch(group.id);
+  await open(budi);
+  await until(() => budiAsSeen()?.online && groups.find(group.id).onlineCount === 1);
+  await ani.must("PATCH", `/groups/${group.id}/members/${budi.id}`, { role: "admin" });
+  await until(() => budiAsSeen().role === "admin");
+  await members.remove(group.id, budi.id);
+  expect([budiAsSeen(), groups.active().name]).toEqual([undefined, "Day Shift"]);
+});
