@@ -26,6 +26,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "receipts" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	"acknowledged_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "receipts_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"last_due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -35,6 +51,7 @@ CREATE TABLE "messages" (
 	"client_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"body" text NOT NULL,
+	"words" "tsvector",
 	"system_value" text,
 	"subject_id" uuid,
 	"reply_to_id" uuid,
@@ -106,6 +123,9 @@ CREATE TABLE "talks" (
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_links" ADD CONSTRAINT "mailed_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -119,9 +139,13 @@ ALTER TABLE "talks" ADD CONSTRAINT "talks_group_id_groups_id_fk" FOREIGN KEY ("g
 ALTER TABLE "talks" ADD CONSTRAINT "talks_speaker_id_users_id_fk" FOREIGN KEY ("speaker_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mailed_links_user_id_index" ON "mailed_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "receipts_user_id_acknowledged_at_index" ON "receipts" USING btree ("user_id","acknowledged_at");--> statement-breakpoint
+CREATE INDEX "receipts_user_id_index" ON "receipts" USING btree ("user_id") WHERE "receipts"."settled_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_group_id_seq_index" ON "messages" USING btree ("group_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_group_id_rev_index" ON "messages" USING btree ("group_id","rev");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_words_index" ON "messages" USING gin ("words") WITH (gin_pending_list_limit=128);--> statement-breakpoint
+CREATE INDEX "messages_group_id_index" ON "messages" USING btree ("group_id") WHERE "messages"."pinned";--> statement-breakpoint
 CREATE INDEX "messages_subject_id_index" ON "messages" USING btree ("subject_id") WHERE "messages"."subject_id" is not null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "wrong_codes_user_id_index" ON "wrong_codes" USING btree ("user_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { type Clock, stoppableClock, systemClock } from "@pushtalk/protocol";
+import { keepReminding } from "./announcements/reminders";
 import type { Context, Core } from "./context";
 import { openDatabase } from "./db/database";
 import { createApp } from "./http/app";
@@ -49,6 +50,7 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
     mail: createMailQueue(core, url),
   };
   acceptSockets(context);
+  keepReminding(core);
 
   return {
     url,

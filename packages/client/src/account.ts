@@ -1,10 +1,13 @@
-import { stoppableClock } from "@pushtalk/protocol";
+import { type GroupId, stoppableClock } from "@pushtalk/protocol";
+import { openInbox } from "./announcements/inbox";
+import { createReceipts } from "./announcements/receipts";
 import { openChat } from "./chat/chat";
 import { createApi } from "./connection/api";
 import { createConnection } from "./connection/connection";
 import type { AppStore, Core } from "./core";
 import { openGroups } from "./groups/groups";
 import { openMembers } from "./groups/members";
+import { openNotifications } from "./notifications/notifications";
 import type { Ports } from "./ports";
 import { openProfile } from "./session/profile";
 import type { SavedLogin } from "./session/saved-login";
@@ -35,7 +38,9 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const profile = await openProfile(core, user, justRegistered);
   const groups = await openGroups(core);
   const members = await openMembers(core, groups);
-  const chat = await openChat(core, groups);
+  const chat = await openChat(core, groups, members);
+  const inbox = await openInbox(core, groups, chat.history);
+  const notifications = await openNotifications(core, { profile, groups, inbox, history: chat.history });
   const talk = await openTalk(core, groups, recordings);
 
   connection.onRefused((refusal) => refusal.code === "unauthorized" && onRevoked());
@@ -52,6 +57,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     stopFollowingGroups();
     talk.close();
     chat.close();
+    notifications.close();
     connection.close();
     clock.stop();
   }
@@ -63,12 +69,21 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     groups,
     members,
     chat,
+    announcements: { inbox, receipts: createReceipts(core) },
+
+    /** For admins. The device downloads it itself, since it may be far larger than memory. */
+    exportRequest: (groupId: GroupId) => ({
+      url: `${serverUrl}/groups/${groupId}/export`,
+      headers: { Authorization: `Bearer ${token}` },
+    }),
+
     talk,
     close,
 
     /** Closes, and leaves nothing of this account on the device. */
     async erase() {
       close();
+      notifications.clear();
       await Promise.all([shelf.wipe(), recordings.wipe()]);
     },
   };

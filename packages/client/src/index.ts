@@ -10,3 +10,7 @@ export type { ReceiverState } from "./talk/receiver";
 export type { Transmission } from "./talk/transmitter";
 export type { TalkKind } from "./talk/uplink";
 export { audienceOf, isHeldByServer, standingOf, type TalkEntry } from "./talk/log-entry";
+export type { AckStanding } from "./announcements/inbox";
+export type { NamedReceipt } from "./announcements/receipts";
+export { BLANK_COMPOSITION, type Composition } from "./chat/drafts";
+export type { PushGateway } from "./notifications/push-gateway";

@@ -1,4 +1,4 @@
-import type { Clock } from "@pushtalk/protocol";
+import type { Clock, GroupId, Message } from "@pushtalk/protocol";
 
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
@@ -59,6 +59,25 @@ export interface AudioPorts {
   recordings: Storage;
 }
 
+export interface Alert {
+  /** An alert replaces any earlier one with the same id. */
+  id: string;
+  kind: "chat" | "mention" | "announcement" | "reminder" | "emergency";
+  groupId: GroupId;
+  groupName: string;
+  senderName: string | null;
+  body: string;
+  /** What a tap opens. An emergency has none. */
+  message: Message | undefined;
+}
+
+/** The device's own notifications. It words them in the user's language. */
+export interface Notifier {
+  show(alert: Alert): void;
+  dismiss(id: string): void;
+  dismissAll(): void;
+}
+
 export type FailedJob = "sync" | "audio" | "storage";
 
 /** Everything that the client needs from a device. */
@@ -69,5 +88,6 @@ export interface Ports {
   /** For login tokens. */
   secrets: KeyValueStore;
   audio: AudioPorts;
+  notifier: Notifier;
   reportFailure(job: FailedJob, error: unknown): void;
 }

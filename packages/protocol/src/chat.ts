@@ -5,6 +5,8 @@ import { boundedText, firstCharacters, timeSchema } from "./text";
 
 export const messageBodySchema = boundedText(CHAT_LIMITS.body, "message_length");
 
+export const messageEditSchema = z.object({ body: messageBodySchema });
+
 export const systemKeySchema = z.enum([
   "joined",
   "left",
@@ -27,7 +29,7 @@ const systemLineSchema = z.object({
   subjectName: z.string().nullable(),
 });
 
-const quoteSchema = z.object({
+export const quoteSchema = z.object({
   id: messageIdSchema,
   seq: z.int(),
   rev: z.int(),

@@ -1,9 +1,18 @@
 import { z } from "zod";
+import { type Receipt, type WaitingAnnouncement } from "./announcements";
 import { PACKET_MS } from "./audio-packet";
 import { type Message, newMessageSchema } from "./chat";
 import type { ErrorDetail } from "./errors";
-import { type GroupId, groupIdSchema, type SessionId, sessionIdSchema, type UserId } from "./ids";
-import { TALK_LIMITS } from "./limits";
+import {
+  type GroupId,
+  groupIdSchema,
+  type MessageId,
+  messageIdSchema,
+  type SessionId,
+  sessionIdSchema,
+  type UserId,
+} from "./ids";
+import { CHAT_LIMITS, TALK_LIMITS } from "./limits";
 import { type AudioPacket, audioPacketSchema, type Talk, type TalkEnding, type TalkMode } from "./talk";
 import { counterSchema } from "./text";
 
@@ -22,6 +31,8 @@ export const CLIENT_EVENTS = {
   "presence.watch": switchSchema,
   "msg.send": newMessageSchema,
   "msg.read": z.object({ seq: counterSchema, groupId }),
+  "msg.typing": z.object({ groupId }),
+  "msg.delivered": z.object({ messageIds: z.array(messageIdSchema).max(CHAT_LIMITS.largestPageSize) }),
   "ptt.start": talkStart.extend({ emergency: z.boolean().default(false) }),
   "ptt.frame": talkTarget.extend(audioPacketSchema.shape),
   "ptt.stop": talkTarget,
@@ -62,6 +73,9 @@ export interface ServerEvents {
   "me.changed"(): void;
   msg(message: Message): void;
   "msg.read"(position: { groupId: GroupId; readSeq: number }): void;
+  "msg.typing"(typist: { groupId: GroupId; userId: UserId; displayName: string }): void;
+  receipt(change: { messageId: MessageId; receipt: Receipt }): void;
+  reminder(announcement: WaitingAnnouncement): void;
   "talk.state"(state: { session: Talk | null; ended?: TalkEnding }): void;
   "ptt.frame"(packet: RelayedPacket): void;
   "ptt.busy"(holder: { speakerId: UserId; speakerName: string; mode: TalkMode }): void;

@@ -1,4 +1,5 @@
 export * from "./accounts";
+export * from "./announcements";
 export * from "./audio-packet";
 export * from "./chat";
 export * from "./clock";
@@ -7,6 +8,8 @@ export * from "./events";
 export * from "./groups";
 export * from "./ids";
 export * from "./limits";
+export * from "./mentions";
+export * from "./search";
 export * from "./talk";
 export * from "./text";
 export * from "./turns";

@@ -1,4 +1,4 @@
-import type { FailedJob, Ports, Storage } from "@pushtalk/client";
+import type { Alert, FailedJob, Ports, Storage } from "@pushtalk/client";
 import { openDecoder, openEncoder } from "@pushtalk/opus";
 import { createTestMicrophone, createTestSpeaker } from "./audio-ports";
 import { createTestClock } from "./clock";
@@ -16,6 +16,21 @@ export function createMemoryStorage() {
     keys: async () => [...storage.items.keys()],
   };
   return storage satisfies Storage;
+}
+
+function createTestNotifier() {
+  const notifier = {
+    /** Everything that was ever shown, and what is showing now. */
+    history: [] as Alert[],
+    tray: new Map<string, Alert>(),
+    show(alert: Alert) {
+      notifier.history.push(alert);
+      notifier.tray.set(alert.id, alert);
+    },
+    dismiss: (id: string) => void notifier.tray.delete(id),
+    dismissAll: () => notifier.tray.clear(),
+  };
+  return notifier;
 }
 
 export type TestPorts = ReturnType<typeof createTestPorts>;
@@ -36,6 +51,7 @@ export function createTestPorts(clock = createTestClock()) {
       vibrate: (cue) => void speaker.cues.push(cue),
       recordings: createMemoryStorage(),
     },
+    notifier: createTestNotifier(),
     reportFailure: (job, error) => void failures.push({ job, error }),
   } satisfies Ports;
   return { ...ports, failures };

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { notifier } from "@/platform/notifier";
 
 function memoryStorage() {
   const items = new Map();
@@ -30,6 +31,7 @@ export function standInPorts() {
       vibrate: nothing,
       recordings: memoryStorage(),
     },
+    notifier,
     reportFailure: jest.fn(),
   };
 }

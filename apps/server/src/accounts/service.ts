@@ -10,6 +10,7 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import { theRow } from "../db/columns";
 import type { Database } from "../db/database";
+import { memberships } from "../groups/tables";
 import { queueMail } from "../mail/queue";
 import { forgive, spend } from "../rate-limit";
 import { rooms } from "../realtime/rooms";
@@ -109,7 +110,12 @@ export async function resendVerification(context: Context, user: UserRow) {
 export async function changeProfile({ db, io, access }: Context, user: UserRow, change: ProfileChange) {
   if (Object.keys(change).length === 0) return toUser(user);
   const changed = theRow(await db.update(users).set(change).where(eq(users.id, user.id)).returning());
-  if (changed.displayName !== user.displayName) await access.changed({ userId: user.id });
+  if (changed.displayName !== user.displayName) {
+    await access.changed({ userId: user.id });
+    for (const { groupId } of await db.select().from(memberships).where(eq(memberships.userId, user.id))) {
+      io.to(rooms.channel(groupId)).emit("members.changed", { groupId });
+    }
+  }
   io.to(rooms.user(user.id)).emit("me.changed");
   return toUser(changed);
 }

@@ -5,7 +5,7 @@ import { theRow } from "../db/columns";
 import type { Database } from "../db/database";
 import { groups } from "../groups/tables";
 import { readMessage } from "./queries";
-import { messages } from "./tables";
+import { messageColumns, messages } from "./tables";
 
 /**
  * The group's next number, taken in the statement that uses it. The group's row stays locked until the commit,
@@ -30,7 +30,7 @@ export async function appendMessage(db: Database, values: Omit<typeof messages.$
     await counting
       .insert(messages)
       .values({ ...values, id, seq: rev, rev })
-      .returning(),
+      .returning(messageColumns),
   );
 }
 

@@ -1,5 +1,6 @@
-import type { MessagePage } from "@pushtalk/protocol";
-import { and, asc, desc, eq, gt, lt, lte, type SQL } from "drizzle-orm";
+import type { GroupId, MessagePage } from "@pushtalk/protocol";
+import { and, asc, desc, eq, gt, isNull, lt, lte, or, type SQL, sql } from "drizzle-orm";
+import { type Core } from "../context";
 import { toPage } from "../db/columns";
 import type { Database } from "../db/database";
 import type { GroupRow } from "../groups/tables";
@@ -7,7 +8,7 @@ import { readMessages } from "./queries";
 import { messages } from "./tables";
 
 /** The group is read before its messages, so a page is never older than the `rev` that it carries. */
-type GroupAtRev = Pick<GroupRow, "id" | "rev">;
+export type GroupAtRev = Pick<GroupRow, "id" | "rev">;
 
 async function readPage(db: Database, group: GroupAtRev, limit: number, orderBy: SQL, ...range: (SQL | undefined)[]) {
   const where = and(eq(messages.groupId, group.id), ...range);
@@ -32,3 +33,12 @@ export const pageAfter = (db: Database, group: GroupAtRev, limit: number, seq: n
 
 export const changesSince = (db: Database, group: GroupAtRev, limit: number, rev: number) =>
   readPage(db, group, limit, asc(messages.rev), gt(messages.rev, rev), lte(messages.rev, group.rev));
+
+const MOST_PINS = 1_000;
+
+export function readPins({ db, clock }: Core, groupId: GroupId) {
+  const unexpired = or(isNull(messages.expiresAt), gt(messages.expiresAt, new Date(clock.now())));
+  const where = and(eq(messages.groupId, groupId), sql`${messages.pinned}`, unexpired);
+  // Not by `seq`, whose index the planner would walk through the whole history.
+  return readMessages(db, { where, orderBy: desc(messages.createdAt), limit: MOST_PINS });
+}

@@ -3,7 +3,7 @@ import { and, eq, type SQL, sql } from "drizzle-orm";
 import { isoOrNull } from "../db/columns";
 import type { Database } from "../db/database";
 import { notFound } from "../errors";
-import { type MessageRow, messages } from "./tables";
+import { messageColumns, type MessageRow, messages } from "./tables";
 
 interface Related {
   senderName: string | null;
@@ -39,7 +39,7 @@ export function toMessage(row: MessageRow, { senderName, subjectName, quoted }: 
 
 export async function readMessages(db: Database, query: { where: SQL | undefined; orderBy?: SQL; limit?: number }) {
   const select = db
-    .select({ row: messages, ...related })
+    .select({ row: messageColumns, ...related })
     .from(messages)
     .where(query.where)
     .$dynamic();

@@ -1,40 +1,108 @@
 import { createRoute } from "@hono/zod-openapi";
-import { CHAT_LIMITS, counterParameter, messagePageSchema } from "@pushtalk/protocol";
+import {
+  CHAT_LIMITS,
+  counterParameter,
+  messageEditSchema,
+  messageIdSchema,
+  messagePageSchema,
+  messageSchema,
+} from "@pushtalk/protocol";
 import { z } from "zod";
-import { forMembers, groupParams } from "../groups/guard";
-import { createRouter, replies } from "../http/router";
+import { forAdmins, forMembers, groupParams } from "../groups/guard";
+import { createRouter, jsonBody, replies } from "../http/router";
+import { spend } from "../rate-limit";
+import { deleteMessage, editMessage } from "./changes";
+import { exportHistory } from "./export";
 import { changesSince, pageAfter, pageBefore } from "./history";
+import { searchMessages } from "./search";
 
 const tags = ["Chat"];
+
+export const messageParams = groupParams.extend({ messageId: messageIdSchema });
 
 const pageQuery = z
   .object({
     before: counterParameter().optional().describe("The newest messages before this `seq`, oldest first"),
     after: counterParameter().optional().describe("The oldest messages after this `seq`"),
     since: counterParameter().optional().describe("Messages new or changed since this `rev`, by `rev`"),
+    q: z
+      .string()
+      .max(CHAT_LIMITS.searchLength)
+      .optional()
+      .describe("Word beginnings to search for; newest first, paged with `before`"),
     limit: counterParameter(z.int32().min(1).max(CHAT_LIMITS.largestPageSize)).optional(),
   })
   .refine(
-    ({ before, after, since }) => [before, after, since].filter((cursor) => cursor !== undefined).length <= 1,
-    "give only one of before, after and since",
+    ({ before, after, since, q }) => [before ?? q, after, since].filter((cursor) => cursor !== undefined).length <= 1,
+    "after and since go with no other cursor, and not with q",
   );
 
-export const chatRoutes = createRouter().openapi(
-  createRoute({
-    ...forMembers,
-    method: "get",
-    path: "/groups/{id}/messages",
-    tags,
-    summary: "Read history, or catch up",
-    request: { params: groupParams, query: pageQuery },
-    responses: replies("A page; 50 messages unless `limit` asks for up to 200", messagePageSchema),
-  }),
-  async (c) => {
-    const { db } = c.env.context;
-    const { group } = c.var;
-    const { before, after, since, limit = CHAT_LIMITS.pageSize } = c.req.valid("query");
-    if (since !== undefined) return c.json(await changesSince(db, group, limit, since), 200);
-    if (after !== undefined) return c.json(await pageAfter(db, group, limit, after), 200);
-    return c.json(await pageBefore(db, group, limit, before), 200);
-  },
-);
+export const chatRoutes = createRouter()
+  .openapi(
+    createRoute({
+      ...forMembers,
+      method: "get",
+      path: "/groups/{id}/messages",
+      tags,
+      summary: "Read history, catch up, or search",
+      request: { params: groupParams, query: pageQuery },
+      responses: replies("A page; 50 messages unless `limit` asks for up to 200", messagePageSchema),
+    }),
+    async (c) => {
+      const { db } = c.env.context;
+      const { group } = c.var;
+      const { before, after, since, q, limit = CHAT_LIMITS.pageSize } = c.req.valid("query");
+      if (q !== undefined) return c.json(await searchMessages(db, group, limit, q, before), 200);
+      if (since !== undefined) return c.json(await changesSince(db, group, limit, since), 200);
+      if (after !== undefined) return c.json(await pageAfter(db, group, limit, after), 200);
+      return c.json(await pageBefore(db, group, limit, before), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      ...forMembers,
+      method: "patch",
+      path: "/groups/{id}/messages/{messageId}",
+      tags,
+      summary: "Edit your own message",
+      request: { params: messageParams, body: jsonBody(messageEditSchema) },
+      responses: replies("The message", messageSchema),
+    }),
+    async (c) =>
+      c.json(
+        await editMessage(c.env.context, c.var.membership, c.req.valid("param").messageId, c.req.valid("json").body),
+        200,
+      ),
+  )
+  .openapi(
+    createRoute({
+      ...forMembers,
+      method: "delete",
+      path: "/groups/{id}/messages/{messageId}",
+      tags,
+      summary: "Delete your own message; admins delete any, and withdraw announcements",
+      request: { params: messageParams },
+      responses: replies("What is left: `deletedAt`, and an empty body", messageSchema),
+    }),
+    async (c) => c.json(await deleteMessage(c.env.context, c.var.membership, c.req.valid("param").messageId), 200),
+  )
+  .openapi(
+    createRoute({
+      ...forAdmins,
+      method: "get",
+      path: "/groups/{id}/export",
+      tags,
+      summary: "Export the history with its acknowledgements",
+      request: { params: groupParams },
+      responses: {
+        200: { description: "CSV in your language, streamed", content: { "text/csv": { schema: z.string() } } },
+      },
+    }),
+    async (c) => {
+      await spend(c.env.context, "exportsPerUser", c.var.user.id);
+      return c.body(exportHistory(c.env.context.db, c.var.group, c.var.user.language), 200, {
+        "Content-Type": "text/csv; charset=utf-8",
+        "Content-Disposition": 'attachment; filename="push-talk-history.csv"',
+      });
+    },
+  );

@@ -1,15 +1,17 @@
-import { type GroupId, type Message, type NewMessage, type Role, type UserId } from "@pushtalk/protocol";
+import { type GroupId, type NewMessage, Refusal, type Role, type UserId } from "@pushtalk/protocol";
 import { and, eq, sql } from "drizzle-orm";
-import type { Context, Core } from "../context";
+import { addressToMembers } from "../announcements/recipients";
+import type { Context } from "../context";
 import { isUniqueViolation } from "../db/errors";
-import { theRow } from "../db/columns";
 import { adminsOnly } from "../errors";
 import { isMembership } from "../groups/queries";
 import { groups, memberships } from "../groups/tables";
 import { spend } from "../rate-limit";
 import { rooms } from "../realtime/rooms";
+import { contentOf } from "./content";
 import { appendMessage } from "./counter";
-import { readMessages, toMessage } from "./queries";
+import { publishMessage } from "./publish";
+import { readMessage, readMessages, toMessage } from "./queries";
 import { messages } from "./tables";
 
 export interface Sender {
@@ -19,25 +21,46 @@ export interface Sender {
   role: Role;
 }
 
-/** Call only after the commit. */
-export function publishMessage({ io }: Pick<Core, "io">, message: Message) {
-  io.to(rooms.group(message.groupId)).emit("msg", message);
+async function write({ db, clock }: Context, { groupId, userId, role, displayName }: Sender, draft: NewMessage) {
+  const { clientId, kind, replyToId, needsAck, pinForSec } = draft;
+  if (kind === "announcement" && role !== "admin") throw adminsOnly();
+  if (kind !== "announcement" && (needsAck || pinForSec))
+    throw new Refusal("invalid", "Only an announcement is pinned or acknowledged.");
+  if (replyToId && (await readMessage(db, groupId, replyToId)).kind === "system") {
+    throw new Refusal("invalid", "A system line cannot be replied to.");
+  }
+
+  const now = clock.now();
+  const content = await contentOf(db, groupId, draft.body);
+  const values = { ...content, groupId, senderId: userId, clientId, kind, replyToId, createdAt: new Date(now) };
+  const row =
+    kind === "text"
+      ? await appendMessage(db, values)
+      : await db.transaction(async (tx) => {
+          const expiresAt = pinForSec ? new Date(now + pinForSec * 1000) : null;
+          const announcement = await appendMessage(tx, { ...values, needsAck, pinned: true, expiresAt });
+          await addressToMembers(tx, announcement);
+          return announcement;
+        });
+  // A quote is read after the commit: an edit just before it would otherwise never reach this message.
+  return replyToId
+    ? readMessage(db, groupId, row.id)
+    : toMessage(row, { senderName: displayName, subjectName: null, quoted: null });
 }
 
-export async function sendMessage(context: Context, sender: Sender, { clientId, body, kind }: NewMessage) {
-  const { db, clock } = context;
-  if (kind === "announcement" && sender.role !== "admin") throw adminsOnly();
+/** A repeat of a sender's `clientId` gets the message that is already stored, even if it would be refused by now. */
+export async function sendMessage(context: Context, sender: Sender, draft: NewMessage) {
   await spend(context, "messagesPerUser", sender.userId);
   try {
-    const values = { groupId: sender.groupId, senderId: sender.userId, clientId, body, kind };
-    const row = await appendMessage(db, { ...values, createdAt: new Date(clock.now()) });
-    const message = toMessage(row, { senderName: sender.displayName, subjectName: null, quoted: null });
+    const message = await write(context, sender, draft);
     publishMessage(context, message);
     return message;
   } catch (error) {
-    if (!isUniqueViolation(error)) throw error;
-    const where = and(eq(messages.senderId, sender.userId), eq(messages.clientId, clientId));
-    return theRow(await readMessages(db, { where }));
+    if (!isUniqueViolation(error) && !(error instanceof Refusal)) throw error;
+    const where = and(eq(messages.senderId, sender.userId), eq(messages.clientId, draft.clientId));
+    const [stored] = await readMessages(context.db, { where });
+    if (stored?.groupId === sender.groupId) return stored;
+    throw stored ? new Refusal("invalid", "That clientId was used in another group.") : error;
   }
 }
 

@@ -1,9 +1,11 @@
 import type { ClientId, Message, MessageId, UserId } from "@pushtalk/protocol";
-import { sql } from "drizzle-orm";
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { getTableColumns, sql } from "drizzle-orm";
+import { boolean, customType, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { author } from "../accounts/tables";
 import { time } from "../db/columns";
 import { parentGroup } from "../groups/tables";
+
+const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
 export const messages = pgTable(
   "messages",
@@ -17,6 +19,8 @@ export const messages = pgTable(
     kind: text().$type<Message["kind"]>().notNull(),
     /** A system line keeps its key here. */
     body: text().notNull(),
+    /** For search. */
+    words: tsvector(),
     systemValue: text(),
     subjectId: author(),
     replyToId: uuid().$type<MessageId>(),
@@ -32,10 +36,20 @@ export const messages = pgTable(
     uniqueIndex().on(table.groupId, table.seq),
     uniqueIndex().on(table.groupId, table.rev),
     uniqueIndex().on(table.senderId, table.clientId),
+    // A short pending list keeps searches quick, and its merges too short to hold up a send.
+    index().using("gin", table.words).with({ gin_pending_list_limit: 128 }),
+    index()
+      .on(table.groupId)
+      .where(sql`${table.pinned}`),
     index()
       .on(table.subjectId)
       .where(sql`${table.subjectId} is not null`),
   ],
 );
 
-export type MessageRow = typeof messages.$inferSelect;
+const { words: _words, ...readColumns } = getTableColumns(messages);
+
+/** All but the search words, which are never read back. */
+export const messageColumns = readColumns;
+
+export type MessageRow = Omit<typeof messages.$inferSelect, "words">;

@@ -3,6 +3,7 @@ import { bodyLimit } from "hono/body-limit";
 import { compress } from "hono/compress";
 import { accountRoutes } from "../accounts/routes";
 import { linkRoutes } from "../accounts/link-routes";
+import { announcementRoutes } from "../announcements/routes";
 import { chatRoutes } from "../chat/routes";
 import { notFound, tooLarge, toRefusal } from "../errors";
 import { memberRoutes } from "../groups/member-routes";
@@ -20,6 +21,7 @@ const api = createRouter()
   .route("/", groupRoutes)
   .route("/", memberRoutes)
   .route("/", chatRoutes)
+  .route("/", announcementRoutes)
   .route("/", talkRoutes);
 
 /** For Hono's typed client. */

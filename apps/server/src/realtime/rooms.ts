@@ -7,6 +7,7 @@ export const rooms = {
   group: (id: GroupId) => `group:${id}`,
   /** Of those, the ones with a screen on, which want live counts. */
   roster: (id: GroupId) => `roster:${id}`,
+  admins: (id: GroupId) => `admins:${id}`,
   /** Devices whose active group it is. */
   channel: (id: GroupId) => `channel:${id}`,
   presence: (id: GroupId) => `presence:${id}`,
@@ -15,7 +16,8 @@ export const rooms = {
 
 function roomsFor({ userId, groups, activeGroupId, watchesPresence }: SocketState, current: Set<string>) {
   const wanted = [rooms.user(userId)];
-  for (const groupId of groups.keys()) {
+  for (const [groupId, { role }] of groups) {
+    if (role === "admin") wanted.push(rooms.admins(groupId));
     wanted.push(rooms.group(groupId));
     if (watchesPresence) wanted.push(rooms.roster(groupId));
   }

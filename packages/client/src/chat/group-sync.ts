@@ -2,17 +2,18 @@ import { CHAT_LIMITS, createAlarm, type GroupId, type Message } from "@pushtalk/
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
-import { absorb, EMPTY_TIMELINE, restartFrom, type Timeline, withOlderPage } from "./timeline";
+import { absorbChanges, EMPTY_TIMELINE, restartFrom, type Timeline, withOlderPage } from "./timeline";
 
 /** Events from two nodes can cross, so a gap gets a moment to close by itself. */
 const GAP_PATIENCE_MS = 250;
 /** Past this many changes, the newest page is cheaper than catching up. */
 const LONGEST_CATCH_UP = 1_000;
 
-type PageQuery = Partial<Record<"before" | "after" | "since" | "limit", number>>;
+type PageQuery = Partial<Record<"before" | "after" | "since" | "limit", number>> & { q?: string };
 
-export function fetchPage({ api }: Core, groupId: GroupId, numbers: PageQuery) {
-  const query = Object.fromEntries(Object.entries(numbers).map(([name, value]) => [name, String(value)]));
+export function fetchPage({ api }: Core, groupId: GroupId, wanted: PageQuery) {
+  const given = Object.entries(wanted).filter(([, value]) => value !== undefined);
+  const query = Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
   return bodyOf(api.groups[":id"].messages.$get({ param: { id: groupId }, query }));
 }
 
@@ -20,6 +21,8 @@ interface TimelineSlot {
   get(): Timeline;
   /** `changes` are messages that are new or changed since the device last knew. */
   set(timeline: Timeline, changes: readonly Message[]): void;
+  /** Changes have been skipped, so whatever else was kept of the history may be stale. */
+  discarded(): void;
 }
 
 export type GroupSync = ReturnType<typeof createGroupSync>;
@@ -58,11 +61,13 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
       // The cursor may have moved, either way, while the page travelled.
       const cursorNow = slot.get().cursor ?? -1;
       if (afresh) {
+        const pins = await bodyOf(core.api.groups[":id"].pins.$get({ param: { id: groupId } }));
         early.clear();
-        store(restartFrom(slot.get(), page), page.messages);
+        slot.discarded();
+        store(restartFrom(slot.get(), page, pins.messages), page.messages);
       } else if (cursorNow >= cursor) {
         const reached = page.hasMore ? (page.messages.at(-1)?.rev ?? cursor) : page.rev;
-        store({ ...absorb(slot.get(), page.messages), cursor: Math.max(reached, cursorNow) }, page.messages);
+        store({ ...absorbChanges(slot.get(), page.messages), cursor: Math.max(reached, cursorNow) }, page.messages);
       }
     }
   });
@@ -98,7 +103,7 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
     receive(message: Message) {
       early.add(message.rev);
       knownRev = Math.max(knownRev, message.rev);
-      store(absorb(slot.get(), [message]), [message]);
+      store(absorbChanges(slot.get(), [message]), [message]);
       if (isBehind() && !gap.pending) gap.set(GAP_PATIENCE_MS, () => void catchUp());
     },
 

@@ -1,11 +1,19 @@
-import { CHAT_LIMITS, createAlarm, type GroupId, groupIdSchema, type Message, messageSchema } from "@pushtalk/protocol";
+import {
+  CHAT_LIMITS,
+  createAlarm,
+  type GroupId,
+  groupIdSchema,
+  type Member,
+  type Message,
+  messageSchema,
+} from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import { createSignal } from "../signal";
 import { createGroupSync, type GroupSync } from "./group-sync";
-import { EMPTY_TIMELINE, keepNewest, type Timeline } from "./timeline";
+import { EMPTY_TIMELINE, keepNewest, type Timeline, withNames } from "./timeline";
 
 const savedSchema = z.object({
   groupId: groupIdSchema,
@@ -14,6 +22,7 @@ const savedSchema = z.object({
     fromSeq: z.int(),
     toSeq: z.null(),
     cursor: z.int().nullable(),
+    pins: z.array(messageSchema),
   }),
 });
 
@@ -33,10 +42,13 @@ export async function openHistory(core: Core, groups: Groups) {
     Object.fromEntries(saved.map(({ groupId, timeline }) => [groupId, timeline])),
   );
   const changed = createSignal<[GroupId, readonly Message[]]>();
+  const discarded = createSignal<[GroupId]>();
   const syncs = new Map<GroupId, GroupSync>();
   const unsaved = new Set<GroupId>();
   const saving = createAlarm(clock);
   let onScreen: GroupId | undefined;
+  /** The group that was last read keeps all the pages that were loaded. */
+  let browsed: GroupId | undefined;
 
   const timelineOf = (groupId: GroupId) => store.getState()[groupId] ?? EMPTY_TIMELINE;
 
@@ -44,7 +56,7 @@ export async function openHistory(core: Core, groups: Groups) {
     const budget = CACHE_CHARACTERS / groups.store.getState().list.length;
     for (const groupId of unsaved) {
       let timeline = keepNewest(timelineOf(groupId), CHAT_LIMITS.cachedPerGroup);
-      while (timeline.messages.length > 1 && JSON.stringify(timeline).length > budget) {
+      while (timeline.messages.length > 1 && JSON.stringify(timeline.messages).length > budget) {
         timeline = keepNewest(timeline, Math.floor(timeline.messages.length * 0.8));
       }
       shelf.cache(`messages/${groupId}`, { groupId, timeline });
@@ -54,14 +66,18 @@ export async function openHistory(core: Core, groups: Groups) {
 
   function set(groupId: GroupId, timeline: Timeline, changes: readonly Message[]) {
     if (!groups.find(groupId)) return;
-    store.setState({ [groupId]: groupId === onScreen ? timeline : keepNewest(timeline, IDLE_MESSAGES) });
+    store.setState({ [groupId]: groupId === browsed ? timeline : keepNewest(timeline, IDLE_MESSAGES) });
     unsaved.add(groupId);
     if (!saving.pending) saving.set(SAVE_PAUSE_MS, save);
     if (changes.length > 0) changed.fire(groupId, changes);
   }
 
   function syncOf(groupId: GroupId) {
-    const slot = { get: () => timelineOf(groupId), set: set.bind(undefined, groupId) };
+    const slot = {
+      get: () => timelineOf(groupId),
+      set: set.bind(undefined, groupId),
+      discarded: () => discarded.fire(groupId),
+    };
     const sync = syncs.get(groupId) ?? createGroupSync(core, groupId, slot);
     syncs.set(groupId, sync);
     return sync;
@@ -79,6 +95,7 @@ export async function openHistory(core: Core, groups: Groups) {
   groups.onGone((groupId) => {
     syncs.get(groupId)?.stop();
     syncs.delete(groupId);
+    discarded.fire(groupId);
     unsaved.delete(groupId);
     store.setState({ [groupId]: undefined });
     void shelf.remove(`messages/${groupId}`);
@@ -90,13 +107,20 @@ export async function openHistory(core: Core, groups: Groups) {
     receive,
     save,
     onChanged: changed.listen,
+    onDiscarded: discarded.listen,
+    rewindTo: (groupId: GroupId, rev: number) => syncOf(groupId).rewindTo(rev),
+    renameSenders: (groupId: GroupId, members: readonly Member[]) =>
+      set(groupId, withNames(timelineOf(groupId), members), []),
+    isOnScreen: (groupId: GroupId) => groupId === onScreen,
 
-    /** The group whose chat is on screen keeps all the pages that were loaded. */
-    setOnScreen: (groupId: GroupId | undefined) => void (onScreen = groupId),
+    setOnScreen(groupId: GroupId | undefined) {
+      onScreen = groupId;
+      browsed = groupId ?? browsed;
+    },
 
     /** Adds the 50 messages before the oldest one held, or throws a `Refusal`. */
     loadOlder(groupId: GroupId) {
-      onScreen = groupId;
+      browsed = groupId;
       return syncOf(groupId).loadOlder();
     },
   };

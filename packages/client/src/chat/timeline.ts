@@ -1,4 +1,13 @@
-import { CHAT_LIMITS, type Group, type Message, type MessagePage, quoteOf, type UserId } from "@pushtalk/protocol";
+import {
+  CHAT_LIMITS,
+  type Group,
+  type Member,
+  type Message,
+  type MessagePage,
+  type Quote,
+  quoteOf,
+  type UserId,
+} from "@pushtalk/protocol";
 
 /** A run of a group's history with no holes in it, oldest first. */
 export interface Stretch {
@@ -12,14 +21,18 @@ export interface Stretch {
 export interface Timeline extends Stretch {
   /** Every change up to this `rev` is in it. Null until the first page has come. */
   cursor: number | null;
+  /** The pinned announcements, however old, newest first. Some may have expired. */
+  pins: Message[];
 }
 
-export const EMPTY_TIMELINE: Timeline = { messages: [], fromSeq: 0, toSeq: null, cursor: null };
+export const EMPTY_TIMELINE: Timeline = { messages: [], fromSeq: 0, toSeq: null, cursor: null, pins: [] };
 
-function withQuote(message: Message, latest: Message["replyTo"] | undefined): Message {
-  return message.replyTo && latest && latest.rev > message.replyTo.rev
-    ? { ...message, replyTo: quoteOf(latest) }
-    : message;
+export const freshQuote = (quote: Quote, news: Quote | null | undefined) =>
+  news && news.rev > quote.rev ? quoteOf(news) : quote;
+
+function withQuote(message: Message, news: Quote | null | undefined): Message {
+  const replyTo = message.replyTo && freshQuote(message.replyTo, news);
+  return replyTo === message.replyTo ? message : { ...message, replyTo };
 }
 
 /** Takes in new or changed messages, in any order and any number of times. Those out of range still mend quotes. */
@@ -37,15 +50,44 @@ export function absorb<Target extends Stretch>(stretch: Target, changes: readonl
   return { ...stretch, messages };
 }
 
+/** The same for a timeline, whose pins follow too. */
+export function absorbChanges(timeline: Timeline, changes: readonly Message[]): Timeline {
+  const absorbed = absorb(timeline, changes);
+  if (timeline.pins.length === 0 && !changes.some(({ pinned }) => pinned)) return absorbed;
+  // The timeline's own copies are among the candidates, so that a late repeat cannot pin again what was unpinned.
+  const all = absorb({ messages: timeline.pins, fromSeq: 0, toSeq: null }, [...absorbed.messages, ...changes]);
+  return { ...absorbed, pins: all.messages.filter(({ pinned }) => pinned).reverse() };
+}
+
+/** A change of name changes no message on the server, so cached ones take it from the member list. */
+export function withNames(timeline: Timeline, members: readonly Member[]): Timeline {
+  const names = new Map<UserId | null, string>(members.map(({ userId, displayName }) => [userId, displayName]));
+  function rename(message: Message): Message {
+    const { replyTo, system } = message;
+    const renamed = {
+      ...message,
+      senderName: names.get(message.senderId) ?? message.senderName,
+      replyTo: replyTo && { ...replyTo, senderName: names.get(replyTo.senderId) ?? replyTo.senderName },
+      system: system && { ...system, subjectName: names.get(system.subjectId) ?? system.subjectName },
+    };
+    const same =
+      renamed.senderName === message.senderName &&
+      renamed.replyTo?.senderName === replyTo?.senderName &&
+      renamed.system?.subjectName === system?.subjectName;
+    return same ? message : renamed;
+  }
+  return { ...timeline, messages: timeline.messages.map(rename), pins: timeline.pins.map(rename) };
+}
+
 /** Extends a stretch backwards with the page that ends where it begins. */
 export function withOlderPage<Target extends Stretch>(stretch: Target, page: MessagePage): Target {
   return absorb({ ...stretch, fromSeq: page.hasMore ? (page.messages[0]?.seq ?? 0) : 0 }, page.messages);
 }
 
 /** Starts again from the newest page, keeping only what has arrived since that was read. */
-export function restartFrom(timeline: Timeline, page: MessagePage): Timeline {
+export function restartFrom(timeline: Timeline, page: MessagePage, pins: Message[]): Timeline {
   const messages = timeline.messages.filter((message) => message.rev > page.rev);
-  return withOlderPage({ ...EMPTY_TIMELINE, messages, cursor: page.rev }, page);
+  return withOlderPage({ ...EMPTY_TIMELINE, messages, pins, cursor: page.rev }, page);
 }
 
 export function keepNewest(timeline: Timeline, count: number): Timeline {

@@ -1,0 +1,97 @@
+import { expect, test } from "bun:test";
+import { connectedCrew, say } from "@pushtalk/testing/sockets";
+import { serverForFile } from "@pushtalk/testing/suite";
+import { sleep, until } from "@pushtalk/testing/wait";
+
+const server = serverForFile({ durable: true });
+const MINUTE_MS = 60_000;
+
+async function ordered(more) {
+  const crew = await connectedCrew(server);
+  const order = await say(crew.ani, "Evacuate hall B", { kind: "announcement", needsAck: true, ...more });
+  return { ...crew, order, path: `/groups/${crew.group.id}/messages/${order.id}` };
+}
+
+/** Moves the clock on, and gives the sweep for due reminders time to run. */
+async function pass(minutes) {
+  server.clock.advance(minutes * MINUTE_MS);
+  await sleep(150);
+}
+
+test("each recipient goes from not delivered to delivered to acknowledged, live, for admins only", async () => {
+  const { ani, budi, citra, order, path } = await ordered();
+  const states = async () =>
+    (await ani.must("GET", `${path}/receipts`)).receipts.map((r) => [
+      r.displayName,
+      !!r.deliveredAt,
+      !!r.acknowledgedAt,
+    ]);
+  expect(await states()).toEqual([
+    ["Budi", false, false],
+    ["Citra", false, false],
+  ]);
+
+  await citra.ask("msg.delivered", { messageIds: [order.id] });
+  const receipt = await budi.must("POST", `${path}/ack`);
+  server.clock.advance(1_000);
+  expect(await budi.must("POST", `${path}/ack`)).toEqual(receipt);
+  expect(await states()).toEqual([
+    ["Budi", true, true],
+    ["Citra", true, false],
+  ]);
+  expect(await ani.got("receipt", (change) => change.receipt.acknowledgedAt)).toEqual({ messageId: order.id, receipt });
+  await citra.drained();
+  expect(citra.all("receipt").map((change) => change.receipt.userId)).toEqual([citra.id]);
+  expect([(await budi.call("GET", `${path}/receipts`)).code, (await ani.call("POST", `${path}/ack`)).code]).toEqual([
+    "forbidden",
+    "forbidden",
+  ]);
+  expect(await budi.must("GET", "/me/announcements")).toEqual({ waiting: [], acknowledged: [order.id] });
+});
+
+test("it cannot be edited, and stays pinned until unpinned, withdrawn or expired", async () => {
+  const { group, ani, budi, path } = await ordered();
+  const pins = async () => (await budi.must("GET", `/groups/${group.id}/pins`)).messages.map(({ body }) => body);
+  expect((await ani.call("PATCH", path, { body: "Stay" })).code).toBe("forbidden");
+  const wrong = await say(ani, "wrong", { kind: "announcement" });
+  await say(ani, "brief", { kind: "announcement", pinForSec: 60 });
+  await ani.must("DELETE", `/groups/${group.id}/messages/${wrong.id}`);
+  expect((await pins()).sort()).toEqual(["Evacuate hall B", "brief"]);
+
+  server.clock.advance(MINUTE_MS);
+  expect(await pins()).toEqual(["Evacuate hall B"]);
+  expect((await budi.call("DELETE", `${path}/pin`)).code).toBe("forbidden");
+  await ani.must("DELETE", `${path}/pin`);
+  expect(await pins()).toEqual([]);
+});
+
+test("those who have not acknowledged are reminded every 5 minutes for half an hour, across a restart, and on request", async () => {
+  const { ani, budi, citra, path } = await ordered();
+  await budi.must("POST", `${path}/ack`);
+  await server.restart();
+  const [budis, citras] = await Promise.all([budi.connect(), citra.connect()]);
+  await pass(4.5);
+  expect(citras.all("reminder")).toEqual([]);
+  for (let count = 1; count <= 6; count++) {
+    await pass(count === 1 ? 0.75 : 5);
+    await until(() => citras.all("reminder").length === count);
+  }
+  await pass(10);
+  expect(await ani.must("POST", `${path}/remind`)).toEqual({ remindedCount: 1 });
+  await Promise.all([budis.drained(), citras.drained()]);
+  expect([budis.all("reminder").length, citras.all("reminder").length]).toEqual([0, 7]);
+});
+
+test("reminders stop for someone who leaves, and for a withdrawn announcement", async () => {
+  const { group, ani, budi, citra, path } = await ordered();
+  await citra.must("DELETE", `/groups/${group.id}/members/${citra.id}`);
+  expect(await ani.must("POST", `${path}/remind`)).toEqual({ remindedCount: 1 });
+  await ani.must("DELETE", path);
+  expect(await ani.must("POST", `${path}/remind`)).toEqual({ remindedCount: 0 });
+  await pass(6);
+  expect([ani, budi, citra].map((device) => device.all("reminder").length)).toEqual([0, 1, 0]);
+  expect([
+    (await budi.must("GET", "/me/announcements")).waiting,
+    (await budi.call("POST", `${path}/ack`)).code,
+  ]).toEqual([[], "not_found"]);
+});

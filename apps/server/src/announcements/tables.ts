@@ -1,0 +1,39 @@
+import type { MessageId } from "@pushtalk/protocol";
+import { sql } from "drizzle-orm";
+import { index, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { owner } from "../accounts/tables";
+import { messages } from "../chat/tables";
+import { time } from "../db/columns";
+
+const announcement = () =>
+  uuid()
+    .$type<MessageId>()
+    .notNull()
+    .references(() => messages.id, { onDelete: "cascade" });
+
+/** One for each person who was a member when the announcement was sent. */
+export const receipts = pgTable(
+  "receipts",
+  {
+    messageId: announcement(),
+    userId: owner(),
+    deliveredAt: time(),
+    acknowledgedAt: time(),
+    remindedAt: time(),
+    /** When nothing more was owed: at delivery, or at the acknowledgement if one was asked for, or at withdrawal. */
+    settledAt: time(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.messageId, table.userId] }),
+    index().on(table.userId, table.acknowledgedAt),
+    index()
+      .on(table.userId)
+      .where(sql`${table.settledAt} is null`),
+  ],
+);
+
+export const reminders = pgTable("reminders", {
+  messageId: announcement().primaryKey(),
+  dueAt: time().notNull(),
+  lastDueAt: time().notNull(),
+});

@@ -1,0 +1,12 @@
+import { findMentions, type GroupId } from "@pushtalk/protocol";
+import type { Database } from "../db/database";
+import { readMemberRows } from "../groups/queries";
+import { wordsToIndex } from "./search";
+
+/** A body with the columns that follow from it. */
+export async function contentOf(db: Database, groupId: GroupId, body: string) {
+  const members = body.includes("@") ? await readMemberRows(db, groupId) : [];
+  const named = members.map(({ membership: { userId }, displayName }) => ({ userId, displayName }));
+  const mentions = [...new Set(findMentions(body, named).flatMap(({ userIds }) => userIds))];
+  return { body, mentions, words: wordsToIndex(groupId, body) };
+}

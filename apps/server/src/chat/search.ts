@@ -1,0 +1,50 @@
+import { type GroupId, type MessagePage, searchWordsOf } from "@pushtalk/protocol";
+import { and, desc, eq, gte, lt, sql } from "drizzle-orm";
+import { toPage } from "../db/columns";
+import type { Database } from "../db/database";
+import type { GroupAtRev } from "./history";
+import { readMessages } from "./queries";
+import { messages } from "./tables";
+
+/** A word that is common enough to be slow in the index fills its page within this many messages. */
+const RECENT_MESSAGES = 5_000;
+
+/** The start of the group's id goes before each word, so that the index keeps groups apart. */
+const lexemesOf = (groupId: GroupId, text: string) => searchWordsOf(text).map((word) => groupId.slice(0, 4) + word);
+
+/** For the `words` column. */
+export const wordsToIndex = (groupId: GroupId, body: string) => lexemesOf(groupId, body).join(" ");
+
+/** Messages with a word that begins with each of the query's, newest first. */
+export async function searchMessages(
+  db: Database,
+  group: GroupAtRev,
+  limit: number,
+  query: string,
+  before = group.rev + 1,
+): Promise<MessagePage> {
+  const lexemes = lexemesOf(group.id, query);
+  if (lexemes.length === 0) return { messages: [], hasMore: false, rev: group.rev };
+  const wanted = sql`${lexemes.map((lexeme) => `${lexeme}:*`).join(" & ")}::tsquery`;
+  const inGroup = eq(messages.groupId, group.id);
+  const orderBy = desc(messages.seq);
+  const recentFrom = Math.min(before, group.rev + 1) - RECENT_MESSAGES;
+
+  // Each step is written so that the planner has one way to run it: a function cannot use the index, and a fenced subquery must.
+  const recent = and(
+    inGroup,
+    gte(messages.seq, recentFrom),
+    lt(messages.seq, before),
+    sql`ts_match_vq(${messages.words}, ${wanted})`,
+  );
+  const found = await readMessages(db, { where: recent, orderBy, limit: limit + 1 });
+  if (found.length <= limit && recentFrom > 1) {
+    const older = sql`${messages.id} = any(array(
+      with hits as materialized (select id, group_id, seq from messages where words @@ ${wanted})
+      select id from hits where group_id = ${group.id} and seq < ${recentFrom} order by seq desc limit ${limit + 1}
+    ))`;
+    found.push(...(await readMessages(db, { where: older, orderBy })));
+  }
+  const { rows, hasMore } = toPage(found, limit);
+  return { messages: rows, hasMore, rev: group.rev };
+}

@@ -1,0 +1,121 @@
+import {
+  groupIdSchema,
+  type Message,
+  type MessageId,
+  messageIdSchema,
+  type WaitingAnnouncement,
+} from "@pushtalk/protocol";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import { type MessageKey, paramOf } from "../chat/chat";
+import type { History } from "../chat/history";
+import { isUnread } from "../chat/timeline";
+import { bodyOf, isWorthRetrying } from "../connection/api";
+import { syncJob } from "../connection/sync-job";
+import type { Core } from "../core";
+import type { Groups } from "../groups/groups";
+import { createSignal } from "../signal";
+
+/** `acknowledging` is a tap that the server has yet to get. */
+const standingSchema = z.enum(["awaiting", "acknowledging", "acknowledged"]);
+const savedSchema = z.object({
+  standings: z.record(messageIdSchema, standingSchema),
+  unsent: z.array(z.object({ groupId: groupIdSchema, id: messageIdSchema })),
+});
+
+export type AckStanding = z.infer<typeof standingSchema>;
+
+const REMEMBERED = 600;
+
+export type AnnouncementInbox = Awaited<ReturnType<typeof openInbox>>;
+
+/** The user's side of announcements: reports their delivery, and knows which wait for a tap. */
+export async function openInbox(core: Core, groups: Groups, history: History) {
+  const { api, connection, shelf, userId } = core;
+  const saved = await shelf.read("inbox", savedSchema);
+  /** No entry means that the user was not asked. */
+  const store = createStore<Partial<Record<MessageId, AckStanding>>>(() => saved?.standings ?? {});
+  const waiting = createSignal<[WaitingAnnouncement]>();
+  const settled = createSignal<[MessageId]>();
+  let unsent: MessageKey[] = saved?.unsent ?? [];
+
+  /** A standing only moves forward, so stale news cannot ask for a second tap. */
+  function advance(ids: MessageId[], standing: AckStanding) {
+    const rank = (other: AckStanding | undefined) => (other ? standingSchema.options.indexOf(other) : -1);
+    const moved = ids.filter((id) => rank(store.getState()[id]) < rank(standing));
+    if (moved.length === 0) return;
+    const wereAwaited = moved.filter((id) => store.getState()[id] === "awaiting");
+    store.setState(Object.fromEntries(moved.map((id) => [id, standing])));
+    save();
+    for (const id of wereAwaited) settled.fire(id);
+  }
+
+  // Ids are in time order, so the oldest are forgotten.
+  const save = () => {
+    const newest = Object.entries(store.getState()).sort(([a], [b]) => (a < b ? 1 : -1));
+    shelf.cache("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED)), unsent });
+  };
+
+  function take(announcements: Message[]) {
+    if (announcements.length === 0) return;
+    advance(
+      announcements.filter(({ needsAck }) => needsAck).map(({ id }) => id),
+      "awaiting",
+    );
+    connection.send("msg.delivered", { messageIds: announcements.map(({ id }) => id) });
+  }
+
+  const sendAcknowledgements = syncJob(core, async () => {
+    for (const key of unsent) {
+      await api.groups[":id"].messages[":messageId"].ack.$post(paramOf(key)).then(
+        () => advance([key.id], "acknowledged"),
+        (error: unknown) => isWorthRetrying(error) && Promise.reject(error),
+      );
+      unsent = unsent.filter((other) => other !== key);
+      save();
+    }
+  });
+
+  const refresh = syncJob(core, async () => {
+    const inbox = await bodyOf(api.me.announcements.$get());
+    advance(inbox.acknowledged, "acknowledged");
+    take(inbox.waiting.map(({ message }) => message));
+    // A notification needs the group's name and switches.
+    if (inbox.waiting.some(({ message }) => !groups.find(message.groupId))) await groups.refresh();
+    for (const announcement of inbox.waiting) waiting.fire(announcement);
+  });
+
+  history.onChanged((groupId, messages) => {
+    const readSeq = groups.find(groupId)?.readSeq ?? Infinity;
+    take(messages.filter((message) => message.kind === "announcement" && isUnread(message, readSeq, userId)));
+  });
+  connection.on("reminder", (announcement) => {
+    take([announcement.message]);
+    waiting.fire(announcement);
+  });
+  connection.on(
+    "receipt",
+    ({ messageId, receipt }) =>
+      receipt.userId === userId && receipt.acknowledgedAt && advance([messageId], "acknowledged"),
+  );
+  connection.onCatchUp(() => {
+    void sendAcknowledgements();
+    void refresh();
+  });
+
+  return {
+    store,
+    /** The server says that this one waits for the user, or reminds them of it. */
+    onWaiting: waiting.listen,
+    /** It was acknowledged, here or on another device. */
+    onSettled: settled.listen,
+
+    /** Works offline. The promise says whether the server has it yet. */
+    acknowledge({ groupId, id }: MessageKey) {
+      if (store.getState()[id] !== "acknowledged" && !unsent.some((key) => key.id === id))
+        unsent = [...unsent, { groupId, id }];
+      advance([id], "acknowledging");
+      return sendAcknowledgements();
+    },
+  };
+}

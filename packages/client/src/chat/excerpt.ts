@@ -1,0 +1,71 @@
+import type { GroupId, MessagePage } from "@pushtalk/protocol";
+import { createStore } from "zustand/vanilla";
+import type { Core } from "../core";
+import { fetchPage } from "./group-sync";
+import type { History } from "./history";
+import { absorb, type Stretch, withOlderPage } from "./timeline";
+
+export interface Excerpt extends Stretch {
+  groupId: GroupId;
+}
+
+const CONTEXT_MESSAGES = 25;
+
+/** A stretch of old history around one message, for a jump from a search, a quote or a pin. It follows edits too. */
+export function createExcerpts(core: Core, history: History) {
+  const store = createStore<{ excerpt: Excerpt | null }>(() => ({ excerpt: null }));
+  let jumps = 0;
+
+  const withNewerPage = (excerpt: Excerpt, page: MessagePage) =>
+    absorb({ ...excerpt, toSeq: page.hasMore ? (page.messages.at(-1)?.seq ?? null) : null }, page.messages);
+
+  function show(excerpt: Excerpt, readAtRev: number) {
+    store.setState({ excerpt });
+    history.rewindTo(excerpt.groupId, readAtRev);
+  }
+
+  function close() {
+    jumps++;
+    store.setState({ excerpt: null });
+  }
+
+  async function extend(edge: "fromSeq" | "toSeq") {
+    const before = store.getState().excerpt;
+    const seq = before?.[edge];
+    if (!before || !seq) return;
+    const page = await fetchPage(core, before.groupId, edge === "fromSeq" ? { before: seq } : { after: seq });
+    const { excerpt } = store.getState();
+    if (excerpt?.groupId !== before.groupId || excerpt[edge] !== seq) return;
+    show(edge === "fromSeq" ? withOlderPage(excerpt, page) : withNewerPage(excerpt, page), page.rev);
+  }
+
+  history.onChanged((groupId, messages) => {
+    const { excerpt } = store.getState();
+    if (excerpt?.groupId === groupId) store.setState({ excerpt: absorb(excerpt, messages) });
+  });
+  history.onDiscarded((groupId) => store.getState().excerpt?.groupId === groupId && close());
+
+  return {
+    store,
+    /** Back to the latest messages. */
+    close,
+    loadOlder: () => extend("fromSeq"),
+    loadNewer: () => extend("toSeq"),
+
+    /** Once it settles, the message is in the excerpt if there is one, and otherwise in the timeline. Throws a `Refusal`. */
+    async reveal(groupId: GroupId, seq: number) {
+      const holds = (stretch?: Stretch | null) =>
+        stretch?.messages.some((message) => message.groupId === groupId && message.seq === seq);
+      if (holds(store.getState().excerpt)) return;
+      if (holds(history.timelineOf(groupId))) return close();
+      const jump = ++jumps;
+      const [older, newer] = await Promise.all([
+        fetchPage(core, groupId, { before: seq + 1, limit: CONTEXT_MESSAGES }),
+        fetchPage(core, groupId, { after: seq, limit: CONTEXT_MESSAGES }),
+      ]);
+      if (jump !== jumps) return;
+      const excerpt = withOlderPage({ groupId, messages: [], fromSeq: 0, toSeq: null }, older);
+      show(withNewerPage(excerpt, newer), Math.min(older.rev, newer.rev));
+    },
+  };
+}

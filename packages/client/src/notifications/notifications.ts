@@ -1,0 +1,48 @@
+import type { Core } from "../core";
+import type { Alert } from "../ports";
+import { chatAlertId, openSocketGateway } from "./push-gateway";
+
+/** Shows the gateway's alerts on the device, and takes each away once it no longer holds. */
+export async function openNotifications(core: Core, sources: Parameters<typeof openSocketGateway>[1]) {
+  const { profile, groups, history, inbox } = sources;
+  const { notifier, newUuid } = core.ports;
+  const gateway = await openSocketGateway(core, sources);
+  const shown = new Map<string, Alert>();
+
+  function dismiss(id: string) {
+    shown.delete(id);
+    notifier.dismiss(id);
+  }
+
+  const dismissWhere = (isStale: (alert: Alert) => boolean) =>
+    shown.forEach((alert) => isStale(alert) && dismiss(alert.id));
+
+  gateway.onReceive((alert) => {
+    shown.set(alert.id, alert);
+    notifier.show(alert);
+  });
+  inbox.onSettled(dismiss);
+  history.onChanged((groupId, messages) => {
+    for (const { id, deletedAt, rev } of messages) {
+      if (!deletedAt || rev <= (groups.find(groupId)?.readSeq ?? 0)) continue;
+      dismiss(id);
+      if (shown.get(chatAlertId(groupId))?.message?.id === id) dismiss(chatAlertId(groupId));
+    }
+  });
+  groups.store.subscribe(() =>
+    dismissWhere(({ groupId, kind, message }) => {
+      const group = groups.find(groupId);
+      return !group || ((kind === "chat" || kind === "mention") && group.readSeq >= (message?.seq ?? 0));
+    }),
+  );
+
+  // The account has room for one token, so a device gives its own only while there is none.
+  core.connection.onOpen(
+    () => profile.store.getState().user.pushToken === null && gateway.register(`socket:${newUuid()}`),
+  );
+
+  return {
+    close: gateway.unregister,
+    clear: notifier.dismissAll,
+  };
+}

@@ -1,0 +1,97 @@
+import type { Message } from "@pushtalk/protocol";
+import { z } from "zod";
+import type { AnnouncementInbox } from "../announcements/inbox";
+import type { History } from "../chat/history";
+import { isUnread } from "../chat/timeline";
+import type { Core } from "../core";
+import type { Groups } from "../groups/groups";
+import type { Alert } from "../ports";
+import type { Profile } from "../session/profile";
+
+/** How the app hears of things worth a notification. A push vendor could stand behind it; ours is the open socket. */
+export interface PushGateway {
+  register(token: string): void;
+  onReceive(handler: (alert: Alert) => void): void;
+  unregister(): void;
+}
+
+const savedSchema = z.object({ raised: z.array(z.string()), chatSeqs: z.record(z.string(), z.int()) });
+
+const REMEMBERED = 1_000;
+
+export const chatAlertId = (groupId: string) => `chat ${groupId}`;
+
+interface Sources {
+  profile: Profile;
+  groups: Groups;
+  history: History;
+  inbox: AnnouncementInbox;
+}
+
+/** Turns what arrives over the socket, live or on catching up, into alerts. Each is raised once on a device. */
+export async function openSocketGateway(
+  { shelf, connection, userId, app }: Core,
+  { profile, groups, history, inbox }: Sources,
+): Promise<PushGateway> {
+  const seen = (await shelf.read("alerts", savedSchema)) ?? { raised: [], chatSeqs: {} };
+  let handlers: ((alert: Alert) => void)[] = [];
+
+  function raise(
+    kind: Alert["kind"],
+    id: string,
+    { groupId, senderName, body }: Pick<Message, "groupId" | "senderName" | "body">,
+    message?: Message,
+  ) {
+    const alert = { id, kind, groupId, groupName: groups.find(groupId)?.name ?? "", senderName, body, message };
+    for (const handler of handlers) handler(alert);
+  }
+
+  /** True only the first time. */
+  function isNew(key: string) {
+    if (seen.raised.includes(key)) return false;
+    seen.raised = [...seen.raised.slice(1 - REMEMBERED), key];
+    shelf.cache("alerts", seen);
+    return true;
+  }
+
+  function announce(message: Message, remindedAt: string | null = null) {
+    const group = groups.find(message.groupId);
+    const standing = inbox.store.getState()[message.id];
+    if (
+      !group ||
+      (message.needsAck ? standing !== "awaiting" : !group.notifyAnnouncements && !message.mentions.includes(userId))
+    )
+      return;
+    const [first, reminded] = [isNew(message.id), remindedAt !== null && isNew(`${message.id} ${remindedAt}`)];
+    if (first || reminded) raise(first ? "announcement" : "reminder", message.id, message, message);
+  }
+
+  history.onChanged((groupId, messages) => {
+    const group = groups.find(groupId);
+    if (!group) return;
+    const isWatched = app.getState().visible && history.isOnScreen(groupId);
+    let lastChat: Message | undefined;
+    for (const message of messages) {
+      if (!isUnread(message, group.readSeq, userId)) continue;
+      if (message.kind === "announcement") announce(message);
+      else if (!message.mentions.includes(userId)) lastChat = message.seq > (lastChat?.seq ?? 0) ? message : lastChat;
+      else if (isNew(message.id) && !isWatched) raise("mention", message.id, message, message);
+    }
+    // A group has one chat notification, which each new message replaces.
+    if (!lastChat || lastChat.seq <= (seen.chatSeqs[groupId] ?? 0) || !group.notifyChat || isWatched) return;
+    seen.chatSeqs[groupId] = lastChat.seq;
+    shelf.cache("alerts", seen);
+    raise("chat", chatAlertId(groupId), lastChat, lastChat);
+  });
+  inbox.onWaiting(({ message, remindedAt }) => announce(message, remindedAt));
+  connection.on("emergency", ({ id, groupId, speakerName }) =>
+    raise("emergency", id, { groupId, senderName: speakerName, body: "" }),
+  );
+
+  return {
+    register: (pushToken) => profile.change({ pushToken }),
+    onReceive: (handler) => void handlers.push(handler),
+    // The server clears the token with the logout.
+    unregister: () => void (handlers = []),
+  };
+}

@@ -1,0 +1,27 @@
+import type { UserId } from "./ids";
+import type { TextRange } from "./search";
+
+export interface Mention extends TextRange {
+  /** Several if people share the name. */
+  userIds: UserId[];
+}
+
+const isWordCharacter = (character = "") => /[\p{L}\p{N}]/u.test(character);
+
+/** Each "@" before a member's whole name or first name, in any letter case. The longest name wins. */
+export function findMentions(text: string, members: readonly { userId: UserId; displayName: string }[]): Mention[] {
+  const names = members.flatMap(({ userId, displayName }) =>
+    [displayName, displayName.split(" ")[0] ?? displayName].map((name) => ({ userId, name })),
+  );
+  return Array.from(text.matchAll(/@/g)).flatMap(({ index: start }) => {
+    // As in an email address.
+    if (isWordCharacter(text[start - 1])) return [];
+    const matching = names.filter(({ name }) => {
+      const end = start + 1 + name.length;
+      return text.slice(start + 1, end).toLowerCase() === name.toLowerCase() && !isWordCharacter(text[end]);
+    });
+    const length = Math.max(0, ...matching.map(({ name }) => name.length));
+    const userIds = new Set(matching.filter(({ name }) => name.length === length).map(({ userId }) => userId));
+    return length === 0 ? [] : [{ start, end: start + 1 + length, userIds: [...userIds] }];
+  });
+}
