@@ -22,6 +22,8 @@ export default {
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: "#111827" },
   plugins: [
     "expo-localization",
+    // Notifications are raised by the app itself, so it needs no entitlement for Apple's push service.
+    ["expo-notifications", { icon: "./assets/mark.png", color: brandBlue, enableRemoteNotifications: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: brandBlue }],
     // expo-audio only asks for the permission; react-native-audio-api carries the live audio.

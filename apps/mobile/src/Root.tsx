@@ -2,12 +2,14 @@ import { createClient } from "@pushtalk/client";
 import { App } from "@/App";
 import { useLanguage } from "@/i18n/language";
 import { watchNetwork } from "@/platform/network";
+import { connectNotifier } from "@/platform/notifier";
 import { ports } from "@/platform/ports";
 import { useTypedServer } from "@/platform/serverAddress";
 import { useThemeChoice } from "@/ui";
 
 // Outside React, so that the socket and the audio outlive any screen.
 const client = createClient(ports);
+connectNotifier(client);
 watchNetwork(() => client.networkChanged());
 
 // The first screen waits for the device's own choices, so that it opens with them.

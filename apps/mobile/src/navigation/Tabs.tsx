@@ -11,6 +11,7 @@ import { ProfileScreen } from "@/features/accounts/ProfileScreen";
 import { ChatScreen } from "@/features/chat/ChatScreen";
 import { GroupsScreen } from "@/features/groups/GroupsScreen";
 import { MapScreen } from "@/features/location/MapScreen";
+import { useNotificationTaps } from "@/features/notifications/useNotificationTaps";
 import { TalkDock } from "@/features/talk/TalkDock";
 import { TalkScreen } from "@/features/talk/TalkScreen";
 import { badgeText, Icon, typography, useColors } from "@/ui";
@@ -26,6 +27,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  useNotificationTaps();
   const groups = useGroups();
   const activeId = useActiveGroup()?.id;
   const unreadHere = groups.find(({ id }) => id === activeId)?.unreadCount ?? 0;

@@ -2,6 +2,7 @@ import type { Ports } from "@pushtalk/client";
 import { systemClock } from "@pushtalk/protocol";
 import { randomUUID } from "expo-crypto";
 import { audioPorts } from "./audio";
+import { notifier } from "./notifier";
 import { secrets } from "./secrets";
 import { storage } from "./storage";
 
@@ -11,5 +12,6 @@ export const ports: Ports = {
   storage,
   secrets,
   audio: audioPorts,
+  notifier,
   reportFailure: (job, error) => console.warn(`${job} failed`, error),
 };

@@ -3,6 +3,7 @@ import { ERROR_STATUS } from "@pushtalk/protocol";
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { App } from "@/App";
 import { chooseLanguage } from "@/i18n/language";
+import { connectNotifier } from "@/platform/notifier";
 import { useTypedServer } from "@/platform/serverAddress";
 import { nightShift, serverUrl } from "./fixtures";
 import { standInPorts } from "./standInPorts";
@@ -31,6 +32,7 @@ export async function openApp({ user, groups = [], messages = [], members, repli
   const ports = standInPorts();
   if (user) await ports.secrets.set("login", JSON.stringify({ serverUrl, token: "token", user }));
   const client = createClient(ports);
+  connectNotifier(client);
   await client.start();
 
   const { account } = client.session.getState();

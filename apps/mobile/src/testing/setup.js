@@ -9,6 +9,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
+jest.mock("expo-notifications", () => require("./fakeNotifications"));
+
 // A socket that never opens, so that no test reaches a network.
 jest.mock("socket.io-client", () => {
   const socket = new Proxy({}, { get: () => () => socket });

@@ -7,6 +7,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSignedIn, useUser } from "@/client";
+import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { useAction } from "@/forms/useAction";
 import {
   Avatar,
@@ -50,6 +51,7 @@ export function ProfileScreen() {
             </Text>
           </View>
         </View>
+        <NotificationPrompt />
         {!user.emailVerified && (
           <ListRow
             title={t("accounts.verifyTitle")}

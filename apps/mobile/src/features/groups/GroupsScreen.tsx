@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "re
 import { useStore } from "zustand";
 import { useAccount, useActiveGroup, useGroups } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
+import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { Button, Screen, space } from "@/ui";
 import { GroupRow } from "./GroupRow";
 import { NoGroups } from "./NoGroups";
@@ -37,6 +38,7 @@ function GroupList() {
   return (
     <>
       <ScrollView>
+        <NotificationPrompt dismissible />
         {groups.map((group) => (
           <GroupRow key={group.id} group={group} active={group.id === active?.id} onPress={() => openGroup(group.id)} />
         ))}

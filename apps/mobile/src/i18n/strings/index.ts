@@ -3,8 +3,9 @@ import { chat } from "./chat";
 import { common } from "./common";
 import { errors, problems } from "./errors";
 import { groups } from "./groups";
+import { notifications } from "./notifications";
 import { tabs } from "./tabs";
 import { talk } from "./talk";
 
 /** Each name here starts its feature's keys, as in `t("common.back")`. */
-export const strings = { accounts, chat, common, errors, groups, problems, tabs, talk };
+export const strings = { accounts, chat, common, errors, groups, notifications, problems, tabs, talk };

@@ -1,0 +1,148 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { requestJump } from "@/features/chat/jumpRequest";
+import { chooseLanguage } from "@/i18n/language";
+import { notifier } from "@/platform/notifier";
+import { phone } from "@/testing/fakeNotifications";
+import { ana, budi, messageFrom, nightShift } from "@/testing/fixtures";
+import { openApp, openTab, press } from "@/testing/openApp";
+import { usePromptChoice } from "./NotificationPrompt";
+
+jest.mock("@/features/chat/jumpRequest", () => ({
+  ...jest.requireActual("@/features/chat/jumpRequest"),
+  requestJump: jest.fn(),
+}));
+
+const depot = { ...nightShift, id: "00000000-0000-4000-8000-000000000011", name: "Depot $t(tabs.Map)" };
+const order = messageFrom(budi, 7, "<b>Gate 3</b> {{name}}", {
+  groupId: depot.id,
+  kind: "announcement",
+  needsAck: true,
+});
+const about = { groupId: depot.id, groupName: depot.name, senderName: "Budi" };
+const announcement = { ...about, id: order.id, kind: "announcement", body: order.body, message: order };
+const chat = { ...about, id: "chat", kind: "chat", body: "Hi", message: messageFrom(budi, 8, "Hi") };
+const emergency = { ...about, id: "emergency", kind: "emergency", body: "", message: undefined };
+
+const openAs = (user, groups = [nightShift, depot]) => openApp({ user, groups });
+const activeIdOf = (account) => account.groups.store.getState().activeId;
+const onAndroid = (value) => (Platform.OS === "android" ? value : undefined);
+
+async function shown(alert) {
+  phone.tray.delete(alert.id);
+  notifier.show(alert);
+  await waitFor(() => expect(phone.tray.has(alert.id)).toBe(true));
+  return phone.tray.get(alert.id);
+}
+
+/** The notification stays in the tray while the app is killed. */
+async function leftBehindBy(user) {
+  await openAs(user);
+  await shown(announcement);
+  await screen.unmount();
+  phone.killApp();
+}
+
+beforeEach(() => {
+  phone.reset();
+  requestJump.mockClear();
+});
+
+test("each kind has its words and channel, and users' text stays text", async () => {
+  await openAs(ana);
+  expect(await shown(announcement)).toEqual({
+    title: "Announcement in Depot $t(tabs.Map)",
+    body: "Budi: <b>Gate 3</b> {{name}}",
+    channel: onAndroid("Announcements"),
+    buttons: ["Acknowledge"],
+    data: expect.anything(),
+  });
+  expect(await shown(chat)).toMatchObject({ title: depot.name, channel: onAndroid("Chat"), buttons: [] });
+  expect(await shown(emergency)).toMatchObject({ body: "Budi is calling for help", channel: onAndroid("Emergencies") });
+
+  await act(() => chooseLanguage("id"));
+  expect(await shown({ ...announcement, kind: "reminder" })).toMatchObject({
+    title: "Mohon konfirmasi di Depot $t(tabs.Map)",
+    channel: onAndroid("Pengumuman"),
+    buttons: ["Konfirmasi"],
+  });
+});
+
+test("a dismissal does not overtake its notification, and logging out clears the tray", async () => {
+  const { client } = await openAs(ana);
+  notifier.show(announcement);
+  notifier.dismiss(announcement.id);
+  await shown(chat);
+  expect([...phone.tray.keys()]).toEqual([chat.id]);
+
+  await act(() => client.session.getState().logOut());
+  await waitFor(() => expect(phone.tray.size).toBe(0));
+});
+
+test("a tap opens the message in its group, and an emergency's opens Talk", async () => {
+  const { account } = await openAs(ana);
+  await shown(announcement);
+  await act(() => phone.tap(announcement.id));
+  expect(activeIdOf(account)).toBe(depot.id);
+  expect(requestJump.mock.calls).toEqual([[depot.id, 7]]);
+  expect(screen.getByLabelText("Chat")).toBeSelected();
+  expect(account.announcements.inbox.store.getState()).toEqual({});
+
+  await shown(emergency);
+  await act(() => phone.tap(emergency.id));
+  expect(screen.getByLabelText("Talk")).toBeSelected();
+});
+
+test("Acknowledge launches a killed app, works offline, and is acted on once", async () => {
+  await leftBehindBy(ana);
+  phone.tap(announcement.id, "Acknowledge");
+  const { account } = await openAs(ana);
+  expect(account.announcements.inbox.store.getState()).toEqual({ [order.id]: "acknowledging" });
+  expect(screen.getByLabelText("Chat")).toBeSelected();
+
+  await screen.unmount();
+  await openAs(ana);
+  expect(requestJump).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ["another user's notification", budi, [nightShift, depot]],
+  ["a notification from a group that is gone", ana, [nightShift]],
+])("%s does nothing", async (_, user, groups) => {
+  await leftBehindBy(ana);
+  phone.tap(announcement.id, "Acknowledge");
+  const { account } = await openAs(user, groups);
+  expect(activeIdOf(account)).toBe(nightShift.id);
+  expect(account.announcements.inbox.store.getState()).toEqual({});
+  expect(screen.getByLabelText("Groups")).toBeSelected();
+});
+
+describe("the prompt", () => {
+  const prompt = () => screen.queryByRole("button", { name: "Turn on notifications" });
+  beforeEach(() => {
+    phone.permission = "unasked";
+    usePromptChoice.setState({ dismissed: false });
+  });
+
+  test("waits for the first group", async () => {
+    await openAs(ana, []);
+    expect(prompt()).toBeNull();
+  });
+
+  test("can be put off, and is then found in Profile", async () => {
+    await openAs(ana);
+    await press("Not now");
+    expect(prompt()).toBeNull();
+    await openTab("Profile");
+    await press("Turn on notifications");
+    await waitFor(() => expect(prompt()).toBeNull());
+    expect(phone.permission).toBe("granted");
+  });
+
+  test("leads to the settings after a refusal", async () => {
+    phone.answer = "refused";
+    await openAs(ana);
+    await press("Turn on notifications");
+    expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
+  });
+});

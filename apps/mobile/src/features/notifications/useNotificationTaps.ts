@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { requestJump } from "@/features/chat/jumpRequest";
+import { useTap } from "@/platform/notifier";
+
+/** Opens what a tapped notification was about: its message, or for an emergency the group's Talk screen. */
+export function useNotificationTaps() {
+  const { userId, groups, announcements } = useAccount();
+  const navigation = useNavigation();
+  const loaded = useStore(groups.store, (state) => state.loaded);
+  const { tap } = useTap();
+
+  useEffect(() => {
+    if (!tap || !loaded) return;
+    useTap.setState({ tap: undefined });
+    const { groupId, message } = tap;
+    if (tap.userId !== userId || !groups.find(groupId)) return;
+
+    if (message && tap.acknowledges) void announcements.inbox.acknowledge({ groupId, id: message.id });
+    groups.activate(groupId);
+    if (message) requestJump(groupId, message.seq);
+    navigation.navigate("Tabs", { screen: message ? "Chat" : "Talk" }, { pop: true });
+  }, [tap, loaded, userId, groups, announcements, navigation]);
+}

@@ -1,0 +1,50 @@
+import type { Alert, Permission } from "@pushtalk/client";
+import { groupIdSchema, messageIdSchema, type UserId, userIdSchema } from "@pushtalk/protocol";
+import { z } from "zod";
+import { i18n } from "@/i18n";
+
+export const ACKNOWLEDGE = "acknowledge";
+
+const CHANNELS = {
+  chat: "chat",
+  mention: "chat",
+  announcement: "announcements",
+  reminder: "announcements",
+  emergency: "emergencies",
+} as const satisfies Record<Alert["kind"], string>;
+
+export type Channel = (typeof CHANNELS)[Alert["kind"]];
+
+/** Travels inside the notification, which may outlive the app and the login. */
+export const targetSchema = z.object({
+  userId: userIdSchema,
+  groupId: groupIdSchema,
+  message: z.object({ id: messageIdSchema, seq: z.int() }).optional(),
+});
+
+export type Card = ReturnType<typeof cardOf>;
+
+/** An alert in the user's language. */
+export function cardOf({ id, kind, groupId, groupName, senderName, body, message }: Alert, userId: UserId) {
+  const name = senderName ?? i18n.t("notifications.someone");
+  return {
+    id,
+    channel: CHANNELS[kind],
+    title: i18n.t(`notifications.${kind}`, { group: groupName }),
+    body: i18n.t(message ? "notifications.said" : "notifications.callsForHelp", { name, body }),
+    needsAck: message?.needsAck ?? false,
+    target: { userId, groupId, ...(message && { message: { id: message.id, seq: message.seq } }) },
+  };
+}
+
+/** Where a phone or a browser shows notifications. */
+export interface Tray {
+  /** `undefined` where there can be none, as on a plain-http page. */
+  permission(): Promise<Permission | undefined>;
+  requestPermission(): Promise<unknown>;
+  present(card: Card): Promise<unknown>;
+  dismiss(id: string): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** The tap that launched the app comes too. */
+  watchTaps(listener: (action: string, target: unknown) => void): void;
+}

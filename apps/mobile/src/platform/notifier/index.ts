@@ -1,0 +1,38 @@
+import type { Client, Notifier } from "@pushtalk/client";
+import { createTurns, type UserId } from "@pushtalk/protocol";
+import type { z } from "zod";
+import { create } from "zustand";
+import { ACKNOWLEDGE, cardOf, targetSchema } from "./card";
+import { tray } from "./tray";
+
+export { tray };
+
+type Tap = z.infer<typeof targetSchema> & { acknowledges: boolean };
+
+/** A tap waits here until the screens are ready for it. */
+export const useTap = create<{ tap?: Tap }>(() => ({}));
+
+const inTurn = createTurns<"tray">();
+let readerId: UserId | undefined;
+
+/** In order, so that a dismissal cannot overtake the notification that it is meant for. */
+const queue = (work: () => Promise<unknown>) =>
+  void inTurn("tray", work).catch((error: unknown) => console.warn("A notification failed", error));
+
+export const notifier: Notifier = {
+  show(alert) {
+    const card = readerId && cardOf(alert, readerId);
+    if (card) queue(() => tray.present(card));
+  },
+  dismiss: (id) => queue(() => tray.dismiss(id)),
+  dismissAll: () => queue(() => tray.dismissAll()),
+};
+
+/** Addresses notifications to whoever is signed in, and listens for taps. Call it before the client starts. */
+export function connectNotifier({ session }: Client) {
+  session.subscribe((now) => (readerId = now.phase === "signedIn" ? now.account.userId : undefined));
+  tray.watchTaps((action, data) => {
+    const { data: target } = targetSchema.safeParse(data);
+    if (target) useTap.setState({ tap: { ...target, acknowledges: action === ACKNOWLEDGE } });
+  });
+}

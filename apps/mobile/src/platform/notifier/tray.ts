@@ -1,0 +1,94 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { i18n } from "@/i18n";
+import { ACKNOWLEDGE, type Channel, type Tray } from "./card";
+
+const { AndroidImportance } = Notifications;
+
+const NEEDS_ACK = "needsAck";
+
+/** Android fixes all but a channel's name when it is first made. From then on they are the user's to change. */
+const CHANNELS: Record<Channel, Omit<Notifications.NotificationChannelInput, "name">> = {
+  chat: { importance: AndroidImportance.DEFAULT },
+  announcements: { importance: AndroidImportance.HIGH, enableVibrate: true },
+  emergencies: {
+    importance: AndroidImportance.HIGH,
+    enableVibrate: true,
+    vibrationPattern: [0, 600, 200, 600, 200, 600],
+    // The alarm's volume is heard on a phone that is set to silent.
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+  },
+};
+
+let preparedLanguage: string | undefined;
+
+async function prepare() {
+  const { language } = i18n;
+  if (language === preparedLanguage) return;
+  for (const channel of Platform.OS === "android" ? (Object.keys(CHANNELS) as Channel[]) : []) {
+    const name = i18n.t(`notifications.${channel}Channel`);
+    await Notifications.setNotificationChannelAsync(channel, { ...CHANNELS[channel], name });
+  }
+  await Notifications.setNotificationCategoryAsync(NEEDS_ACK, [
+    // An action that does not open the app is lost if the app has been killed.
+    {
+      identifier: ACKNOWLEDGE,
+      buttonTitle: i18n.t("notifications.acknowledge"),
+      options: { opensAppToForeground: true },
+    },
+  ]);
+  preparedLanguage = language;
+}
+
+// The client has already left out what the user is looking at. Without sound, Android shows no banner.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+export const tray: Tray = {
+  async permission() {
+    // Android says "denied" before it has ever asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return granted ? "granted" : canAskAgain ? "undetermined" : "denied";
+  },
+
+  async requestPermission() {
+    // Android asks only on behalf of an app that has a channel.
+    await prepare();
+    await Notifications.requestPermissionsAsync();
+  },
+
+  async present({ id, channel, title, body, needsAck, target }) {
+    await prepare();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: {
+        title,
+        body,
+        data: target,
+        sound: true,
+        threadIdentifier: target.groupId,
+        ...(needsAck && { categoryIdentifier: NEEDS_ACK }),
+      },
+      trigger: { channelId: channel },
+    });
+  },
+
+  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
+  watchTaps(listener) {
+    function take(response: Notifications.NotificationResponse | null) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(response.actionIdentifier, response.notification.request.content.data);
+    }
+    Notifications.addNotificationResponseReceivedListener(take);
+    take(Notifications.getLastNotificationResponse());
+  },
+};

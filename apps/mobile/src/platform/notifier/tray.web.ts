@@ -1,0 +1,45 @@
+import { i18n } from "@/i18n";
+import { ACKNOWLEDGE, type Tray } from "./card";
+
+// Through a service worker, since phones' browsers refuse `new Notification`, and only a worker's can have a button.
+const isSupported = "Notification" in globalThis && "serviceWorker" in navigator;
+
+async function close(filter?: { tag: string }) {
+  const registration = isSupported ? await navigator.serviceWorker.getRegistration() : undefined;
+  for (const notification of (await registration?.getNotifications(filter)) ?? []) notification.close();
+}
+
+export const tray: Tray = {
+  async permission() {
+    if (!isSupported) return undefined;
+    return Notification.permission === "default" ? "undetermined" : Notification.permission;
+  },
+
+  requestPermission: () => Notification.requestPermission(),
+
+  async present({ id, channel, title, body, needsAck, target }) {
+    if (!isSupported || Notification.permission !== "granted") return;
+    if (!(await navigator.serviceWorker.getRegistration())) await navigator.serviceWorker.register("/tap-worker.js");
+    const options = {
+      tag: id,
+      body,
+      data: target,
+      icon: "/favicon.ico",
+      lang: i18n.language,
+      // One that replaces another would otherwise come without a sound.
+      renotify: true,
+      requireInteraction: needsAck || channel === "emergencies",
+      actions: needsAck ? [{ action: ACKNOWLEDGE, title: i18n.t("notifications.acknowledge") }] : [],
+    };
+    await (await navigator.serviceWorker.ready).showNotification(title, options);
+  },
+
+  dismiss: (tag) => close({ tag }),
+  dismissAll: () => close(),
+
+  watchTaps(listener) {
+    if (!isSupported) return;
+    navigator.serviceWorker.onmessage = ({ data }: MessageEvent<{ action: string; target: unknown }>) =>
+      listener(data.action, data.target);
+  },
+};
