@@ -1,5 +1,6 @@
 import type { Clock } from "@pushtalk/protocol";
 import type { Database } from "./db/database";
+import { type FixWriter } from "./location/fix-writer";
 import type { Log } from "./log";
 import type { MailQueue } from "./mail/queue";
 import type { AccessKeeper } from "./realtime/access";
@@ -29,5 +30,6 @@ export interface Context extends Core {
   floors: Floors;
   heldAudio: HeldAudio;
   hearings: Hearings;
+  fixWriter: FixWriter;
   mail: MailQueue;
 }

@@ -15,6 +15,7 @@ export const RATES = {
   /** Per account and address, so that guessing from elsewhere locks nobody out. */
   passwordGuesses: { count: 10, perMs: 10 * MINUTE_MS },
   mailRequestsPerAddress: { count: 500, perMs: 10 * MINUTE_MS },
+  resetMailsPerEmail: { count: 3, perMs: 10 * MINUTE_MS },
   verificationResends: { count: 1, perMs: ACCOUNT_LIMITS.resendCooldownMs },
   requestsPerUser: { count: 3_000, perMs: MINUTE_MS },
   messagesPerUser: { count: 600, perMs: MINUTE_MS },

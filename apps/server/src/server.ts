@@ -3,6 +3,7 @@ import { keepReminding } from "./announcements/reminders";
 import type { Context, Core } from "./context";
 import { openDatabase } from "./db/database";
 import { createApp } from "./http/app";
+import { createFixWriter } from "./location/fix-writer";
 import { createLog } from "./log";
 import { createMailQueue } from "./mail/queue";
 import { createAccessKeeper } from "./realtime/access";
@@ -47,6 +48,7 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
     floors: createFloors(core, heldAudio),
     heldAudio,
     hearings: createHearings(core),
+    fixWriter: createFixWriter(core),
     mail: createMailQueue(core, url),
   };
   acceptSockets(context);

@@ -7,6 +7,8 @@ import { createConnection } from "./connection/connection";
 import type { AppStore, Core } from "./core";
 import { openGroups } from "./groups/groups";
 import { openMembers } from "./groups/members";
+import { openPositions } from "./location/positions";
+import { openTracker } from "./location/tracker";
 import { openNotifications } from "./notifications/notifications";
 import type { Ports } from "./ports";
 import { openProfile } from "./session/profile";
@@ -41,7 +43,15 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const chat = await openChat(core, groups, members);
   const inbox = await openInbox(core, groups, chat.history);
   const notifications = await openNotifications(core, { profile, groups, inbox, history: chat.history });
-  const talk = await openTalk(core, groups, recordings);
+  const [talk, tracker, positions] = await Promise.all([
+    openTalk(core, groups, recordings),
+    openTracker(core, groups, profile),
+    openPositions(core, groups),
+  ]);
+  // A message without a sender means a deleted account, whose name may stand on kept talks too.
+  chat.history.onChanged(
+    (groupId, messages) => messages.some(({ senderId }) => !senderId) && talk.log.listAgain(groupId),
+  );
 
   connection.onRefused((refusal) => refusal.code === "unauthorized" && onRevoked());
   connection.onOpen(() => app.getState().visible || connection.send("presence.watch", { on: false }));
@@ -56,6 +66,8 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     stopWatchingApp();
     stopFollowingGroups();
     talk.close();
+    tracker.close();
+    positions.close();
     chat.close();
     notifications.close();
     connection.close();
@@ -78,6 +90,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     }),
 
     talk,
+    location: { tracker, positions },
     close,
 
     /** Closes, and leaves nothing of this account on the device. */

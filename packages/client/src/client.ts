@@ -18,7 +18,13 @@ export type Session =
   | { phase: "starting" }
   /** `revoked` means that the server ended the login, not the user. */
   | { phase: "signedOut"; revoked: boolean }
-  | { phase: "signedIn"; account: Account; serverUrl: string; logOut(): Promise<void> };
+  | {
+      phase: "signedIn";
+      account: Account;
+      serverUrl: string;
+      logOut(): Promise<void>;
+      deleteAccount(password: string): Promise<void>;
+    };
 
 export type Client = ReturnType<typeof createClient>;
 
@@ -39,6 +45,7 @@ export function createClient(ports: Ports) {
     void keeper.endOnServer().catch((error: unknown) => ports.reportFailure("storage", error));
 
   async function enter(login: SavedLogin, justRegistered = false) {
+    let deleting = false;
     const leave = (revoked: boolean) =>
       inTurn("session", async () => {
         if (currentAccount() !== account) return;
@@ -51,9 +58,22 @@ export function createClient(ports: Ports) {
       app,
       login,
       justRegistered,
-      onRevoked: () => void leave(true),
+      onRevoked: () => void leave(!deleting),
     });
-    session.setState({ phase: "signedIn", account, serverUrl: login.serverUrl, logOut: () => leave(false) }, true);
+
+    async function deleteAccount(password: string) {
+      const json = parseOrRefuse(credentialsSchema.pick({ password: true }), { password });
+      // The server closes the socket before it answers, which must not read as being thrown out.
+      deleting = true;
+      const api = createApi(login.serverUrl, clock, { token: login.token, onRevoked: () => void leave(true) });
+      await api.me.$delete({ json }).finally(() => (deleting = false));
+      await leave(false);
+    }
+
+    session.setState(
+      { phase: "signedIn", account, serverUrl: login.serverUrl, logOut: () => leave(false), deleteAccount },
+      true,
+    );
   }
 
   const signIn = (serverUrl: string, signedIn: SignedIn, justRegistered = false) =>
@@ -84,6 +104,11 @@ export function createClient(ports: Ports) {
     async logIn(serverUrl: string, form: Credentials) {
       const json = parseOrRefuse(credentialsSchema, form);
       await signIn(serverUrl, await bodyOf(createApi(serverUrl, clock).auth.login.$post({ json })));
+    },
+
+    async requestPasswordReset(serverUrl: string, email: string) {
+      const json = parseOrRefuse(credentialsSchema.pick({ email: true }), { email });
+      await createApi(serverUrl, clock).auth.password.forgot.$post({ json });
     },
 
     /** Whether the app is on screen. */

@@ -59,6 +59,31 @@ export interface AudioPorts {
   recordings: Storage;
 }
 
+/** `foreground` allows tracking only while the app is on screen. */
+export type LocationPermission = "always" | "foreground" | "denied" | "undetermined";
+
+/** Unknown readings may be null, negative or NaN. */
+export type Position = Record<"lat" | "lng", number> &
+  Record<"accuracyM" | "headingDeg" | "speedMps" | "batteryPct", number | null>;
+
+export interface TrackingPlan {
+  intervalMs: number;
+  accuracy: "high" | "balanced";
+  background: boolean;
+}
+
+export interface Locator {
+  permission(): Promise<LocationPermission>;
+  /** Asks for the most that the platform will give next. */
+  requestPermission(): Promise<LocationPermission>;
+  /**
+   * Replaces any earlier plan. Gives a position as soon as it can, and then at the interval or more often, moving or not.
+   * The callback settles once the fix is uploaded or queued, which a background task should wait for.
+   */
+  start(plan: TrackingPlan, onPosition: (position: Position) => Promise<void>): Promise<void>;
+  stop(): Promise<void>;
+}
+
 export interface Alert {
   /** An alert replaces any earlier one with the same id. */
   id: string;
@@ -78,7 +103,7 @@ export interface Notifier {
   dismissAll(): void;
 }
 
-export type FailedJob = "sync" | "audio" | "storage";
+export type FailedJob = "sync" | "audio" | "storage" | "location";
 
 /** Everything that the client needs from a device. */
 export interface Ports {
@@ -89,5 +114,6 @@ export interface Ports {
   secrets: KeyValueStore;
   audio: AudioPorts;
   notifier: Notifier;
+  locator: Locator;
   reportFailure(job: FailedJob, error: unknown): void;
 }

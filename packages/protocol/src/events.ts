@@ -13,6 +13,7 @@ import {
   type UserId,
 } from "./ids";
 import { CHAT_LIMITS, TALK_LIMITS } from "./limits";
+import { type Fix, newFixSchema, sentAtSchema } from "./location";
 import { type AudioPacket, audioPacketSchema, type Talk, type TalkEnding, type TalkMode } from "./talk";
 import { counterSchema } from "./text";
 
@@ -40,6 +41,8 @@ export const CLIENT_EVENTS = {
   "broadcast.stop": talkTarget,
   "broadcast.listen": switchSchema,
   "talk.heard": talkTarget,
+  fix: newFixSchema.extend({ sentAt: sentAtSchema }),
+  "map.watch": switchSchema,
 };
 
 export type ClientEvent = keyof typeof CLIENT_EVENTS;
@@ -81,4 +84,6 @@ export interface ServerEvents {
   "ptt.busy"(holder: { speakerId: UserId; speakerName: string; mode: TalkMode }): void;
   "talk.heard"(report: { sessionId: SessionId; heardBy: UserId[] }): void;
   emergency(talk: Talk): void;
+  fix(fix: Fix): void;
+  "fix.hidden"(marker: { userId: UserId; groupId: GroupId; hiddenAt: string }): void;
 }

@@ -8,6 +8,7 @@ export * from "./events";
 export * from "./groups";
 export * from "./ids";
 export * from "./limits";
+export * from "./location";
 export * from "./mentions";
 export * from "./search";
 export * from "./talk";

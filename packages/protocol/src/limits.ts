@@ -50,5 +50,13 @@ export const TALK_LIMITS = {
   emergencyWindowMs: 5 * MINUTE_MS,
 } as const;
 
+export const LOCATION_LIMITS = {
+  queueLength: 500,
+  staleAfterIntervals: 3,
+  /** A device that has moved less than this sends no fix until its last one is this old. */
+  stillWithinM: 10,
+  stillForMs: MINUTE_MS,
+} as const;
+
 /** The server pings each socket, and either side gives up on one that stays silent for both spans. */
 export const HEARTBEAT = { intervalMs: 25 * SECOND_MS, timeoutMs: 10 * SECOND_MS } as const;

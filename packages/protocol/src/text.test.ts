@@ -34,7 +34,7 @@ test("a mention is a whole name or a first name, in any case, and never part of 
 test("frames come out of a packet as they went in, and no other text throws", async () => {
   const frames = fc.array(fc.uint8Array({ minLength: 1, maxLength: 400 }), { minLength: 1, maxLength: 5 });
   await fc.assert(
-    fc.property(frames, (sent) => void expect(unpackFrames(packFrames(sent))).toEqual(sent)),
+    fc.property(frames, (sent) => expect(unpackFrames(packFrames(sent))).toEqual(sent)),
     { seed: 1 },
   );
   const anyText = fc.oneof(fc.base64String(), fc.string());

@@ -1,4 +1,13 @@
-import type { Alert, FailedJob, Ports, Storage } from "@pushtalk/client";
+import type {
+  Alert,
+  FailedJob,
+  LocationPermission,
+  Locator,
+  Ports,
+  Position,
+  Storage,
+  TrackingPlan,
+} from "@pushtalk/client";
 import { openDecoder, openEncoder } from "@pushtalk/opus";
 import { createTestMicrophone, createTestSpeaker } from "./audio-ports";
 import { createTestClock } from "./clock";
@@ -33,6 +42,25 @@ function createTestNotifier() {
   return notifier;
 }
 
+function createTestLocator() {
+  let listener: Parameters<Locator["start"]>[1] | undefined;
+  const locator = {
+    allowed: "undetermined" as LocationPermission,
+    plan: undefined as TrackingPlan | undefined,
+    permission: async () => locator.allowed,
+    requestPermission: async () => (locator.allowed = locator.allowed === "undetermined" ? "always" : locator.allowed),
+    async start(plan: TrackingPlan, onPosition: typeof listener) {
+      locator.plan = plan;
+      listener = onPosition;
+    },
+    stop: async () => (locator.plan = listener = undefined),
+    /** Gives a position, as the platform would while it is tracking. */
+    moveTo: (place: Pick<Position, "lat" | "lng"> & Partial<Position>) =>
+      listener?.({ accuracyM: 5, headingDeg: null, speedMps: null, batteryPct: null, ...place }),
+  };
+  return locator;
+}
+
 export type TestPorts = ReturnType<typeof createTestPorts>;
 
 /** Stand-ins for the parts that only a device has. The codec is the real one. */
@@ -52,6 +80,7 @@ export function createTestPorts(clock = createTestClock()) {
       recordings: createMemoryStorage(),
     },
     notifier: createTestNotifier(),
+    locator: createTestLocator(),
     reportFailure: (job, error) => void failures.push({ job, error }),
   } satisfies Ports;
   return { ...ports, failures };

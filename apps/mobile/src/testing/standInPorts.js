@@ -32,6 +32,12 @@ export function standInPorts() {
       recordings: memoryStorage(),
     },
     notifier,
+    locator: {
+      permission: jest.fn(async () => "always"),
+      requestPermission: jest.fn(async () => "always"),
+      start: jest.fn(async () => {}),
+      stop: jest.fn(async () => {}),
+    },
     reportFailure: jest.fn(),
   };
 }

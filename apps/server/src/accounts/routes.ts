@@ -8,6 +8,7 @@ import {
 } from "@pushtalk/protocol";
 import { BEARER, createRouter, DONE, jsonBody, replies, repliesDone } from "../http/router";
 import { spend } from "../rate-limit";
+import { deleteAccount } from "./deletion";
 import { signedIn } from "./guard";
 import { changeProfile, logIn, logOut, register, resendVerification, toUser } from "./service";
 
@@ -89,4 +90,18 @@ export const accountRoutes = createRouter()
       responses: replies("The user", userSchema),
     }),
     async (c) => c.json(await changeProfile(c.env.context, c.var.user, c.req.valid("json")), 200),
+  )
+  .openapi(
+    createRoute({
+      ...ownAccount,
+      method: "delete",
+      path: "/me",
+      summary: "Delete your account; your messages stay, from a deleted user",
+      request: { body: jsonBody(credentialsSchema.pick({ password: true })) },
+      responses: repliesDone,
+    }),
+    async (c) => {
+      await deleteAccount(c.env.context, c.var.user, c.req.valid("json").password, c.env.address);
+      return c.json(DONE, 200);
+    },
   );

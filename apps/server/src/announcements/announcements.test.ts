@@ -14,8 +14,10 @@ async function ordered(more) {
 
 /** Moves the clock on, and gives the sweep for due reminders time to run. */
 async function pass(minutes) {
-  server.clock.advance(minutes * MINUTE_MS);
-  await sleep(150);
+  for (const spanMs of [minutes * MINUTE_MS - 5_000, 5_000]) {
+    server.clock.advance(spanMs);
+    await sleep(100);
+  }
 }
 
 test("each recipient goes from not delivered to delivered to acknowledged, live, for admins only", async () => {

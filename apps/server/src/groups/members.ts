@@ -4,6 +4,7 @@ import { dropRecipient } from "../announcements/recipients";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { notFound } from "../errors";
+import { deleteFix, hideMarker } from "../location/service";
 import { commitChange, lockGroup, membershipChanged } from "./change";
 import { findMembership, isMembership } from "./queries";
 import { type MembershipRow, memberships, removals } from "./tables";
@@ -42,13 +43,20 @@ export async function changeMember(
       await lockGroup(tx, groupId, actorId, role ? "admin" : "member");
       const member = await findMember(tx, groupId, userId);
       if (role === "member") await refuseIfLastAdmin(tx, member);
-      if (Object.keys(change).length > 0) await tx.update(memberships).set(change).where(isMembership(groupId, userId));
+      const resumes = change.sharingLocation && !member.sharingLocation;
+      const sharingSince = resumes ? new Date(context.clock.now()) : member.sharingSince;
+      await tx
+        .update(memberships)
+        .set({ ...change, sharingSince })
+        .where(isMembership(groupId, userId));
+      if (change.sharingLocation === false) await deleteFix(tx, groupId, userId);
       if (role && role !== member.role) {
         await note(groupId, { key: role === "admin" ? "promoted" : "demoted", actorId, subjectId: userId });
       }
     },
     async () => {
       await membershipChanged(context, groupId, userId);
+      if (change.sharingLocation === false) hideMarker(context, groupId, userId);
       if (role === "member") await context.floors.evict(groupId, "cut_off", { speakerId: userId, mode: "broadcast" });
     },
   );
@@ -60,6 +68,7 @@ export async function memberGone(context: Context, groupId: GroupId, userId: Use
   // First while they can still be told why, and again in case they pressed in between.
   await evict();
   await membershipChanged(context, groupId, userId);
+  hideMarker(context, groupId, userId);
   await evict();
 }
 

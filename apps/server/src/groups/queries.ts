@@ -49,16 +49,18 @@ export async function listGroups({ db, presence }: Context, userId: UserId, only
   const lastMessages = await readMessages(db, { where: isAnyOf(messages.id, lastIds) });
 
   return Promise.all(
-    rows.map(async ({ group, membership: { groupId, userId: _, joinedAt, ...own }, unreadCount }) => ({
-      ...group,
-      ...own,
-      code: own.role === "admin" ? group.code : null,
-      createdAt: group.createdAt.toISOString(),
-      joinedAt: joinedAt.toISOString(),
-      onlineCount: (await presence.onlineIn(groupId)).size,
-      unreadCount,
-      lastMessage: lastMessages.find((message) => message.groupId === groupId) ?? null,
-    })),
+    rows.map(
+      async ({ group, membership: { groupId, userId: _, sharingSince: _since, joinedAt, ...own }, unreadCount }) => ({
+        ...group,
+        ...own,
+        code: own.role === "admin" ? group.code : null,
+        createdAt: group.createdAt.toISOString(),
+        joinedAt: joinedAt.toISOString(),
+        onlineCount: (await presence.onlineIn(groupId)).size,
+        unreadCount,
+        lastMessage: lastMessages.find((message) => message.groupId === groupId) ?? null,
+      }),
+    ),
   );
 }
 
@@ -79,7 +81,7 @@ export function readMemberRows(db: Database, groupId: GroupId) {
 
 export async function listMembers({ db, presence }: Context, groupId: GroupId): Promise<Member[]> {
   const [rows, online] = await Promise.all([readMemberRows(db, groupId), presence.onlineIn(groupId)]);
-  return rows.map(({ membership: { readSeq: _, joinedAt, ...membership }, displayName }) => ({
+  return rows.map(({ membership: { readSeq: _, sharingSince: _since, joinedAt, ...membership }, displayName }) => ({
     ...membership,
     displayName,
     joinedAt: joinedAt.toISOString(),

@@ -30,6 +30,8 @@ export const memberships = pgTable(
     userId: owner(),
     role: text().$type<Role>().notNull(),
     sharingLocation: boolean().notNull().default(true),
+    /** When sharing was last switched back on. A fix from before then stays hidden. */
+    sharingSince: time(),
     notifyChat: boolean().notNull().default(true),
     notifyAnnouncements: boolean().notNull().default(true),
     readSeq: integer().notNull().default(0),

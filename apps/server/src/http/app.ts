@@ -8,6 +8,7 @@ import { chatRoutes } from "../chat/routes";
 import { notFound, tooLarge, toRefusal } from "../errors";
 import { memberRoutes } from "../groups/member-routes";
 import { groupRoutes } from "../groups/routes";
+import { locationRoutes } from "../location/routes";
 import { talkRoutes } from "../talk/routes";
 import { serveReference } from "./reference";
 import { createRouter } from "./router";
@@ -22,7 +23,8 @@ const api = createRouter()
   .route("/", memberRoutes)
   .route("/", chatRoutes)
   .route("/", announcementRoutes)
-  .route("/", talkRoutes);
+  .route("/", talkRoutes)
+  .route("/", locationRoutes);
 
 /** For Hono's typed client. */
 export type Api = typeof api;

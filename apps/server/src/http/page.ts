@@ -11,7 +11,7 @@ const STYLE = `
   input, button, a { display: block; box-sizing: border-box; width: 100%; padding: 12px 16px; font: inherit; }
   input { margin-bottom: 16px; border: 1px solid #6b7280; border-radius: 8px; }
   button, a { border: 0; border-radius: 10px; background: #1264a3; color: #fff; font-weight: 600; text-align: center; text-decoration: none; }
-  [role="alert"] { color: light-dark(#b91c1c, #fca5a5); }
+  [role="alert"] { margin-top: -12px; color: light-dark(#b91c1c, #fca5a5); }
 `;
 
 /** The frame of the few pages that mailed links open. */

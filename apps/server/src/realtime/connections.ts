@@ -2,6 +2,7 @@ import { handshakeSchema, Refusal } from "@pushtalk/protocol";
 import { chatEvents } from "../chat/events";
 import type { Context } from "../context";
 import { notFound, notSignedIn, toRefusal } from "../errors";
+import { locationEvents } from "../location/events";
 import { talkEvents } from "../talk/events";
 import { inBackground } from "../timers";
 import { answerEvents, type EventHandlers } from "./events";
@@ -16,6 +17,7 @@ const handlers: EventHandlers = {
   },
   ...chatEvents,
   ...talkEvents,
+  ...locationEvents,
 };
 
 async function identify(context: Context, socket: DeviceSocket): Promise<SocketState> {
@@ -29,7 +31,7 @@ async function identify(context: Context, socket: DeviceSocket): Promise<SocketS
   const access = await context.access.forToken(token);
   if (!access) throw notSignedIn();
   if (groupId && !access.groups.has(groupId)) throw notFound("group");
-  return { ...access, activeGroupId: groupId ?? null, watchesPresence: true };
+  return { ...access, activeGroupId: groupId ?? null, watchesPresence: true, watchesMap: true };
 }
 
 export function acceptSockets(context: Context) {

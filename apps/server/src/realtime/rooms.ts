@@ -11,10 +11,11 @@ export const rooms = {
   /** Devices whose active group it is. */
   channel: (id: GroupId) => `channel:${id}`,
   presence: (id: GroupId) => `presence:${id}`,
+  map: (id: GroupId) => `map:${id}`,
   listeners: (id: GroupId) => `listeners:${id}`,
 };
 
-function roomsFor({ userId, groups, activeGroupId, watchesPresence }: SocketState, current: Set<string>) {
+function roomsFor({ userId, groups, activeGroupId, watchesPresence, watchesMap }: SocketState, current: Set<string>) {
   const wanted = [rooms.user(userId)];
   for (const [groupId, { role }] of groups) {
     if (role === "admin") wanted.push(rooms.admins(groupId));
@@ -24,6 +25,7 @@ function roomsFor({ userId, groups, activeGroupId, watchesPresence }: SocketStat
   if (activeGroupId) {
     wanted.push(rooms.channel(activeGroupId));
     if (watchesPresence) wanted.push(rooms.presence(activeGroupId));
+    if (watchesMap) wanted.push(rooms.map(activeGroupId));
     if (current.has(rooms.listeners(activeGroupId))) wanted.push(rooms.listeners(activeGroupId));
   }
   return wanted;

@@ -19,6 +19,7 @@ export interface SocketState extends Access {
   /** The group whose voice, presence and fixes it gets. */
   activeGroupId: GroupId | null;
   watchesPresence: boolean;
+  watchesMap: boolean;
   /** Which round of access changes it had seen when its access was read. */
   accessRound: number;
 }

@@ -7,7 +7,6 @@ import {
   type GroupId,
   groupIdSchema,
   groupSchema,
-  type MemberChange,
   type NewGroup,
   newGroupSchema,
   parseOrRefuse,
@@ -18,6 +17,7 @@ import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import { createSignal } from "../signal";
+import { openUnsentSwitches, type Switches } from "./switches";
 
 const savedSchema = z.object({ list: z.array(groupSchema), activeId: groupIdSchema.optional() });
 
@@ -59,9 +59,15 @@ export async function openGroups(core: Core) {
   const withChange = (id: GroupId, change: Partial<Group>) =>
     store.getState().list.map((group) => (group.id === id ? { ...group, ...change } : group));
 
-  /** The device may have read further than the server knows yet. */
-  const withOwnReading = (group: Group) => ({
+  const unsentSwitches = await openUnsentSwitches(core, () => {
+    ownChanges++;
+    show([...store.getState().list]);
+  });
+
+  /** The device may know of reading and switches that the server does not yet. */
+  const withOwnNews = (group: Group) => ({
     ...group,
+    ...unsentSwitches.of(group.id),
     readSeq: Math.max(group.readSeq, find(group.id)?.readSeq ?? 0),
   });
 
@@ -69,13 +75,13 @@ export async function openGroups(core: Core) {
     const changesBefore = ownChanges;
     const { groups } = await bodyOf(api.groups.$get());
     if (ownChanges !== changesBefore) return void refresh();
-    show(groups.map(withOwnReading));
+    show(groups.map(withOwnNews));
     fetched.fire(groups);
   });
 
   function adopt(group: Group, activeId?: GroupId) {
     ownChanges++;
-    show(find(group.id) ? withChange(group.id, withOwnReading(group)) : [...store.getState().list, group], activeId);
+    show(find(group.id) ? withChange(group.id, withOwnNews(group)) : [...store.getState().list, group], activeId);
     fetched.fire([group]);
     return group;
   }
@@ -86,7 +92,6 @@ export async function openGroups(core: Core) {
   }
 
   const groupCalls = api.groups[":id"];
-  const ownMembership = (id: GroupId) => ({ param: { id, userId: core.userId } });
 
   /** Quick changes reach the server in the order that they were made. */
   const inTurn = createTurns<GroupId>();
@@ -133,15 +138,18 @@ export async function openGroups(core: Core) {
     },
 
     async leave(id: GroupId) {
-      await groupCalls.members[":userId"].$delete(ownMembership(id));
+      await groupCalls.members[":userId"].$delete({ param: { id, userId: core.userId } });
       forget(id);
     },
 
-    async setSwitches(id: GroupId, switches: Omit<MemberChange, "role">) {
-      await groupCalls.members[":userId"].$patch({ ...ownMembership(id), json: switches });
-      ownChanges++;
+    /** Takes effect at once, offline too. The promise says whether the server has them yet. */
+    setSwitches(id: GroupId, switches: Switches) {
+      const sent = unsentSwitches.add(id, switches);
       show(withChange(id, switches));
+      return sent;
     },
+
+    isSwitchUnsent: (id: GroupId, name: keyof Switches) => unsentSwitches.of(id)?.[name] !== undefined,
 
     /** The joined group becomes the active one. */
     async join(code: string) {

@@ -125,6 +125,11 @@ export function createTalkLog(
     store: archive.store,
     refresh,
 
+    listAgain(groupId: GroupId) {
+      listedUpTo.delete(groupId);
+      void refresh();
+    },
+
     async replay(sessionId: SessionId): Promise<ReplayResult> {
       const entry = archive.find(sessionId);
       const packets = entry ? await audioOf(entry) : [];

@@ -1,0 +1,41 @@
+import { Refusal } from "@pushtalk/protocol";
+import { and, eq } from "drizzle-orm";
+import type { Context } from "../context";
+import { lockUser } from "../groups/change";
+import { queueMail } from "../mail/queue";
+import { spend } from "../rate-limit";
+import { findLinkOwner } from "./links";
+import { hashPassword } from "./passwords";
+import { logins, mailedLinks, users } from "./tables";
+import { hashToken } from "./tokens";
+
+/** Does the same work for any address: only the mail queue looks for an account. */
+export async function mailResetLink(context: Context, email: string) {
+  try {
+    await spend(context, "resetMailsPerEmail", hashToken(email));
+  } catch (error) {
+    // Its owner has several fresh links by now, and the answer must stay the same.
+    if (error instanceof Refusal && error.code === "rate_limited") return;
+    throw error;
+  }
+  await queueMail(context.db, "reset", email, new Date(context.clock.now()));
+  context.mail.sendSoon();
+}
+
+/** Uses up the link, and ends every login. False if the link does not work. */
+export async function resetPassword(context: Context, token: string, password: string) {
+  const user = await findLinkOwner(context, token, "reset");
+  if (!user) return false;
+  const passwordHash = await hashPassword(password);
+  const done = await context.db.transaction(async (tx) => {
+    await lockUser(tx, user.id);
+    if (!(await findLinkOwner({ ...context, db: tx }, token, "reset"))) return false;
+    await tx.delete(mailedLinks).where(and(eq(mailedLinks.userId, user.id), eq(mailedLinks.purpose, "reset")));
+    // Opening the link has also proved the address.
+    await tx.update(users).set({ passwordHash, emailVerified: true, pushToken: null }).where(eq(users.id, user.id));
+    await tx.delete(logins).where(eq(logins.userId, user.id));
+    return true;
+  });
+  await context.access.changed({ userId: user.id });
+  return done;
+}

@@ -1,0 +1,104 @@
+import { createTurns, type GroupId, newFixSchema, toIsoTime } from "@pushtalk/protocol";
+import { createStore } from "zustand/vanilla";
+import type { Core } from "../core";
+import type { Groups } from "../groups/groups";
+import type { LocationPermission, Position, TrackingPlan } from "../ports";
+import type { Profile } from "../session/profile";
+import { isDue, type Place, reportIntervalMs } from "./due";
+import { openFixQueue } from "./fix-queue";
+
+export interface TrackerState {
+  /** Null until the device has been asked. */
+  permission: LocationPermission | null;
+  /** Where the device last was while tracking. */
+  here: Place | null;
+}
+
+/** Reports the device's position to each group that the user shares with, at that group's interval. */
+export async function openTracker(core: Core, groups: Groups, profile: Profile) {
+  const { ports, clock, app } = core;
+  const queue = await openFixQueue(core);
+  const store = createStore<TrackerState>(() => ({ permission: null, here: null }));
+  const lastReported = new Map<GroupId, Place & { at: number }>();
+  const inTurn = createTurns<"locator">();
+  let followedPlan: string | undefined;
+  let closed = false;
+
+  const sharing = () => groups.store.getState().list.filter((group) => group.sharingLocation);
+  // Until the server knows that sharing is on it would drop a fix, and a still device would then stay unseen for a minute.
+  const receiving = () => sharing().filter(({ id }) => !groups.isSwitchUnsent(id, "sharingLocation"));
+  const isSavingBattery = () => profile.store.getState().user.batterySaver;
+
+  async function report(position: Position) {
+    // The platform's own time may come from GPS, while a wrong clock is corrected by the device's.
+    const fix = newFixSchema.safeParse({ ...position, recordedAt: toIsoTime(clock.now()) }).data;
+    if (!fix || closed) return;
+    const here = { lat: fix.lat, lng: fix.lng };
+    store.setState({ here });
+    const due = receiving().filter(({ id, gpsIntervalSec }) => {
+      const last = lastReported.get(id);
+      // The wall clock, since the other may stand still while a phone sleeps. If it has gone back, report anyway.
+      return (
+        (last && last.at > clock.now()) ||
+        isDue(last, here, clock.now(), reportIntervalMs(gpsIntervalSec, isSavingBattery()))
+      );
+    });
+    for (const { id } of due) lastReported.set(id, { ...here, at: clock.now() });
+    if (due.length > 0) await queue.add(due.map(({ id }) => ({ ...fix, groupId: id })));
+  }
+
+  function wantedPlan(): TrackingPlan | undefined {
+    const { permission } = store.getState();
+    const allowed = permission === "always" || (permission === "foreground" && app.getState().visible);
+    if (closed || !allowed || receiving().length === 0) return undefined;
+    return {
+      intervalMs: reportIntervalMs(Math.min(...receiving().map((group) => group.gpsIntervalSec)), isSavingBattery()),
+      accuracy: isSavingBattery() ? "balanced" : "high",
+      background: permission === "always",
+    };
+  }
+
+  function replan() {
+    const groupIds = receiving().map(({ id }) => id);
+    queue.keepOnlyFor(sharing().map(({ id }) => id));
+    for (const id of lastReported.keys()) if (!groupIds.includes(id)) lastReported.delete(id);
+
+    const plan = wantedPlan();
+    // The groups are part of it: starting again gives a new one its first fix at once.
+    const key = JSON.stringify(plan ? [plan, groupIds] : null);
+    if (key === followedPlan) return;
+    followedPlan = key;
+    inTurn("locator", () => (plan ? ports.locator.start(plan, report) : ports.locator.stop())).catch(
+      (error: unknown) => {
+        followedPlan = undefined;
+        ports.reportFailure("location", error);
+      },
+    );
+  }
+
+  async function learnPermission(asking: Promise<LocationPermission>) {
+    store.setState({ permission: await asking.catch(() => "denied" as const) });
+    replan();
+  }
+
+  const checkPermission = () => learnPermission(ports.locator.permission());
+
+  groups.store.subscribe(() => store.getState().permission && replan());
+  profile.store.subscribe(() => store.getState().permission && replan());
+  // The user may have been to the system's settings.
+  const stopWatchingApp = app.subscribe(({ visible }) => (visible ? void checkPermission() : replan()));
+  void checkPermission();
+
+  return {
+    store,
+    checkPermission,
+    requestPermission: () => learnPermission(ports.locator.requestPermission()),
+    pauseAll: () => Promise.all(sharing().map(({ id }) => groups.setSwitches(id, { sharingLocation: false }))),
+
+    close() {
+      closed = true;
+      stopWatchingApp();
+      replan();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { groupIdSchema, userIdSchema } from "./ids";
+import { LOCATION_LIMITS } from "./limits";
+import { timeSchema } from "./text";
+
+/** Platforms say "unknown" with -1, NaN or nothing. None of those may cost the fix. */
+const reading = (max: number) =>
+  z
+    .union([z.number(), z.nan()])
+    .nullish()
+    .transform((value) => (typeof value === "number" && value >= 0 && value <= max ? value : null));
+
+export const newFixSchema = z.object({
+  groupId: groupIdSchema.optional(),
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  accuracyM: reading(20_000_000),
+  headingDeg: reading(360),
+  speedMps: reading(1_000),
+  batteryPct: reading(100).transform((percent) => percent && Math.round(percent)),
+  recordedAt: timeSchema,
+});
+
+export const sentAtSchema = timeSchema
+  .optional()
+  .describe("The device's clock at sending, so that the server can correct a wrong one");
+
+export const fixSchema = z
+  .object({
+    userId: userIdSchema,
+    groupId: groupIdSchema,
+    lat: z.number(),
+    lng: z.number(),
+    accuracyM: z.number().nullable(),
+    headingDeg: z.number().nullable(),
+    speedMps: z.number().nullable(),
+    batteryPct: z.int().nullable(),
+    recordedAt: timeSchema,
+  })
+  .meta({ id: "LocationFix" });
+
+export type NewFix = z.infer<typeof newFixSchema>;
+export type Fix = z.infer<typeof fixSchema>;
+
+/** When its marker turns grey, by the server's clock. */
+export const staleAt = (fix: Fix, gpsIntervalSec: number) =>
+  Date.parse(fix.recordedAt) + LOCATION_LIMITS.staleAfterIntervals * gpsIntervalSec * 1000;
