@@ -30,6 +30,7 @@ const needChromium: Step = async () => {
 const commands: Record<string, Step[]> = {
   start: [build(settingsFromEnvFiles), script("apps/server/src/main.ts")],
   server: [script("apps/server/src/main.ts")],
+  demo: [build(settingsFromEnvFiles), script("apps/demo/src/main.ts")],
   test: [runTests],
   bench: [needChromium, build(), script("apps/bench/src/main.ts")],
   "check-native": [script("scripts/check-native.ts")],

@@ -59,8 +59,11 @@ export function actAs({ url }: Pick<ServerUnderTest, "url">, { token, user }: Si
   };
 }
 
-export async function registerPerson(server: ServerUnderTest, displayName: string, { verified = true } = {}) {
-  const email = `${crypto.randomUUID()}@example.com`;
+export async function registerPerson(
+  server: ServerUnderTest,
+  displayName: string,
+  { verified = true, email = `${crypto.randomUUID()}@example.com` } = {},
+) {
   const signedIn = succeeded(
     await call<SignedIn>(server.url, "POST", "/auth/register", { displayName, email, password: PASSWORD }),
   );
@@ -68,14 +71,15 @@ export async function registerPerson(server: ServerUnderTest, displayName: strin
   return actAs(server, signedIn);
 }
 
-/** A new group of new people. The first is its admin. */
+/** A new group of new people. The first is its admin, unless a `founder` is given. */
 export async function formCrew<const Names extends readonly string[]>(
   server: ServerUnderTest,
   names: Names,
   settings?: Partial<NewGroup>,
+  founder?: Person,
 ) {
   const people = await Promise.all(names.map((name) => registerPerson(server, name)));
-  const [admin, ...members] = people;
+  const [admin, ...members] = founder ? [founder, ...people] : people;
   if (!admin) throw new Error("A group needs an admin");
   const group = await admin.must<Group>("POST", "/groups", {
     name: "Night Shift",
