@@ -6,6 +6,7 @@ import { SignedInContext, useSession, useUser } from "@/client";
 import { LoginScreen } from "@/features/accounts/LoginScreen";
 import { RegisterScreen } from "@/features/accounts/RegisterScreen";
 import { VerifyEmailScreen } from "@/features/accounts/VerifyEmailScreen";
+import { SearchScreen } from "@/features/chat/search/SearchScreen";
 import { ConnectionBar } from "@/features/connection/ConnectionBar";
 import { CreateGroupScreen } from "@/features/groups/CreateGroupScreen";
 import { JoinGroupScreen } from "@/features/groups/JoinGroupScreen";
@@ -69,6 +70,7 @@ function SignedInScreens() {
         <Stack.Group screenLayout={({ children }) => <StackScene>{children}</StackScene>}>
           <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
           <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
         </Stack.Group>
       </Stack.Navigator>

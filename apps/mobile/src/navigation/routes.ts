@@ -16,6 +16,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CreateGroup: undefined;
   JoinGroup: undefined;
+  Search: { groupId: GroupId };
   GroupSettings: { groupId: GroupId };
 };
 

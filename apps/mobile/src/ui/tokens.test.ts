@@ -18,6 +18,8 @@ const inksByGround = {
   sunken: ["text", "secondary"],
   selected: ["text", "secondary", "link"],
   errorPanel: ["errorText"],
+  searchMatch: ["onSearchMatch"],
+  headerField: ["onFill"],
   header: ["onFill", "onHeaderMuted"],
   offlineBar: ["onOfflineBar"],
   primary: ["onFill"],

@@ -11,6 +11,7 @@ const bothThemes = {
   /** Text and icons on any strong fill: primary, danger, the header, an avatar. */
   onFill: "#ffffff",
   onHeaderMuted: "#d1d5db",
+  headerField: "#374151",
   scrim: "rgba(0,0,0,0.5)",
 };
 
@@ -37,6 +38,7 @@ const light = {
   announcementPanel: "#fefce8",
   announcementText: "#a16207",
   searchMatch: "#fef08a",
+  onSearchMatch: "#111827",
 };
 
 export type Colors = typeof light;
@@ -63,6 +65,7 @@ const dark: Colors = {
   announcementPanel: "rgba(161,98,7,0.12)",
   announcementText: "#fbbf24",
   searchMatch: "#a16207",
+  onSearchMatch: "#ffffff",
 };
 
 export const palettes = { light, dark };

@@ -1,64 +1,98 @@
-import type { GroupId } from "@pushtalk/protocol";
+import { isUnread, unreadCountOf } from "@pushtalk/client";
+import type { Group } from "@pushtalk/protocol";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import type { Ref } from "react";
+import { type Ref, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { type NativeScrollEvent, Platform } from "react-native";
+import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
 import { useAction } from "@/forms/useAction";
-import { Button, EmptyState, Notice, space } from "@/ui";
+import { EmptyState } from "@/ui";
 import type { ChatLine } from "./chatLines";
+import { JumpToLatest } from "./JumpToLatest";
+import { ListTop } from "./ListTop";
+import { LoadMore } from "./LoadMore";
 import { MessageRow } from "./MessageRow";
 import { useChatEntries, type ChatEntry } from "./useChatEntries";
+import { useJump } from "./useJump";
+import { useReading } from "./useReading";
 
-export type MessageListHandle = FlashListRef<ChatLine<ChatEntry>>;
+export interface MessageListHandle {
+  showLatest(): void;
+}
 
-const fromTheBottom = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+/** As a share of the list's height: this near to the end, it follows new messages. */
+const followingRange = 0.2;
+const anchored = { startRenderingFromBottom: true, animateAutoScrollToBottom: false };
+const following = { ...anchored, autoscrollToBottomThreshold: followingRange };
+/** Leaves some of what came before in view. */
+const landingParams = { viewOffset: -120 };
 
-export function MessageList({ groupId, ref }: { groupId: GroupId; ref: Ref<MessageListHandle> }) {
+// The same key before and after the server has it, so that a row stays in place.
+const keyOf = ({ entry }: ChatLine<ChatEntry>) => `${entry.senderId} ${entry.clientId}`;
+const typeOf = ({ entry, headed }: ChatLine<ChatEntry>) => `${entry.kind} ${headed}`;
+
+const isAtEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y - height <= height * followingRange;
+
+export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageListHandle> }) {
   const { t } = useTranslation();
   const { chat, userId } = useAccount();
-  const { lines, loaded, hasOlder } = useChatEntries(groupId);
-  const older = useAction(() => chat.history.loadOlder(groupId));
+  const list = useRef<FlashListRef<ChatLine<ChatEntry>>>(null);
+  const { lines, loaded, inExcerpt, hasOlder, hasNewer, loadOlder, loadNewer } = useChatEntries(group.id);
+  const { landing, highlightedSeq, landOnLatest } = useJump(group.id);
+  const [awayOn, setAwayOn] = useState<typeof landing>();
+  const atLatest = !hasNewer && awayOn !== landing;
+  const newAfterSeq = useReading(group.id, atLatest);
+  const unreadCount = useStore(chat.history.store, (all) => unreadCountOf(group, all[group.id], userId));
+  const older = useAction(loadOlder);
+  const newer = useAction(loadNewer);
 
-  if (lines.length === 0) {
+  const showLatest = () => (atLatest && !inExcerpt ? list.current?.scrollToEnd({ animated: false }) : landOnLatest());
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  const [first] = lines;
+  if (!first) {
     if (!loaded) return <NotLoaded />;
     return <EmptyState icon={MessageCircle} title={t("chat.emptyTitle")} message={t("chat.emptyMessage")} />;
   }
+
+  const landingIndex = lines.findIndex(({ entry }) => !entry.unsent && entry.seq === landing.seq);
+  const firstNew = lines.find(({ entry }) => !entry.unsent && isUnread(entry, newAfterSeq ?? Infinity, userId));
   return (
-    <FlashList
-      ref={ref}
-      data={lines}
-      // The same key before and after the server has it, so that a row stays in place.
-      keyExtractor={({ entry }) => `${entry.senderId} ${entry.clientId}`}
-      getItemType={({ entry }) => entry.kind}
-      renderItem={({ item, index }) => (
-        <MessageRow
-          {...item}
-          showsDelivery={!!item.entry.unsent || (index === lines.length - 1 && item.entry.senderId === userId)}
-        />
-      )}
-      maintainVisibleContentPosition={fromTheBottom}
-      onStartReached={hasOlder && !older.error ? older.run : undefined}
-      keyboardDismissMode={Platform.select({ ios: "interactive" })}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        hasOlder ? (
-          <View style={styles.older}>
-            {!!older.error && <Notice tone="error" message={older.error} />}
-            <Button label={t("chat.loadOlder")} variant="link" busy={older.busy} onPress={older.run} />
-          </View>
-        ) : null
-      }
-    />
+    <>
+      <FlashList
+        // A jump starts the list afresh at its target, so that the rows between need not be measured.
+        key={landing.count}
+        ref={list}
+        testID="messages"
+        data={lines}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            {...item}
+            startsNew={item === firstNew}
+            highlighted={!item.entry.unsent && item.entry.seq === highlightedSeq}
+            showsDelivery={
+              !!item.entry.unsent || (!hasNewer && index === lines.length - 1 && item.entry.senderId === userId)
+            }
+          />
+        )}
+        {...(landingIndex >= 0 && { initialScrollIndex: landingIndex, initialScrollIndexParams: landingParams })}
+        maintainVisibleContentPosition={hasNewer ? anchored : following}
+        onScroll={({ nativeEvent }) => setAwayOn(isAtEnd(nativeEvent) ? undefined : landing)}
+        onStartReached={hasOlder && !older.error ? older.run : undefined}
+        onStartReachedThreshold={1}
+        onEndReached={hasNewer && !newer.error && !newer.busy ? newer.run : undefined}
+        keyboardDismissMode={Platform.select({ ios: "interactive" })}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<ListTop older={hasOlder ? older : undefined} moment={first.entry.createdAt} />}
+        ListFooterComponent={hasNewer ? <LoadMore label={t("chat.loadNewer")} action={newer} /> : null}
+      />
+      {!atLatest && <JumpToLatest unreadCount={unreadCount} onPress={showLatest} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  older: { paddingHorizontal: space.lg, paddingTop: space.sm },
-});

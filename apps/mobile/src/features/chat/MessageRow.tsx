@@ -1,71 +1,114 @@
+import Megaphone from "lucide-react-native/icons/megaphone";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
+import { AckControls } from "@/features/announcements/AckControls";
 import { useFormat } from "@/i18n/useFormat";
-import { Avatar, size, space, Text, themedStyles } from "@/ui";
+import { Avatar, Icon, opacity, size, space, Text, themedStyles } from "@/ui";
 import type { ChatLine } from "./chatLines";
+import { useConversation } from "./conversationContext";
 import { DaySeparator } from "./DaySeparator";
 import { Delivery } from "./Delivery";
+import { requestJump } from "./jumpRequest";
+import { MenuArea } from "./MenuArea";
+import { MessageBody } from "./MessageBody";
+import { NewDivider } from "./NewDivider";
+import { QuoteBlock } from "./QuoteBlock";
 import type { ChatEntry } from "./useChatEntries";
 import { useMessageText } from "./useMessageText";
 
 interface MessageRowProps extends ChatLine<ChatEntry> {
   showsDelivery: boolean;
+  startsNew: boolean;
+  highlighted: boolean;
 }
 
-export const MessageRow = memo(function MessageRow({ entry, startsDay, headed, showsDelivery }: MessageRowProps) {
-  const { t } = useTranslation();
+export const MessageRow = memo(function MessageRow({ startsDay, startsNew, ...row }: MessageRowProps) {
   const styles = useStyles();
-  const { time } = useFormat();
-  const { nameOf, bodyOf } = useMessageText();
-  const announcement = entry.kind === "announcement";
-
+  const { bodyOf } = useMessageText();
+  const { entry } = row;
   return (
     <View>
       {startsDay && <DaySeparator moment={entry.createdAt} />}
+      {startsNew && <NewDivider />}
       {entry.system ? (
         <Text variant="caption" color="muted" centered style={styles.systemLine}>
           {bodyOf(entry)}
         </Text>
       ) : (
-        <View testID="message" style={[styles.row, headed && styles.headed, announcement && styles.announcement]}>
-          <View style={styles.gutter}>
-            {headed && <Avatar name={nameOf(entry.senderName)} seed={entry.senderId} />}
-          </View>
-          <View style={styles.content}>
-            {announcement && (
-              <Text variant="tag" color="announcementText">
-                {t("chat.announcement")}
-              </Text>
-            )}
-            {headed && (
-              <View style={styles.heading}>
-                <Text variant="name" numberOfLines={1} style={styles.name}>
-                  {nameOf(entry.senderName)}
-                </Text>
-                <Text variant="small" color="muted">
-                  {time(entry.createdAt)}
-                </Text>
-              </View>
-            )}
-            <Text selectable color={entry.unsent || entry.deletedAt ? "muted" : "text"}>
-              {bodyOf(entry)}
-            </Text>
-            {showsDelivery && <Delivery unsent={entry.unsent} />}
-          </View>
-        </View>
+        <Said {...row} />
       )}
     </View>
   );
 });
 
+function Said({ entry, headed, showsDelivery, highlighted }: Omit<MessageRowProps, "startsDay" | "startsNew">) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { time } = useFormat();
+  const { nameOf } = useMessageText();
+  const { groupId, showSheet } = useConversation();
+  const message = entry.unsent || entry.deletedAt ? undefined : entry;
+  const quote = !entry.deletedAt && entry.replyTo;
+  const isAnnouncement = entry.kind === "announcement" && !entry.deletedAt;
+  const onMenu = message && (() => showSheet({ kind: "menu", message }));
+
+  return (
+    <MenuArea
+      onMenu={onMenu}
+      style={[styles.row, headed && styles.headed, isAnnouncement && styles.announcement, highlighted && styles.found]}
+    >
+      {highlighted && <View testID="highlight" style={styles.marker} />}
+      <View style={styles.gutter}>{headed && <Avatar name={nameOf(entry.senderName)} seed={entry.senderId} />}</View>
+      <View style={styles.content}>
+        {isAnnouncement && (
+          <View style={styles.tag}>
+            <Icon glyph={Megaphone} color="announcementText" size={13} />
+            <Text variant="tag" color="announcementText">
+              {t("announcements.label")}
+            </Text>
+          </View>
+        )}
+        {headed && (
+          <View style={styles.heading}>
+            <Text variant="name" numberOfLines={1} style={styles.name}>
+              {nameOf(entry.senderName)}
+            </Text>
+            <Text variant="small" color="muted">
+              {time(entry.createdAt)}
+            </Text>
+          </View>
+        )}
+        {quote && (
+          <Pressable
+            role="button"
+            onPress={() => requestJump(groupId, quote.seq)}
+            onLongPress={onMenu}
+            style={({ pressed }) => [styles.quote, pressed && styles.pressed]}
+          >
+            <QuoteBlock quote={quote} />
+          </Pressable>
+        )}
+        <MessageBody entry={entry} onMenu={onMenu} />
+        {message?.needsAck && <AckControls message={message} />}
+        {showsDelivery && !entry.deletedAt && <Delivery unsent={entry.unsent} />}
+      </View>
+    </MenuArea>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", gap: 10, paddingHorizontal: space.lg, paddingVertical: 2 },
-  headed: { paddingTop: 10 },
-  announcement: { marginTop: space.sm, paddingBottom: 10, backgroundColor: colors.announcementPanel },
+  headed: { marginTop: space.xs, paddingTop: 6 },
+  announcement: { marginTop: space.sm, paddingVertical: 10, paddingTop: 10, backgroundColor: colors.announcementPanel },
+  found: { backgroundColor: colors.selected },
+  marker: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colors.link },
   gutter: { width: size.avatar, paddingTop: 2 },
   content: { flex: 1 },
+  tag: { flexDirection: "row", alignItems: "center", gap: space.xs },
   heading: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
   name: { flexShrink: 1 },
+  quote: { paddingVertical: 3 },
+  pressed: { opacity: opacity.pressed },
   systemLine: { paddingHorizontal: space.xxl, paddingTop: space.sm, paddingBottom: 2 },
 }));

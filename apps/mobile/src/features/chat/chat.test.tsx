@@ -1,9 +1,20 @@
-import { act, screen } from "@testing-library/react-native";
-import { ana, budi, messageFrom, nightShift } from "@/testing/fixtures";
-import { fill, openApp, openTab, press } from "@/testing/openApp";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Linking } from "react-native";
+import { ana, budi, memberOf, messageFrom, nightShift, serverUrl } from "@/testing/fixtures";
+import { fill, openApp, openTab, press, refusal } from "@/testing/openApp";
+import { requestJump } from "./jumpRequest";
 
-async function openChat(messages) {
-  const app = await openApp({ user: ana, groups: [nightShift], messages });
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const members = [memberOf(ana, "admin", true), memberOf(budi, "member", true)];
+const longPress = (text) => fireEvent(screen.getByText(text), "longPress");
+
+async function openChat(messages, more) {
+  const app = await openApp({ user: ana, groups: [nightShift], messages, members, ...more });
   await openTab("Chat");
   return app;
 }
@@ -60,4 +71,98 @@ test("text that the device cannot store goes back into the composer", async () =
   await press("Send");
   expect(await screen.findByText(/couldn't store the message/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("On my way");
+});
+
+test("a refused message says why, and can be discarded", async () => {
+  const { store } = (await openChat([])).account.chat.outbox;
+  await fill("Message", "On my way");
+  await press("Send");
+  await screen.findByText("Sending…");
+  const refused = { ...store.getState().entries[0], status: "failed", refusal: refusal("forbidden").error };
+  await act(() => store.setState({ entries: [refused] }));
+  expect(screen.getByText("Not sent. You aren't allowed to do that in this group.")).toBeOnTheScreen();
+  await press("Discard");
+  expect(screen.queryByText("On my way")).toBeNull();
+});
+
+test("a long press copies and replies, and the reply carries its quote while it waits", async () => {
+  const original = messageFrom(budi, 1, "Need the key");
+  const { account } = await openChat([original]);
+  await longPress("Need the key");
+  expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+  await press("Copy text");
+  expect(setStringAsync).toHaveBeenCalledWith("Need the key");
+
+  await longPress("Need the key");
+  await press("Reply");
+  await fill("Message", "Ask @bu");
+  await press("Mention Budi Santoso");
+  await press("Send");
+  await screen.findByText("Sending…");
+  expect(account.chat.outbox.store.getState().entries).toMatchObject([
+    { draft: { body: "Ask @Budi Santoso", replyToId: original.id, kind: "text" } },
+  ]);
+  expect(screen.getAllByText("Need the key")).toHaveLength(2);
+  expect(screen.queryByText("Replying to Budi Santoso")).toBeNull();
+});
+
+test("an edit that cannot be saved says so and keeps its text", async () => {
+  await openChat([messageFrom(ana, 1, "Gate 2")]);
+  await longPress("Gate 2");
+  await press("Edit");
+  await fill("Message", "Gate 5");
+  await press("Save");
+  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Gate 5");
+});
+
+test("the divider marks what was missed, and not what comes while reading", async () => {
+  const { account } = await openChat([messageFrom(budi, 1, "Missed")]);
+  expect(screen.getByText("New")).toBeOnTheScreen();
+  await openTab("Groups");
+  await openTab("Chat");
+  const createdAt = new Date(Date.now() + 1000).toISOString();
+  await act(() => account.chat.history.receive(messageFrom(budi, 2, "Live", { createdAt })));
+  expect(screen.getByText("Live")).toBeOnTheScreen();
+  expect(screen.queryByText("New")).toBeNull();
+});
+
+test("a jump asked for elsewhere waits for the chat to be shown", async () => {
+  await openApp({
+    user: ana,
+    groups: [nightShift],
+    messages: [messageFrom(budi, 1, "One"), messageFrom(budi, 2, "Two")],
+  });
+  await act(() => requestJump(nightShift.id, 1));
+  await openTab("Chat");
+  expect((await screen.findByTestId("highlight")).parent).toHaveTextContent(/One$/);
+});
+
+test("a web link opens outside the app", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await openChat([messageFrom(budi, 1, "See HTTPS://example.com/A, not tel:112")]);
+  await fireEvent.press(screen.getByRole("link"));
+  expect(openURL).toHaveBeenCalledWith("https://example.com/A");
+});
+
+test("a search that failed can be tried again", async () => {
+  const found = messageFrom(budi, 1, "Kunci di café");
+  const { replies } = await openChat([found]);
+  await press("Search messages");
+  await fireEvent.changeText(screen.getByPlaceholderText("Search"), "cafe");
+  await screen.findByText("Couldn't search", {}, { timeout: 20_000 });
+  replies[`GET /groups/${nightShift.id}/messages?q=cafe`] = { messages: [found], hasMore: false, rev: 1 };
+  await press("Try again");
+  expect(await screen.findByTestId("match", {}, { timeout: 20_000 })).toHaveTextContent("café");
+});
+
+test("an export is downloaded with the login, and offered to the share sheet", async () => {
+  const download = jest.spyOn(File, "downloadFileAsync").mockResolvedValue({ uri: "file:///history.csv" });
+  await openChat([]);
+  await press("Search messages");
+  await press("Export history as CSV");
+  expect(download.mock.calls).toMatchObject([
+    [`${serverUrl}/groups/${nightShift.id}/export`, {}, { headers: { Authorization: "Bearer token" } }],
+  ]);
+  expect(shareAsync).toHaveBeenCalledWith("file:///history.csv", expect.objectContaining({ mimeType: "text/csv" }));
 });

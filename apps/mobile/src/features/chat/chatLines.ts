@@ -13,11 +13,14 @@ export interface ChatLine<Entry> {
   headed: boolean;
 }
 
-export function chatLines<Entry extends Said>(entries: readonly Entry[]): ChatLine<Entry>[] {
+export function chatLines<Entry extends Said>(
+  entries: readonly Entry[],
+  needsHeading?: (entry: Entry) => boolean,
+): ChatLine<Entry>[] {
   return entries.map((entry, index) => {
     const previous = entries[index - 1];
     const startsDay = !previous || !isSameDay(previous.createdAt, entry.createdAt);
-    return { entry, startsDay, headed: startsDay || !continues(previous, entry) };
+    return { entry, startsDay, headed: startsDay || !continues(previous, entry) || !!needsHeading?.(entry) };
   });
 }
 

@@ -1,43 +1,69 @@
 import { EMPTY_TIMELINE, type OutboxEntry } from "@pushtalk/client";
 import { toIsoTime, type GroupId, type Message, type User } from "@pushtalk/protocol";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useAccount, useUser } from "@/client";
 import { chatLines } from "./chatLines";
 
-/** A message of the history, or one of the user's own that is still on its way. */
-export interface ChatEntry extends Pick<
-  Message,
-  "clientId" | "senderId" | "senderName" | "kind" | "body" | "system" | "createdAt" | "deletedAt"
-> {
-  unsent?: OutboxEntry;
-}
+type Shown =
+  | "clientId"
+  | "senderId"
+  | "senderName"
+  | "kind"
+  | "body"
+  | "system"
+  | "replyTo"
+  | "createdAt"
+  | "deletedAt";
 
-function entryOf(unsent: OutboxEntry, user: User): ChatEntry {
-  const { clientId, kind, body } = unsent.draft;
-  const sender = { senderId: user.id, senderName: user.displayName };
+/** A message of the history, or one of the user's own that is still on its way. */
+export type ChatEntry = (Message & { unsent?: undefined }) | (Pick<Message, Shown> & { unsent: OutboxEntry });
+
+function entryOf(unsent: OutboxEntry, user: User, messages: readonly Message[]): ChatEntry {
+  const { clientId, kind, body, replyToId } = unsent.draft;
   return {
-    ...sender,
+    senderId: user.id,
+    senderName: user.displayName,
     clientId,
     kind,
     body,
     system: null,
+    replyTo: (replyToId && messages.find(({ id }) => id === replyToId)) || null,
     createdAt: toIsoTime(unsent.queuedAt),
     deletedAt: null,
     unsent,
   };
 }
 
+/** What the list shows: the latest messages, or after a jump the old ones around its target. */
 export function useChatEntries(groupId: GroupId) {
-  const { history, outbox } = useAccount().chat;
+  const { history, outbox, excerpts } = useAccount().chat;
   const user = useUser();
   const timeline = useStore(history.store, (timelines) => timelines[groupId] ?? EMPTY_TIMELINE);
+  const excerpt = useStore(excerpts.store, ({ excerpt }) => (excerpt?.groupId === groupId ? excerpt : null));
   const { entries } = useStore(outbox.store);
+  const { messages, fromSeq, toSeq } = excerpt ?? timeline;
+
+  // A row that was once the first keeps its heading, or it would move when the page before it loads.
+  const [pageStarts, setPageStarts] = useState<ReadonlySet<number>>(new Set());
+  if (!pageStarts.has(fromSeq)) setPageStarts(new Set(pageStarts).add(fromSeq));
 
   const lines = useMemo(() => {
-    const unsent = entries.filter(({ draft }) => draft.groupId === groupId).map((entry) => entryOf(entry, user));
-    return chatLines<ChatEntry>([...timeline.messages, ...unsent]);
-  }, [timeline.messages, entries, groupId, user]);
+    const unsent = entries
+      .filter(({ draft }) => draft.groupId === groupId && toSeq === null)
+      .map((entry) => entryOf(entry, user, messages));
+    const lines = chatLines<ChatEntry>([...messages, ...unsent], (entry) => !entry.unsent && pageStarts.has(entry.seq));
+    if (lines[0] && fromSeq > 0) lines[0].startsDay = false;
+    return lines;
+  }, [messages, fromSeq, toSeq, entries, groupId, user, pageStarts]);
 
-  return { lines, loaded: timeline.cursor !== null, hasOlder: timeline.fromSeq > 0 };
+  return {
+    lines,
+    loaded: timeline.cursor !== null,
+    inExcerpt: excerpt !== null,
+    hasOlder: fromSeq > 0,
+    hasNewer: toSeq !== null,
+    loadOlder: () => (excerpt ? excerpts.loadOlder() : history.loadOlder(groupId)),
+    loadNewer: excerpts.loadNewer,
+  };
 }

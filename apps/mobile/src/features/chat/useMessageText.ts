@@ -22,8 +22,10 @@ export function useMessageText() {
     senderName,
     deletedAt,
     body,
-  }: Pick<Message, "system" | "senderName" | "deletedAt" | "body">) => {
-    if (!system) return deletedAt ? t("chat.deleted") : body;
+    kind,
+  }: Pick<Message, "kind" | "system" | "senderName" | "deletedAt" | "body">) => {
+    if (deletedAt) return t(kind === "announcement" ? "announcements.withdrawn" : "chat.deleted");
+    if (!system) return body;
     const values = { name: nameOf(senderName), subject: nameOf(system.subjectName), value: valueOf(system) };
     return t(`chat.system_${system.key}`, values);
   };

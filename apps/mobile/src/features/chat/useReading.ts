@@ -1,14 +1,20 @@
+import { isUnread } from "@pushtalk/client";
 import type { GroupId } from "@pushtalk/protocol";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useAccount } from "@/client";
 import { useAppVisible } from "@/platform/useAppVisible";
 
-/** Marks a group's messages as read for as long as its chat can be seen. */
-export function useReading(groupId: GroupId) {
-  const { chat } = useAccount();
+/**
+ * Marks a group's messages as read while the end of its chat can be seen.
+ * Gives the `seq` after which the "New" divider stands, if the user has missed anything.
+ */
+export function useReading(groupId: GroupId, atLatest: boolean) {
+  const { chat, groups, connection, userId } = useAccount();
   const focused = useIsFocused();
   const visible = useAppVisible();
+  const watching = focused && visible && atLatest;
+  const [newAfterSeq, setNewAfterSeq] = useState<number>();
 
   useEffect(() => {
     chat.history.setOnScreen(groupId);
@@ -16,8 +22,27 @@ export function useReading(groupId: GroupId) {
   }, [chat, groupId]);
 
   useEffect(() => {
-    if (!focused || !visible) return;
-    chat.markRead(groupId);
-    return chat.history.store.subscribe(() => chat.markRead(groupId));
-  }, [chat, groupId, focused, visible]);
+    if (focused) return () => setNewAfterSeq(undefined);
+  }, [focused]);
+
+  useEffect(() => {
+    const watchingSince = watching ? connection.serverTime.now() : Infinity;
+    let placed = false;
+    function follow() {
+      const readSeq = groups.find(groupId)?.readSeq ?? Infinity;
+      const first = chat.history.timelineOf(groupId).messages.find((message) => isUnread(message, readSeq, userId));
+      // What is written before the user's eyes is not news to them.
+      if (!placed && first && Date.parse(first.createdAt) < watchingSince) {
+        setNewAfterSeq(readSeq);
+        placed = true;
+      }
+      // A moment later, since the client asks only for the acknowledgement of what it finds unread.
+      if (watching) queueMicrotask(() => chat.markRead(groupId));
+    }
+    if (!focused) return;
+    follow();
+    return chat.history.store.subscribe(follow);
+  }, [chat, groups, connection, userId, groupId, focused, watching]);
+
+  return newAfterSeq;
 }

@@ -1,4 +1,5 @@
 import { accounts } from "./accounts";
+import { announcements } from "./announcements";
 import { chat } from "./chat";
 import { common } from "./common";
 import { errors, problems } from "./errors";
@@ -8,4 +9,4 @@ import { tabs } from "./tabs";
 import { talk } from "./talk";
 
 /** Each name here starts its feature's keys, as in `t("common.back")`. */
-export const strings = { accounts, chat, common, errors, groups, notifications, problems, tabs, talk };
+export const strings = { accounts, announcements, chat, common, errors, groups, notifications, problems, tabs, talk };

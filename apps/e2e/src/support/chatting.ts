@@ -1,0 +1,45 @@
+import { expect, type Page } from "@playwright/test";
+import type { Group, Message, NewMessage } from "@pushtalk/protocol";
+import { button, field } from "@pushtalk/testing/app-page";
+import type { Person } from "@pushtalk/testing/people";
+
+export async function write(page: Page, text: string) {
+  await field(page, "Message").fill(text);
+  await button(page, "Send").click();
+}
+
+/** Sends as this person from another device. */
+export async function post(person: Person, group: Group, bodies: string[], more: Partial<NewMessage> = {}) {
+  const { ask, socket } = await person.connect(group.id);
+  const sent: Message[] = [];
+  for (const body of bodies) {
+    const reply = (await ask("msg.send", { clientId: crypto.randomUUID(), body, ...more })) as { message?: Message };
+    if (!reply.message) throw new Error(`The server refused a message: ${JSON.stringify(reply)}`);
+    sent.push(reply.message);
+  }
+  socket.close();
+  return sent;
+}
+
+export const numbered = (count: number) => Array.from({ length: count }, (_, index) => `Report ${index + 1}.`);
+
+export const row = (page: Page, text: string | RegExp) => page.getByTestId("message").filter({ hasText: text });
+
+export async function chooseFromMenu(page: Page, text: string | RegExp, action: string) {
+  await row(page, text).click({ button: "right", position: { x: 8, y: 8 } });
+  await button(page, action).last().click();
+}
+
+/** From top to bottom: the list reuses its rows, so the page's own order means nothing. */
+export const expectMessages = (page: Page, bodies: string[]) =>
+  expect
+    .poll(() =>
+      page
+        .getByTestId("message")
+        .evaluateAll((rows) =>
+          rows
+            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .map((row) => row.textContent),
+        ),
+    )
+    .toEqual(bodies.map((body) => expect.stringContaining(body)));

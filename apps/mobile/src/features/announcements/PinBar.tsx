@@ -1,0 +1,75 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Pin from "lucide-react-native/icons/pin";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { useConversation } from "@/features/chat/conversationContext";
+import { Icon, opacity, radius, space, Text, themedStyles } from "@/ui";
+import { PinCard } from "./PinCard";
+import { usePins } from "./usePins";
+
+/** Above the messages: one pin, or a bar that opens several. */
+export function PinBar() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { showSheet } = useConversation();
+  const standings = useStore(useAccount().announcements.inbox.store);
+  const pins = usePins();
+  const [newest] = pins;
+  const awaiting = pins.filter(({ id }) => standings[id] === "awaiting");
+
+  if (!newest) return null;
+  if (pins.length === 1) {
+    return (
+      <View style={styles.bar}>
+        <PinCard key={newest.id} pin={newest} lines={2} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => showSheet({ kind: "pins" })}
+      style={({ pressed }) => [styles.bar, styles.several, pressed && styles.pressed]}
+    >
+      <View style={styles.words}>
+        <View style={styles.tag}>
+          <Icon glyph={Pin} color="announcementText" size={13} />
+          <Text variant="tag" color="announcementText" style={styles.count}>
+            {t("announcements.pinCount", { count: pins.length })}
+          </Text>
+        </View>
+        <Text variant="detail" numberOfLines={1}>
+          {(awaiting[0] ?? newest).body}
+        </Text>
+      </View>
+      {awaiting.length > 0 && (
+        <Text variant="tag" color="onFill" centered style={styles.awaiting}>
+          {t("announcements.awaiting", { count: awaiting.length })}
+        </Text>
+      )}
+      <Icon glyph={ChevronRight} />
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.announcementPanel,
+  },
+  several: { flexDirection: "row", alignItems: "center", gap: space.xs, padding: space.sm, paddingLeft: space.lg },
+  pressed: { opacity: opacity.pressed },
+  words: { flex: 1, gap: 2 },
+  tag: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  count: { flexShrink: 1 },
+  awaiting: {
+    maxWidth: "45%",
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.capsule,
+    backgroundColor: colors.primary,
+  },
+}));

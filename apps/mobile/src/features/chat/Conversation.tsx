@@ -1,0 +1,61 @@
+import type { Group, Message } from "@pushtalk/protocol";
+import { useMemo, useRef, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { PinBar } from "@/features/announcements/PinBar";
+import { KeyboardDock } from "@/ui";
+import { EditComposer } from "./composer/EditComposer";
+import { NewComposer } from "./composer/NewComposer";
+import { ConversationContext, type Sheet } from "./conversationContext";
+import { ConversationSheet } from "./ConversationSheet";
+import { MessageList, type MessageListHandle } from "./MessageList";
+import { TypingLine } from "./TypingLine";
+
+/** A group's whole chat: pins, messages and the composer. It fills its parent. */
+export function Conversation({ group }: { group: Group }) {
+  return <OneConversation key={group.id} group={group} />;
+}
+
+function OneConversation({ group }: { group: Group }) {
+  const list = useRef<MessageListHandle>(null);
+  const [sheet, setSheet] = useState<Sheet>();
+  const [editing, setEditing] = useState<Message>();
+  const keyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
+  const isAdmin = group.role === "admin";
+
+  const context = useMemo(
+    () => ({
+      groupId: group.id,
+      isAdmin,
+      showSheet(next: Sheet | undefined) {
+        if (next) Keyboard.dismiss();
+        setSheet(next);
+      },
+      startEdit: setEditing,
+    }),
+    [group.id, isAdmin],
+  );
+
+  return (
+    <ConversationContext value={context}>
+      <KeyboardDock>
+        {/* A small phone has no room for both. */}
+        {!keyboardOpen && <PinBar />}
+        <View style={styles.messages}>
+          <MessageList ref={list} group={group} />
+        </View>
+        <TypingLine />
+        {editing ? (
+          <EditComposer key={editing.id} message={editing} onDone={() => setEditing(undefined)} />
+        ) : (
+          <NewComposer onSent={() => list.current?.showLatest()} />
+        )}
+      </KeyboardDock>
+      {sheet && <ConversationSheet sheet={sheet} />}
+    </ConversationContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: { flex: 1 },
+});

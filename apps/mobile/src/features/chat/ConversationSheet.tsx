@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { PinList } from "@/features/announcements/PinList";
+import { ReceiptList } from "@/features/announcements/ReceiptList";
+import { BottomSheet } from "@/ui";
+import { type Sheet, useConversation } from "./conversationContext";
+import { DeleteQuestion } from "./DeleteQuestion";
+import { MessageMenu } from "./MessageMenu";
+
+/** One sheet whose content changes, because iOS cannot open a modal while another is closing. */
+export function ConversationSheet({ sheet }: { sheet: Sheet }) {
+  const { t } = useTranslation();
+  const { showSheet } = useConversation();
+  const frame = { visible: true, onClose: () => showSheet(undefined) };
+
+  if (sheet.kind === "pins") {
+    return (
+      <BottomSheet {...frame} title={t("announcements.pinsTitle")}>
+        <PinList />
+      </BottomSheet>
+    );
+  }
+  const { kind, message } = sheet;
+  const isAnnouncement = message.kind === "announcement";
+  const [title, Content] = (
+    {
+      menu: [t("chat.actions"), MessageMenu],
+      delete: [t(isAnnouncement ? "announcements.withdrawTitle" : "chat.deleteTitle"), DeleteQuestion],
+      receipts: [t("announcements.receipts"), ReceiptList],
+    } as const
+  )[kind];
+  return (
+    <BottomSheet {...frame} title={title}>
+      <Content message={message} />
+    </BottomSheet>
+  );
+}

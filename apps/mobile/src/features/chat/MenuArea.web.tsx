@@ -1,0 +1,69 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { type MouseEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, type ViewStyle } from "react-native";
+import { Icon, radius, size, space, themedStyles } from "@/ui";
+import type { MenuAreaProps } from "./MenuArea";
+
+/** A browser adds the right click, and a button for the mouse and the keyboard. */
+export function MenuArea({ onMenu, style, children }: MenuAreaProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  const [focused, setFocused] = useState(false);
+  const offered = hovered || focused;
+
+  const onContextMenu = (event: MouseEvent) => {
+    // Links and selected text keep the browser's own menu.
+    if (!onMenu || (event.target as Element).closest("a") || String(getSelection())) return;
+    event.preventDefault();
+    onMenu();
+  };
+
+  return (
+    <Pressable
+      testID="message"
+      tabIndex={-1}
+      onLongPress={hovered ? undefined : onMenu}
+      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === "mouse")}
+      onPointerLeave={() => setHovered(false)}
+      {...{ onContextMenu }}
+      style={[styles.row, hovered ? styles.hovered : styles.touched, style]}
+    >
+      {children}
+      {onMenu && (
+        <Pressable
+          role="button"
+          aria-label={t("chat.actions")}
+          onPress={onMenu}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.button, !offered && styles.unseen]}
+        >
+          {offered && <Icon glyph={Ellipsis} color="secondary" />}
+        </Pressable>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { cursor: "auto", outlineWidth: 0 },
+  hovered: { backgroundColor: colors.raised },
+  // A finger's long press opens the menu, and must not select a word too.
+  touched: { userSelect: "none" } as ViewStyle,
+  button: {
+    position: "absolute",
+    top: 0,
+    right: space.md,
+    width: size.touch,
+    height: 26,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    borderRadius: radius.field,
+    backgroundColor: colors.surface,
+  },
+  unseen: { opacity: 0, pointerEvents: "none" },
+}));

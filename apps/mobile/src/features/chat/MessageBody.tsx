@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { Text } from "@/ui";
+import { useConversation } from "./conversationContext";
+import { MarkedText } from "./MarkedText";
+import { marksOf } from "./textSpans";
+import type { ChatEntry } from "./useChatEntries";
+import { useMessageText } from "./useMessageText";
+
+export function MessageBody({ entry, onMenu }: { entry: ChatEntry; onMenu: (() => void) | undefined }) {
+  const { t } = useTranslation();
+  const { members, userId } = useAccount();
+  const { groupId } = useConversation();
+  const { bodyOf } = useMessageText();
+  const people = useStore(members.store, (all) => all[groupId]);
+
+  if (entry.deletedAt) {
+    return (
+      <Text color="muted" style={styles.deleted}>
+        {bodyOf(entry)}
+      </Text>
+    );
+  }
+  return (
+    <Text
+      color={entry.unsent ? "muted" : "text"}
+      // A phone's screen reader offers this in place of the long press.
+      accessibilityActions={onMenu && [{ name: "menu", label: t("chat.actions") }]}
+      onAccessibilityAction={onMenu}
+    >
+      <MarkedText text={entry.body} marks={marksOf(entry.body, people ?? [], userId)} />
+      {!entry.unsent && entry.editedAt && (
+        <Text variant="small" color="muted">
+          {` ${t("chat.edited")}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  deleted: { fontStyle: "italic" },
+});

@@ -1,0 +1,108 @@
+import { isPinnedAt, type Message, quoteOf } from "@pushtalk/protocol";
+import { setStringAsync } from "expo-clipboard";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import Copy from "lucide-react-native/icons/copy";
+import Pencil from "lucide-react-native/icons/pencil";
+import PinOff from "lucide-react-native/icons/pin-off";
+import Reply from "lucide-react-native/icons/reply";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { useAccount } from "@/client";
+import { useAction } from "@/forms/useAction";
+import { type Glyph, Icon, Notice, radius, showToast, space, Text, themedStyles } from "@/ui";
+import { useConversation } from "./conversationContext";
+import { QuoteBlock } from "./QuoteBlock";
+
+export function MessageMenu({ message }: { message: Message }) {
+  const { t } = useTranslation();
+  const { chat, userId, connection } = useAccount();
+  const { isAdmin, showSheet, startEdit } = useConversation();
+  const isMine = message.senderId === userId;
+  const isAnnouncement = message.kind === "announcement";
+  const close = () => showSheet(undefined);
+  const unpin = useAction(() => chat.unpin(message).then(close));
+
+  const reply = () => {
+    close();
+    startEdit(undefined);
+    chat.drafts.change(message.groupId, { replyTo: quoteOf(message) });
+  };
+  const edit = () => {
+    close();
+    startEdit(message);
+  };
+  const copy = useAction(async () => {
+    if (!(await setStringAsync(message.body))) throw new Error("The clipboard refused the text.");
+    close();
+    showToast(t("chat.copied"));
+  });
+  const error = unpin.error ?? copy.error;
+
+  return (
+    <>
+      <QuoteBlock quote={message} />
+      {!!error && <Notice tone="error" message={error} />}
+      <View>
+        <MenuItem icon={Reply} label={t("chat.reply")} onPress={reply} />
+        <MenuItem icon={Copy} label={t("chat.copy")} onPress={copy.run} />
+        {isMine && !isAnnouncement && <MenuItem icon={Pencil} label={t("chat.edit")} onPress={edit} />}
+        {isAdmin && isAnnouncement && (
+          <MenuItem
+            icon={CheckCheck}
+            label={t("announcements.receipts")}
+            onPress={() => showSheet({ kind: "receipts", message })}
+          />
+        )}
+        {isAdmin && isPinnedAt(message, connection.serverTime.now()) && (
+          <MenuItem icon={PinOff} label={t("announcements.unpin")} onPress={unpin.run} />
+        )}
+        {(isMine || isAdmin) && (
+          <MenuItem
+            icon={Trash}
+            label={t(isAnnouncement ? "announcements.withdraw" : "chat.delete")}
+            destructive
+            onPress={() => showSheet({ kind: "delete", message })}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+interface MenuItemProps {
+  icon: Glyph;
+  label: string;
+  destructive?: boolean;
+  onPress: () => void;
+}
+
+function MenuItem({ icon, label, destructive, onPress }: MenuItemProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.item, pressed && styles.pressed]}
+    >
+      <Icon glyph={icon} color={destructive ? "errorText" : "secondary"} />
+      <Text color={destructive ? "errorText" : "text"} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  item: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.lg,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+  },
+  pressed: { backgroundColor: colors.sunken },
+  label: { flex: 1 },
+}));

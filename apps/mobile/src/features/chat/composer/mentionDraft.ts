@@ -1,0 +1,27 @@
+import type { Member } from "@pushtalk/protocol";
+
+const MOST_SUGGESTIONS = 4;
+const BEGUN_MENTION = /(?:^|[^\p{L}\p{N}])@([^@\n]*)$/u;
+
+/** Where the typing ended. Selection events come in a different order on each platform, so the texts are compared. */
+export function caretAfterChange(before: string, after: string) {
+  let kept = 0;
+  while (kept < Math.min(before.length, after.length) && before.at(-1 - kept) === after.at(-1 - kept)) kept++;
+  return after.length - kept;
+}
+
+/** The people whose name, or any later word of it, begins with what follows the "@" before the caret. */
+export function suggestMentions<Person extends Pick<Member, "displayName">>(
+  text: string,
+  caret: number,
+  people: readonly Person[],
+) {
+  const begun = BEGUN_MENTION.exec(text.slice(0, caret))?.[1];
+  if (begun === undefined) return [];
+  const before = text.slice(0, caret - begun.length);
+  const after = text.slice(caret).replace(/^ /, "");
+  return people
+    .filter(({ displayName }) => ` ${displayName}`.toLowerCase().includes(` ${begun.toLowerCase()}`))
+    .slice(0, MOST_SUGGESTIONS)
+    .map((person) => ({ person, completed: `${before}${person.displayName} ${after}` }));
+}

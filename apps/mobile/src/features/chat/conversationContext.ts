@@ -1,0 +1,20 @@
+import type { GroupId, Message } from "@pushtalk/protocol";
+import { createContext, use } from "react";
+
+export type Sheet = { kind: "pins" } | { kind: "menu" | "delete" | "receipts"; message: Message };
+
+interface ConversationControls {
+  groupId: GroupId;
+  isAdmin: boolean;
+  /** Sheets belong to the conversation, since the list hands a row to another message as it scrolls. */
+  showSheet: (sheet: Sheet | undefined) => void;
+  startEdit: (message: Message | undefined) => void;
+}
+
+export const ConversationContext = createContext<ConversationControls | null>(null);
+
+export function useConversation() {
+  const controls = use(ConversationContext);
+  if (!controls) throw new Error("This component works only inside a Conversation.");
+  return controls;
+}

@@ -1,0 +1,15 @@
+import { errorReplySchema, Refusal } from "@pushtalk/protocol";
+import type { CsvDownload } from "./download";
+
+const keptForSavingMs = 60_000;
+
+const unreachable = () => Promise.reject(new Refusal("unavailable", "The download failed."));
+
+/** A plain link could not carry the login, so the page fetches the file and hands it over. */
+export async function downloadCsv({ url, headers, fileName }: CsvDownload) {
+  const response = await fetch(url, { headers }).catch(unreachable);
+  if (!response.ok) throw Refusal.from(errorReplySchema.parse(await response.json().catch(unreachable)).error);
+  const href = URL.createObjectURL(await response.blob().catch(unreachable));
+  Object.assign(document.createElement("a"), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), keptForSavingMs);
+}
