@@ -42,6 +42,15 @@ test("rows come back as they were written", async () => {
   expect(await db.select().from(notes)).toEqual([note]);
 });
 
+test("a repeated insert takes its new values, also after a failure", async () => {
+  const write = (id, bodyText) => db.insert(notes).values({ id, bodyText }).returning({ text: notes.bodyText });
+  expect(await write(1, "first")).toEqual([{ text: "first" }]);
+  expect(await failureOf(write(1, "a duplicate"))).toBeDefined();
+  expect(await failureOf(write("no number", "a bad value"))).toBeDefined();
+  expect(await write(2, null)).toEqual([{ text: null }]);
+  expect(await ids()).toEqual([1, 2]);
+});
+
 test("raw rows have one shape on both drivers", async () => {
   const statement = sql`select ${7}::int as small, count(*) as big, '2027-01-02T03:04:05Z'::timestamptz as at_time`;
   expect(await queryRows(db, statement)).toStrictEqual([{ small: 7, big: "1", at_time: "2027-01-02 03:04:05+00" }]);
