@@ -2,6 +2,8 @@ import type { Ports } from "@pushtalk/client";
 import { systemClock } from "@pushtalk/protocol";
 import { randomUUID } from "expo-crypto";
 import { audioPorts } from "./audio";
+import { reportFailure } from "./crashReports";
+import { locator } from "./locator";
 import { notifier } from "./notifier";
 import { secrets } from "./secrets";
 import { storage } from "./storage";
@@ -12,6 +14,7 @@ export const ports: Ports = {
   storage,
   secrets,
   audio: audioPorts,
+  locator,
   notifier,
-  reportFailure: (job, error) => console.warn(`${job} failed`, error),
+  reportFailure,
 };

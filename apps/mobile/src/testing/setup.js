@@ -30,3 +30,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 
 // It starts playing by a command to its native view.
 jest.mock("lottie-react-native", () => require("react-native").View);
+
+jest.mock("expo-location", () => require("./fakeLocation"));
+jest.mock("expo-task-manager", () => require("./fakeLocation").taskManager);
+jest.mock("react-native-maps", () => require("./fakeMaps"));

@@ -4,9 +4,22 @@ import { chat } from "./chat";
 import { common } from "./common";
 import { errors, problems } from "./errors";
 import { groups } from "./groups";
+import { location } from "./location";
 import { notifications } from "./notifications";
 import { tabs } from "./tabs";
 import { talk } from "./talk";
 
 /** Each name here starts its feature's keys, as in `t("common.back")`. */
-export const strings = { accounts, announcements, chat, common, errors, groups, notifications, problems, tabs, talk };
+export const strings = {
+  accounts,
+  announcements,
+  chat,
+  common,
+  errors,
+  groups,
+  location,
+  notifications,
+  problems,
+  tabs,
+  talk,
+};

@@ -1,0 +1,83 @@
+import type { Group, UserId } from "@pushtalk/protocol";
+import { useIsFocused } from "@react-navigation/native";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import Users from "lucide-react-native/icons/users";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { Button, IconButton, showToast, space, themedStyles } from "@/ui";
+import { MapCanvas } from "./canvas/MapCanvas";
+import type { Focus } from "./canvas/types";
+import { MembersSheet } from "./MembersSheet";
+import { PermissionNotice } from "./PermissionNotice";
+import { PauseAllButton, SharingRow } from "./Sharing";
+import { usePins } from "./usePins";
+
+/** The active group's map with its controls. It fills its parent; give it the group's id as its key. */
+export function GroupMap({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { location, members, userId } = useAccount();
+  const onScreen = useIsFocused();
+  const memberCount = useStore(members.store, (byGroup) => byGroup[group.id]?.length);
+  const [focus, setFocus] = useState<Focus>();
+  const [listsMembers, setListsMembers] = useState(false);
+
+  useEffect(() => (onScreen ? location.positions.watch() : undefined), [location, onScreen]);
+
+  const fixOf = (id: UserId) => location.positions.store.getState()[group.id]?.find((fix) => fix.userId === id);
+
+  const centerOnMe = () => {
+    const place = location.tracker.store.getState().here ?? fixOf(userId);
+    if (place) setFocus({ userId, lat: place.lat, lng: place.lng });
+    else showToast(t("location.ownPositionUnknown"));
+  };
+
+  const focusOn = (id: UserId) => {
+    const fix = fixOf(id);
+    if (fix) setFocus({ userId: id, lat: fix.lat, lng: fix.lng });
+    setListsMembers(false);
+  };
+
+  return (
+    <View style={styles.fill}>
+      <PermissionNotice />
+      <View style={styles.fill}>
+        <LivePins group={group} focus={focus} onScreen={onScreen} />
+      </View>
+      <View style={styles.bar}>
+        <Button
+          label={memberCount ? t("groups.members", { count: memberCount }) : t("location.members")}
+          icon={Users}
+          variant="link"
+          style={styles.members}
+          onPress={() => setListsMembers(true)}
+        />
+        <PauseAllButton group={group} />
+        <IconButton icon={LocateFixed} label={t("location.centerOnMe")} color="link" onPress={centerOnMe} />
+      </View>
+      <SharingRow group={group} />
+      {listsMembers && <MembersSheet group={group} onChoose={focusOn} onClose={() => setListsMembers(false)} />}
+    </View>
+  );
+}
+
+/** Apart, so that each fix and each second redraw the markers alone. */
+function LivePins({ group, focus, onScreen }: { group: Group; focus: Focus | undefined; onScreen: boolean }) {
+  return <MapCanvas pins={usePins(group, onScreen)} focus={focus} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: space.md,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  members: { flexShrink: 1, marginRight: "auto", paddingVertical: space.sm },
+}));

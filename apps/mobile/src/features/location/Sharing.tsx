@@ -1,0 +1,59 @@
+import type { Group } from "@pushtalk/protocol";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { Button, showToast, space, SwitchRow } from "@/ui";
+
+function useSharing() {
+  const { t } = useTranslation();
+  const { groups, location } = useAccount();
+  const permission = useStore(location.tracker.store, (state) => state.permission);
+  const count = useStore(groups.store, ({ list }) => list.filter((each) => each.sharingLocation).length);
+  const denied = permission === "denied";
+  const warnUnless = (serverKnows: boolean) => serverKnows || showToast(t("location.hiddenOnceOnline"));
+  return { tracker: location.tracker, permission, denied, count, warnUnless };
+}
+
+/** The switch for this group, and how many groups see the user in all. */
+export function SharingRow({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const { groups } = useAccount();
+  const { tracker, permission, denied, count, warnUnless } = useSharing();
+
+  function hint() {
+    if (count === 0) return t("location.sharingWithNone");
+    if (denied || permission === "undetermined") return t("location.notFromThisDevice");
+    return t(group.sharingLocation ? "location.sharingWith" : "location.sharingWithOthers", { count });
+  }
+
+  function share(on: boolean) {
+    const sent = groups.setSwitches(group.id, { sharingLocation: on });
+    if (!on) void sent.then(warnUnless);
+    else if (permission === "undetermined") void tracker.requestPermission();
+  }
+
+  return (
+    <SwitchRow
+      label={t("location.share")}
+      hint={hint()}
+      value={group.sharingLocation}
+      disabled={denied}
+      onChange={share}
+    />
+  );
+}
+
+/** Shows wherever the switch alone cannot hide the user from everyone. */
+export function PauseAllButton({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const { tracker, denied, count, warnUnless } = useSharing();
+  if (count <= (group.sharingLocation && !denied ? 1 : 0)) return null;
+  return (
+    <Button
+      label={t("location.pauseAll")}
+      variant="link"
+      style={{ flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.sm }}
+      onPress={() => void tracker.pauseAll().then((sent) => warnUnless(sent.every(Boolean)))}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import "leaflet/dist/leaflet.css";
+import "./leaflet-theme.css";
+import * as L from "leaflet";
+import { type CSSProperties, memo, useEffect, useEffectEvent, useRef, useState } from "react";
+import { createPortal } from "react-dom";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { size, useColors } from "@/ui";
+import { CLOSE_ZOOM, FRAME_PADDING, whoIsOn } from "./framing";
+import { googleKeys } from "./googleKeys";
+import { useGoogleTiles } from "./googleTiles";
+import { MapNote } from "./MapNote";
+import { PIN, PinView } from "./PinView";
+import type { CanvasProps, Pin } from "./types";
+
+const MAX_ZOOM = 20;
+
+export function LeafletMap({ pins, focus }: CanvasProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const frame = useRef<HTMLDivElement>(null);
+  const movedByUser = useRef(false);
+  const [map, setMap] = useState<L.Map>();
+  const { browserKey } = googleKeys();
+  const tilesFailed = useGoogleTiles(map, browserKey);
+
+  const frameAll = useEffectEvent(() => {
+    if (movedByUser.current || focus || pins.length === 0) return;
+    const padding = L.point(FRAME_PADDING.x, FRAME_PADDING.y);
+    map?.fitBounds(L.latLngBounds(pins), { padding, maxZoom: CLOSE_ZOOM, animate: false });
+  });
+
+  useEffect(() => {
+    if (!frame.current) return;
+    const options = {
+      center: L.latLng(0, 0),
+      zoom: 2,
+      minZoom: 1,
+      maxZoom: MAX_ZOOM,
+      zoomControl: false,
+      attributionControl: false,
+    };
+    const created = L.map(frame.current, options);
+    L.gridLayer({ className: "plain-grid", tileSize: 64, maxZoom: MAX_ZOOM }).addTo(created);
+    L.control.scale({ imperial: false, position: "topleft" }).addTo(created);
+    // Leaflet notices only the window's size, while banners and panels change its own.
+    const resizing = new ResizeObserver(() => {
+      if (!frame.current?.clientHeight) return;
+      created.invalidateSize();
+      frameAll();
+    });
+    resizing.observe(frame.current);
+    setMap(created);
+    return () => {
+      resizing.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    const titles = { zoomInTitle: t("location.zoomIn"), zoomOutTitle: t("location.zoomOut") };
+    const buttons = L.control.zoom({ position: "topright", ...titles }).addTo(map);
+    return () => void buttons.remove();
+  }, [map, t]);
+
+  const who = whoIsOn(pins);
+  const someoneLeftView = !!map && pins.some((pin) => !map.getBounds().contains(pin));
+  useEffect(() => frameAll(), [map, who, someoneLeftView]);
+  useEffect(() => {
+    if (focus) map?.setView(focus, Math.max(map.getZoom(), CLOSE_ZOOM));
+  }, [map, focus]);
+
+  const takeOver = () => {
+    movedByUser.current = true;
+  };
+  const style = {
+    position: "absolute",
+    inset: 0,
+    "--ground": colors.sunken,
+    "--line": colors.strongBorder,
+    "--surface": colors.surface,
+    "--ink": colors.text,
+    "--touch": `${size.touch}px`,
+  } as CSSProperties;
+
+  return (
+    <>
+      {!browserKey && <MapNote>{t("location.needsKey", { setting: "EXPO_PUBLIC_GOOGLE_MAPS_KEY" })}</MapNote>}
+      {tilesFailed && <MapNote>{t("location.tilesFailed")}</MapNote>}
+      {pins.length === 0 && <MapNote>{t("location.nobodyYetHint")}</MapNote>}
+      <View style={{ flex: 1 }}>
+        <div
+          ref={frame}
+          role="region"
+          aria-label={t("tabs.Map")}
+          style={style}
+          onPointerDownCapture={takeOver}
+          onWheelCapture={takeOver}
+          onKeyDownCapture={takeOver}
+        />
+      </View>
+      {map &&
+        pins.map((pin) => <LeafletPin key={pin.userId} map={map} {...pin} focused={pin.userId === focus?.userId} />)}
+    </>
+  );
+}
+
+type LeafletPinProps = Pin & { map: L.Map; focused: boolean };
+
+/** Leaflet places an empty box and React fills it, so a name never becomes HTML. */
+const LeafletPin = memo(function LeafletPin({ map, userId: _id, lat, lng, ...look }: LeafletPinProps) {
+  const [box] = useState(() => document.createElement("div"));
+  const [marker] = useState(() => {
+    const iconAnchor = L.point(PIN.width / 2, PIN.disc / 2);
+    const icon = L.divIcon({ html: box, className: "", iconSize: [PIN.width, PIN.height], iconAnchor });
+    return L.marker([lat, lng], { icon, interactive: false, keyboard: false });
+  });
+
+  useEffect(() => {
+    marker.addTo(map);
+    return () => void marker.remove();
+  }, [map, marker]);
+  useEffect(() => void marker.setLatLng([lat, lng]), [marker, lat, lng]);
+  useEffect(() => void marker.setZIndexOffset(look.focused ? 10_000 : 0), [marker, look.focused]);
+
+  return createPortal(<PinView {...look} />, box);
+});

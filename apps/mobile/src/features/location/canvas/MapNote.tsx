@@ -1,0 +1,11 @@
+import { space, Text, useColors } from "@/ui";
+
+/** One quiet line about the map itself. */
+export function MapNote({ children }: { children: string }) {
+  const backgroundColor = useColors().raised;
+  return (
+    <Text variant="small" color="muted" centered style={{ padding: space.xs, backgroundColor }}>
+      {children}
+    </Text>
+  );
+}
