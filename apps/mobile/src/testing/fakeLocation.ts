@@ -3,7 +3,7 @@ import type * as Library from "expo-location";
 import type * as Tasks from "expo-task-manager";
 import { AppState, Platform } from "react-native";
 
-export { LocationAccuracy as Accuracy } from "expo-location/build/Location.types";
+export const { Accuracy } = jest.requireActual<typeof Library>("expo-location");
 export { PermissionStatus };
 
 type Scope = "unasked" | "refused" | "whileOpen" | "always";
