@@ -14,22 +14,22 @@ const scrollUntil = (list, top, row) =>
 
 test("the list keeps its place when older pages load and new messages come", async ({ crew, open }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
-  await post(people[0], group, numbered(160));
+  await post(people[0], group, numbered(240));
   const budi = await open(people[1]);
   const held = Promise.withResolvers();
   await budi.route(/before=/, (route) => held.promise.then(() => route.continue()));
   await openTab(budi, "Chat");
-  await expect(row(budi, "Report 160.")).toBeInViewport();
+  await expect(row(budi, "Report 240.")).toBeInViewport();
 
-  await scrollUntil(budi.getByTestId("messages"), 0, row(budi, "Report 111."));
-  const place = await topOf(budi, "Report 115.");
+  await scrollUntil(budi.getByTestId("messages"), 0, row(budi, "Report 41."));
+  const place = await topOf(budi, "Report 45.");
   held.resolve();
-  await expect(row(budi, "Report 110.")).toBeInViewport();
-  await expect.poll(() => topOf(budi, "Report 115.")).toBe(place);
+  await expect(row(budi, "Report 40.")).toBeInViewport();
+  await expect.poll(() => topOf(budi, "Report 45.")).toBe(place);
 
   await post(people[0], group, ["Fresh one", "Fresh two"]);
   await expect(button(budi, "2 new messages")).toBeVisible();
-  expect(await topOf(budi, "Report 115.")).toBe(place);
+  expect(await topOf(budi, "Report 45.")).toBe(place);
 
   await button(budi, "2 new messages").click();
   await expect(row(budi, "Fresh two")).toBeInViewport();

@@ -27,6 +27,8 @@ export interface MessageListHandle {
 const followingRange = 0.2;
 const anchored = { startRenderingFromBottom: true, animateAutoScrollToBottom: false };
 const following = { ...anchored, autoscrollToBottomThreshold: followingRange };
+/** Every row that is drawn is drawn twice more when an older page comes, so fewer than a browser's default. */
+const drawDistance = 300;
 /** Leaves some of what came before in view. */
 const landingParams = { viewOffset: -120 };
 
@@ -41,7 +43,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
   const { t } = useTranslation();
   const { chat, userId } = useAccount();
   const list = useRef<FlashListRef<ChatLine<ChatEntry>>>(null);
-  const { lines, loaded, inExcerpt, hasOlder, hasNewer, loadOlder, loadNewer } = useChatEntries(group.id);
+  const { lines, loaded, inExcerpt, fromSeq, hasOlder, hasNewer, loadOlder, loadNewer } = useChatEntries(group.id);
   const { landing, highlightedSeq, landOnLatest } = useJump(group.id);
   const [awayOn, setAwayOn] = useState<typeof landing>();
   const atLatest = !hasNewer && awayOn !== landing;
@@ -60,7 +62,11 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
   }
 
   const landingIndex = lines.findIndex(({ entry }) => !entry.unsent && entry.seq === landing.seq);
-  const firstNew = lines.find(({ entry }) => !entry.unsent && isUnread(entry, newAfterSeq ?? Infinity, userId));
+  // No divider while its place is on a page that has yet to load.
+  const firstNew =
+    newAfterSeq !== undefined &&
+    newAfterSeq + 1 >= fromSeq &&
+    lines.find(({ entry }) => !entry.unsent && isUnread(entry, newAfterSeq, userId));
   return (
     <>
       <FlashList
@@ -71,6 +77,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
         data={lines}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        drawDistance={drawDistance}
         renderItem={({ item, index }) => (
           <MessageRow
             {...item}

@@ -1,5 +1,4 @@
 import type { Message } from "@pushtalk/protocol";
-import { isSameDay } from "date-fns/isSameDay";
 
 const sharedHeadingMs = 5 * 60_000;
 
@@ -13,13 +12,26 @@ export interface ChatLine<Entry> {
   headed: boolean;
 }
 
+/** Each page lays out thousands of lines again, and reading dates is the slow part. */
+const moments = new WeakMap<Said, { ms: number; day: string }>();
+
+function momentOf(entry: Said) {
+  let moment = moments.get(entry);
+  if (!moment) {
+    const date = new Date(entry.createdAt);
+    moment = { ms: date.getTime(), day: date.toDateString() };
+    moments.set(entry, moment);
+  }
+  return moment;
+}
+
 export function chatLines<Entry extends Said>(
   entries: readonly Entry[],
   needsHeading?: (entry: Entry) => boolean,
 ): ChatLine<Entry>[] {
   return entries.map((entry, index) => {
     const previous = entries[index - 1];
-    const startsDay = !previous || !isSameDay(previous.createdAt, entry.createdAt);
+    const startsDay = !previous || momentOf(previous).day !== momentOf(entry).day;
     return { entry, startsDay, headed: startsDay || !continues(previous, entry) || !!needsHeading?.(entry) };
   });
 }
@@ -31,6 +43,6 @@ function continues(previous: Said, entry: Said) {
     // Two deleted accounts may be two people.
     entry.senderId !== null &&
     entry.senderId === previous.senderId &&
-    Date.parse(entry.createdAt) - Date.parse(previous.createdAt) <= sharedHeadingMs
+    momentOf(entry).ms - momentOf(previous).ms <= sharedHeadingMs
   );
 }

@@ -61,6 +61,7 @@ export function useChatEntries(groupId: GroupId) {
     lines,
     loaded: timeline.cursor !== null,
     inExcerpt: excerpt !== null,
+    fromSeq,
     hasOlder: fromSeq > 0,
     hasNewer: toSeq !== null,
     loadOlder: () => (excerpt ? excerpts.loadOlder() : history.loadOlder(groupId)),
