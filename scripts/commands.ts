@@ -30,6 +30,8 @@ const needChromium: Step = async () => {
 const commands: Record<string, Step[]> = {
   start: [build(settingsFromEnvFiles), script("apps/server/src/main.ts")],
   server: [script("apps/server/src/main.ts")],
+  backup: [(args) => script("apps/server/src/backup/command.ts")(["backup", ...args])],
+  restore: [(args) => script("apps/server/src/backup/command.ts")(["restore", ...args])],
   demo: [build(settingsFromEnvFiles), script("apps/demo/src/main.ts")],
   test: [runTests],
   bench: [needChromium, build(), script("apps/bench/src/main.ts")],

@@ -1,4 +1,5 @@
-import type { Clock } from "@pushtalk/protocol";
+import type { Clock, MessageId } from "@pushtalk/protocol";
+import { type Peers } from "./cluster/peers";
 import type { Database } from "./db/database";
 import { type FixWriter } from "./location/fix-writer";
 import type { Log } from "./log";
@@ -21,6 +22,7 @@ export interface Core {
   log: Log;
   io: Io;
   store: LiveStore;
+  peers: Peers;
 }
 
 /** The core, and the parts that keep state while the server runs. */
@@ -32,4 +34,6 @@ export interface Context extends Core {
   hearings: Hearings;
   fixWriter: FixWriter;
   mail: MailQueue;
+  /** The last messages that this node has sent out. */
+  publishedHere: Set<MessageId>;
 }

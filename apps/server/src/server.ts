@@ -1,8 +1,14 @@
 import { type Clock, stoppableClock, systemClock } from "@pushtalk/protocol";
 import { keepReminding } from "./announcements/reminders";
+import { openBackupDoor } from "./backup/door";
+import { createPeers } from "./cluster/peers";
+import { recoverFromOutage } from "./cluster/recovery";
+import { connectRedis } from "./cluster/redis";
+import { createRedisStore } from "./cluster/redis-store";
 import type { Context, Core } from "./context";
 import { openDatabase } from "./db/database";
 import { createApp } from "./http/app";
+import { clientAddressOf } from "./http/client-address";
 import { createFixWriter } from "./location/fix-writer";
 import { createLog } from "./log";
 import { createMailQueue } from "./mail/queue";
@@ -15,33 +21,16 @@ import type { Settings } from "./settings";
 import { createFloors } from "./talk/floors";
 import { createHearings } from "./talk/hearings";
 import { createHeldAudio } from "./talk/held-audio";
+import { answeredWithin } from "./timers";
 
 const IDLE_CONNECTION_SEC = 60;
+const DRAIN_MS = 5_000;
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
-export async function startServer(settings: Settings, baseClock: Clock = systemClock) {
-  const log = createLog(settings.logLevel);
-  const clock = stoppableClock(baseClock);
-  const database = await openDatabase(settings.database);
-  const { io, engine, websocket } = createSocketServer();
-  const core: Core = { settings, db: database.db, clock, log, io, store: createMemoryStore({ clock, log }) };
-  const app = createApp(settings.webDir);
-
-  const listener = Bun.serve({
-    hostname: settings.host,
-    port: settings.port,
-    idleTimeout: IDLE_CONNECTION_SEC,
-    development: false,
-    websocket,
-    routes: { [SOCKET_PATH]: (request, server) => engine.handleRequest(request, server) },
-    fetch: (request, server): Response | Promise<Response> =>
-      app.fetch(request, { context, address: server.requestIP(request)?.address ?? "" }),
-  });
-  const url = settings.publicUrl ?? `http://localhost:${listener.port}`;
-
+function createContext(core: Core, publicUrl: string): Context {
   const heldAudio = createHeldAudio(core);
-  const context: Context = {
+  return {
     ...core,
     access: createAccessKeeper(core),
     presence: createPresence(core),
@@ -49,21 +38,62 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
     heldAudio,
     hearings: createHearings(core),
     fixWriter: createFixWriter(core),
-    mail: createMailQueue(core, url),
+    mail: createMailQueue(core, publicUrl),
+    publishedHere: new Set(),
   };
-  acceptSockets(context);
-  keepReminding(core);
+}
 
-  return {
-    url,
-    port: Number(listener.url.port),
-    context,
-    async stop() {
-      clock.stop();
-      engine.close();
-      await listener.stop(true);
-      await context.mail.close();
-      await database.close();
+export async function startServer(settings: Settings, baseClock: Clock = systemClock) {
+  // Closed in reverse order: on a failed start here, and otherwise by `stop`.
+  await using parts = new AsyncDisposableStack();
+  const log = createLog(settings.logLevel);
+  const { db } = parts.adopt(await openDatabase(settings.database), (database) => database.close());
+  if (settings.database.kind === "embedded") parts.defer(await openBackupDoor(db, settings.dataDir));
+  const redis = settings.redisUrl
+    ? parts.adopt(await connectRedis(settings.redisUrl, log), ({ close }) => close())
+    : undefined;
+  const clock = parts.adopt(stoppableClock(baseClock), ({ stop }) => stop());
+
+  const { io, engine, websocket } = createSocketServer(redis?.adapter);
+  const store = redis ? createRedisStore(redis.commands) : createMemoryStore({ clock, log });
+  const app = createApp(settings.webDir);
+
+  const listener = Bun.serve({
+    hostname: settings.host,
+    port: settings.port,
+    tls: settings.tls,
+    idleTimeout: IDLE_CONNECTION_SEC,
+    development: false,
+    websocket,
+    routes: { [SOCKET_PATH]: (request, server) => engine.handleRequest(request, server) },
+    fetch(request, server): Response | Promise<Response> {
+      const peer = server.requestIP(request)?.address ?? "";
+      return app.fetch(request, {
+        context,
+        address: clientAddressOf(peer, request.headers.get("X-Forwarded-For"), settings.trustedProxies),
+      });
     },
-  };
+  });
+  const port = Number(listener.port);
+  const url = settings.publicUrl ?? `${listener.url.protocol}//localhost:${port}`;
+
+  const context = createContext(
+    { settings, db, clock, log, io, store, peers: createPeers(io, redis !== undefined) },
+    url,
+  );
+  acceptSockets(context);
+  keepReminding(context);
+  redis?.onReturn(() => recoverFromOutage(context));
+
+  parts.defer(context.mail.close);
+  // Sockets close first, so that their clients move to another node while requests under way here finish.
+  parts.defer(async () => {
+    const drained = listener.stop();
+    engine.close();
+    await answeredWithin(DRAIN_MS, Promise.all([drained, context.presence.withdraw()])).catch(() => {});
+    await listener.stop(true);
+  });
+
+  const running = parts.move();
+  return { url, port, context, stop: () => running.disposeAsync() };
 }

@@ -1,4 +1,5 @@
 import type { Core } from "./context";
+import { unavailable } from "./errors";
 
 /** For work that nobody waits for: a failure is logged instead of thrown. */
 export function inBackground({ log }: Pick<Core, "log">, job: string, work: Promise<unknown>) {
@@ -12,5 +13,13 @@ export function inBackground({ log }: Pick<Core, "log">, job: string, work: Prom
 export function repeat(core: Pick<Core, "clock" | "log">, job: string, pauseMs: number, work: () => Promise<unknown>) {
   core.clock.after(pauseMs, () => {
     void inBackground(core, job, work()).then(() => repeat(core, job, pauseMs, work));
+  });
+}
+
+/** For a service that may hang without closing its connection. */
+export function answeredWithin<Result>(patienceMs: number, work: Promise<Result>) {
+  return new Promise<Result>((resolve, reject) => {
+    const timer = setTimeout(() => reject(unavailable()), patienceMs);
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

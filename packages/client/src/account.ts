@@ -5,6 +5,7 @@ import { openChat } from "./chat/chat";
 import { createApi } from "./connection/api";
 import { createConnection } from "./connection/connection";
 import type { AppStore, Core } from "./core";
+import { connectAsNeeded, openDuty } from "./duty";
 import { openGroups } from "./groups/groups";
 import { openMembers } from "./groups/members";
 import { openPositions } from "./location/positions";
@@ -35,7 +36,8 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const recordings = createShelf(ports.audio.recordings, prefix, ports.reportFailure);
   const connection = createConnection(clock, serverUrl, token);
   const api = createApi(serverUrl, ports.clock, { token, onRevoked });
-  const core: Core = { ports, userId: user.id, clock, api, connection, shelf, app };
+  const duty = await openDuty(shelf);
+  const core: Core = { ports, userId: user.id, clock, api, connection, shelf, app, duty };
 
   const profile = await openProfile(core, user, justRegistered);
   const groups = await openGroups(core);
@@ -54,17 +56,10 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   );
 
   connection.onRefused((refusal) => refusal.code === "unauthorized" && onRevoked());
-  connection.onOpen(() => app.getState().visible || connection.send("presence.watch", { on: false }));
-  const stopWatchingApp = app.subscribe(({ visible }) => {
-    connection.send("presence.watch", { on: visible });
-    if (visible) connection.check();
-  });
-  const stopFollowingGroups = groups.store.subscribe(({ activeId }) => connection.openFor(activeId));
-  connection.openFor(groups.store.getState().activeId);
+  const stopConnecting = connectAsNeeded(core, groups);
 
   function close() {
-    stopWatchingApp();
-    stopFollowingGroups();
+    stopConnecting();
     talk.close();
     tracker.close();
     positions.close();
@@ -77,6 +72,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   return {
     userId: user.id,
     connection,
+    duty,
     profile,
     groups,
     members,

@@ -2,6 +2,7 @@ import type { Clock, UserId } from "@pushtalk/protocol";
 import type { StoreApi } from "zustand/vanilla";
 import type { Api } from "./connection/api";
 import type { Connection } from "./connection/connection";
+import { type Duty } from "./duty";
 import type { Ports } from "./ports";
 import type { Shelf } from "./shelf";
 
@@ -17,4 +18,5 @@ export interface Core {
   connection: Connection;
   shelf: Shelf;
   app: AppStore;
+  duty: Duty;
 }

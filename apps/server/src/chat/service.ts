@@ -1,4 +1,4 @@
-import { type GroupId, type NewMessage, Refusal, type Role, type UserId } from "@pushtalk/protocol";
+import { type GroupId, type MessageId, type NewMessage, Refusal, type Role, type UserId } from "@pushtalk/protocol";
 import { and, eq, sql } from "drizzle-orm";
 import { addressToMembers } from "../announcements/recipients";
 import type { Context } from "../context";
@@ -48,19 +48,31 @@ async function write({ db, clock }: Context, { groupId, userId, role, displayNam
     : toMessage(row, { senderName: displayName, subjectName: null, quoted: null });
 }
 
+const REMEMBERED_MESSAGES = 20_000;
+
+function notePublished({ publishedHere }: Context, id: MessageId) {
+  if (publishedHere.size >= REMEMBERED_MESSAGES) publishedHere.clear();
+  publishedHere.add(id);
+}
+
 /** A repeat of a sender's `clientId` gets the message that is already stored, even if it would be refused by now. */
 export async function sendMessage(context: Context, sender: Sender, draft: NewMessage) {
   await spend(context, "messagesPerUser", sender.userId);
   try {
     const message = await write(context, sender, draft);
     publishMessage(context, message);
+    notePublished(context, message.id);
     return message;
   } catch (error) {
     if (!isUniqueViolation(error) && !(error instanceof Refusal)) throw error;
     const where = and(eq(messages.senderId, sender.userId), eq(messages.clientId, draft.clientId));
     const [stored] = await readMessages(context.db, { where });
-    if (stored?.groupId === sender.groupId) return stored;
-    throw stored ? new Refusal("invalid", "That clientId was used in another group.") : error;
+    if (!stored) throw error;
+    if (stored.groupId !== sender.groupId) throw new Refusal("invalid", "That clientId was used in another group.");
+    // Whoever committed it may have died, or lost the database's answer, before telling the group.
+    if (!context.publishedHere.has(stored.id)) context.io.to(rooms.group(stored.groupId)).emit("resync");
+    notePublished(context, stored.id);
+    return stored;
   }
 }
 

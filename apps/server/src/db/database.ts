@@ -1,6 +1,6 @@
-import { join } from "node:path";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import { openEmbedded } from "./embedded/open";
+import { MIGRATIONS_FOLDER } from "./format";
 import { openPostgres } from "./postgres";
 
 /** Either driver's database, or a transaction on it. */
@@ -16,10 +16,10 @@ export interface OpenedDatabase {
   close: () => Promise<void>;
 }
 
-/** Connects, and applies the migrations that the database still lacks. */
+/** Connects, and applies the migrations that the database still lacks. With no folder it leaves the database as it is. */
 export function openDatabase(
   location: DatabaseLocation,
-  migrationsFolder = join(import.meta.dir, "../../drizzle"),
+  migrationsFolder: string | null = MIGRATIONS_FOLDER,
 ): Promise<OpenedDatabase> {
   switch (location.kind) {
     case "postgres":

@@ -2,6 +2,7 @@ import { drizzle } from "drizzle-orm/postgres-js";
 import { migrate } from "drizzle-orm/postgres-js/migrator";
 import postgres from "postgres";
 import type { OpenedDatabase } from "./database";
+import { formatOf, refuseIfNewer } from "./format";
 import { casing, idleTransactionLimitMs } from "./settings";
 
 const connectLimitSeconds = 3;
@@ -11,8 +12,8 @@ const closeLimitSeconds = 5;
 
 const connectionOptions = { connect_timeout: connectLimitSeconds, backoff: retryDelaySeconds, onnotice: () => {} };
 
-export async function openPostgres(url: string, migrationsFolder: string): Promise<OpenedDatabase> {
-  await migrateInTurn(url, migrationsFolder);
+export async function openPostgres(url: string, migrationsFolder: string | null): Promise<OpenedDatabase> {
+  if (migrationsFolder) await migrateInTurn(url, migrationsFolder);
   const pool = postgres(url, {
     ...connectionOptions,
     query_timeout: queryLimitSeconds,
@@ -26,7 +27,9 @@ async function migrateInTurn(url: string, migrationsFolder: string) {
   const session = postgres(url, { ...connectionOptions, max: 1, max_lifetime: null });
   try {
     await session`select pg_advisory_lock(hashtext('push-talk migrations'))`;
-    await migrate(drizzle({ client: session, casing }), { migrationsFolder });
+    const db = drizzle({ client: session, casing });
+    refuseIfNewer(await formatOf(db), migrationsFolder);
+    await migrate(db, { migrationsFolder });
   } finally {
     await session.end();
   }

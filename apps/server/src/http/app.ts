@@ -10,13 +10,17 @@ import { memberRoutes } from "../groups/member-routes";
 import { groupRoutes } from "../groups/routes";
 import { locationRoutes } from "../location/routes";
 import { talkRoutes } from "../talk/routes";
+import { healthRoutes } from "./health";
 import { serveReference } from "./reference";
+import { logRequests } from "./request-log";
 import { createRouter } from "./router";
+import { securityHeaders } from "./security-headers";
 import { serveWebApp } from "./web-app";
 
 const LARGEST_BODY_BYTES = 256 * 1024;
 
 const api = createRouter()
+  .route("/", healthRoutes)
   .route("/", accountRoutes)
   .route("/", linkRoutes)
   .route("/", groupRoutes)
@@ -38,6 +42,7 @@ export function createApp(webDir: string) {
   });
   app.notFound((c) => c.json({ error: notFound("page or call").detail }, 404));
 
+  app.use(logRequests, securityHeaders);
   app.use(
     bodyLimit({
       maxSize: LARGEST_BODY_BYTES,
@@ -47,7 +52,6 @@ export function createApp(webDir: string) {
     }),
   );
   app.use(compress());
-  app.get("/health", (c) => c.json({ status: "ok" }));
   app.route("/", api);
   serveReference(app);
   app.get("*", serveWebApp(webDir));

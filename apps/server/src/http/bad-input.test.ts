@@ -19,7 +19,14 @@ test.each([
 
 test("unknown paths and ids are not found, and nothing outside the web folder is served", async () => {
   const [ani] = (await formCrew(server, ["Ani"])).people;
-  for (const path of ["/nothing", "/..%2f..%2fpackage.json", "/%00", `/groups/${crypto.randomUUID()}/members`]) {
+  for (const path of [
+    "/nothing",
+    "/..%2f..%2fpackage.json",
+    "/%00",
+    "/%ff",
+    `/${"a".repeat(5_000)}`,
+    `/groups/${crypto.randomUUID()}/members`,
+  ]) {
     expect((await ani.call("GET", path)).code).toBe("not_found");
   }
   expect((await ani.call("GET", "/groups/not-an-id/members")).code).toBe("invalid");

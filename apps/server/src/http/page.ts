@@ -1,7 +1,7 @@
 import type { Language } from "@pushtalk/protocol";
 import { html, raw } from "hono/html";
 
-const STYLE = `
+export const PAGE_STYLE = `
   :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; }
   body { margin: 0; background: light-dark(#fff, #1a1d21); color: light-dark(#111827, #e5e7eb); }
   header { padding: 16px 24px; background: light-dark(#111827, #0d0f12); color: #fff; font-size: 18px; font-weight: 700; }
@@ -22,9 +22,7 @@ export function page(language: Language, title: string, content: ReturnType<type
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Push Talk</title>
-        <style>
-          ${raw(STYLE)}
-        </style>
+        ${raw(`<style>${PAGE_STYLE}</style>`)}
       </head>
       <body>
         <header>Push Talk</header>

@@ -2,6 +2,7 @@ import { mkdir, rename, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { createTransport } from "nodemailer";
 import type { Core } from "../context";
+import { isLoopback } from "../settings";
 
 export interface Mail {
   to: string;
@@ -12,16 +13,26 @@ export interface Mail {
 
 const SMTP_PATIENCE_MS = 20_000;
 
+/** Nodemailer reads its options from the address, where the operator's own take precedence. */
+function withSafeDefaults(smtpUrl: string) {
+  const url = new URL(smtpUrl);
+  const defaults = {
+    // Links are as good as passwords, so they leave this machine only encrypted.
+    requireTLS: !isLoopback(url.hostname),
+    connectionTimeout: SMTP_PATIENCE_MS,
+    greetingTimeout: SMTP_PATIENCE_MS,
+    socketTimeout: SMTP_PATIENCE_MS,
+  };
+  for (const [name, value] of Object.entries(defaults))
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
+  return url.href;
+}
+
 /** Sends through SMTP, or else writes `.eml` files and prints their links. */
 export function createMailTransport({ settings, clock, log }: Core): (mail: Mail) => Promise<unknown> {
   const defaults = { from: settings.mailFrom };
   if (settings.smtpUrl) {
-    const patience = {
-      connectionTimeout: SMTP_PATIENCE_MS,
-      greetingTimeout: SMTP_PATIENCE_MS,
-      socketTimeout: SMTP_PATIENCE_MS,
-    };
-    const smtp = createTransport({ url: settings.smtpUrl, ...patience }, defaults);
+    const smtp = createTransport(withSafeDefaults(settings.smtpUrl), defaults);
     return ({ to, subject, text }) => smtp.sendMail({ to, subject, text });
   }
 

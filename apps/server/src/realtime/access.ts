@@ -36,7 +36,7 @@ async function readAccess(db: Database, whichLogins: SQL) {
 export type AccessKeeper = ReturnType<typeof createAccessKeeper>;
 
 /** Keeps each socket's copy of its rights true to the database. */
-export function createAccessKeeper({ db, io, log }: Core) {
+export function createAccessKeeper({ db, io, log, peers }: Core) {
   const inTurn = createTurns<"refresh">();
   let round = 0;
 
@@ -65,8 +65,11 @@ export function createAccessKeeper({ db, io, log }: Core) {
 
   function refreshHere(change: AccessChange) {
     round++;
+    if ("everyone" in change) return refresh([...io.sockets.sockets.values()]);
     return refresh(localSockets(io, "userId" in change ? rooms.user(change.userId) : rooms.group(change.groupId)));
   }
+
+  peers.answer("accessChanged", refreshHere);
 
   return {
     async forToken(token: string) {
@@ -81,7 +84,11 @@ export function createAccessKeeper({ db, io, log }: Core) {
       if (socket.data.accessRound !== round) void refresh([socket]);
     },
 
-    /** Call after the commit. Once it settles, this node's sockets have their new rights. */
-    changed: refreshHere,
+    /** Call after the commit. Once it settles, the sockets on every node have their new rights. */
+    async changed(change: AccessChange) {
+      // Others first: that also lets events sent just before, which pass through Redis, reach this node's sockets.
+      await peers.ask("accessChanged", change);
+      await refreshHere(change);
+    },
   };
 }

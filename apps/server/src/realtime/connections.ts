@@ -6,8 +6,11 @@ import { locationEvents } from "../location/events";
 import { talkEvents } from "../talk/events";
 import { inBackground } from "../timers";
 import { answerEvents, type EventHandlers } from "./events";
-import { placeInRooms } from "./rooms";
+import { localSockets, placeInRooms, rooms } from "./rooms";
 import type { DeviceSocket, SocketState } from "./types";
+
+/** On each node. A device on a bad network leaves dead ones behind, until their heartbeat fails. */
+const SOCKETS_PER_USER = 30;
 
 const handlers: EventHandlers = {
   time: ({ clock }) => ({ serverNow: clock.now() }),
@@ -30,6 +33,11 @@ async function identify(context: Context, socket: DeviceSocket): Promise<SocketS
   const { token, groupId } = handshake.data;
   const access = await context.access.forToken(token);
   if (!access) throw notSignedIn();
+  if (localSockets(context.io, rooms.user(access.userId)).length >= SOCKETS_PER_USER) {
+    throw new Refusal("rate_limited", `At most ${SOCKETS_PER_USER} sockets may be open for one person.`, {
+      retryAfterSec: 10,
+    });
+  }
   if (groupId && !access.groups.has(groupId)) throw notFound("group");
   return { ...access, activeGroupId: groupId ?? null, watchesPresence: true, watchesMap: true };
 }

@@ -8,7 +8,7 @@ import {
   Refusal,
 } from "@pushtalk/protocol";
 import type { Context } from "../context";
-import { notFound, toRefusal } from "../errors";
+import { notFound, toRefusal, unavailable } from "../errors";
 import { pourInto, RATES } from "../rate-limit";
 import type { DeviceSocket } from "./types";
 
@@ -31,23 +31,29 @@ export function groupOf(socket: DeviceSocket, named?: GroupId) {
 /** Parses each event, runs its handler, and acknowledges it if the sender asked for that. */
 export function answerEvents(context: Context, socket: DeviceSocket, handlers: EventHandlers) {
   let emptyAt = 0;
+  let underWay = 0;
 
   async function run<Event extends ClientEvent>(event: Event, input: unknown) {
     const poured = pourInto(emptyAt, RATES.eventsPerSocket, context.clock.now());
     emptyAt = poured.emptyAt;
     if (poured.waitMs > 0) throw Refusal.rateLimited(poured.waitMs);
+    // While storage is slow, events would pile up even at the allowed rate.
+    if (underWay > RATES.eventsPerSocket.count) throw unavailable();
     if (!Object.hasOwn(handlers, event)) throw new Refusal("invalid", "No such event.");
     return handlers[event](context, socket, parseOrRefuse(CLIENT_EVENTS[event], input) as EventPayload<Event>);
   }
 
   socket.onAny((event: ClientEvent, ...args: unknown[]) => {
     const acknowledge = typeof args.at(-1) === "function" ? (args.pop() as (reply: object) => void) : undefined;
-    run(event, args[0]).then(
-      (reply) => acknowledge?.({ ok: true, ...reply }),
-      (error: unknown) => {
-        const { detail } = toRefusal(error, context.log);
-        acknowledge?.({ ok: false, error: detail });
-      },
-    );
+    underWay++;
+    run(event, args[0])
+      .finally(() => underWay--)
+      .then(
+        (reply) => acknowledge?.({ ok: true, ...reply }),
+        (error: unknown) => {
+          const { detail } = toRefusal(error, context.log);
+          acknowledge?.({ ok: false, error: detail });
+        },
+      );
   });
 }

@@ -97,6 +97,9 @@ export function createPresence(core: Core) {
   });
 
   return {
+    /** After the sockets have closed, so that other nodes do not count them until the share expires. */
+    withdraw: () => Promise.all([...occupied].map((groupId) => publish(groupId, false))),
+
     async onlineIn(groupId: GroupId): Promise<Set<UserId>> {
       return combine(await store.read<GroupPresence>(keyOf(groupId)), shareOfThisNode(groupId)).online;
     },

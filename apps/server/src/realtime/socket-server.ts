@@ -1,6 +1,6 @@
 import { HEARTBEAT } from "@pushtalk/protocol";
 import { Server as Engine } from "@socket.io/bun-engine";
-import { Server } from "socket.io";
+import { Server, type ServerOptions } from "socket.io";
 import type { Io } from "./types";
 
 export const SOCKET_PATH = "/socket.io/";
@@ -10,7 +10,7 @@ const LARGEST_BACKLOG_BYTES = 1024 * 1024;
 const HANDSHAKE_LIMIT_MS = 15_000;
 
 /** Socket.IO on Bun's own WebSockets. */
-export function createSocketServer() {
+export function createSocketServer(adapter?: ServerOptions["adapter"]) {
   const engine = new Engine({
     path: SOCKET_PATH,
     pingInterval: HEARTBEAT.intervalMs,
@@ -23,7 +23,7 @@ export function createSocketServer() {
       }
     },
   });
-  const io: Io = new Server({ serveClient: false, connectTimeout: HANDSHAKE_LIMIT_MS });
+  const io: Io = new Server({ adapter, serveClient: false, connectTimeout: HANDSHAKE_LIMIT_MS });
   io.bind(engine);
 
   const websocket = {

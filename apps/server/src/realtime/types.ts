@@ -25,11 +25,9 @@ export interface SocketState extends Access {
 }
 
 /** Whose access may have changed. */
-export type AccessChange = { userId: UserId } | { groupId: GroupId };
+export type AccessChange = { userId: UserId } | { groupId: GroupId } | { everyone: true };
 
-interface NodeEvents {
-  accessChanged(change: AccessChange): void;
-}
+type NodeEvents = Record<string, (question: unknown, reply: (answer: unknown) => void) => void>;
 
 type UnparsedEvents = Record<ClientEvent, (...args: unknown[]) => void>;
 

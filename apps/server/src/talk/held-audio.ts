@@ -15,8 +15,11 @@ interface HeldTalk {
 
 export type HeldAudio = ReturnType<typeof createHeldAudio>;
 
-/** Recent talks, in memory only, for those who missed them. When it is full the oldest go first. */
-export function createHeldAudio(core: Pick<Core, "clock" | "log">, capBytes = HELD_BYTES) {
+/**
+ * Recent talks, for those who missed them. When it is full the oldest go first.
+ * Each node holds what it relayed in its own memory: in Redis, a snapshot could put audio on disk.
+ */
+export function createHeldAudio(core: Pick<Core, "clock" | "log" | "peers">, capBytes = HELD_BYTES) {
   const talks = new Map<string, HeldTalk>();
   let totalBytes = 0;
 
@@ -30,6 +33,12 @@ export function createHeldAudio(core: Pick<Core, "clock" | "log">, capBytes = HE
 
   const hasExpired = (talk: HeldTalk) => talk.expiresAt <= core.clock.now();
   repeat(core, "sweep held audio", SWEEP_PAUSE_MS, async () => dropWhere(hasExpired));
+
+  function readHere({ groupId, sessionId }: { groupId: GroupId; sessionId: SessionId }) {
+    const talk = talks.get(`${groupId}:${sessionId}`);
+    return talk && !hasExpired(talk) ? talk.packets : [];
+  }
+  core.peers.answer("heldAudio", readHere);
 
   return {
     hold(groupId: GroupId, sessionId: SessionId, packet: AudioPacket) {
@@ -45,9 +54,11 @@ export function createHeldAudio(core: Pick<Core, "clock" | "log">, capBytes = HE
       if (totalBytes > capBytes) dropWhere(() => totalBytes > capBytes * 0.9);
     },
 
-    async read(groupId: GroupId, sessionId: SessionId): Promise<AudioPacket[]> {
-      const talk = talks.get(`${groupId}:${sessionId}`);
-      return talk && !hasExpired(talk) ? talk.packets : [];
+    /** A speaker who moved mid-talk has left parts on several nodes. */
+    async read(groupId: GroupId, sessionId: SessionId) {
+      const talk = { groupId, sessionId };
+      const parts = [readHere(talk), ...(await core.peers.ask("heldAudio", talk))];
+      return [...new Map(parts.flat().map((packet) => [packet.seq, packet])).values()].sort((a, b) => a.seq - b.seq);
     },
   };
 }

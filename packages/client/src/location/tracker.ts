@@ -16,7 +16,7 @@ export interface TrackerState {
 
 /** Reports the device's position to each group that the user shares with, at that group's interval. */
 export async function openTracker(core: Core, groups: Groups, profile: Profile) {
-  const { ports, clock, app } = core;
+  const { ports, clock, app, duty } = core;
   const queue = await openFixQueue(core);
   const store = createStore<TrackerState>(() => ({ permission: null, here: null }));
   const lastReported = new Map<GroupId, Place & { at: number }>();
@@ -32,7 +32,7 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
   async function report(position: Position) {
     // The platform's own time may come from GPS, while a wrong clock is corrected by the device's.
     const fix = newFixSchema.safeParse({ ...position, recordedAt: toIsoTime(clock.now()) }).data;
-    if (!fix || closed) return;
+    if (!fix || closed || !duty.isOn()) return;
     const here = { lat: fix.lat, lng: fix.lng };
     store.setState({ here });
     const due = receiving().filter(({ id, gpsIntervalSec }) => {
@@ -50,7 +50,7 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
   function wantedPlan(): TrackingPlan | undefined {
     const { permission } = store.getState();
     const allowed = permission === "always" || (permission === "foreground" && app.getState().visible);
-    if (closed || !allowed || receiving().length === 0) return undefined;
+    if (closed || !duty.isOn() || !allowed || receiving().length === 0) return undefined;
     return {
       intervalMs: reportIntervalMs(Math.min(...receiving().map((group) => group.gpsIntervalSec)), isSavingBattery()),
       accuracy: isSavingBattery() ? "balanced" : "high",
@@ -83,8 +83,8 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
 
   const checkPermission = () => learnPermission(ports.locator.permission());
 
-  groups.store.subscribe(() => store.getState().permission && replan());
-  profile.store.subscribe(() => store.getState().permission && replan());
+  for (const input of [groups.store, profile.store, duty.store])
+    input.subscribe(() => store.getState().permission && replan());
   // The user may have been to the system's settings.
   const stopWatchingApp = app.subscribe(({ visible }) => (visible ? void checkPermission() : replan()));
   void checkPermission();

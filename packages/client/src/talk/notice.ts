@@ -7,6 +7,7 @@ export type TalkNotice =
   | { type: "busy" }
   | { type: "channel_free" }
   | { type: "offline" }
+  | { type: "off_duty" }
   | { type: "microphone_ready" }
   | { type: "microphone_denied" }
   | { type: "microphone_failed" }
@@ -39,6 +40,7 @@ export function noticeOf(
 export function cueOf(notice: TalkNotice): Cue | undefined {
   switch (notice.type) {
     case "busy":
+    case "off_duty":
     case "refused":
     case "microphone_failed":
       return "busy";

@@ -143,7 +143,16 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     output.afterQueued((played) => played && (reception.playedMs += durationMs));
   }
 
-  connection.on("talk.state", ({ session, ended }) => follow(session, ended));
+  connection.on("talk.state", ({ session, ended }) => {
+    // With several nodes, the end of one talk can arrive just behind the start of the next.
+    const isOvertaken = !session && ended && current && ended.sessionId !== current.talk.id;
+    if (!isOvertaken) follow(session, ended);
+  });
+  core.duty.store.subscribe(({ onDuty }) => {
+    if (onDuty) return;
+    hush();
+    follow(null);
+  });
   connection.on("ptt.frame", hear);
   connection.store.subscribe(({ status }) => {
     if (status === "online") return;

@@ -10,7 +10,7 @@ const WAITING_MS = 65_000;
 
 /** What the talk controls do: who may begin, and what several fingers and keys at once mean. */
 export function createTalkButton(
-  { connection, clock, app }: Core,
+  { connection, clock, app, duty }: Core,
   groups: Groups,
   transmitter: Transmitter,
   receiver: Receiver,
@@ -29,6 +29,7 @@ export function createTalkButton(
   function begin(kind: TalkKind, handsFree: boolean) {
     const group = groups.active();
     if (!group) return;
+    if (!duty.isOn()) return transmitter.tell({ type: "off_duty" });
     transmitter.end();
     if (!connection.isOnline()) {
       connection.check();
@@ -72,6 +73,7 @@ export function createTalkButton(
       transmitter.dismissNotice();
     tellIfFree();
   });
+  duty.store.subscribe(({ onDuty }) => (onDuty ? transmitter.dismissNotice() : stop()));
   groups.store.subscribe(({ activeId }, before) => {
     if (activeId === before.activeId) return;
     stop();

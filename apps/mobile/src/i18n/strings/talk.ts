@@ -30,9 +30,11 @@ export const talk = defineStrings({
     tapToTalkHint: "One tap starts and the next ends. For gloves and screen readers.",
     stop: "Stop",
     cutOff: "Cut off",
+    notCutOff: "Not cut off. {{reason}}",
 
     busy: "Channel busy",
     channel_free: "The channel is free. Go ahead.",
+    off_duty: "You're off duty. Go on duty to talk and listen.",
     notOnline: "You're offline, so nothing was sent.",
     microphone_ready: "The microphone is ready. Press again to talk.",
     microphone_denied: "Push Talk needs the microphone to send your voice. Allow it in the settings, then press again.",
@@ -107,9 +109,11 @@ export const talk = defineStrings({
     tapToTalkHint: "Ketuk sekali untuk mulai, sekali lagi untuk selesai. Cocok untuk sarung tangan dan pembaca layar.",
     stop: "Berhenti",
     cutOff: "Hentikan",
+    notCutOff: "Gagal memutus. {{reason}}",
 
     busy: "Saluran sibuk",
     channel_free: "Saluran sudah kosong. Silakan bicara.",
+    off_duty: "Anda sedang tidak bertugas. Mulai bertugas untuk bicara dan mendengar.",
     notOnline: "Anda sedang offline, jadi tidak ada yang terkirim.",
     microphone_ready: "Mikrofon siap. Tekan lagi untuk bicara.",
     microphone_denied: "Push Talk perlu mikrofon untuk mengirim suara Anda. Izinkan di pengaturan, lalu tekan lagi.",

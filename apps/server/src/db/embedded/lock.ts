@@ -2,6 +2,8 @@ import { Database as SqliteFile, SQLiteError } from "bun:sqlite";
 import { mkdirSync } from "node:fs";
 import { join, resolve } from "node:path";
 
+export class DataDirInUse extends Error {}
+
 /**
  * Two servers on one folder would lose rows. SQLite is here only for its file lock, which the
  * system releases when the process dies. Returns the function that unlocks.
@@ -14,7 +16,7 @@ export function lockDataDir(dataDir: string): () => void {
   } catch (error) {
     file.close();
     if (!(error instanceof SQLiteError && error.code === "SQLITE_BUSY")) throw error;
-    throw new Error(`Another Push Talk server is using ${resolve(dataDir)}. Stop it, or set another DATA_DIR.`);
+    throw new DataDirInUse(`Another Push Talk server is using ${resolve(dataDir)}. Stop it, or set another DATA_DIR.`);
   }
   return () => file.close();
 }

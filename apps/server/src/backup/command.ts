@@ -1,0 +1,37 @@
+import { existsSync } from "node:fs";
+import { dirname, join, resolve } from "node:path";
+import { type DatabaseLocation, openDatabase } from "../db/database";
+import { DataDirInUse } from "../db/embedded/lock";
+import { readDatabaseLocation } from "../settings";
+import { askServerForBackup } from "./door";
+import { restoreBackup } from "./restore";
+import { writeBackup } from "./write";
+
+async function backUp(location: DatabaseLocation, path: string) {
+  if (existsSync(path)) throw new Error(`${path} exists already.`);
+  if (!existsSync(dirname(path))) throw new Error(`There is no folder ${dirname(path)}.`);
+  if (location.kind === "embedded" && !existsSync(join(location.dataDir, "db"))) {
+    throw new Error(`There is no Push Talk data in ${location.dataDir}. Check DATA_DIR and DATABASE_URL.`);
+  }
+  try {
+    // Without migrating: a backup is what one takes before an upgrade.
+    const { db, close } = await openDatabase(location, null);
+    await writeBackup(db, path).finally(close);
+  } catch (error) {
+    if (!(error instanceof DataDirInUse && location.kind === "embedded")) throw error;
+    await askServerForBackup(location.dataDir, path);
+  }
+}
+
+const [action, file] = process.argv.slice(2);
+try {
+  if (!file) throw new Error(`Name a file: npm run ${action} -- push-talk.backup`);
+  // npm runs a script in the project's root, wherever the user stands.
+  const path = resolve(process.env.INIT_CWD ?? "", file);
+  if (action === "restore" && !existsSync(path)) throw new Error(`There is no file ${path}.`);
+  await (action === "restore" ? restoreBackup : backUp)(readDatabaseLocation(process.env), path);
+  console.log(action === "restore" ? `Restored from ${path}` : `Backed up to ${path}`);
+} catch (error) {
+  console.error(error instanceof Error ? error.message.slice(0, 300) : error);
+  process.exit(1);
+}

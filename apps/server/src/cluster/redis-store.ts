@@ -1,0 +1,49 @@
+import { createTurns } from "@pushtalk/protocol";
+import { unavailable } from "../errors";
+import type { LiveStore } from "../realtime/live-store";
+import { answeredWithin } from "../timers";
+import type { Redis } from "./redis";
+
+const PREFIX = "pushtalk:";
+const PATIENCE_MS = 1_000;
+const REMEMBERED_KEYS = 50_000;
+
+/** Writes only if the value is still the expected one, and gives the value that it found. Empty means none. */
+const SWAP = `
+  local found = redis.call("GET", KEYS[1]) or ""
+  if found == ARGV[1] then
+    if ARGV[2] == "" then redis.call("DEL", KEYS[1]) else redis.call("SET", KEYS[1], ARGV[2], "PX", ARGV[3]) end
+  end
+  return found`;
+
+const parse = <State>(text: string | null) => (text ? (JSON.parse(text) as State) : undefined);
+
+/** The rules run here, not in Redis: a change is worked out on the last value seen, and again if that was stale. */
+export function createRedisStore(redis: Redis): LiveStore {
+  const inTurn = createTurns<string>();
+  const lastSeen = new Map<string, string>();
+
+  const ask = <Reply>(command: Promise<Reply>) =>
+    answeredWithin(PATIENCE_MS, command).catch(() => Promise.reject(unavailable()));
+
+  return {
+    read: async (key) => parse(await ask(redis.get(PREFIX + key))),
+
+    update: (key, lifeMs, change) =>
+      inTurn(key, async () => {
+        if (lastSeen.size > REMEMBERED_KEYS) lastSeen.clear();
+        for (let expected = lastSeen.get(key) ?? ""; ;) {
+          const outcome = change(parse(expected));
+          const next = JSON.stringify(outcome.state) ?? "";
+          const found = (await ask(
+            redis.eval(SWAP, { keys: [PREFIX + key], arguments: [expected, next, String(lifeMs)] }),
+          )) as string;
+          if (found === expected) {
+            lastSeen.set(key, next);
+            return outcome;
+          }
+          expected = found;
+        }
+      }),
+  };
+}
