@@ -35,6 +35,7 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(options: FormOp
   return {
     control: form.control,
     focus: form.setFocus,
+    typed: form.getValues,
     submit: () => {
       if (!action.busy) void form.handleSubmit((values) => action.run(values))();
     },

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { SignedInContext, useSession, useUser } from "@/client";
+import { ForgotPasswordScreen } from "@/features/accounts/ForgotPasswordScreen";
 import { LoginScreen } from "@/features/accounts/LoginScreen";
 import { RegisterScreen } from "@/features/accounts/RegisterScreen";
 import { VerifyEmailScreen } from "@/features/accounts/VerifyEmailScreen";
@@ -10,12 +11,15 @@ import { SearchScreen } from "@/features/chat/search/SearchScreen";
 import { ConnectionBar } from "@/features/connection/ConnectionBar";
 import { CreateGroupScreen } from "@/features/groups/CreateGroupScreen";
 import { JoinGroupScreen } from "@/features/groups/JoinGroupScreen";
+import { LostGroupsBar } from "@/features/groups/LostGroupsBar";
 import { GroupSettingsScreen } from "@/features/groups/settings/GroupSettingsScreen";
+import { useLostGroups } from "@/features/groups/useLostGroups";
 import { KeepAwakeOnAir } from "@/features/talk/KeepAwakeOnAir";
 import { TalkAlerts } from "@/features/talk/TalkAlerts";
 import { chooseLanguage } from "@/i18n/language";
 import { Loading, UnderHeader, useColors, useScheme } from "@/ui";
 import type { StackRoutes } from "./routes";
+import { SidebarFrame } from "./SidebarFrame";
 import { StackScene } from "./StackScene";
 import { Tabs } from "./Tabs";
 
@@ -45,6 +49,7 @@ export function Navigation() {
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Login" component={LoginScreen} />
           <Stack.Screen name="Register" component={RegisterScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         </Stack.Navigator>
       )}
     </NavigationContainer>
@@ -53,6 +58,7 @@ export function Navigation() {
 
 function SignedInScreens() {
   const { emailVerified, language } = useUser();
+  const lostGroups = useLostGroups();
   useEffect(() => chooseLanguage(language), [language]);
   return (
     <UnderHeader
@@ -60,11 +66,16 @@ function SignedInScreens() {
         <>
           <ConnectionBar />
           <TalkAlerts />
+          <LostGroupsBar {...lostGroups} />
         </>
       }
     >
       <KeepAwakeOnAir />
-      <Stack.Navigator screenOptions={screenOptions} initialRouteName={emailVerified ? "Tabs" : "VerifyEmail"}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        initialRouteName={emailVerified ? "Tabs" : "VerifyEmail"}
+        layout={({ children }) => <SidebarFrame>{children}</SidebarFrame>}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
         <Stack.Group screenLayout={({ children }) => <StackScene>{children}</StackScene>}>

@@ -15,8 +15,10 @@ import { useNotificationTaps } from "@/features/notifications/useNotificationTap
 import { TalkDock } from "@/features/talk/TalkDock";
 import { TalkScreen } from "@/features/talk/TalkScreen";
 import { badgeText, Icon, typography, useColors } from "@/ui";
+import { Desk } from "./Desk";
 import type { TabRoutes } from "./routes";
 import { TabScene } from "./TabScene";
+import { useWide } from "./useWide";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -28,6 +30,7 @@ export function Tabs() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   useNotificationTaps();
+  const wide = useWide();
   const groups = useGroups();
   const activeId = useActiveGroup()?.id;
   const unreadHere = groups.find(({ id }) => id === activeId)?.unreadCount ?? 0;
@@ -43,6 +46,8 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      // The navigator stays at any width, so that a way to a tab works in both layouts.
+      layout={({ state, children }) => (wide ? <Desk tab={state.routes[state.index]?.name} /> : <>{children}</>)}
       tabBar={(props) => (
         <>
           {props.state.routes[props.state.index]?.name !== "Talk" && <TalkDock />}

@@ -12,6 +12,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Login: undefined;
   Register: undefined;
+  ForgotPassword: { email: string };
   VerifyEmail: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CreateGroup: undefined;

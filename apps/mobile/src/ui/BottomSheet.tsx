@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -30,7 +30,8 @@ export function BottomSheet({ visible, ...sheet }: BottomSheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // In a browser, a modal ignores Escape and lets the focus out until its animation has ended.
+      animationType={Platform.select({ web: "none", default: "fade" })}
       aria-label={sheet.title}
       onRequestClose={sheet.onClose}
     >

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomSheet, type BottomSheetProps } from "./BottomSheet";
 import { Button } from "./Button";
@@ -11,6 +12,8 @@ interface ConfirmSheetProps extends Omit<BottomSheetProps, "children"> {
   destructive?: boolean;
   busy?: boolean;
   error?: string;
+  /** Stands between the message and the buttons. */
+  children?: ReactNode;
 }
 
 /** Asks before an action. Use it in place of `Alert.alert`, which does nothing in a browser. */
@@ -21,12 +24,14 @@ export function ConfirmSheet({
   destructive,
   busy,
   error,
+  children,
   ...sheet
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
   return (
     <BottomSheet {...sheet}>
       <Text color="secondary">{message}</Text>
+      {children}
       {!!error && <Notice tone="error" message={error} />}
       <Button label={confirmLabel} variant={destructive ? "danger" : "filled"} busy={busy} onPress={onConfirm} />
       <Button label={t("common.cancel")} variant="outline" onPress={sheet.onClose} />

@@ -5,23 +5,28 @@ import { Text } from "./Text";
 import { themedStyles } from "./theme";
 import { radius, space } from "./tokens";
 
-interface EmptyStateProps {
-  icon: Glyph;
+type EmptyStateProps = ({ icon: Glyph } | { picture: ReactNode }) & {
   title: string;
   message: string;
   /** The buttons that say what to do next. */
   children?: ReactNode;
-}
+};
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ title, message, children, ...art }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
       <View style={styles.column}>
-        <View style={styles.halo}>
-          <View style={styles.disc}>
-            <Icon glyph={icon} color="link" size={36} />
-          </View>
+        <View aria-hidden style={styles.art}>
+          {"picture" in art ? (
+            art.picture
+          ) : (
+            <View style={styles.halo}>
+              <View style={styles.disc}>
+                <Icon glyph={art.icon} color="link" size={36} />
+              </View>
+            </View>
+          )}
         </View>
         <Text role="heading" aria-level={2} variant="title" centered>
           {title}
@@ -38,14 +43,8 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 const useStyles = themedStyles((colors) => ({
   page: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: space.xxl },
   column: { width: "100%", maxWidth: 340, gap: space.sm },
-  halo: {
-    alignSelf: "center",
-    marginBottom: space.md,
-    padding: space.md,
-    borderRadius: radius.round,
-    borderWidth: 2,
-    borderColor: colors.selected,
-  },
+  art: { alignItems: "center", marginBottom: space.md },
+  halo: { padding: space.md, borderRadius: radius.round, borderWidth: 2, borderColor: colors.selected },
   disc: { padding: space.xxl, borderRadius: radius.round, backgroundColor: colors.selected },
   actions: { marginTop: space.lg, gap: space.md },
 }));

@@ -19,7 +19,7 @@ export function LoginScreen() {
   const navigation = useNavigation();
   const client = useClient();
   const session = useSession();
-  const { control, focus, submit, busy, error } = useSchemaForm({
+  const { control, focus, typed, submit, busy, error } = useSchemaForm({
     schema,
     defaults: { server: knownServerAddress(), email: "", password: "" },
     onSubmit: ({ server, ...credentials }) => client.logIn(server, credentials),
@@ -58,6 +58,11 @@ export function LoginScreen() {
       {!!error && <Notice tone="error" message={error} />}
       <Button label={t("accounts.logIn")} busy={busy} onPress={submit} />
       <View style={styles.newcomer}>
+        <Button
+          label={t("accounts.forgotPassword")}
+          variant="link"
+          onPress={() => navigation.navigate("ForgotPassword", { email: typed("email") })}
+        />
         <Text variant="detail" color="muted" centered>
           {t("accounts.newHere")}
         </Text>
@@ -68,7 +73,7 @@ export function LoginScreen() {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: "center", gap: space.xs, paddingVertical: space.md },
-  logo: { width: 72, height: 72, marginBottom: space.sm },
-  newcomer: { gap: space.sm, marginTop: space.sm },
+  brand: { alignItems: "center", gap: space.xs },
+  logo: { width: 56, height: 56, marginBottom: space.sm },
+  newcomer: { gap: space.sm, marginTop: -space.md },
 });

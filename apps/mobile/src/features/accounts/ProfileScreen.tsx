@@ -2,40 +2,42 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LogOut from "lucide-react-native/icons/log-out";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSignedIn, useUser } from "@/client";
-import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
-import { useAction } from "@/forms/useAction";
+import { useAccount, useUser } from "@/client";
 import {
   Avatar,
   Choice,
   chooseTheme,
-  ConfirmSheet,
   Icon,
   ListRow,
   Screen,
+  SectionTitle,
   size,
   space,
+  SwitchRow,
   Text,
   themeChoices,
   themedStyles,
   useThemeChoice,
 } from "@/ui";
+import { DeleteAccountSheet } from "./DeleteAccountSheet";
 import { languageOptions } from "./languageOptions";
+import { LogOutSheet } from "./LogOutSheet";
 import { NameSheet } from "./NameSheet";
+import { NotificationSwitches } from "./NotificationSwitches";
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const session = useSignedIn();
+  const { profile } = useAccount();
   const user = useUser();
   const { choice: theme } = useThemeChoice();
-  const [sheet, setSheet] = useState<"name" | "logOut">();
-  const logOut = useAction(() => session.logOut());
+  const [sheet, setSheet] = useState<"name" | "logOut" | "delete">();
   const closeSheet = () => setSheet(undefined);
   const chevron = <Icon glyph={ChevronRight} color="faint" />;
 
@@ -51,7 +53,6 @@ export function ProfileScreen() {
             </Text>
           </View>
         </View>
-        <NotificationPrompt />
         {!user.emailVerified && (
           <ListRow
             title={t("accounts.verifyTitle")}
@@ -72,7 +73,7 @@ export function ProfileScreen() {
             label={t("accounts.language")}
             options={languageOptions}
             value={user.language}
-            onChange={(language) => session.account.profile.change({ language })}
+            onChange={(language) => profile.change({ language })}
           />
           <Choice
             label={t("accounts.theme")}
@@ -81,11 +82,20 @@ export function ProfileScreen() {
             onChange={chooseTheme}
           />
         </View>
+        <SwitchRow
+          label={t("accounts.batterySaver")}
+          hint={t("accounts.batterySaverHint")}
+          value={user.batterySaver}
+          onChange={(batterySaver) => profile.change({ batterySaver })}
+        />
+        <NotificationSwitches />
+        <SectionTitle>{t("accounts.account")}</SectionTitle>
+        <ListRow title={t("accounts.logOut")} leading={<Icon glyph={LogOut} />} onPress={() => setSheet("logOut")} />
         <ListRow
-          title={t("accounts.logOut")}
+          title={t("accounts.delete")}
           titleColor="errorText"
-          leading={<Icon glyph={LogOut} color="errorText" />}
-          onPress={() => setSheet("logOut")}
+          leading={<Icon glyph={Trash} color="errorText" />}
+          onPress={() => setSheet("delete")}
         />
       </ScrollView>
       <NameSheet
@@ -94,23 +104,14 @@ export function ProfileScreen() {
         displayName={user.displayName}
         onClose={closeSheet}
       />
-      <ConfirmSheet
-        visible={sheet === "logOut"}
-        title={t("accounts.logOutQuestion")}
-        message={t("accounts.logOutWarning")}
-        confirmLabel={t("accounts.logOut")}
-        destructive
-        busy={logOut.busy}
-        error={logOut.error}
-        onConfirm={logOut.run}
-        onClose={closeSheet}
-      />
+      {sheet === "logOut" && <LogOutSheet onClose={closeSheet} />}
+      {sheet === "delete" && <DeleteAccountSheet onClose={closeSheet} />}
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  column: { width: "100%", maxWidth: size.column, alignSelf: "center" },
+  column: { width: "100%", maxWidth: size.column, alignSelf: "center", paddingBottom: space.xxl },
   section: {
     gap: space.lg,
     paddingHorizontal: space.lg,

@@ -1,5 +1,5 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
-import { ana, serverUrl } from "@/testing/fixtures";
+import { act, screen, userEvent, within } from "@testing-library/react-native";
+import { ana, nightShift, serverUrl } from "@/testing/fixtures";
 import { fill, openApp, openTab, press, refusal } from "@/testing/openApp";
 import { palettes } from "@/ui";
 
@@ -95,4 +95,52 @@ test("logging out asks first, and leads to Login", async () => {
   await press("Log out");
   await userEvent.press(within(screen.getByLabelText("Log out?")).getByRole("button", { name: "Log out" }));
   expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+});
+
+test("Forgot Password takes over the typed email, and confirms without saying whether it has an account", async () => {
+  const { requests, replies } = await openApp();
+  await fill("Server address", "talk.test");
+  await fill("Email", " Ana@Example.com");
+  await press("Forgot password?");
+  await press("Send reset link");
+  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
+  replies["POST /auth/password/forgot"] = {};
+  await press("Send reset link");
+  expect(await screen.findByText(/^If ana@example.com has an account/)).toBeOnTheScreen();
+  expect(requests.at(-1).body).toEqual({ email: ana.email });
+});
+
+test("battery saver and a group's notifications switch at once, with no network", async () => {
+  const { account } = await openApp({ user: ana, groups: [nightShift] });
+  await openTab("Profile");
+  await userEvent.press(screen.getByText("Battery saver"));
+  expect(account.profile.store.getState().user.batterySaver).toBe(true);
+  await userEvent.press(screen.getByText("Messages · Announcements"));
+  await userEvent.press(screen.getByText("Messages"));
+  expect(account.groups.find(nightShift.id)).toMatchObject({ notifyChat: false, notifyAnnouncements: true });
+});
+
+test("logging out warns of unsent messages only when there are some", async () => {
+  const { account } = await openApp({ user: ana, groups: [nightShift] });
+  await openTab("Profile");
+  await press("Log out");
+  expect(screen.queryByText(/will be lost/)).toBeNull();
+  await act(() => account.chat.outbox.send(nightShift.id, { body: "On my way", kind: "text" }));
+  expect(screen.getByText("1 message hasn't been sent, and will be lost.")).toBeOnTheScreen();
+});
+
+test.each([
+  [refusal("forbidden"), /That password is wrong/],
+  [refusal("last_admin"), /You're the only admin of a group/],
+  [{}, /Forgot password/],
+])("deleting the account follows the reply %j", async (reply, words) => {
+  const { requests } = await openApp({ user: ana, replies: { "DELETE /me": reply } });
+  await openTab("Profile");
+  await press("Delete account");
+  await fill("Password", "secret123");
+  await userEvent.press(
+    within(screen.getByLabelText("Delete your account?")).getByRole("button", { name: "Delete account" }),
+  );
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(requests).toContainEqual({ url: `${serverUrl}/me`, body: { password: "secret123" } });
 });

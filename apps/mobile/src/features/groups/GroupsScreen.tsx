@@ -7,9 +7,9 @@ import { useStore } from "zustand";
 import { useAccount, useActiveGroup, useGroups } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
 import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
-import { Button, Screen, space } from "@/ui";
+import { Button, EmptyState, Screen, space } from "@/ui";
+import { CrewPicture } from "./CrewPicture";
 import { GroupRow } from "./GroupRow";
-import { NoGroups } from "./NoGroups";
 import { useOpenGroup } from "./useOpenGroup";
 
 export function GroupsScreen() {
@@ -22,6 +22,7 @@ export function GroupsScreen() {
 }
 
 function GroupList() {
+  const { t } = useTranslation();
   const groups = useGroups();
   const { loaded } = useStore(useAccount().groups.store);
   const active = useActiveGroup();
@@ -30,9 +31,17 @@ function GroupList() {
   if (!loaded) return <NotLoaded />;
   if (groups.length === 0) {
     return (
-      <NoGroups>
+      <EmptyState
+        picture={
+          <View testID="crew-picture">
+            <CrewPicture />
+          </View>
+        }
+        title={t("groups.emptyTitle")}
+        message={t("groups.emptyMessage")}
+      >
         <WaysIn />
-      </NoGroups>
+      </EmptyState>
     );
   }
   return (

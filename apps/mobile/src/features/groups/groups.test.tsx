@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { ana, budi, memberOf, messageFrom, nightShift } from "@/testing/fixtures";
 import { fill, openApp, openTab, press, refusal } from "@/testing/openApp";
@@ -13,8 +13,9 @@ test("a group's row has its role, online count, last message and unread count, a
   expect(screen.getByText("Budi Santoso: At the gate")).toBeOnTheScreen();
   expect(screen.getByLabelText("1 unread")).toBeOnTheScreen();
   await userEvent.press(screen.getByText("Night Shift"));
+  await press("2 members");
   expect(await screen.findByText("Ana Wijaya (you)")).toBeOnTheScreen();
-  expect(screen.getByText("Offline")).toBeOnTheScreen();
+  expect(screen.getByText(/Offline/)).toBeOnTheScreen();
 });
 
 test("creating a group sends the chosen settings and shows the code", async () => {
@@ -69,4 +70,23 @@ test("the offline bar follows the connection", async () => {
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
   await act(() => account.connection.store.setState({ status: "online" }));
   expect(screen.queryByText(/You're offline/)).toBeNull();
+});
+
+test("someone whose group is taken away is told so, until they close the note", async () => {
+  const { account } = await openApp({ user: ana, groups: [nightShift], replies: { "GET /groups": { groups: [] } } });
+  await act(() => account.groups.refresh());
+  expect(screen.getByText(/You're no longer in Night Shift/)).toBeOnTheScreen();
+  await press("Close");
+  expect(screen.queryByText(/no longer in/)).toBeNull();
+});
+
+test("deleting a group oneself brings no such note", async () => {
+  await openApp({ user: ana, groups: [nightShift], members, replies: { [`DELETE /groups/${nightShift.id}`]: {} } });
+  await press("Settings of Night Shift");
+  await press("Delete group");
+  await userEvent.press(
+    within(screen.getByLabelText("Delete Night Shift?")).getByRole("button", { name: "Delete group" }),
+  );
+  expect(await screen.findByText("No groups yet")).toBeOnTheScreen();
+  expect(screen.queryByText(/no longer in/)).toBeNull();
 });

@@ -4,17 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount, useConnectionStatus } from "@/client";
 import { useAction } from "@/forms/useAction";
-import { Button, size, space, Text } from "@/ui";
+import { Button, Notice, size, space, Text } from "@/ui";
 import { LevelMeter } from "./LevelMeter";
-import { useOnAir } from "./useOnAir";
+import { type OnAir, useOnAir } from "./useOnAir";
 
 /** Who is talking, and how loud. */
 export function ChannelStatus({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const { receiver, cutOff } = useAccount().talk;
+  const { receiver } = useAccount().talk;
   const muted = useStore(receiver.store, (state) => state.muted);
   const online = useConnectionStatus() === "online";
-  const cutting = useAction(cutOff);
   const onAir = useOnAir();
 
   if (!onAir) {
@@ -26,22 +25,31 @@ export function ChannelStatus({ group }: { group: Group }) {
       </View>
     );
   }
+  return <Speaker key={onAir.side === "other" ? onAir.talk.id : "own"} group={group} onAir={onAir} />;
+}
+
+function Speaker({ group, onAir }: { group: Group; onAir: OnAir }) {
+  const { t } = useTranslation();
+  const cutting = useAction(useAccount().talk.cutOff);
   const color = onAir.side === "own" || onAir.talk.emergency ? "errorText" : "successText";
   return (
-    <View style={styles.line}>
-      <LevelMeter side={onAir.side} color={color} />
-      <Text aria-live="polite" variant="heading" color={color} numberOfLines={2} style={styles.words}>
-        {onAir.words}
-      </Text>
-      {onAir.side === "other" && onAir.holdsFloor && group.role === "admin" && (
-        <Button
-          variant="link"
-          label={t("talk.cutOff")}
-          busy={cutting.busy}
-          onPress={() => cutting.run(onAir.talk.id)}
-        />
-      )}
-    </View>
+    <>
+      {!!cutting.error && <Notice tone="error" message={t("talk.notCutOff", { reason: cutting.error })} />}
+      <View style={styles.line}>
+        <LevelMeter side={onAir.side} color={color} />
+        <Text aria-live="polite" variant="heading" color={color} numberOfLines={2} style={styles.words}>
+          {onAir.words}
+        </Text>
+        {onAir.side === "other" && onAir.holdsFloor && group.role === "admin" && (
+          <Button
+            variant="link"
+            label={t("talk.cutOff")}
+            busy={cutting.busy}
+            onPress={() => cutting.run(onAir.talk.id)}
+          />
+        )}
+      </View>
+    </>
   );
 }
 

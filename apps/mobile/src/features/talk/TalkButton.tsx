@@ -5,7 +5,7 @@ import Siren from "lucide-react-native/icons/siren";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount, useConnectionStatus } from "@/client";
 import { type ColorName, type Glyph, Icon, radius, space, Text, useColors } from "@/ui";
@@ -13,8 +13,10 @@ import { CountdownRing, TalkClock } from "./Countdown";
 import { HoldArea } from "./HoldArea";
 import { useOnAir } from "./useOnAir";
 
-const diameter = 200;
-const ringDiameter = diameter + 20;
+const sizes = {
+  full: { ring: 220, disc: 200, padding: space.xl, icon: 60, iconByClock: 44, words: "title" },
+  compact: { ring: 148, disc: 132, padding: space.md, icon: 36, iconByClock: 20, words: "status" },
+} as const;
 
 interface Look {
   fill: ColorName;
@@ -49,21 +51,22 @@ function useLook(): Look {
   return { fill: "primary", glyph: Mic, words: t(tapToTalk ? "talk.tap" : "talk.hold") };
 }
 
-export function TalkButton() {
+export function TalkButton({ compact }: { compact?: boolean }) {
   const { t } = useTranslation();
   const colors = useColors();
   const transmission = useStore(useAccount().talk.transmitter.store);
   const { fill, glyph, words } = useLook();
+  const size = sizes[compact ? "compact" : "full"];
   const talking = transmission.phase === "talking" ? transmission : undefined;
 
   return (
     <HoldArea label={`${t("talk.button")}: ${words}`} disabled={fill === "unusable"}>
-      <View style={[styles.ring, { backgroundColor: colors.sunken }]}>
-        {talking && talking.kind !== "broadcast" && <CountdownRing startedAt={talking.startedAt} size={ringDiameter} />}
-        <View style={[styles.disc, { backgroundColor: colors[fill] }]}>
-          <Icon glyph={glyph} color="onFill" size={talking ? 44 : 60} />
+      <View style={[circle(size.ring), { backgroundColor: colors.sunken }]}>
+        {talking && talking.kind !== "broadcast" && <CountdownRing startedAt={talking.startedAt} size={size.ring} />}
+        <View style={[circle(size.disc), { gap: space.xs, padding: size.padding, backgroundColor: colors[fill] }]}>
+          <Icon glyph={glyph} color="onFill" size={talking ? size.iconByClock : size.icon} />
           {talking && <TalkClock startedAt={talking.startedAt} countsUp={talking.kind === "broadcast"} />}
-          <Text variant="title" color="onFill" centered maxFontSizeMultiplier={1.3}>
+          <Text variant={size.words} color="onFill" centered maxFontSizeMultiplier={1.3}>
             {words}
           </Text>
         </View>
@@ -74,8 +77,3 @@ export function TalkButton() {
 
 const circle = (size: number) =>
   ({ width: size, height: size, borderRadius: radius.round, alignItems: "center", justifyContent: "center" }) as const;
-
-const styles = StyleSheet.create({
-  ring: circle(ringDiameter),
-  disc: { ...circle(diameter), gap: space.xs, padding: space.xl },
-});

@@ -98,3 +98,12 @@ test("a notice that was seen on Talk stays there", async () => {
   await openTab("Chat");
   expect(screen.queryByText(/An admin cut you off/)).toBeNull();
 });
+
+test("a failed Cut off says why, and the words go with that talk", async () => {
+  const show = await openOn("Talk");
+  await show({ live: budisTalk });
+  await press("Cut off");
+  expect(await screen.findByText(/^Not cut off\. Can't reach the server/)).toBeOnTheScreen();
+  await show({ live: { ...budisTalk, id: nightShift.id } });
+  expect(screen.queryByText(/Not cut off/)).toBeNull();
+});

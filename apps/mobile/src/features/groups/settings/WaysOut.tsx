@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "@/client";
 import { Icon, ListRow, space } from "@/ui";
+import { leaveKnowingly } from "../useLostGroups";
 import { ConfirmAction } from "./ConfirmAction";
 
 const glyphs = { leave: LogOut, delete: Trash };
@@ -31,7 +32,7 @@ export function WaysOut({ group }: { group: Group }) {
         <ConfirmAction
           question={asked}
           name={group.name}
-          action={() => groups[asked](group.id)}
+          action={() => leaveKnowingly(group.id, () => groups[asked](group.id))}
           onClose={() => setAsked(undefined)}
         />
       )}

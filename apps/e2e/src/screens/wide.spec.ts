@@ -1,0 +1,84 @@
+import { button, field, holdTalkButton, openTab, shown, talkButton } from "@pushtalk/testing/app-page";
+import { audioOf } from "@pushtalk/testing/audio-tap";
+import { expect, test } from "../support/fixtures";
+import { expectOffAir, expectOnAir } from "../support/talking";
+
+const desktop = { viewport: { width: 1280, height: 720 }, isMobile: false, hasTouch: false, tapped: true };
+const resize = (page, width) => page.setViewportSize({ width, height: 720 });
+const sidebarRow = (page, name) => page.getByRole("navigation").getByRole("button", { name });
+
+test("a dispatcher has groups, map, chat and the talk button at once", async ({ open, crew }) => {
+  const { people } = await crew(["Ayu", "Budi"]);
+  const page = await open(people[0], desktop);
+  for (const width of [1280, 900]) {
+    await resize(page, width);
+    for (const part of [
+      sidebarRow(page, "Night Shift"),
+      page.locator(".leaflet-container"),
+      shown(page, "Recent"),
+      field(page, "Message"),
+      talkButton(page),
+      button(page, "Start live broadcast"),
+    ])
+      await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+  await expect(page.getByRole("tab")).toHaveCount(0);
+});
+
+test("the space bar talks, unless the dispatcher is typing", async ({ open, crew }) => {
+  const { group, people } = await crew(["Ayu"]);
+  const page = await open(people[0], desktop);
+  await expectOffAir(page);
+  await page.keyboard.down("Space");
+  await expectOnAir(page);
+  await page.keyboard.up("Space");
+  await expectOffAir(page);
+
+  await field(page, "Message").pressSequentially("a b", { delay: 400 });
+  await expect(field(page, "Message")).toHaveValue("a b");
+  expect((await people[0].must("GET", `/groups/${group.id}/talks`)).talks).toHaveLength(1);
+});
+
+test("the sidebar and the header lead to every other screen, and back", async ({ open, crew }) => {
+  const { people } = await crew(["Ayu"]);
+  const page = await open(people[0], desktop);
+  await sidebarRow(page, "Create group").click();
+  await field(page, "Group name").fill("Day Shift");
+  await button(page, "Create group").last().click();
+  await button(page, "Open group").click();
+  await button(page, "Settings of Day Shift").click();
+  await expect(button(page, "Regenerate code")).toBeVisible();
+
+  await sidebarRow(page, "Profile").click();
+  await expect(button(page, "Log out")).toBeVisible();
+  await sidebarRow(page, "Night Shift").click();
+  await expect(button(page, "Settings of Night Shift")).toBeVisible();
+  await button(page, "Search messages").click();
+  await button(page, "Back").click();
+  await expectOffAir(page);
+});
+
+test("crossing 900 px keeps what was typed, and closes the microphone", async ({ open, crew }) => {
+  const { people } = await crew(["Ayu"]);
+  const page = await open(people[0], desktop);
+  await field(page, "Message").fill("Half a thought");
+  const release = await holdTalkButton(page);
+  await resize(page, 899);
+  await expect.poll(audioOf(page).isMicrophoneOpen).toBe(false);
+  await release();
+  await openTab(page, "Chat");
+  await expect(field(page, "Message")).toHaveValue("Half a thought");
+
+  await resize(page, 900);
+  await expectOffAir(page);
+  await expect(field(page, "Message")).toHaveValue("Half a thought");
+  await page.keyboard.down("Space");
+  await expectOnAir(page);
+  await page.keyboard.up("Space");
+
+  await sidebarRow(page, "Join with code").click();
+  await field(page, "Group code").fill("K7M");
+  await resize(page, 899);
+  await expect(page.getByRole("navigation")).toHaveCount(0);
+  await expect(field(page, "Group code")).toHaveValue("K7M");
+});

@@ -1,0 +1,43 @@
+import type { Group } from "@pushtalk/protocol";
+import { StyleSheet, View } from "react-native";
+import { space, themedStyles } from "@/ui";
+import { BroadcastButton } from "./BroadcastButton";
+import { ChannelStatus } from "./ChannelStatus";
+import { EmergencyButton } from "./EmergencyButton";
+import { MuteButton } from "./MuteButton";
+import { TalkButton } from "./TalkButton";
+import { TalkNotices } from "./TalkNotices";
+
+/** The talk controls, low enough to sit under the chat on a wide screen. */
+export function TalkStrip({ group }: { group: Group }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      <TalkNotices />
+      <ChannelStatus group={group} />
+      <View style={styles.row}>
+        <TalkButton compact />
+        <View style={styles.others}>
+          <View style={styles.round}>
+            <MuteButton />
+            {group.allowEmergency && <EmergencyButton />}
+          </View>
+          {group.role === "admin" && <BroadcastButton />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: {
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  others: { flex: 1, gap: space.sm },
+  round: { flexDirection: "row", justifyContent: "space-evenly" },
+}));

@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useActiveGroup, useGroups, useUser } from "@/client";
+import { useOpenGroup } from "@/features/groups/useOpenGroup";
+import { Avatar, Badge, Icon, opacity, radius, size, space, Text, themedStyles } from "@/ui";
+
+/** Beside every screen when the window is wide: the user's groups, the ways into another, and Profile. */
+export function Sidebar() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const user = useUser();
+  const groups = useGroups();
+  const activeId = useActiveGroup()?.id;
+  const openGroup = useOpenGroup();
+
+  return (
+    <SafeAreaView role="navigation" edges={["top", "bottom", "left"]} style={styles.sidebar}>
+      <View style={styles.brand}>
+        <Text variant="title" color="onFill">
+          {t("common.appName")}
+        </Text>
+      </View>
+      <ScrollView contentContainerStyle={styles.rows}>
+        {groups.map(({ id, name, role, onlineCount, unreadCount }) => (
+          <Row
+            key={id}
+            title={name}
+            detail={`${t(`groups.role_${role}`)} · ${t("groups.online", { count: onlineCount })}`}
+            leading={<Avatar name={name} seed={id} />}
+            trailing={<Badge count={unreadCount} label={t("groups.unread", { count: unreadCount })} />}
+            current={id === activeId}
+            onPress={() => openGroup(id)}
+          />
+        ))}
+        <Row
+          title={t("groups.create")}
+          leading={<Icon glyph={Plus} color="onHeaderMuted" />}
+          onPress={() => navigation.navigate("CreateGroup", undefined, { pop: true })}
+        />
+        <Row
+          title={t("groups.joinWithCode")}
+          leading={<Icon glyph={KeyRound} color="onHeaderMuted" />}
+          onPress={() => navigation.navigate("JoinGroup", undefined, { pop: true })}
+        />
+      </ScrollView>
+      <View style={[styles.rows, styles.footer]}>
+        <Row
+          title={user.displayName}
+          detail={t("tabs.Profile")}
+          leading={<Avatar name={user.displayName} seed={user.id} />}
+          onPress={() => navigation.navigate("Tabs", { screen: "Profile" }, { pop: true })}
+        />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  leading: ReactNode;
+  trailing?: ReactNode;
+  current?: boolean;
+  onPress: () => void;
+}
+
+function Row({ title, detail, leading, trailing, current, onPress }: RowProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-current={current}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, current && styles.current, pressed && styles.pressed]}
+    >
+      <View style={styles.leading}>{leading}</View>
+      <View style={styles.lines}>
+        <Text variant="label" color="onFill" numberOfLines={1}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="small" color="onHeaderMuted" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sidebar: {
+    width: size.sidebar,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.headerField,
+    backgroundColor: colors.header,
+  },
+  brand: { minHeight: 56, justifyContent: "center", paddingHorizontal: space.lg },
+  rows: { gap: 2, padding: space.sm },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.headerField },
+  row: {
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.field,
+  },
+  current: { backgroundColor: colors.headerField },
+  pressed: { opacity: opacity.pressed },
+  leading: { width: size.avatar, alignItems: "center" },
+  lines: { flex: 1 },
+}));
