@@ -1,6 +1,7 @@
 import { button, field, openTab, shown } from "@pushtalk/testing/app-page";
 import { startProxy } from "@pushtalk/testing/proxy";
 import { chooseFromMenu, expectMessages, numbered, post, row, write } from "../support/chatting";
+import { touch } from "../support/finger";
 import { expect, test } from "../support/fixtures";
 
 test("two people chat, and the history is there after the server restarts", async ({ crew, open, server }) => {
@@ -149,4 +150,24 @@ test("with no way to the server, a cold start shows the history, the draft and w
   await expect(field(budi, "Message")).toHaveValue("Half a thou");
   offline = false;
   await expect(row(budi, "Still here")).toContainText("Sent");
+});
+
+test("a message's menu opens by a finger's long press, and from the keyboard", async ({ crew, open }) => {
+  const { group, people } = await crew(["Ayu", "Budi"]);
+  await post(people[0], group, ["Need the key"]);
+  const budi = await open(people[1], { tab: "Chat" });
+
+  await row(budi, "Need the key").waitFor();
+  const finger = await touch(row(budi, "Need the key"));
+  await expect(button(budi, "Reply")).toBeVisible();
+  await finger.lift();
+  await button(budi, "Reply").tap();
+  await expect(field(budi, "Message")).toBeFocused();
+  await budi.keyboard.press("Escape");
+  await expect(shown(budi, "Replying to Ayu")).toHaveCount(0);
+
+  await budi.keyboard.press("Shift+Tab");
+  await expect(button(budi, "Message actions")).toHaveCSS("opacity", "1");
+  await budi.keyboard.press("Enter");
+  await expect(button(budi, "Copy text")).toBeVisible();
 });
