@@ -1,3 +1,4 @@
+import { Refusal } from "@pushtalk/protocol";
 import { act, screen } from "@testing-library/react-native";
 import { ana, budi, nightShift } from "@/testing/fixtures";
 import { openApp, openTab, press } from "@/testing/openApp";
@@ -21,6 +22,7 @@ async function openOn(tab, group = nightShift) {
       transmitter.store.setState(own, true);
       unheard.setState({ sessionId: unheardId });
     });
+  account.talk.cutOff = () => Promise.reject(new Refusal("unavailable", "The link is down."));
   await show({});
   await openTab(tab);
   return show;
