@@ -27,7 +27,7 @@ setInterval(() => process.ppid !== parent && stop("SIGTERM"), 200).unref();
 /** Returns if the program succeeds, and otherwise exits as it did. Its own process group lets us stop all of it. */
 async function run(program, args, env) {
   const child = spawn(program, args, { cwd: root, env, stdio: ["ignore", "inherit", "inherit"], detached: true });
-  stopChild = () => process.kill(-child.pid, "SIGTERM");
+  stopChild = () => process.kill(-Number(child.pid), "SIGTERM");
   const code = await new Promise((resolve, reject) => child.on("exit", resolve).on("error", reject));
   stopChild = () => {};
   if (stoppedBy) process.exit(128 + constants.signals[stoppedBy]);

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
-import { join, relative } from "node:path";
-import { parseEnv } from "node:util";
+import { dirname, join, relative } from "node:path";
+import { parseEnv, promisify } from "node:util";
+import { brotliCompress, constants, gzipSync } from "node:zlib";
 import { appDir, configurationHash, exportApp, type Settings } from "./expo";
 import { type Finished, repoRoot } from "./processes";
 
@@ -14,8 +15,23 @@ export async function buildWebApp(settings: Settings = {}): Promise<Finished> {
 
   console.log("Building the browser app…");
   const finished = await exportApp(["web"], "dist", settings);
-  if (finished.exitCode === 0) writeFileSync(stamp, hash);
+  if (finished.exitCode !== 0) return finished;
+  await precompress();
+  writeFileSync(stamp, hash);
   return finished;
+}
+
+/** Once here, so that the server spends nothing on it between voice packets. */
+async function precompress() {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  const files = [...new Bun.Glob("**/*.{js,css}").scanSync({ cwd: dirname(stamp), absolute: true })];
+  await Promise.all(
+    files.map(async (path) => {
+      const content = readFileSync(path);
+      writeFileSync(`${path}.gz`, gzipSync(content));
+      writeFileSync(`${path}.br`, await promisify(brotliCompress)(content, { params }));
+    }),
+  );
 }
 
 /** The settings as the server will see them. Tests and benchmarks never read these files. */

@@ -3,6 +3,7 @@ import { App } from "@/App";
 import { useLanguage } from "@/i18n/language";
 import { watchNetwork } from "@/platform/network";
 import { connectNotifier } from "@/platform/notifier";
+import { prepareOfflineStart } from "@/platform/offlineStart";
 import { ports } from "@/platform/ports";
 import { useTypedServer } from "@/platform/serverAddress";
 import { useThemeChoice } from "@/ui";
@@ -10,6 +11,7 @@ import { useThemeChoice } from "@/ui";
 // Outside React, so that the socket and the audio outlive any screen.
 const client = createClient(ports);
 connectNotifier(client);
+prepareOfflineStart();
 watchNetwork(() => client.networkChanged());
 
 // The first screen waits for the device's own choices, so that it opens with them.

@@ -126,17 +126,22 @@ test("text stays text, fits the screen, and only web links can be tapped", async
   expect(Math.max(...overflow)).toBeLessThanOrEqual(0);
 });
 
-test("with no way to the server, a cold start shows the history, the draft and what waits", async ({ crew, open }) => {
+test("with no way to the server, a cold start shows the history, the draft and what waits", async ({
+  crew,
+  open,
+  server,
+}) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
   await post(people[0], group, numbered(30));
-  const budi = await open(people[1], { tab: "Chat" });
+  const link = await startProxy(server.url);
+  const budi = await open(people[1], { tab: "Chat", origin: link.url });
   await expect(row(budi, "Report 30.")).toBeInViewport();
-  await expect.poll(() => budi.evaluate(() => JSON.stringify(localStorage))).toContain("Report 30.");
+  await expect.poll(() => budi.evaluate(() => JSON.stringify(localStorage))).toContain("Report 29.");
 
-  // The app's own files still load, as they are on the device for a phone.
-  let offline = true;
-  await budi.routeWebSocket(/./, (socket) => (offline ? socket.close() : void socket.connectToServer()));
-  await budi.route(/\/(groups|me)\b/, (route) => (offline ? route.abort() : route.continue()));
+  const keptFiles = () => budi.evaluate(async () => (await (await caches.open("app")).keys()).map(({ url }) => url));
+  await expect.poll(keptFiles).toEqual(expect.arrayContaining([`${link.url}/`, expect.stringMatching(/\.js$/)]));
+
+  link.cut();
   const restart = () => budi.reload().then(() => openTab(budi, "Chat"));
   await restart();
   await write(budi, "Still here");
@@ -148,8 +153,9 @@ test("with no way to the server, a cold start shows the history, the draft and w
   await expect(row(budi, "Report 30.")).toBeInViewport();
   await expect(row(budi, "Still here")).toContainText("Sending…");
   await expect(field(budi, "Message")).toHaveValue("Half a thou");
-  offline = false;
+  link.restore();
   await expect(row(budi, "Still here")).toContainText("Sent");
+  link.close();
 });
 
 test("a message's menu opens by a finger's long press, and from the keyboard", async ({ crew, open }) => {

@@ -9,7 +9,6 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { type MessageKey, paramOf } from "../chat/chat";
 import type { History } from "../chat/history";
-import { isUnread } from "../chat/timeline";
 import { bodyOf, isWorthRetrying } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
@@ -85,10 +84,7 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
     for (const announcement of inbox.waiting) waiting.fire(announcement);
   });
 
-  history.onChanged((groupId, messages) => {
-    const readSeq = groups.find(groupId)?.readSeq ?? Infinity;
-    take(messages.filter((message) => message.kind === "announcement" && isUnread(message, readSeq, userId)));
-  });
+  history.onChanged((_groupId, _changes, unread) => take(unread.filter(({ kind }) => kind === "announcement")));
   connection.on("reminder", (announcement) => {
     take([announcement.message]);
     waiting.fire(announcement);

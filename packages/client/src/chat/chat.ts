@@ -43,6 +43,6 @@ export async function openChat(core: Core, groups: Groups, members: Members) {
     search: (groupId: GroupId, query: string, before?: number) =>
       fetchPage(core, groupId, { q: query.slice(0, CHAT_LIMITS.searchLength), before }),
 
-    close: history.save,
+    close: history.close,
   };
 }

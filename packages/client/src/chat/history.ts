@@ -13,7 +13,7 @@ import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import { createSignal } from "../signal";
 import { createGroupSync, type GroupSync } from "./group-sync";
-import { EMPTY_TIMELINE, keepNewest, type Timeline, withNames } from "./timeline";
+import { EMPTY_TIMELINE, isUnread, keepNewest, type Timeline, withNames } from "./timeline";
 
 const savedSchema = z.object({
   groupId: groupIdSchema,
@@ -41,7 +41,7 @@ export async function openHistory(core: Core, groups: Groups) {
   const store = createStore<Partial<Record<GroupId, Timeline>>>(() =>
     Object.fromEntries(saved.map(({ groupId, timeline }) => [groupId, timeline])),
   );
-  const changed = createSignal<[GroupId, readonly Message[]]>();
+  const changed = createSignal<[groupId: GroupId, changes: readonly Message[], unread: readonly Message[]]>();
   const discarded = createSignal<[GroupId]>();
   const syncs = new Map<GroupId, GroupSync>();
   const unsaved = new Set<GroupId>();
@@ -65,11 +65,14 @@ export async function openHistory(core: Core, groups: Groups) {
   }
 
   function set(groupId: GroupId, timeline: Timeline, changes: readonly Message[]) {
-    if (!groups.find(groupId)) return;
+    const group = groups.find(groupId);
+    if (!group) return;
+    // Before the store changes, since a chat on screen marks them as read at once.
+    const unread = changes.filter((message) => isUnread(message, group.readSeq, core.userId));
     store.setState({ [groupId]: groupId === browsed ? timeline : keepNewest(timeline, IDLE_MESSAGES) });
     unsaved.add(groupId);
     if (!saving.pending) saving.set(SAVE_PAUSE_MS, save);
-    if (changes.length > 0) changed.fire(groupId, changes);
+    if (changes.length > 0) changed.fire(groupId, changes, unread);
   }
 
   function syncOf(groupId: GroupId) {
@@ -88,6 +91,8 @@ export async function openHistory(core: Core, groups: Groups) {
     else void groups.refresh();
   }
 
+  // A hidden app may be ended without another word.
+  const stopWatchingApp = core.app.subscribe(save);
   connection.on("msg", receive);
   groups.onFetched((fetched) => {
     for (const group of fetched) void syncOf(group.id).compare(group.rev);
@@ -105,7 +110,11 @@ export async function openHistory(core: Core, groups: Groups) {
     store,
     timelineOf,
     receive,
-    save,
+    close() {
+      stopWatchingApp();
+      save();
+    },
+
     onChanged: changed.listen,
     onDiscarded: discarded.listen,
     rewindTo: (groupId: GroupId, rev: number) => syncOf(groupId).rewindTo(rev),

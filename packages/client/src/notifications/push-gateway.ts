@@ -2,7 +2,6 @@ import type { Message } from "@pushtalk/protocol";
 import { z } from "zod";
 import type { AnnouncementInbox } from "../announcements/inbox";
 import type { History } from "../chat/history";
-import { isUnread } from "../chat/timeline";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import type { Alert } from "../ports";
@@ -66,13 +65,12 @@ export async function openSocketGateway(
     if (first || reminded) raise(first ? "announcement" : "reminder", message.id, message, message);
   }
 
-  history.onChanged((groupId, messages) => {
+  history.onChanged((groupId, _changes, unread) => {
     const group = groups.find(groupId);
     if (!group) return;
     const isWatched = app.getState().visible && history.isOnScreen(groupId);
     let lastChat: Message | undefined;
-    for (const message of messages) {
-      if (!isUnread(message, group.readSeq, userId)) continue;
+    for (const message of unread) {
       if (message.kind === "announcement") announce(message);
       else if (!message.mentions.includes(userId)) lastChat = message.seq > (lastChat?.seq ?? 0) ? message : lastChat;
       else if (isNew(message.id) && !isWatched) raise("mention", message.id, message, message);

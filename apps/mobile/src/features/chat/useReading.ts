@@ -17,9 +17,10 @@ export function useReading(groupId: GroupId, atLatest: boolean) {
   const [newAfterSeq, setNewAfterSeq] = useState<number>();
 
   useEffect(() => {
+    if (!focused) return;
     chat.history.setOnScreen(groupId);
     return () => chat.history.setOnScreen(undefined);
-  }, [chat, groupId]);
+  }, [chat, groupId, focused]);
 
   useEffect(() => {
     if (focused) return () => setNewAfterSeq(undefined);
@@ -36,8 +37,7 @@ export function useReading(groupId: GroupId, atLatest: boolean) {
         setNewAfterSeq(readSeq);
         placed = true;
       }
-      // A moment later, since the client asks only for the acknowledgement of what it finds unread.
-      if (watching) queueMicrotask(() => chat.markRead(groupId));
+      if (watching) chat.markRead(groupId);
     }
     if (!focused) return;
     follow();

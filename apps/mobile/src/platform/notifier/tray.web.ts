@@ -19,7 +19,6 @@ export const tray: Tray = {
 
   async present({ id, channel, title, body, needsAck, target }) {
     if (!isSupported || Notification.permission !== "granted") return;
-    if (!(await navigator.serviceWorker.getRegistration())) await navigator.serviceWorker.register("/tap-worker.js");
     const options = {
       tag: id,
       body,
