@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { size } from "./tokens";
 
-/** Fills a screen, and shrinks so that its last child sits on top of the keyboard. */
+/** Fills a screen up to a readable width, and shrinks so that its last child sits on top of the keyboard. */
 export function KeyboardDock({ children }: { children: ReactNode }) {
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.dock}>
@@ -12,5 +13,5 @@ export function KeyboardDock({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  dock: { flex: 1 },
+  dock: { flex: 1, width: "100%", maxWidth: size.wideColumn, alignSelf: "center" },
 });

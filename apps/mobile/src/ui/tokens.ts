@@ -76,7 +76,15 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const radius = { field: 8, avatar: 8, button: 10, sheet: 16, capsule: 24, round: 999 } as const;
 
-export const size = { touch: 44, icon: 20, avatar: 36, column: 480, sidebar: 260, wideScreen: 900 } as const;
+export const size = {
+  touch: 44,
+  icon: 20,
+  avatar: 36,
+  column: 480,
+  wideColumn: 720,
+  sidebar: 260,
+  wideScreen: 900,
+} as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
