@@ -19,7 +19,7 @@ import { usePins } from "./usePins";
 export function GroupMap({ group }: { group: Group }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { location, members, userId } = useAccount();
+  const { location, groups, members, userId } = useAccount();
   const onScreen = useIsFocused();
   const memberCount = useStore(members.store, (byGroup) => byGroup[group.id]?.length);
   const [focus, setFocus] = useState<Focus>();
@@ -30,7 +30,9 @@ export function GroupMap({ group }: { group: Group }) {
   const fixOf = (id: UserId) => location.positions.store.getState()[group.id]?.find((fix) => fix.userId === id);
 
   const centerOnMe = () => {
-    const place = location.tracker.store.getState().here ?? fixOf(userId);
+    // The tracker's place is an old one once it has stopped.
+    const tracking = groups.store.getState().list.some((each) => each.sharingLocation);
+    const place = tracking && (location.tracker.store.getState().here ?? fixOf(userId));
     if (place) setFocus({ userId, lat: place.lat, lng: place.lng });
     else showToast(t("location.ownPositionUnknown"));
   };

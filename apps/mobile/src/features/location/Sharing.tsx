@@ -36,7 +36,7 @@ export function SharingRow({ group }: { group: Group }) {
     <SwitchRow
       label={t("location.share")}
       hint={hint()}
-      value={group.sharingLocation}
+      value={group.sharingLocation && !denied}
       disabled={denied}
       onChange={share}
     />

@@ -9,9 +9,13 @@ div.leaflet-container {
   border-width: 1px 0 0 1px;
 }
 
-/* Each marker is its own layer, so that moving one repaints no other. */
-.leaflet-marker-icon {
+/* With these a drag repaints nothing, and a change in one marker lays out no other. */
+.leaflet-map-pane {
   will-change: transform;
+}
+
+.leaflet-marker-icon {
+  contain: strict;
 }
 
 div.leaflet-container .leaflet-bar a,
