@@ -14,12 +14,14 @@ test("acceptance check 3: a new group shows its code and its admin, and the code
   await button(ayu, "Create group").click();
   const code = await shown(ayu, /^[A-Z0-9]{6}$/).innerText();
   await button(ayu, "Open group").click();
+  await button(ayu, "1 member").click();
   await expect(roleOf(ayu, "Ayu (you)")).toContainText("Admin");
 
   const budi = await open(await registerPerson(server, "Budi"));
   await button(budi, "Join with code").click();
   await field(budi, "Group code").fill(` ${code.toLowerCase()} `);
   await button(budi, "Join group").click();
+  await button(budi, "2 members").click();
   await expect(roleOf(budi, "Budi (you)")).toContainText("Member");
   await expect(shown(budi, code)).toHaveCount(0);
   await expect(roleOf(ayu, "Budi")).toContainText("Member");
