@@ -1,5 +1,5 @@
 import { Interrupted, runAttached } from "./processes";
-import { chromium, provide } from "./programs";
+import { chromium, postgres, type Program, provide, redis } from "./programs";
 import { runTests } from "./test/runner";
 import { buildWebApp, settingsFromEnvFiles } from "./web-build";
 
@@ -19,12 +19,15 @@ const build =
     return exitCode;
   };
 
-const needChromium: Step = async () => {
-  const found = await provide(chromium);
-  if ("path" in found) process.env.CHROMIUM_PATH = found.path;
-  else console.error(`Chromium is missing. To install it: ${found.enableWith}`);
-  return "path" in found ? 0 : 1;
-};
+/** Its path is left in the `variable`, if one is named. */
+const need =
+  (program: Program, variable?: string): Step =>
+  async () => {
+    const found = await provide(program);
+    if ("enableWith" in found) console.error(`${program.debianPackage} is missing. To install it: ${found.enableWith}`);
+    else if (variable) process.env[variable] = found.path;
+    return "path" in found ? 0 : 1;
+  };
 
 /** Each command is its steps, run until one fails. The root package.json names them. */
 const commands: Record<string, Step[]> = {
@@ -33,8 +36,10 @@ const commands: Record<string, Step[]> = {
   backup: [(args) => script("apps/server/src/backup/command.ts")(["backup", ...args])],
   restore: [(args) => script("apps/server/src/backup/command.ts")(["restore", ...args])],
   demo: [build(settingsFromEnvFiles), script("apps/demo/src/main.ts")],
+  release: [build(settingsFromEnvFiles), script("scripts/release.ts")],
   test: [runTests],
-  bench: [needChromium, build(), script("apps/bench/src/main.ts")],
+  bench: [need(chromium, "CHROMIUM_PATH"), build(), script("apps/bench/src/main.ts")],
+  soak: [need(postgres), need(redis), script("apps/soak/src/main.ts")],
   "check-native": [script("scripts/check-native.ts")],
 };
 

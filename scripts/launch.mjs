@@ -49,7 +49,10 @@ async function installIfStale() {
 }
 
 await installIfStale();
-await run(join(binaries, "bun"), ["--no-orphans", "--no-env-file", "scripts/commands.ts", ...process.argv.slice(2)], {
+const args = process.argv.slice(2);
+// A release has nothing to build or test, so its package.json names each script itself.
+const script = args[0]?.endsWith(".ts") ? [] : ["--no-env-file", "scripts/commands.ts"];
+await run(join(binaries, "bun"), ["--no-orphans", ...script, ...args], {
   ...process.env,
   PATH: binaries + delimiter + process.env.PATH,
 });
