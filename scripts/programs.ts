@@ -1,4 +1,5 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { postgresPlaces } from "@pushtalk/testing/services";
 import { run } from "./processes";
 
 export interface Program {
@@ -22,10 +23,12 @@ export const chromium: Program = {
 
 export const postgres: Program = {
   names: ["postgres"],
-  places: () => [...new Bun.Glob("/usr/lib/postgresql*/*/bin/postgres").scanSync()].sort().reverse(),
+  places: postgresPlaces,
   debianPackage: "postgresql",
   debianService: "postgresql",
 };
+
+export const redis: Program = { names: ["redis-server"], debianPackage: "redis-server", debianService: "redis-server" };
 
 /** Finds the program, installing it if need be, or says how the user can. */
 export async function provide(program: Program): Promise<{ path: string } | { enableWith: string }> {

@@ -33,8 +33,13 @@ export async function runTests(names: string[]): Promise<number> {
 }
 
 async function prepare(suite: Suite): Promise<Job> {
-  const program = suite.needs ? await provide(suite.needs) : { path: "" };
-  return { suite, run: async () => ("path" in program ? suite.run(program.path) : skippedOutcome(program.enableWith)) };
+  const paths: string[] = [];
+  for (const program of suite.needs ?? []) {
+    const found = await provide(program);
+    if ("enableWith" in found) return { suite, run: async () => skippedOutcome(found.enableWith) };
+    paths.push(found.path);
+  }
+  return { suite, run: () => suite.run(...paths) };
 }
 
 async function runJobs(jobs: Job[], lanes: number): Promise<Outcome[]> {

@@ -1,21 +1,21 @@
 import { existsSync, readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
+import { startServices } from "@pushtalk/testing/services";
 import { appDir, exportApp } from "../expo";
 import { type Finished, repoRoot, run } from "../processes";
-import { chromium, postgres, type Program } from "../programs";
+import { chromium, postgres, type Program, redis } from "../programs";
 import { buildWebApp } from "../web-build";
 import { checkOutcome, combine, type Counts, type Outcome, skippedOutcome, testOutcome } from "./outcome";
-import { withPostgresCluster } from "./postgres-cluster";
 import { readClosingLine, readJest, readJunit, readPlaywright } from "./reports";
 import { withScratchDir } from "./scratch";
 
 export interface Suite {
   name: string;
-  /** `run` is given this program's path. */
-  needs?: Program;
+  /** `run` is given these programs' paths. */
+  needs?: Program[];
   /** Runs after the others, with the machine to itself. */
   alone?: boolean;
-  run: (programPath: string) => Promise<Outcome>;
+  run: (...programPaths: string[]) => Promise<Outcome>;
 }
 
 const skippedExitCode = 77;
@@ -25,13 +25,13 @@ export const suites: Suite[] = [
   { name: "unit", run: unitTests },
   { name: "bundles", run: phoneBundles },
   { name: "app", run: appTests },
-  { name: "postgres", needs: postgres, run: serverTestsOnPostgres },
+  { name: "services", needs: [postgres, redis], run: serverTestsOnServices },
   { name: "native", run: nativeCheck },
   { name: "types", run: typeCheck },
   { name: "lint", run: async () => checkOutcome(await run(["oxlint", "--type-aware", "--deny-warnings"])) },
   { name: "format", run: async () => checkOutcome(await run(["oxfmt", "--check"])) },
   // It measures audio, which stutters on a busy machine.
-  { name: "browser", needs: chromium, alone: true, run: browserTests },
+  { name: "browser", needs: [chromium], alone: true, run: browserTests },
 ];
 
 const matching = (...patterns: string[]) =>
@@ -52,12 +52,12 @@ function reported(read: (report: string) => Counts | undefined, tool: (file: str
   });
 }
 
-function bunTests(dir: string, flags: string[] = [], databaseUrl?: string) {
+function bunTests(dir: string, flags: string[] = [], env: Record<string, string> = {}) {
   const command = ["bun", "test", "--timeout=60000", "--only-failures", "--reporter=junit", ...flags];
   return reported(readJunit, (file) =>
     run([...command, `--reporter-outfile=${file}`], {
       cwd: join(repoRoot, dir),
-      env: { TEST_DATABASE_URL: databaseUrl, DATABASE_URL: undefined },
+      env: { TEST_DATABASE_URL: undefined, TEST_REDIS_URL: undefined, DATABASE_URL: undefined, ...env },
     }),
   );
 }
@@ -67,14 +67,14 @@ function unitTests() {
   const dirs = [...workspaces.map((workspace) => `${workspace}/src`), "scripts"];
   return inTurn(
     dirs.filter((dir) => matching(`${dir}/**/*.test.ts`).length > 0),
-    (dir) => bunTests(dir),
+    (dir) => bunTests(dir, ["--path-ignore-patterns=**/cluster/**"]),
   );
 }
 
-function serverTestsOnPostgres(postgresPath: string) {
-  return withPostgresCluster(postgresPath, (url) =>
-    bunTests("apps/server/src", ["--path-ignore-patterns=**/db/embedded/**"], url),
-  );
+async function serverTestsOnServices() {
+  await using services = await startServices();
+  const env = { TEST_DATABASE_URL: services.postgres.url, TEST_REDIS_URL: services.redis.url };
+  return await bunTests("apps/server/src", ["--path-ignore-patterns=**/db/embedded/**"], env);
 }
 
 function appTests() {

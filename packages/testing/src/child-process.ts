@@ -7,19 +7,23 @@ import pidusage from "pidusage";
 export async function startListening(script: string, settings: Record<string, string | undefined> = {}) {
   const child = spawn("bun", ["--no-env-file", script], {
     env: { PATH: process.env.PATH, ...settings },
-    stdio: ["ignore", "pipe", "inherit"],
+    stdio: ["ignore", "pipe", "pipe"],
   });
+  let complaint = "";
+  const noteComplaint = (chunk: Buffer) => void (complaint += chunk.toString());
+  child.stderr.on("data", noteComplaint);
   const killNow = () => child.kill("SIGKILL");
   process.on("exit", killNow);
-  const exited = once(child, "exit").finally(() => process.off("exit", killNow));
+  const exited = once(child, "close").finally(() => process.off("exit", killNow));
 
   const port = await new Promise<number>((resolve, reject) => {
     createInterface(child.stdout).on("line", (line) => {
       const address = /running at (\S+)/.exec(line)?.[1];
       if (address) resolve(Number(new URL(address).port));
     });
-    exited.then(() => reject(new Error(`${script} ended before it listened`)), reject);
+    exited.then(() => reject(new Error(`${script} ended before it listened:\n${complaint}`)), reject);
   });
+  child.stderr.off("data", noteComplaint).pipe(process.stderr, { end: false });
 
   return {
     port,
@@ -30,11 +34,13 @@ export async function startListening(script: string, settings: Record<string, st
       await exited;
     },
 
-    /** CPU time of all its threads since it started, and its resident memory. */
-    async usage() {
-      const { ctime, memory } = await pidusage(Number(child.pid));
-      pidusage.clear();
-      return { cpuMs: ctime, memoryBytes: memory };
-    },
+    usage: () => usageOf(Number(child.pid)),
   };
+}
+
+/** CPU time of all its threads since it started, and its resident memory. */
+export async function usageOf(pid: number) {
+  const { ctime, memory } = await pidusage(pid);
+  pidusage.clear();
+  return { cpuMs: ctime, memoryBytes: memory };
 }

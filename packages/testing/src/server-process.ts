@@ -7,6 +7,8 @@ const SERVER_SCRIPT = join(import.meta.dirname, "../../../apps/server/src/main.t
 
 interface ServerProcessOptions {
   env?: Record<string, string | undefined>;
+  /** A new one by default. `stop` removes it. */
+  dataDir?: string;
   /** Fills the data folder before the first start. It may give further settings. */
   prepare?: (dataDir: string) => Promise<Record<string, string> | void>;
 }
@@ -14,8 +16,8 @@ interface ServerProcessOptions {
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** The real server as its own process, on loopback, with a throwaway data folder. */
-export async function startServerProcess({ env, prepare }: ServerProcessOptions = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
+export async function startServerProcess({ env, prepare, dataDir: given }: ServerProcessOptions = {}) {
+  const dataDir = given ?? (await mkdtemp(join(tmpdir(), "push-talk-")));
   const prepared = await prepare?.(dataDir);
   const start = (port: number) =>
     startListening(SERVER_SCRIPT, {
@@ -31,6 +33,8 @@ export async function startServerProcess({ env, prepare }: ServerProcessOptions 
     url: running.url,
     dataDir,
     usage: () => running.usage(),
+    /** Stops it cleanly. The data folder stays, for `restart`. */
+    end: () => running.end(),
     /** As a crash would. The data folder stays, for `restart`. */
     kill: () => running.end("SIGKILL"),
 

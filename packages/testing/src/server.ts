@@ -2,7 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { readSettings, startServer } from "@pushtalk/server";
-import { SQL } from "bun";
+import { RedisClient, SQL } from "bun";
 import { createTestClock } from "./clock";
 
 /** A new database on the PostgreSQL that the test run has started, if it has. */
@@ -14,6 +14,16 @@ export async function newPostgresDatabase() {
   await admin.unsafe(`create database ${name}`);
   await admin.close();
   return Object.assign(new URL(adminUrl), { pathname: name }).href;
+}
+
+/** A new database on the test run's Redis, if it has one. Servers cannot share one, since each has its own clock. */
+export async function newRedisDatabase() {
+  const adminUrl = process.env.TEST_REDIS_URL;
+  if (!adminUrl) return undefined;
+  const admin = new RedisClient(adminUrl);
+  const number = await admin.incr("databases in use");
+  admin.close();
+  return `${adminUrl}/${number}`;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -28,7 +38,8 @@ export async function startTestServer({ durable, env = {} }: Options = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
   const clock = createTestClock();
   const DATABASE_URL = env.DATABASE_URL ?? (await newPostgresDatabase());
-  const settings = readSettings({ PORT: "0", DATA_DIR: dataDir, LOG_LEVEL: "silent", ...env, DATABASE_URL });
+  const REDIS_URL = env.REDIS_URL ?? (DATABASE_URL && (await newRedisDatabase()));
+  const settings = readSettings({ PORT: "0", DATA_DIR: dataDir, LOG_LEVEL: "silent", ...env, DATABASE_URL, REDIS_URL });
   if (!DATABASE_URL && !durable) settings.database = { kind: "memory" };
   let running = await startServer(settings, clock);
   const { port } = running;

@@ -1,7 +1,9 @@
 import { createTurns } from "@pushtalk/protocol";
 import { createShardedAdapter } from "@socket.io/redis-adapter";
 import { createClient } from "redis";
+import type { Namespace } from "socket.io";
 import type { Log } from "../log";
+import { localFirst } from "./local-first";
 
 const RECONNECT_PAUSE_MS = 200;
 
@@ -61,10 +63,17 @@ export async function connectRedis(url: string, log: Log) {
   await subscriber.connect();
   // Channels, unlike keys, are shared by all of a Redis server's databases.
   const channelPrefix = `pushtalk${new URL(url).pathname}`;
+  // In dynamic mode a node subscribes only to the rooms that it has sockets in.
+  const sharded = createShardedAdapter(commands, persistently(subscriber), {
+    channelPrefix,
+    subscriptionMode: "dynamic",
+  });
   return {
     commands,
-    // In dynamic mode a node subscribes only to the rooms that it has sockets in.
-    adapter: createShardedAdapter(commands, persistently(subscriber), { channelPrefix, subscriptionMode: "dynamic" }),
+    // Socket.IO calls it with `new`, so it can be neither an arrow nor a method.
+    adapter: function (namespace: Namespace) {
+      return localFirst(sharded(namespace));
+    },
 
     onReturn(listener: () => void) {
       for (const client of [commands, subscriber])
