@@ -4,6 +4,7 @@ import { useLanguage } from "@/i18n/language";
 import { watchNetwork } from "@/platform/network";
 import { connectNotifier } from "@/platform/notifier";
 import { prepareOfflineStart } from "@/platform/offlineStart";
+import { connectPocket } from "@/platform/pocket";
 import { ports } from "@/platform/ports";
 import { useTypedServer } from "@/platform/serverAddress";
 import { useThemeChoice } from "@/ui";
@@ -11,6 +12,7 @@ import { useThemeChoice } from "@/ui";
 // Outside React, so that the socket and the audio outlive any screen.
 const client = createClient(ports);
 connectNotifier(client);
+connectPocket(client);
 prepareOfflineStart();
 watchNetwork(() => client.networkChanged());
 

@@ -9,6 +9,7 @@ import { RegisterScreen } from "@/features/accounts/RegisterScreen";
 import { VerifyEmailScreen } from "@/features/accounts/VerifyEmailScreen";
 import { SearchScreen } from "@/features/chat/search/SearchScreen";
 import { ConnectionBar } from "@/features/connection/ConnectionBar";
+import { OffDutyBar } from "@/features/duty/OffDutyBar";
 import { CreateGroupScreen } from "@/features/groups/CreateGroupScreen";
 import { JoinGroupScreen } from "@/features/groups/JoinGroupScreen";
 import { LostGroupsBar } from "@/features/groups/LostGroupsBar";
@@ -65,6 +66,7 @@ function SignedInScreens() {
       value={
         <>
           <ConnectionBar />
+          <OffDutyBar />
           <TalkAlerts />
           <LostGroupsBar {...lostGroups} />
         </>

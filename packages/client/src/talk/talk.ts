@@ -14,7 +14,10 @@ import { createTalkLog } from "./talk-log";
 import { createTransmitter } from "./transmitter";
 import { watchForUnheard } from "./unheard";
 
-const preferencesSchema = z.object({ tapToTalk: z.boolean().default(false) });
+const preferencesSchema = z.object({
+  tapToTalk: z.boolean().default(false),
+  headsetButton: z.boolean().default(false),
+});
 
 export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
   const { connection, shelf, ports } = core;

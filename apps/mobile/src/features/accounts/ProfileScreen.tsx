@@ -8,6 +8,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useAccount, useUser } from "@/client";
+import { DutySwitch } from "@/features/duty/DutySwitch";
+import { PocketNotice } from "@/features/duty/PocketNotice";
 import {
   Avatar,
   Choice,
@@ -53,6 +55,8 @@ export function ProfileScreen() {
             </Text>
           </View>
         </View>
+        <DutySwitch />
+        <PocketNotice />
         {!user.emailVerified && (
           <ListRow
             title={t("accounts.verifyTitle")}

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "re
 import { useStore } from "zustand";
 import { useAccount, useActiveGroup, useGroups } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
+import { PocketNotice } from "@/features/duty/PocketNotice";
 import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { Button, EmptyState, Screen, space } from "@/ui";
 import { CrewPicture } from "./CrewPicture";
@@ -48,6 +49,7 @@ function GroupList() {
     <>
       <ScrollView>
         <NotificationPrompt dismissible />
+        <PocketNotice dismissible />
         {groups.map((group) => (
           <GroupRow key={group.id} group={group} active={group.id === active?.id} onPress={() => openGroup(group.id)} />
         ))}

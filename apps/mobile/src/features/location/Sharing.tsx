@@ -2,6 +2,7 @@ import type { Group } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
+import { useOnDuty } from "@/features/duty/useOnDuty";
 import { Button, showToast, space, SwitchRow } from "@/ui";
 
 function useSharing() {
@@ -19,9 +20,11 @@ export function SharingRow({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { groups } = useAccount();
   const { tracker, permission, denied, count, warnUnless } = useSharing();
+  const onDuty = useOnDuty();
 
   function hint() {
     if (count === 0) return t("location.sharingWithNone");
+    if (!onDuty) return t("duty.notSending");
     if (denied || permission === "undetermined") return t("location.notFromThisDevice");
     return t(group.sharingLocation ? "location.sharingWith" : "location.sharingWithOthers", { count });
   }

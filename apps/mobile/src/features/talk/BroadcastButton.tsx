@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useAccount, useConnectionStatus } from "@/client";
+import { useOnDuty } from "@/features/duty/useOnDuty";
 import { Button } from "@/ui";
 
 export function BroadcastButton() {
@@ -10,6 +11,7 @@ export function BroadcastButton() {
   const { transmitter, button } = useAccount().talk;
   const transmission = useStore(transmitter.store);
   const online = useConnectionStatus() === "online";
+  const onDuty = useOnDuty();
 
   if (transmission.phase !== "idle" && transmission.kind === "broadcast") {
     return <Button variant="danger" label={t("talk.endBroadcast")} onPress={button.stop} style={styles.grows} />;
@@ -21,7 +23,7 @@ export function BroadcastButton() {
       variant={interrupted ? "filled" : "outline"}
       icon={Radio}
       label={t(interrupted ? "talk.goLiveAgain" : "talk.startBroadcast")}
-      disabled={!online || transmission.phase !== "idle"}
+      disabled={!online || !onDuty || transmission.phase !== "idle"}
       onPress={() => button.toggle("broadcast")}
       style={styles.grows}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount, useConnectionStatus } from "@/client";
+import { useOnDuty } from "@/features/duty/useOnDuty";
 import { useAction } from "@/forms/useAction";
 import { Button, Notice, size, space, Text } from "@/ui";
 import { LevelMeter } from "./LevelMeter";
@@ -15,12 +16,13 @@ export function ChannelStatus({ group }: { group: Group }) {
   const muted = useStore(receiver.store, (state) => state.muted);
   const online = useConnectionStatus() === "online";
   const onAir = useOnAir();
+  const onDuty = useOnDuty();
 
   if (!onAir) {
     return (
       <View style={styles.line}>
         <Text variant="detail" color="muted" centered>
-          {muted ? t("talk.muted") : online && t("talk.clear")}
+          {muted ? t("talk.muted") : online && onDuty && t("talk.clear")}
         </Text>
       </View>
     );

@@ -3,7 +3,7 @@ import Siren from "lucide-react-native/icons/siren";
 import VolumeX from "lucide-react-native/icons/volume-x";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { Banner, Icon, IconButton, size, space, Text, useColors } from "@/ui";
@@ -17,7 +17,9 @@ export function TalkAlerts() {
   return (
     <>
       <EmergencyElsewhere />
-      {blocked && hasGroup && <Banner icon={VolumeX} message={t("talk.soundBlocked")} />}
+      {blocked && hasGroup && (
+        <Banner icon={VolumeX} message={t(Platform.OS === "web" ? "talk.soundBlocked" : "duty.interrupted")} />
+      )}
     </>
   );
 }

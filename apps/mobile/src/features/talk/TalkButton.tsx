@@ -1,5 +1,6 @@
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Mic from "lucide-react-native/icons/mic";
+import Moon from "lucide-react-native/icons/moon";
 import Radio from "lucide-react-native/icons/radio";
 import Siren from "lucide-react-native/icons/siren";
 import Volume2 from "lucide-react-native/icons/volume-2";
@@ -8,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount, useConnectionStatus } from "@/client";
+import { useOnDuty } from "@/features/duty/useOnDuty";
 import { type ColorName, type Glyph, Icon, radius, space, Text, useColors } from "@/ui";
 import { CountdownRing, TalkClock } from "./Countdown";
 import { HoldArea } from "./HoldArea";
@@ -33,6 +35,7 @@ function useLook(): Look {
   const { tapToTalk } = useStore(preferences);
   const status = useConnectionStatus();
   const onAir = useOnAir();
+  const onDuty = useOnDuty();
 
   if (transmission.phase === "opening") return { fill: "primary", glyph: Hourglass, words: t("talk.opening") };
   if (transmission.phase === "talking") {
@@ -41,6 +44,7 @@ function useLook(): Look {
     return { fill: "transmitting", glyph, words: t(handsFree ? "talk.tapToEnd" : "talk.releaseToEnd") };
   }
   if (transmission.phase === "finishing") return { fill: "primary", glyph: Hourglass, words: t("talk.sending") };
+  if (!onDuty) return { fill: "unusable", glyph: Moon, words: t("duty.off") };
   if (status === "connecting") return { fill: "unusable", glyph: Hourglass, words: t("talk.connecting") };
   if (status !== "online") return { fill: "unusable", glyph: WifiOff, words: t("talk.offline") };
   if (onAir?.side === "other") {

@@ -2,6 +2,7 @@ import { accounts } from "./accounts";
 import { announcements } from "./announcements";
 import { chat } from "./chat";
 import { common } from "./common";
+import { duty } from "./duty";
 import { errors, problems } from "./errors";
 import { groups } from "./groups";
 import { location } from "./location";
@@ -15,6 +16,7 @@ export const strings = {
   announcements,
   chat,
   common,
+  duty,
   errors,
   groups,
   location,

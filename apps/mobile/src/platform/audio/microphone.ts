@@ -1,9 +1,12 @@
 import type { Microphone } from "@pushtalk/client";
-import { FRAME_SAMPLES, SAMPLE_RATE } from "@pushtalk/protocol";
+import { FRAME_SAMPLES, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { AudioRecorder } from "react-native-audio-api";
 import { unlessStuck, waitForTail } from "./captureTiming";
-import { watchInterruptions } from "./session";
+import { giveAudioBack, takeAudio, watchInterruptions } from "./session";
+
+/** Buffers reach JavaScript by another road than the answer to `stop`, so the last one can arrive after it. */
+const lastBufferMs = 30;
 
 let recorder: AudioRecorder | undefined;
 
@@ -20,12 +23,19 @@ export const microphone: Microphone = {
     const stopWatching = watchInterruptions((interrupted) => interrupted && onLost());
     const opened = (recorder ??= new AudioRecorder());
 
+    let wanted = true;
+
     async function turnOff() {
-      // Stopping hands over a short last buffer, so the callback is cleared only after it.
-      await opened.stop();
-      opened.clearOnAudioReady();
-      opened.clearOnError();
-      stopWatching();
+      wanted = false;
+      try {
+        await opened.stop();
+        await new Promise<void>((resolve) => systemClock.after(lastBufferMs, resolve));
+      } finally {
+        opened.clearOnAudioReady();
+        opened.clearOnError();
+        stopWatching();
+        giveAudioBack("microphone");
+      }
     }
 
     const firstSound = new Promise<void>((heard, fail) => {
@@ -39,7 +49,10 @@ export const microphone: Microphone = {
           },
         ),
       );
-      opened.start().then(check).catch(fail);
+      // The output starts first: on iOS starting it later would restart the recorder in mid-word.
+      takeAudio("microphone")
+        .then(async () => (wanted ? check(await opened.start()) : undefined))
+        .catch(fail);
     });
     await unlessStuck(firstSound).catch(async (error: unknown) => {
       await turnOff();

@@ -1,5 +1,7 @@
 import { SAMPLE_RATE } from "@pushtalk/protocol";
 
+const FINISHING_SEC = 0.05;
+
 interface Source<Buffer, Destination> {
   buffer: Buffer | null;
   connect(destination: Destination): unknown;
@@ -19,13 +21,16 @@ interface Context<Buffer, Destination> {
 /** Plays each piece of sound at its exact sample, so that pieces join without a click. */
 export function createScheduler<Buffer extends { getChannelData(channel: number): Float32Array }, Destination>(
   getContext: () => Context<Buffer, Destination>,
+  { nudgeSamples = 0 } = {},
 ) {
   const endSecOf = new Map<Source<Buffer, Destination>, number>();
+  let soundEndsSec = 0;
 
+  // A phone frees a source only once it has seen it finish, which a disconnected one never does.
   function releaseFinished() {
     const { currentTime } = getContext();
     for (const [source, endSec] of endSecOf) {
-      if (endSec >= currentTime) continue;
+      if (endSec + FINISHING_SEC >= currentTime) continue;
       source.disconnect();
       endSecOf.delete(source);
     }
@@ -36,7 +41,7 @@ export function createScheduler<Buffer extends { getChannelData(channel: number)
 
     isPlaying() {
       releaseFinished();
-      return endSecOf.size > 0;
+      return soundEndsSec > getContext().currentTime;
     },
 
     play(samples: Float32Array, atMs: number) {
@@ -48,17 +53,17 @@ export function createScheduler<Buffer extends { getChannelData(channel: number)
       const startSample = Math.round((atMs * SAMPLE_RATE) / 1000);
       source.buffer = buffer;
       source.connect(context.destination);
-      source.start(startSample / SAMPLE_RATE);
+      source.start((startSample + nudgeSamples) / SAMPLE_RATE);
       releaseFinished();
-      endSecOf.set(source, (startSample + samples.length) / SAMPLE_RATE);
+      // A piece that is late plays whole, from now.
+      const endSec = Math.max(startSample / SAMPLE_RATE, context.currentTime) + samples.length / SAMPLE_RATE;
+      endSecOf.set(source, endSec);
+      soundEndsSec = Math.max(soundEndsSec, endSec);
     },
 
     silence() {
-      for (const source of endSecOf.keys()) {
-        source.stop();
-        source.disconnect();
-      }
-      endSecOf.clear();
+      for (const source of endSecOf.keys()) source.stop();
+      soundEndsSec = 0;
     },
   };
 }

@@ -1,24 +1,102 @@
-import { SAMPLE_RATE } from "@pushtalk/protocol";
-import { AudioContext, AudioManager } from "react-native-audio-api";
+import { createAlarm, createTurns, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
+import { Platform } from "react-native";
+import { AudioContext, AudioManager, type SessionOptions } from "react-native-audio-api";
+import { createStore } from "zustand/vanilla";
+import { dutyService } from "../pocket/dutyService";
 
+export type AudioUser = "speaker" | "microphone";
+
+/** Neither system promises to say that an interruption is over, so after this long the next sound tries its luck. */
+const retryAfterMs = 3_000;
+
+const recording = { iosCategory: "playAndRecord", iosMode: "default", iosAllowHaptics: true } as const;
+const iosSessions = {
+  // Only a session that mixes with others may be switched on from the background.
+  speaker: { iosCategory: "playback", iosMode: "default", iosOptions: ["mixWithOthers", "duckOthers"] },
+  microphone: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP", "mixWithOthers", "duckOthers"] },
+  // Only one that does not mix gets the headset's button.
+  kept: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP"] },
+} satisfies Record<string, SessionOptions>;
+
+const inTurn = createTurns<"session">();
+const retry = createAlarm(systemClock);
+const interruption = createStore(() => ({ interrupted: false }));
+const users = new Set<AudioUser>();
+const awaitingRest: (() => void)[] = [];
 let context: AudioContext | undefined;
+let isKept = false;
 
-/** Sets up the phone's audio session, once, and gives its context. */
-export function getPhoneContext() {
-  if (context) return context;
-  AudioManager.setAudioSessionOptions({
-    iosCategory: "playAndRecord",
-    iosMode: "default",
-    iosOptions: ["defaultToSpeaker", "allowBluetoothHFP", "mixWithOthers"],
-    iosAllowHaptics: true,
-  });
-  AudioManager.observeAudioInterruptions("gainTransientMayDuck");
-  return (context = new AudioContext({ sampleRate: SAMPLE_RATE }));
+export const getPhoneContext = () => (context ??= new AudioContext({ sampleRate: SAMPLE_RATE }));
+
+const configure = (user: AudioUser) => AudioManager.setAudioSessionOptions(iosSessions[isKept ? "kept" : user]);
+
+function endInterruption() {
+  retry.clear();
+  interruption.setState({ interrupted: false });
 }
 
-/** Calls back when a call or an alarm takes the audio, and when it gives it back. */
-export function watchInterruptions(listener: (interrupted: boolean) => void) {
-  getPhoneContext();
-  const subscription = AudioManager.addSystemEventListener("interruption", ({ type }) => listener(type === "began"));
-  return () => subscription.remove();
+/** Tells the users, who then give the audio back. */
+export function interrupt() {
+  // A kept session could not be taken again from the background, and hearing matters more than the button.
+  isKept = false;
+  if (users.size === 0) configure("speaker");
+  retry.set(retryAfterMs, endInterruption);
+  interruption.setState({ interrupted: true });
+}
+
+// At start-up, since the first sound would otherwise open the library's own session, which stops the music.
+configure("speaker");
+if (Platform.OS === "ios") AudioManager.observeAudioInterruptions(true);
+AudioManager.addSystemEventListener("interruption", ({ type }) => (type === "began" ? interrupt() : endInterruption()));
+
+/** Calls back when a call or an alarm takes the audio, and when it is worth trying again. */
+export const watchInterruptions = (listener: (interrupted: boolean) => void) =>
+  interruption.subscribe(({ interrupted }) => listener(interrupted));
+
+/** Ducks other apps and starts the output's clock. In turns, since the library runs these calls on several threads. */
+export function takeAudio(user: AudioUser) {
+  users.add(user);
+  return inTurn("session", async () => {
+    try {
+      // The library does not say when Android refuses it the audio focus.
+      if (dutyService?.isInCall()) throw new Error("The phone is in a call");
+      if (user === "microphone") configure(user);
+      // On Android this call is the request for audio focus.
+      if (Platform.OS === "android") AudioManager.observeAudioInterruptions("gainTransientMayDuck");
+      await AudioManager.setAudioSessionActivity(true);
+      await getPhoneContext().resume();
+    } catch (error) {
+      interrupt();
+      throw error;
+    }
+  });
+}
+
+const restIfUnused = () =>
+  inTurn("session", async () => {
+    if (users.size > 0) return;
+    // A running context plays silence, which drains the battery.
+    await context?.suspend().catch(console.warn);
+    if (Platform.OS === "android") AudioManager.observeAudioInterruptions(false);
+    if (!isKept) await AudioManager.setAudioSessionActivity(false).catch(console.warn);
+    configure("speaker");
+    if (users.size === 0) for (const resolve of awaitingRest.splice(0)) resolve();
+  });
+
+/** Once nobody has the audio, other apps get their volume back. */
+export function giveAudioBack(user: AudioUser) {
+  if (users.delete(user)) void restIfUnused();
+}
+
+export async function untilResting() {
+  if (users.size > 0) await new Promise<void>((resolve) => awaitingRest.push(resolve));
+}
+
+/** Holds iOS's session between talks, which stops other apps' music. It can be taken only while the app is on screen. */
+export async function keepSession(keep: boolean) {
+  if (Platform.OS !== "ios" || keep === isKept) return;
+  isKept = keep;
+  if (!keep) return restIfUnused();
+  configure("speaker");
+  await inTurn("session", () => AudioManager.setAudioSessionActivity(true)).catch(interrupt);
 }

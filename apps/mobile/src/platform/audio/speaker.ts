@@ -2,26 +2,41 @@ import type { Speaker } from "@pushtalk/client";
 import { createAlarm, systemClock } from "@pushtalk/protocol";
 import type { AudioBuffer, AudioNode } from "react-native-audio-api";
 import { createScheduler } from "./scheduler";
-import { getPhoneContext, watchInterruptions } from "./session";
+import { getPhoneContext, giveAudioBack, interrupt, takeAudio, watchInterruptions } from "./session";
 
-/** A running context plays silence, which drains the battery. */
+/** Long enough that music does not swell between a question and its answer. */
 const restAfterMs = 3_000;
 
-const scheduler = createScheduler<AudioBuffer, AudioNode>(getPhoneContext);
+// The library rounds a start time down to a sample, so a whole number could land one early.
+const scheduler = createScheduler<AudioBuffer, AudioNode>(getPhoneContext, { nudgeSamples: 0.5 });
 const rest = createAlarm(systemClock);
 
-function restIfQuiet() {
-  if (scheduler.isPlaying()) rest.set(restAfterMs, restIfQuiet);
-  else void getPhoneContext().suspend();
+function restWhenQuiet() {
+  const fromMs = scheduler.positionMs();
+  rest.set(restAfterMs, () => {
+    if (!scheduler.isPlaying()) giveAudioBack("speaker");
+    else if (scheduler.positionMs() > fromMs) restWhenQuiet();
+    // The system has stopped the output without a word.
+    else interrupt();
+  });
 }
 
+watchInterruptions((interrupted) => {
+  if (!interrupted) return;
+  scheduler.silence();
+  rest.clear();
+  giveAudioBack("speaker");
+});
+
 export const speaker: Speaker = {
-  ...scheduler,
+  positionMs: scheduler.positionMs,
+  silence: scheduler.silence,
 
   play(samples, atMs) {
-    if (!rest.pending) void getPhoneContext().resume();
+    // A refusal comes back as an interruption.
+    if (!rest.pending) takeAudio("speaker").catch(() => {});
     scheduler.play(samples, atMs);
-    rest.set(restAfterMs, restIfQuiet);
+    restWhenQuiet();
   },
 
   watchBlocked(listener) {

@@ -1,6 +1,7 @@
 import type { Cue } from "@pushtalk/client";
 import { systemClock } from "@pushtalk/protocol";
 import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
+import { AppState, Platform, Vibration } from "react-native";
 
 const { Light, Medium, Heavy } = ImpactFeedbackStyle;
 
@@ -18,6 +19,11 @@ const patterns: Record<Cue, { strength: ImpactFeedbackStyle; beatsMs: number[] }
 
 export function vibrate(cue: Cue) {
   const { strength, beatsMs } = patterns[cue];
+  // iOS gives haptics only to the app on screen. Its plain buzz is too coarse for the lighter cues.
+  if (Platform.OS === "ios" && AppState.currentState === "background") {
+    if (strength === Heavy) Vibration.vibrate();
+    return;
+  }
   // A device without a motor refuses, and the tone is enough.
   for (const atMs of beatsMs) systemClock.after(atMs, () => void impactAsync(strength).catch(() => {}));
 }

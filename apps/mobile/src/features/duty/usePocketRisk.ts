@@ -1,0 +1,27 @@
+import { isBatteryOptimizationEnabledAsync } from "expo-battery";
+import { useEffect, useState } from "react";
+import { Platform } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { useAppVisible } from "@/platform/useAppVisible";
+import { useOnDuty } from "./useOnDuty";
+
+/** Why this phone may fall silent with its screen off, if it may. */
+export function usePocketRisk() {
+  const { groups, location } = useAccount();
+  const onDuty = useOnDuty();
+  const visible = useAppVisible();
+  const permission = useStore(location.tracker.store, (state) => state.permission);
+  const sharing = useStore(groups.store, ({ list }) => list.some((group) => group.sharingLocation));
+  const [optimised, setOptimised] = useState(false);
+
+  // Again on each return, since the user may have been to the settings.
+  useEffect(() => {
+    if (Platform.OS === "android" && visible) void isBatteryOptimizationEnabledAsync().then(setOptimised);
+  }, [visible]);
+
+  if (!onDuty) return undefined;
+  if (optimised) return "battery";
+  const tracked = sharing && permission === "always";
+  return Platform.OS === "ios" && permission && !tracked ? "suspends" : undefined;
+}

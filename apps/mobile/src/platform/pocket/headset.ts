@@ -1,0 +1,21 @@
+import { PlaybackNotificationManager as Player } from "react-native-audio-api";
+import { keepSession } from "../audio/session";
+
+/** A headset's button goes to the phone's current media player, so the app poses as a paused one. */
+export async function takeHeadsetButton(title: string, artist: string) {
+  await keepSession(true);
+  await Player.show({ title, artist, state: "paused" });
+  await Player.enableControl("play", true);
+  await Player.enableControl("pause", true);
+}
+
+export async function releaseHeadsetButton() {
+  await Player.hide();
+  await keepSession(false);
+}
+
+/** A press arrives as play or as pause, and its release not at all. */
+export function watchHeadsetButton(onPress: () => void) {
+  Player.addEventListener("playbackNotificationPlay", onPress);
+  Player.addEventListener("playbackNotificationPause", onPress);
+}

@@ -1,0 +1,106 @@
+import { type Account, activeGroupOf, type Client } from "@pushtalk/client";
+import { createTurns } from "@pushtalk/protocol";
+import { AppRegistry, AppState } from "react-native";
+import { i18n } from "@/i18n";
+import { microphone } from "../audio/microphone";
+import { untilResting } from "../audio/session";
+import { dutyService } from "./dutyService";
+import { releaseHeadsetButton, takeHeadsetButton, watchHeadsetButton } from "./headset";
+
+// The service runs this task to keep timers going, and ends it itself.
+AppRegistry.registerHeadlessTask("pushtalk.duty", () => () => new Promise(() => {}));
+
+/** What the phone should show and hold now. Off duty that is nothing. */
+function shiftOf(account: Account | undefined) {
+  const group = account && activeGroupOf(account.groups.store.getState());
+  if (!group || !account.duty.isOn()) return null;
+  const { muted } = account.talk.receiver.store.getState();
+  return {
+    headsetButton: account.talk.preferences.getState().headsetButton,
+    words: {
+      channel: i18n.t("duty.on"),
+      title: group.name,
+      body: i18n.t(muted ? "duty.muted" : "duty.listening"),
+      mute: i18n.t(muted ? "duty.unmute" : "duty.mute"),
+      offDuty: i18n.t("duty.goOff"),
+    },
+  };
+}
+
+type Shift = ReturnType<typeof shiftOf>;
+
+const isOnScreen = () => AppState.currentState === "active";
+
+/** Keeps the phone working with its screen off for as long as the user is on duty. Call it before the client starts. */
+export function connectPocket(client: Client) {
+  const inTurn = createTurns<"service" | "headset">();
+  let account: Account | undefined;
+  let subscriptions: (() => void)[] = [];
+  let shift: Shift = null;
+  let service: { microphone: boolean } | undefined;
+  let hasHeadsetButton = false;
+
+  async function followService() {
+    if (!dutyService) return;
+    if (shift) {
+      const allowed = (await microphone.permission()) === "granted";
+      // Android lets a service start, or gain the microphone, only while the app is on screen.
+      if (isOnScreen()) service = { microphone: allowed };
+      if (shift && service) dutyService.show(shift.words, service.microphone);
+    } else if (service) {
+      // Timers end with the service, and closing the microphone and the speaker needs them.
+      void untilResting().then(() => {
+        if (shift) return;
+        service = undefined;
+        dutyService?.stop();
+      });
+    }
+  }
+
+  async function followHeadset() {
+    if (shift?.headsetButton) {
+      if (!isOnScreen()) return;
+      hasHeadsetButton = true;
+      await takeHeadsetButton(shift.words.title, i18n.t("duty.headsetPress"));
+    } else if (hasHeadsetButton) {
+      hasHeadsetButton = false;
+      await releaseHeadsetButton();
+    }
+  }
+
+  /** What fails here is tried again the next time that the app is opened. */
+  function apply() {
+    inTurn("service", followService).catch(console.warn);
+    inTurn("headset", followHeadset).catch(console.warn);
+  }
+
+  function follow() {
+    const before = shift;
+    shift = shiftOf(account);
+    if (JSON.stringify(shift) !== JSON.stringify(before)) apply();
+  }
+
+  client.session.subscribe((session) => {
+    subscriptions.forEach((stop) => stop());
+    account = session.phase === "signedIn" ? session.account : undefined;
+    const inputs = account && [
+      account.duty.store,
+      account.groups.store,
+      account.talk.receiver.store,
+      account.talk.preferences,
+    ];
+    subscriptions = inputs?.map((store) => store.subscribe(follow)) ?? [];
+    follow();
+  });
+  i18n.on("languageChanged", follow);
+
+  // The system may start the app for a position, with no screen to say that it is hidden.
+  client.setVisible(AppState.currentState !== "background");
+  AppState.addEventListener("change", () => isOnScreen() && apply());
+
+  watchHeadsetButton(() => shift?.headsetButton && account?.talk.button.toggle());
+  dutyService?.addListener("action", ({ name }) => {
+    if (name === "offDuty") account?.duty.set(false);
+    else account?.talk.receiver.setMuted(!account.talk.receiver.store.getState().muted);
+  });
+}

@@ -1,0 +1,141 @@
+import { Platform } from "react-native";
+import type * as Library from "react-native-audio-api";
+
+type Manager = typeof Library.AudioManager;
+type Player = typeof Library.PlaybackNotificationManager;
+type Recorder = Library.AudioRecorder;
+type Listener = (event: never) => void;
+
+const RATE = 48_000;
+const listeners = new Map<string, Set<Listener>>();
+const later = (delayMs: number) => new Promise((resolve) => setTimeout(resolve, delayMs));
+
+function listen(name: string, listener: Listener) {
+  listeners.set(name, (listeners.get(name) ?? new Set()).add(listener));
+  return { remove: () => void listeners.get(name)?.delete(listener) } as ReturnType<Manager["addSystemEventListener"]>;
+}
+
+const emit = (name: string, event = {}) => listeners.get(name)?.forEach((listener) => listener(event as never));
+
+/** The phone's side of react-native-audio-api, as its native source has it. Use it with fake timers. */
+export const phone = {
+  options: { iosCategory: "playback" } as Library.SessionOptions,
+  sessionActive: false,
+  observing: false,
+  inCall: false,
+  running: false,
+  recording: false,
+  refusesMicrophone: false,
+  player: undefined as undefined | { title?: string; controls: string[] },
+  frame: 0,
+  sources: [] as Source[],
+
+  /** Android ducks others while we hold the focus, and iOS while our session is active. */
+  ducksMusic: () => (Platform.OS === "android" ? phone.observing : phone.sessionActive),
+
+  /** Neither a call nor an alarm is promised an "ended". */
+  interrupt() {
+    if (Platform.OS === "ios") phone.running = phone.sessionActive = false;
+    if (phone.observing) emit("interruption", { type: "began", shouldResume: false });
+  },
+
+  pressHeadsetButton: () => phone.player?.controls.includes("play") && emit("playbackNotificationPlay"),
+
+  /** What the loudspeaker gives next. The clock stands still unless the output runs. */
+  render(frames: number) {
+    const heard = new Float32Array(frames);
+    if (!phone.running) return heard;
+    for (const source of phone.sources.filter(({ connected }) => connected)) {
+      const samples = source.buffer?.getChannelData(0) ?? [];
+      for (let index = 0; index < samples.length && !source.stopped; index++) {
+        const at = source.startFrame + index - phone.frame;
+        if (at >= 0 && at < frames) heard[at] += samples[index];
+      }
+      // Only a source that is rendered to its end is freed.
+      source.finished = source.startFrame + samples.length <= phone.frame + frames;
+    }
+    phone.frame += frames;
+    return heard;
+  },
+};
+
+class Source implements Pick<Library.AudioBufferSourceNode, "start" | "stop" | "disconnect" | "buffer"> {
+  buffer: Library.AudioBuffer | null = null;
+  startFrame = 0;
+  connected = false;
+  stopped = false;
+  finished = false;
+  connect = () => (this.connected = true);
+  disconnect = () => void (this.connected = false);
+  stop = () => void (this.stopped = true);
+  start(whenSec = 0) {
+    // Rounded down, not to the nearest.
+    this.startFrame = Math.max(Math.trunc(whenSec * RATE), phone.frame);
+    phone.sources.push(this);
+  }
+}
+
+const bufferOf = (samples: Float32Array) => ({ getChannelData: (_channel) => samples }) as Library.AudioBuffer;
+
+export class AudioContext implements Pick<Library.AudioContext, "currentTime" | "resume" | "suspend" | "createBuffer"> {
+  get currentTime() {
+    return phone.frame / RATE;
+  }
+  createBuffer = (_channels: number, length: number) => bufferOf(new Float32Array(length));
+  createBufferSource = () => new Source();
+  // These two run on a pool of threads, so one can overtake the other.
+  async resume() {
+    await later(1);
+    if (Platform.OS === "ios" && phone.inCall) throw new Error("Failed to resume audio context.");
+    phone.running = true;
+  }
+  async suspend() {
+    await later(10);
+    phone.running = false;
+  }
+}
+
+export class AudioRecorder implements Pick<Recorder, "start" | "stop" | "onAudioReady" | "clearOnAudioReady"> {
+  private callback?: Parameters<Recorder["onAudioReady"]>[1];
+  private give = (numFrames: number) =>
+    this.callback?.({ buffer: bufferOf(new Float32Array(numFrames)), numFrames, when: 0 });
+  onError() {}
+  clearOnError() {}
+  clearOnAudioReady = () => void (this.callback = undefined);
+  onAudioReady: Recorder["onAudioReady"] = (_options, callback) => {
+    this.callback = callback;
+    return { status: "success" } as ReturnType<Recorder["onAudioReady"]>;
+  };
+  start: Recorder["start"] = async () => {
+    const noInput = Platform.OS === "ios" && phone.options.iosCategory !== "playAndRecord";
+    if (phone.refusesMicrophone || noInput) return { status: "error", message: "No input" };
+    phone.recording = true;
+    void later(20).then(() => this.give(960));
+    return { status: "success" };
+  };
+  stop: Recorder["stop"] = async () => {
+    // The short last buffer travels through an event queue, behind this answer.
+    if (phone.recording) void later(5).then(() => this.give(123));
+    phone.recording = false;
+    return { status: "error", message: "No file was written" };
+  };
+}
+
+export const AudioManager = {
+  setAudioSessionOptions: (options) => void (phone.options = options),
+  observeAudioInterruptions: (focus) => void (phone.observing = !!focus),
+  async setAudioSessionActivity(active) {
+    if (Platform.OS !== "ios") return;
+    if (active && phone.inCall) throw new Error("Failed to set audio session active state");
+    if (!active) phone.recording = false;
+    phone.sessionActive = active;
+  },
+  addSystemEventListener: listen,
+} satisfies Partial<Manager>;
+
+export const PlaybackNotificationManager = {
+  show: async ({ title }) => void (phone.player = { title, controls: phone.player?.controls ?? [] }),
+  hide: async () => void (phone.player = undefined),
+  enableControl: async (control) => void phone.player?.controls.push(control),
+  addEventListener: listen,
+} satisfies Partial<Player>;
