@@ -20,10 +20,17 @@ const contents = [
 ];
 const forDevelopers = /^(fixtures|.*\.(test|fixture)\.ts)$/;
 
+// The server hands out one bundled script of this package, whose dependencies would more than double the install.
+const scalar = {
+  name: "@scalar/api-reference",
+  folder: "packages/scalar",
+  files: ["README.md", "dist/index.js", "dist/browser/standalone.js"],
+} as const;
+
 const manifests = {
   "package.json": {
     ...project,
-    workspaces: ["apps/server", "packages/protocol"],
+    workspaces: ["apps/server", "packages/*"],
     scripts: {
       start: "node scripts/launch.mjs apps/server/src/main.ts",
       backup: "node scripts/launch.mjs apps/server/src/backup/command.ts backup",
@@ -32,7 +39,16 @@ const manifests = {
     devDependencies: { bun: project.devDependencies.bun },
     trustedDependencies: ["bun"],
   },
-  "apps/server/package.json": { ...server, devDependencies: undefined },
+  "apps/server/package.json": {
+    ...server,
+    dependencies: { ...server.dependencies, [scalar.name]: "workspace:*" },
+    devDependencies: undefined,
+  },
+  [`${scalar.folder}/package.json`]: {
+    name: scalar.name,
+    version: server.dependencies[scalar.name],
+    main: "dist/index.js",
+  },
 };
 
 async function mustRun(command: string[], cwd: string) {
@@ -48,6 +64,8 @@ await withScratchDir(async (scratch) => {
   const folder = join(scratch, name);
   const filter = (path: string) => !forDevelopers.test(basename(path));
   for (const path of contents) cpSync(join(repoRoot, path), join(folder, path), { recursive: true, filter });
+  for (const file of scalar.files)
+    cpSync(join(repoRoot, "node_modules", scalar.name, file), join(folder, scalar.folder, file));
   for (const [path, manifest] of Object.entries(manifests)) {
     writeFileSync(join(folder, path), `${JSON.stringify(manifest, null, 2)}\n`);
   }
