@@ -1,3 +1,4 @@
+const foreignKeyViolation = "23503";
 const uniqueViolation = "23505";
 
 /** SQLSTATE classes: connection exception, insufficient resources, shutdown, system error. */
@@ -35,4 +36,9 @@ export function isDatabaseOutage(error: unknown): boolean {
 
 export function isUniqueViolation(error: unknown): boolean {
   return codesOf(error).includes(uniqueViolation);
+}
+
+/** The row refers to one that is gone. */
+export function isForeignKeyViolation(error: unknown): boolean {
+  return codesOf(error).includes(foreignKeyViolation);
 }

@@ -9,6 +9,12 @@ const tags = ["Talk"];
 const PAGE_SIZE = 50;
 const LARGEST_PAGE_SIZE = 200;
 
+// An offset can carry a time past year 1 or 9999, which PostgreSQL cannot read as JavaScript writes it.
+const storableTimeSchema = timeSchema.refine((time) => {
+  const year = new Date(time).getUTCFullYear();
+  return year >= 1 && year <= 9999;
+}, "must be in the years 1 to 9999");
+
 export const talkRoutes = createRouter()
   .openapi(
     createRoute({
@@ -20,7 +26,7 @@ export const talkRoutes = createRouter()
       request: {
         params: groupParams,
         query: z.object({
-          before: timeSchema.optional().describe("The `startedAt` of the last talk of the previous page"),
+          before: storableTimeSchema.optional().describe("The `startedAt` of the last talk of the previous page"),
           limit: counterParameter(z.int32().min(1).max(LARGEST_PAGE_SIZE)).optional(),
         }),
       },

@@ -3,7 +3,7 @@ import { and, desc, eq, isNotNull, isNull, lt, or } from "drizzle-orm";
 import { users } from "../accounts/tables";
 import type { Context, Core } from "../context";
 import { isoOrNull, toPage } from "../db/columns";
-import { isDatabaseOutage } from "../db/errors";
+import { isDatabaseOutage, isForeignKeyViolation } from "../db/errors";
 import { notFound } from "../errors";
 import type { MembershipRow } from "../groups/tables";
 import type { EndedTalk, LiveTalk } from "./floor";
@@ -61,6 +61,8 @@ export function recordTalk(core: Core, groupId: GroupId, talk: LiveTalk | EndedT
         setWhere: and(isNull(talks.endedAt), eq(talks.groupId, groupId), eq(talks.speakerId, talk.speakerId)),
       });
   }).catch((error: unknown) => {
+    // Its group or its speaker was deleted meanwhile.
+    if (isForeignKeyViolation(error)) return;
     if (!isDatabaseOutage(error) || retriesLeft === 0) return core.log.warn({ error }, "talk not recorded");
     core.clock.after(RETRY_PAUSE_MS, () => recordTalk(core, groupId, talk, retriesLeft - 1));
   });
