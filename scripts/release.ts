@@ -15,6 +15,7 @@ const contents = [
   "scripts/launch.mjs",
   "docs",
   ".env.example",
+  "Caddyfile",
   "bun.lock",
   "bunfig.toml",
 ];
