@@ -14,6 +14,7 @@ import { createLog } from "./log";
 import { createMailQueue } from "./mail/queue";
 import { createAccessKeeper } from "./realtime/access";
 import { acceptSockets } from "./realtime/connections";
+import { fanOutNatively } from "./realtime/fan-out";
 import { createMemoryStore } from "./realtime/live-store";
 import { createPresence } from "./realtime/presence";
 import { createSocketServer, SOCKET_PATH } from "./realtime/socket-server";
@@ -74,6 +75,7 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
       });
     },
   });
+  fanOutNatively(io, listener);
   const port = Number(listener.port);
   const url = settings.publicUrl ?? `${listener.url.protocol}//localhost:${port}`;
 
@@ -90,7 +92,8 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
   parts.defer(async () => {
     const drained = listener.stop();
     engine.close();
-    await answeredWithin(DRAIN_MS, Promise.all([drained, context.presence.withdraw()])).catch(() => {});
+    const leaving = Promise.allSettled([drained, context.presence.withdraw(), context.floors.handOver()]);
+    await answeredWithin(DRAIN_MS, leaving).catch(() => {});
     await listener.stop(true);
   });
 
