@@ -5,3 +5,6 @@ export function stopwatch() {
   const startedAt = performance.now();
   return () => (performance.now() - startedAt) / 1000;
 }
+
+/** Far past every deadline: scenarios assert the outcome, and only their figures judge the time. */
+export const PATIENCE_MS = 45_000;

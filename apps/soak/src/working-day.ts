@@ -16,7 +16,9 @@ interface Day {
 
 /** One group at work. In each round someone talks, five write, all report a position, and one reconnects. */
 export async function workAllDay({ url, payloads, isOver, tally }: Day, seats: Seat[]) {
-  const hear = (event: string) => void (event.startsWith('42["ptt.frame"') && tally.packetsHeard++);
+  function hear(event: string) {
+    if (event.startsWith('42["ptt.frame"')) tally.packetsHeard++;
+  }
   const members = await Promise.all(
     seats.map(async (seat) => ({ seat, socket: await openLightSocket(url, seat, hear) })),
   );

@@ -27,6 +27,7 @@ export async function startListening(script: string, settings: Record<string, st
 
   return {
     port,
+    pid: Number(child.pid),
     url: `http://127.0.0.1:${port}`,
 
     async end(signal: NodeJS.Signals = "SIGTERM") {

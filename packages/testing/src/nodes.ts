@@ -1,8 +1,6 @@
 import { startServerProcess } from "./server-process";
 import type { Services } from "./services";
 
-export type TwoNodes = Awaited<ReturnType<typeof startTwoNodes>>;
-
 /** Two server processes on these services. They share a data folder, so that a mail is found whichever writes it. */
 export async function startTwoNodes({ postgres, redis }: Services, settings: Record<string, string> = {}) {
   const env = { ...settings, DATABASE_URL: postgres.url, REDIS_URL: redis.url };

@@ -32,9 +32,8 @@ export async function startServerProcess({ env, prepare, dataDir: given }: Serve
   return {
     url: running.url,
     dataDir,
+    pid: () => running.pid,
     usage: () => running.usage(),
-    /** Stops it cleanly. The data folder stays, for `restart`. */
-    end: () => running.end(),
     /** As a crash would. The data folder stays, for `restart`. */
     kill: () => running.end("SIGKILL"),
 

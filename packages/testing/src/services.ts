@@ -36,7 +36,10 @@ async function launch(program: string, args: string[], options: SpawnOptions, re
     for (const stream of [child.stdout, child.stderr]) stream.on("data", note);
     exited.then(() => reject(new Error(`${program} did not start:\n${output}`)), reject);
   });
-  return async () => void (interrupt(), await exited);
+  return async () => {
+    interrupt();
+    await exited;
+  };
 }
 
 async function keepRunning(url: string, start: () => ReturnType<typeof launch>) {

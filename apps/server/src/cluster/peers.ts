@@ -5,6 +5,7 @@ import { answeredWithin } from "../timers";
 interface Questions {
   accessChanged(change: AccessChange): Promise<void>;
   heldAudio(talk: { groupId: GroupId; sessionId: SessionId }): AudioPacket[];
+  takeHeldAudio(talk: { key: string; packets: AudioPacket[]; leftMs: number }): true;
 }
 
 type Question<Name extends keyof Questions> = Parameters<Questions[Name]>[0];

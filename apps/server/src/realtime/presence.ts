@@ -92,11 +92,15 @@ export function createPresence(core: Core) {
 
   io.sockets.adapter.on("join-room", (room: string) => roomChanged(room, true));
   io.sockets.adapter.on("leave-room", (room: string) => roomChanged(room, false));
-  repeat(core, "renew presence", RENEW_PAUSE_MS, async () => {
+
+  async function renew() {
     for (const groupId of occupied) publishSoon(groupId, false);
-  });
+  }
+  repeat(core, "renew presence", RENEW_PAUSE_MS, renew);
 
   return {
+    renew,
+
     /** After the sockets have closed, so that other nodes do not count them until the share expires. */
     withdraw: () => Promise.all([...occupied].map((groupId) => publish(groupId, false))),
 

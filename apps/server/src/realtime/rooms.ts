@@ -38,6 +38,10 @@ export function placeInRooms(socket: DeviceSocket) {
   void socket.join(wanted);
 }
 
+/** The groups that some socket on this node has active. */
+export const activeGroupsHere = (io: Io) =>
+  new Set([...io.sockets.sockets.values()].flatMap(({ data }) => data.activeGroupId ?? []));
+
 /** The sockets of a room that are on this node. */
 export function localSockets(io: Io, room: string): DeviceSocket[] {
   return Array.from(io.sockets.adapter.rooms.get(room) ?? []).flatMap((id) => io.sockets.sockets.get(id) ?? []);

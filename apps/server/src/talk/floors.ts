@@ -10,9 +10,9 @@ import {
 import { appendSystemLine } from "../chat/counter";
 import { publishMessage } from "../chat/publish";
 import type { Core } from "../context";
-import { rooms } from "../realtime/rooms";
+import { activeGroupsHere, rooms } from "../realtime/rooms";
 import type { DeviceSocket } from "../realtime/types";
-import { inBackground } from "../timers";
+import { inBackground, repeat } from "../timers";
 import {
   deadlineOf,
   type Floor,
@@ -30,6 +30,7 @@ import { describeLiveTalk, recordTalk } from "./talk-log";
 const FLOOR_LIFE_MS = 60 * 60_000;
 /** How long a talk's id stays tied to its group: past the longest broadcast. */
 const CLAIM_LIFE_MS = 3 * 60 * 60_000;
+const ORPHAN_CHECK_PAUSE_MS = 3_000;
 
 export type Floors = ReturnType<typeof createFloors>;
 
@@ -121,8 +122,19 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
     });
   }
 
+  const current = async (groupId: GroupId) => (await store.read<Floor>(`floor:${groupId}`))?.talk ?? null;
+
+  // The node that watches a talk may die with its speaker, and the listeners must still be told of the end.
+  repeat(core, "end orphaned talks", ORPHAN_CHECK_PAUSE_MS, async () => {
+    for (const groupId of activeGroupsHere(io)) {
+      const talk = alarms.has(groupId) ? null : await current(groupId);
+      if (talk && deadlineOf(talk).at <= clock.now()) await apply(groupId, { type: "tick" });
+    }
+  });
+
   return {
     apply,
+    current,
 
     /** Ends the group's talk if it has all the given marks. Should that fail, silence ends it soon after. */
     evict: (groupId: GroupId, reason: TalkEndReason, only: TalkMarks) =>
@@ -138,6 +150,10 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
       });
     },
 
-    current: async (groupId: GroupId) => (await store.read<Floor>(`floor:${groupId}`))?.talk ?? null,
+    /** After the sockets have closed: relays what is still queued, and leaves the held audio with the other nodes. */
+    async handOver() {
+      await Promise.all([...alarms.keys()].map((groupId) => apply(groupId, { type: "tick" })));
+      await heldAudio.handOver();
+    },
   };
 }

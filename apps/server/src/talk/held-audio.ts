@@ -40,18 +40,38 @@ export function createHeldAudio(core: Pick<Core, "clock" | "log" | "peers">, cap
   }
   core.peers.answer("heldAudio", readHere);
 
+  function keep(key: string, packets: AudioPacket[], lifeMs: number) {
+    const talk = talks.get(key) ?? { packets: [], bytes: 0, expiresAt: 0 };
+    const bytes = packets.reduce((total, { payload }) => total + payload.length + PACKET_OVERHEAD_BYTES, 0);
+    talk.packets.push(...packets);
+    talk.bytes += bytes;
+    talk.expiresAt = Math.max(talk.expiresAt, core.clock.now() + lifeMs);
+    talks.set(key, talk);
+    totalBytes += bytes;
+    // Frees a tenth, so that a full store is not walked for every packet.
+    if (totalBytes > capBytes) dropWhere(() => totalBytes > capBytes * 0.9);
+  }
+
+  core.peers.answer("takeHeldAudio", ({ key, packets, leftMs }) => {
+    const known = new Set(talks.get(key)?.packets.map(({ seq }) => seq));
+    keep(
+      key,
+      packets.filter(({ seq }) => !known.has(seq)),
+      leftMs,
+    );
+    return true;
+  });
+
   return {
-    hold(groupId: GroupId, sessionId: SessionId, packet: AudioPacket) {
-      const key = `${groupId}:${sessionId}`;
-      const talk = talks.get(key) ?? { packets: [], bytes: 0, expiresAt: 0 };
-      const bytes = packet.payload.length + PACKET_OVERHEAD_BYTES;
-      talk.packets.push(packet);
-      talk.bytes += bytes;
-      talk.expiresAt = core.clock.now() + TALK_LIMITS.heldOnServerMs;
-      talks.set(key, talk);
-      totalBytes += bytes;
-      // Frees a tenth, so that a full store is not walked for every packet.
-      if (totalBytes > capBytes) dropWhere(() => totalBytes > capBytes * 0.9);
+    hold: (groupId: GroupId, sessionId: SessionId, packet: AudioPacket) =>
+      keep(`${groupId}:${sessionId}`, [packet], TALK_LIMITS.heldOnServerMs),
+
+    /** Before a clean stop. The newest go first, in case time runs out. */
+    async handOver() {
+      for (const [key, { packets, expiresAt }] of [...talks].reverse()) {
+        const takers = await core.peers.ask("takeHeldAudio", { key, packets, leftMs: expiresAt - core.clock.now() });
+        if (takers.length === 0) return;
+      }
     },
 
     /** A speaker who moved mid-talk has left parts on several nodes. */
