@@ -23,14 +23,18 @@ export async function exportApp(platforms: string[], outputDir: string, settings
   const cacheDir = join(repoRoot, ".cache/metro", configurationHash(settings));
   mkdirSync(cacheDir, { recursive: true });
 
-  // Expo otherwise opens a socket toward the internet to learn this machine's address.
-  const offline = (await run(["unshare", "-n", "true"])).exitCode === 0 ? ["unshare", "-n"] : [];
   const flags = platforms.flatMap((platform) => ["--platform", platform]);
   // Hermes ships no bytecode compiler for Linux on Arm.
   if (process.platform === "linux" && process.arch === "arm64") flags.push("--no-bytecode");
 
-  return run([...offline, "expo", "export", ...flags, "--output-dir", outputDir], {
-    cwd: appDir,
-    env: { ...settings, TMPDIR: cacheDir, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+  return runExpo(["export", ...flags, "--output-dir", outputDir], appDir, { ...settings, TMPDIR: cacheDir });
+}
+
+export async function runExpo(args: string[], cwd: string, settings: Settings): Promise<Finished> {
+  // Expo otherwise opens a socket toward the internet to learn this machine's address.
+  const offline = (await run(["unshare", "-n", "true"])).exitCode === 0 ? ["unshare", "-n"] : [];
+  return run([...offline, "expo", ...args], {
+    cwd,
+    env: { ...settings, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
   });
 }

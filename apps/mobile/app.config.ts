@@ -1,10 +1,11 @@
 import type { ExpoConfig } from "expo/config";
+import english from "./locales/en.json";
 import { version } from "./package.json";
+import unusedPermissions from "./plugins/unusedPermissions.json";
 
-const appId = "app.pushtalk";
+const appId = process.env.APP_ID || "app.pushtalk";
 const brandBlue = "#1264a3";
-const microphonePermission = "Push Talk uses the microphone while you talk to your group.";
-const locationPermission = "Push Talk shows your position to the groups that you share it with.";
+const microphonePermission = english.ios.NSMicrophoneUsageDescription;
 const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, EXPO_PUBLIC_GOOGLE_MAPS_KEY = "" } = process.env;
 
 export default {
@@ -16,10 +17,18 @@ export default {
   platforms: ["ios", "android", "web"],
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  locales: { en: "./locales/en.json", id: "./locales/id.json" },
+  ios: { bundleIdentifier: appId, supportsTablet: true, infoPlist: { ...english.ios } },
   android: {
     package: appId,
-    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: brandBlue },
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/silhouette.png",
+      backgroundColor: brandBlue,
+    },
+    // Messages, recordings and positions stay on the phone.
+    allowBackup: false,
+    blockedPermissions: Object.values(unusedPermissions).flat(),
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: "#111827" },
   extra: {
@@ -33,8 +42,8 @@ export default {
     [
       "expo-location",
       {
-        locationWhenInUsePermission: locationPermission,
-        locationAlwaysAndWhenInUsePermission: locationPermission,
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: english.ios.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
@@ -47,9 +56,10 @@ export default {
       { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
     ],
     "./plugins/withCrashReports",
-    "expo-localization",
+    "./plugins/withoutUnusedServices",
+    ["expo-localization", { supportedLocales: ["en", "id"] }],
     // Notifications are raised by the app itself, so it needs no entitlement for Apple's push service.
-    ["expo-notifications", { icon: "./assets/mark.png", color: brandBlue, enableRemoteNotifications: false }],
+    ["expo-notifications", { icon: "./assets/notification.png", color: brandBlue, enableRemoteNotifications: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: brandBlue }],
     // expo-audio only asks for the permission; react-native-audio-api carries the live audio.

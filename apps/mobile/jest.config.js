@@ -16,6 +16,7 @@ const project = (platform) => {
   return {
     ...preset,
     testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test\\."] : [],
     resolver: "react-native-reanimated/jest/resolver",
     transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [

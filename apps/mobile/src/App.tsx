@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ClientContext } from "@/client";
+import { useNoteJoinLinks } from "@/features/groups/useJoinLinks";
 import { i18n } from "@/i18n";
 import { Navigation } from "@/navigation/Navigation";
 import { useAppVisible } from "@/platform/useAppVisible";
@@ -15,6 +16,7 @@ export function App({ client }: { client: Client }) {
   const { surface } = useColors();
   const visible = useAppVisible();
   useEffect(() => client.setVisible(visible), [client, visible]);
+  useNoteJoinLinks();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: surface }}>

@@ -1,5 +1,6 @@
 import { renderHook } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
 import { deviceLanguage, i18n } from ".";
 import { strings } from "./strings";
 import { useFormat } from "./useFormat";
@@ -21,10 +22,17 @@ test.each(["{{body}}", "{{name}}", "$t(common.back)", "<b>&amp;</b>", "$& $1 $$"
   expect(i18n.t("chat.preview", { name: "Ana", body: text })).toBe(`Ana: ${text}`);
 });
 
-test("English has two plural forms and Indonesian one", () => {
-  const members = (lng) => [1, 2].map((count) => i18n.t("groups.members", { count, lng }));
-  expect(members("en")).toEqual(["1 member", "2 members"]);
-  expect(members("id")).toEqual(["1 anggota", "2 anggota"]);
+test.each([
+  ["in a browser", Intl.PluralRules],
+  ["in Hermes, which has no plural rules", undefined],
+])("English has two plural forms and Indonesian one %s", (_engine, rules) => {
+  const { PluralRules } = Intl;
+  Intl.PluralRules = rules;
+  const fresh = createInstance(i18n.options, () => {});
+  const members = (lng) => [1, 2].map((count) => fresh.t("groups.members", { count, lng }));
+  const worded = ["en", "id"].flatMap(members);
+  Intl.PluralRules = PluralRules;
+  expect(worded).toEqual(["1 member", "2 members", "1 anggota", "2 anggota"]);
 });
 
 test("both languages use the same placeholders", () => {

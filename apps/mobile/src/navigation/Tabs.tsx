@@ -11,6 +11,7 @@ import { ProfileScreen } from "@/features/accounts/ProfileScreen";
 import { ChatScreen } from "@/features/chat/ChatScreen";
 import { GroupsScreen } from "@/features/groups/GroupsScreen";
 import { MapScreen } from "@/features/location/MapScreen";
+import { useOpenJoinLinks } from "@/features/groups/useJoinLinks";
 import { useNotificationTaps } from "@/features/notifications/useNotificationTaps";
 import { TalkDock } from "@/features/talk/TalkDock";
 import { TalkScreen } from "@/features/talk/TalkScreen";
@@ -30,6 +31,7 @@ export function Tabs() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   useNotificationTaps();
+  useOpenJoinLinks();
   const wide = useWide();
   const groups = useGroups();
   const activeId = useActiveGroup()?.id;

@@ -16,7 +16,7 @@ export type StackRoutes = {
   VerifyEmail: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CreateGroup: undefined;
-  JoinGroup: undefined;
+  JoinGroup: { code: string } | undefined;
   Search: { groupId: GroupId };
   GroupSettings: { groupId: GroupId };
 };

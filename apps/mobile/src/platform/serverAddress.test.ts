@@ -11,3 +11,12 @@ test.each([
 ])("%j means %s", (typed, origin) => {
   expect(serverAddressSchema.safeParse(typed).data).toBe(origin);
 });
+
+test("a release build refuses plain http, however it is typed", () => {
+  const development = jest.replaceProperty(globalThis, "__DEV__", false);
+  const problems = [" HTTP://192.168.1.5:3000", "http://localhost", "talk.example.com"].map(
+    (typed) => serverAddressSchema.safeParse(typed).error?.issues[0].message,
+  );
+  development.restore();
+  expect(problems).toEqual(["server_insecure", "server_insecure", undefined]);
+});

@@ -12,6 +12,9 @@ export const useTypedServer = create(
   persist(() => ({ address: "" }), { name: "pushtalk.server", storage: createJSONStorage(() => AsyncStorage) }),
 );
 
+/** A browser's own address is the server's to judge. */
+const isSafe = (address: string) => !address.startsWith("http:") || __DEV__ || !!fixedServerAddress;
+
 /** Takes an address as people type or paste it, and gives its origin. Without a scheme it means https. */
 export const serverAddressSchema = z
   .string()
@@ -19,4 +22,5 @@ export const serverAddressSchema = z
   .toLowerCase()
   .overwrite((address) => (address.includes("://") ? address : `https://${address}`))
   .regex(/^https?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\/\S*)?$/, "server_invalid")
+  .refine(isSafe, "server_insecure")
   .overwrite((address) => address.split("/").slice(0, 3).join("/"));

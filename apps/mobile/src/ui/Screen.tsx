@@ -16,8 +16,8 @@ export function Screen({ children, ...header }: ScreenProps) {
   return (
     <View style={styles.screen}>
       <Header {...header} />
-      {use(UnderHeader)}
       <SafeAreaView edges={["left", "right"]} style={styles.body}>
+        {use(UnderHeader)}
         {children}
       </SafeAreaView>
     </View>

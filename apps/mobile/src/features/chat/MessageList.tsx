@@ -9,6 +9,7 @@ import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
 import { useAction } from "@/forms/useAction";
+import { useBackButton } from "@/navigation/useBackButton";
 import { EmptyState } from "@/ui";
 import type { ChatLine } from "./chatLines";
 import { JumpToLatest } from "./JumpToLatest";
@@ -45,6 +46,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
   const list = useRef<FlashListRef<ChatLine<ChatEntry>>>(null);
   const { lines, loaded, inExcerpt, fromSeq, hasOlder, hasNewer, loadOlder, loadNewer } = useChatEntries(group.id);
   const { landing, highlightedSeq, landOnLatest } = useJump(group.id);
+  useBackButton(inExcerpt, landOnLatest);
   const [awayOn, setAwayOn] = useState<typeof landing>();
   const atLatest = !hasNewer && awayOn !== landing;
   const newAfterSeq = useReading(group.id, atLatest);

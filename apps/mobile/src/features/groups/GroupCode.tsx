@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Share, View } from "react-native";
 import { useSignedIn } from "@/client";
 import { Button, radius, showToast, space, Text, themedStyles } from "@/ui";
+import { joinLinks } from "./joinLink";
 
 /** The code that lets people in. Only admins are given it. */
 export function GroupCode({ group: { name, code } }: { group: Group }) {
@@ -20,7 +21,7 @@ export function GroupCode({ group: { name, code } }: { group: Group }) {
   };
 
   const share = () => {
-    const message = t("groups.invitation", { name, code, server });
+    const message = t("groups.invitation", { name, code, server, ...joinLinks(server, code) });
     // Many desktop browsers have no share sheet. AbortError is the user closing one.
     Share.share({ message }).catch(async (error: Error) => {
       if (error.name !== "AbortError") await copy(message, t("groups.invitationCopied"));

@@ -1,5 +1,5 @@
 import { groupCodeSchema } from "@pushtalk/protocol";
-import { useNavigation } from "@react-navigation/native";
+import { type RouteProp, useNavigation } from "@react-navigation/native";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
@@ -8,19 +8,25 @@ import { useAccount } from "@/client";
 import { VerifiedOnly } from "@/features/accounts/VerifiedOnly";
 import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
+import type { StackRoutes } from "@/navigation/routes";
 import { Button, FormScreen, Notice, space, typography } from "@/ui";
 import { useOpenGroup } from "./useOpenGroup";
 
 const schema = z.object({ code: groupCodeSchema });
 
-export function JoinGroupScreen() {
+export function JoinGroupScreen({ route }: { route: RouteProp<StackRoutes, "JoinGroup"> }) {
+  const linkedCode = route.params?.code ?? "";
+  return <JoinForm key={linkedCode} linkedCode={linkedCode} />;
+}
+
+function JoinForm({ linkedCode }: { linkedCode: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { groups } = useAccount();
   const openGroup = useOpenGroup();
   const { control, submit, busy, error } = useSchemaForm({
     schema,
-    defaults: { code: "" },
+    defaults: { code: linkedCode },
     onSubmit: async ({ code }) => openGroup((await groups.join(code)).id),
     refusals: { not_found: { text: "groups.wrongCode", field: "code" }, forbidden: { text: "groups.wasRemoved" } },
   });
@@ -33,7 +39,7 @@ export function JoinGroupScreen() {
           name="code"
           label={t("groups.code")}
           hint={t("groups.joinHint")}
-          autoFocus
+          autoFocus={!linkedCode}
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"

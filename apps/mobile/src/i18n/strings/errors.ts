@@ -59,6 +59,7 @@ export const problems = defineStrings({
     } satisfies Record<FieldProblem, string>),
     passwords_differ: "The two passwords don't match.",
     server_invalid: "Enter the server's address, like talk.example.com.",
+    server_insecure: "An http:// address isn't encrypted. Ask your admin for the server's https:// address.",
   },
   id: {
     text_unreadable: "Hapus karakter yang tidak dapat ditampilkan.",
@@ -72,5 +73,6 @@ export const problems = defineStrings({
     message_length: `Pesan maksimal ${CHAT_LIMITS.body.max.toLocaleString("id")} karakter.`,
     passwords_differ: "Kedua kata sandi tidak sama.",
     server_invalid: "Masukkan alamat server, misalnya talk.contoh.com.",
+    server_insecure: "Alamat http:// tidak terenkripsi. Minta alamat https:// server kepada admin Anda.",
   },
 });

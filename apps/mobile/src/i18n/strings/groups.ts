@@ -30,7 +30,8 @@ export const groups = defineStrings({
     codeCopied: "Code copied",
     copyFailed: "Couldn't copy. Select the code and copy it yourself.",
     shareCode: "Share code",
-    invitation: "Join {{name}} on Push Talk with the code {{code}}. Server: {{server}}",
+    invitation:
+      "Join {{name}} on Push Talk with the code {{code}}.\nServer: {{server}}\nIn the app: {{appLink}}\nIn a browser: {{browserLink}}",
     invitationCopied: "Invitation copied",
     open: "Open group",
     join: "Join group",
@@ -101,7 +102,8 @@ export const groups = defineStrings({
     codeCopied: "Kode disalin",
     copyFailed: "Gagal menyalin. Pilih kodenya lalu salin sendiri.",
     shareCode: "Bagikan kode",
-    invitation: "Gabung ke {{name}} di Push Talk dengan kode {{code}}. Server: {{server}}",
+    invitation:
+      "Gabung ke {{name}} di Push Talk dengan kode {{code}}.\nServer: {{server}}\nDi aplikasi: {{appLink}}\nDi browser: {{browserLink}}",
     invitationCopied: "Undangan disalin",
     open: "Buka grup",
     join: "Gabung grup",

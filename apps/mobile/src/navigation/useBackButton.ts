@@ -1,0 +1,18 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While `active` on the focused screen, Android's back button does this and stays on the screen. */
+export function useBackButton(active: boolean, goBack: () => void) {
+  const focused = useIsFocused();
+  const onBack = useEffectEvent(goBack);
+
+  useEffect(() => {
+    if (!active || !focused || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [active, focused]);
+}
