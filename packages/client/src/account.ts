@@ -64,6 +64,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     tracker.close();
     positions.close();
     chat.close();
+    members.close();
     notifications.close();
     connection.close();
     clock.stop();

@@ -2,6 +2,9 @@ import { type AddressInfo, connect, createServer, type Socket } from "node:net";
 
 type Direction = "up" | "down";
 
+/** What one TCP segment carries on a mobile network. */
+const SEGMENT_BYTES = 1_300;
+
 export type FaultyLink = Awaited<ReturnType<typeof startProxy>>;
 
 /** A TCP proxy on loopback that makes a good link bad. It stands for one device's network. */
@@ -9,6 +12,7 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
   const connections = new Set<{ sockets: Socket[]; dead: boolean; pumps: (() => void)[] }>();
   const held = { up: false, down: false };
   const bytes = { up: 0, down: 0 };
+  const counts = { connections: 0, segments: 0 };
   let target = new URL(targetUrl);
   let oneWay = { delayMs: 0, jitterMs: 0 };
   let refusing = false;
@@ -18,6 +22,7 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
     const far = connect({ host: "127.0.0.1", port: Number(target.port), noDelay: true });
     const connection = { sockets: [near, far], dead: false, pumps: [] as (() => void)[] };
     connections.add(connection);
+    counts.connections++;
 
     function carry(from: Socket, to: Socket, direction: Direction) {
       /** A null chunk is the end of the stream. As in TCP, nothing overtakes. */
@@ -29,6 +34,7 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
           if (next.dueAt > performance.now()) return void (timer = setTimeout(pump, next.dueAt - performance.now()));
           queue.shift();
           bytes[direction] += next.chunk?.length ?? 0;
+          counts.segments += Math.ceil((next.chunk?.length ?? 0) / SEGMENT_BYTES);
           if (next.chunk) to.write(next.chunk);
           else to.end();
         }
@@ -57,6 +63,7 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     bytes,
+    counts,
     /** Closes every connection. New ones work. */
     drop,
     setDelay: (delayMs: number, jitterMs = 0) => void (oneWay = { delayMs, jitterMs }),

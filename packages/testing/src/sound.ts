@@ -43,6 +43,16 @@ export function excerpt({ samples, sampleRate }: Sound, fromMs: number, toMs = I
   return { samples: samples.subarray(indexAt(fromMs), indexAt(toMs)), sampleRate };
 }
 
+/** By straight lines between the samples, which will do for raising the rate. */
+export function resampled({ samples, sampleRate: fromRate }: Sound, sampleRate: number): Sound {
+  const sampleAt = (_: unknown, index: number) => {
+    const place = (index * fromRate) / sampleRate;
+    const [before = 0, after = 0] = samples.subarray(place, place + 2);
+    return before + (after - before) * (place % 1);
+  };
+  return { samples: Float32Array.from({ length: (samples.length * sampleRate) / fromRate }, sampleAt), sampleRate };
+}
+
 export const loudnessOf = ({ samples }: Sound) =>
   Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / (samples.length || 1));
 

@@ -23,3 +23,22 @@ test("a group that is not active has live members while watched, and a live onli
   await members.remove(group.id, budi.id);
   expect([budiAsSeen(), groups.active().name]).toEqual([undefined, "Day Shift"]);
 });
+
+test("a hidden app fetches no members, and catches up when it is shown", async () => {
+  const { group, people } = await formCrew(server, ["Ani", "Budi"]);
+  const [ani, budi] = people;
+  const { client, account } = await open(ani);
+  const roles = () => account.members.store.getState()[group.id].map(({ role }) => role);
+  await account.members.refresh();
+
+  client.setVisible(false);
+  const told = new Promise((resolve) => account.connection.on("members.changed", resolve));
+  await ani.must("PATCH", `/groups/${group.id}/members/${budi.id}`, { role: "admin" });
+  await told;
+  await account.groups.refresh();
+  await account.groups.refresh();
+  expect(roles()).toEqual(["admin", "member"]);
+
+  client.setVisible(true);
+  await until(() => roles()[1] === "admin");
+});

@@ -13,7 +13,7 @@ export type Members = Awaited<ReturnType<typeof openMembers>>;
 
 /** The members of each group as last seen. Those of the active group and of watched ones are kept fresh. */
 export async function openMembers(core: Core, groups: Groups) {
-  const { api, shelf, connection } = core;
+  const { api, shelf, connection, app } = core;
   const saved = await shelf.readFolder("members/", savedSchema);
   const store = createStore<Partial<Record<GroupId, Member[]>>>(() =>
     Object.fromEntries(saved.map(({ groupId, members }) => [groupId, members])),
@@ -37,8 +37,16 @@ export async function openMembers(core: Core, groups: Groups) {
     await Promise.all(followed.map(({ id }) => fetchMembers(id)));
   });
 
-  connection.onCatchUp(() => void refresh());
-  connection.on("members.changed", ({ groupId }) => isFollowed(groupId) && void refresh());
+  /** Only screens use the list, and it is the largest thing that a phone in a pocket would fetch. */
+  let isOutdated = false;
+  function refreshOnScreen() {
+    isOutdated = !app.getState().visible;
+    if (!isOutdated) void refresh();
+  }
+
+  const stopWatchingApp = app.subscribe(() => isOutdated && refreshOnScreen());
+  connection.onCatchUp(refreshOnScreen);
+  connection.on("members.changed", ({ groupId }) => isFollowed(groupId) && refreshOnScreen());
   connection.on("group.online", ({ groupId }) => isWatched(groupId) && void refresh());
   groups.onGone((groupId) => {
     store.setState({ [groupId]: undefined });
@@ -48,6 +56,7 @@ export async function openMembers(core: Core, groups: Groups) {
   return {
     store,
     onFetched: fetched.listen,
+    close: stopWatchingApp,
     /** A screen that shows who is online calls this whenever the group's online count changes. */
     refresh,
 
