@@ -25,7 +25,7 @@ services:
   caddy:
     <<: *service
     image: caddy:2
-    ports: ["80:80", "443:443"]
+    ports: ["80:80", "443:443", "443:443/udp"]
     environment:
       PUBLIC_URL: ${PUBLIC_URL}
       NODES: app:3000
