@@ -1,5 +1,5 @@
 import { Interrupted, runAttached } from "./processes";
-import { chromium, postgres, type Program, provide, redis } from "./programs";
+import { chromium, mosquitto, mumble, postgres, type Program, provide, redis } from "./programs";
 import { runTests } from "./test/runner";
 import { buildWebApp, settingsFromEnvFiles } from "./web-build";
 
@@ -29,6 +29,11 @@ const need =
     return "path" in found ? 0 : 1;
   };
 
+const forBenchmark =
+  (name: string, step: Step): Step =>
+  async (asked) =>
+    asked.length === 0 || asked.some((word) => word.toLowerCase() === name) ? step(asked) : 0;
+
 /** Each command is its steps, run until one fails. The root package.json names them. */
 const commands: Record<string, Step[]> = {
   start: [build(settingsFromEnvFiles), script("apps/server/src/main.ts")],
@@ -38,7 +43,15 @@ const commands: Record<string, Step[]> = {
   demo: [build(settingsFromEnvFiles), script("apps/demo/src/main.ts")],
   release: [build(settingsFromEnvFiles), script("scripts/release.ts")],
   test: [runTests],
-  bench: [need(chromium, "CHROMIUM_PATH"), build(), script("apps/bench/src/main.ts")],
+  bench: [
+    need(chromium, "CHROMIUM_PATH"),
+    forBenchmark("relay", need(mumble, "MUMBLE_PATH")),
+    forBenchmark("relay", need(mosquitto, "MOSQUITTO_PATH")),
+    forBenchmark("nodes", need(postgres)),
+    forBenchmark("nodes", need(redis)),
+    build(),
+    script("apps/bench/src/main.ts"),
+  ],
   soak: [need(postgres), need(redis), script("apps/soak/src/main.ts")],
   "check-native": [script("scripts/check-native.ts")],
 };

@@ -30,6 +30,20 @@ export const postgres: Program = {
 
 export const redis: Program = { names: ["redis-server"], debianPackage: "redis-server", debianService: "redis-server" };
 
+export const mumble: Program = {
+  names: ["murmurd", "mumble-server"],
+  places: () => ["/usr/sbin/murmurd"],
+  debianPackage: "mumble-server",
+  debianService: "mumble-server",
+};
+
+export const mosquitto: Program = {
+  names: ["mosquitto"],
+  places: () => ["/usr/sbin/mosquitto"],
+  debianPackage: "mosquitto",
+  debianService: "mosquitto",
+};
+
 /** Finds the program, installing it if need be, or says how the user can. */
 export async function provide(program: Program): Promise<{ path: string } | { enableWith: string }> {
   let path = await find(program);
