@@ -2,7 +2,7 @@ import { type Clock, stoppableClock, systemClock } from "@pushtalk/protocol";
 import { keepReminding } from "./announcements/reminders";
 import { openBackupDoor } from "./backup/door";
 import { createPeers } from "./cluster/peers";
-import { recoverFromOutage } from "./cluster/recovery";
+import { createRecovery } from "./cluster/recovery";
 import { connectRedis } from "./cluster/redis";
 import { createRedisStore } from "./cluster/redis-store";
 import type { Context, Core } from "./context";
@@ -56,7 +56,9 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
   const clock = parts.adopt(stoppableClock(baseClock), ({ stop }) => stop());
 
   const { io, engine, websocket } = createSocketServer(redis?.adapter);
-  const store = redis ? createRedisStore(redis.commands) : createMemoryStore({ clock, log });
+  const store = redis
+    ? createRedisStore(redis.commands, () => recovery.fromLateAnswer())
+    : createMemoryStore({ clock, log });
   const app = createApp(settings.webDir);
 
   const listener = Bun.serve({
@@ -85,7 +87,8 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
   );
   acceptSockets(context);
   keepReminding(context);
-  redis?.onReturn(() => recoverFromOutage(context));
+  const recovery = createRecovery(context);
+  redis?.onReturn(recovery.fromOutage);
 
   parts.defer(context.mail.close);
   // Sockets close first, so that their clients move to another node while requests under way here finish.

@@ -13,7 +13,9 @@ export interface Disk {
 /** A small file system in memory that really runs out. Null where mounting is not allowed. */
 async function mountTmpfs(cleanup: AsyncDisposableStack, dir: string): Promise<Disk | null> {
   if ((await $`mount -t tmpfs -o size=128m tmpfs ${dir}`.nothrow().quiet()).exitCode !== 0) return null;
-  cleanup.defer(async () => void (await $`umount ${dir}`));
+  cleanup.defer(async () => {
+    await $`umount ${dir}`;
+  });
   return {
     dataDir: join(dir, "data"),
     async fill() {

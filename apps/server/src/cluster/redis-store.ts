@@ -19,12 +19,16 @@ const SWAP = `
 const parse = <State>(text: string | null) => (text ? (JSON.parse(text) as State) : undefined);
 
 /** The rules run here, not in Redis: a change is worked out on the last value seen, and again if that was stale. */
-export function createRedisStore(redis: Redis): LiveStore {
+export function createRedisStore(redis: Redis, onLateAnswer: () => void): LiveStore {
   const inTurn = createTurns<string>();
   const lastSeen = new Map<string, string>();
 
   const ask = <Reply>(command: Promise<Reply>) =>
-    answeredWithin(PATIENCE_MS, command).catch(() => Promise.reject(unavailable()));
+    answeredWithin(PATIENCE_MS, command).catch(() => {
+      // The change may have been made after all, with none of its effects.
+      command.then(onLateAnswer, () => {});
+      throw unavailable();
+    });
 
   return {
     read: async (key) => parse(await ask(redis.get(PREFIX + key))),

@@ -1,11 +1,15 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { createTurns } from "@pushtalk/protocol";
 import { createShardedAdapter } from "@socket.io/redis-adapter";
 import { createClient } from "redis";
 import type { Namespace } from "socket.io";
 import type { Log } from "../log";
+import { answeredWithin } from "../timers";
 import { localFirst } from "./local-first";
 
 const RECONNECT_PAUSE_MS = 200;
+const PING_PAUSE_MS = 1_000;
+const PING_PATIENCE_MS = 1_000;
 
 function newClient(url: string, log: Log) {
   let everReady = false;
@@ -31,6 +35,23 @@ function newClient(url: string, log: Log) {
 }
 
 export type Redis = ReturnType<typeof newClient>;
+
+/** A link can die with neither end told, and TCP would take a quarter of an hour to notice. */
+async function replaceWhenSilent(client: Redis, log: Log) {
+  for (; client.isOpen; await sleep(PING_PAUSE_MS, undefined, { ref: false })) {
+    // A refusal is an answer too.
+    const answer = client.ping().catch(() => {});
+    const wait = () => answeredWithin(PING_PATIENCE_MS, answer);
+    // Twice, since a busy moment in this process can use up one wait.
+    await wait()
+      .catch(wait)
+      .catch(() => {
+        log.warn("redis is silent");
+        client.destroy();
+        client.connect().catch(() => {});
+      });
+  }
+}
 
 /** The adapter fires off its subscriptions and forgets them. Here each channel's keep their order, and outlast an outage. */
 function persistently(subscriber: Redis) {
@@ -61,6 +82,7 @@ export async function connectRedis(url: string, log: Log) {
   const [commands, subscriber] = [newClient(url, log), newClient(url, log)];
   await commands.connect();
   await subscriber.connect();
+  for (const client of [commands, subscriber]) void replaceWhenSilent(client, log);
   // Channels, unlike keys, are shared by all of a Redis server's databases.
   const channelPrefix = `pushtalk${new URL(url).pathname}`;
   // In dynamic mode a node subscribes only to the rooms that it has sockets in.

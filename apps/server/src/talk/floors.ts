@@ -122,6 +122,12 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
     });
   }
 
+  const tellState = (groupId: GroupId, audience: Pick<DeviceSocket, "emit">) =>
+    inTurn(groupId, async () => {
+      const { talk } = (await step(groupId, { type: "tick" })).state;
+      audience.emit("talk.state", { session: talk && describeLiveTalk(groupId, talk) });
+    });
+
   const current = async (groupId: GroupId) => (await store.read<Floor>(`floor:${groupId}`))?.talk ?? null;
 
   // The node that watches a talk may die with its speaker, and the listeners must still be told of the end.
@@ -140,14 +146,14 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
     evict: (groupId: GroupId, reason: TalkEndReason, only: TalkMarks) =>
       inBackground(core, "evict speaker", apply(groupId, { type: "evict", reason, only })),
 
+    /** Tells the group's sockets on every node who is talking, in case they missed a change. */
+    restate: (groupId: GroupId) => tellState(groupId, io.to(rooms.channel(groupId))),
+
     /** Tells a new socket who is talking. */
     async greet(socket: DeviceSocket) {
       const groupId = socket.data.activeGroupId;
       if (!groupId) return void socket.emit("talk.state", { session: null });
-      await inTurn(groupId, async () => {
-        const { talk } = (await step(groupId, { type: "tick" })).state;
-        socket.emit("talk.state", { session: talk && describeLiveTalk(groupId, talk) });
-      });
+      await tellState(groupId, socket);
     },
 
     /** After the sockets have closed: relays what is still queued, and leaves the held audio with the other nodes. */
