@@ -62,18 +62,20 @@ export async function neverRead({ readers, writers }: { readers: number; writers
   deaf.stopReading();
   const atStartMb = await memoryAtRest(server);
   let peakMb = atStartMb;
-  for (const seat of seats.slice(0, writers)) {
+  const writing = seats.slice(0, writers).map(async (seat) => {
     const writer = await openLightSocket(server.url, seat);
-    for (let count = 0; count < MESSAGES_PER_WRITER; count++)
+    for (let count = 1; count <= MESSAGES_PER_WRITER; count++) {
       await writer.ask("msg.send", { clientId: crypto.randomUUID(), body: LARGEST_BODY });
+      if (count % 100 === 0) peakMb = Math.max(peakMb, (await server.usage()).memoryBytes / MB);
+    }
     writer.close();
-    peakMb = Math.max(peakMb, (await server.usage()).memoryBytes / MB);
-  }
+  });
+  await Promise.all(writing);
   await until(async () => {
     const path = `/groups/${admin.groupId}/members`;
     const { body } = await call<{ members: Member[] }>(server.url, "GET", path, undefined, admin.token);
     return body.members.every(({ online }) => !online);
-  }, 5_000);
+  });
   const socketsMb = peakMb - atStartMb;
   assert.ok(socketsMb < (readers * historyMb) / 3, `The sockets cost ${socketsMb} MB`);
 
