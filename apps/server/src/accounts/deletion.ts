@@ -6,7 +6,7 @@ import type { Database } from "../db/database";
 import { queryRows } from "../db/rows";
 import { lockGroupRow, lockUser } from "../groups/change";
 import { memberGone, refuseIfLastAdmin } from "../groups/members";
-import { findMembership } from "../groups/queries";
+import { findMembership, groupIdsOf } from "../groups/queries";
 import { groups, memberships } from "../groups/tables";
 import { rooms } from "../realtime/rooms";
 import { checkCredentials } from "./service";
@@ -57,17 +57,13 @@ export async function deleteAccount(
     throw new Refusal("forbidden", "Wrong password.");
   const { joined, touched } = await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    const joined = await tx
-      .select()
-      .from(memberships)
-      .where(eq(memberships.userId, userId))
-      .orderBy(memberships.groupId);
-    for (const { groupId } of joined) await leaveForGood(context, tx, groupId, userId);
+    const joined = await groupIdsOf(tx, userId);
+    for (const groupId of joined) await leaveForGood(context, tx, groupId, userId);
     const touched = await anonymiseMessages(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
     return { joined, touched };
   });
   await context.access.changed({ userId });
-  for (const { groupId } of joined) await memberGone(context, groupId, userId);
+  for (const groupId of joined) await memberGone(context, groupId, userId);
   for (const groupId of touched) context.io.to(rooms.group(groupId)).emit("resync");
 }

@@ -6,6 +6,7 @@ import { queueMail } from "../mail/queue";
 import { spend } from "../rate-limit";
 import { findLinkOwner } from "./links";
 import { hashPassword } from "./passwords";
+import { loginsEnded } from "./service";
 import { logins, mailedLinks, users } from "./tables";
 import { hashToken } from "./tokens";
 
@@ -36,6 +37,6 @@ export async function resetPassword(context: Context, token: string, password: s
     await tx.delete(logins).where(eq(logins.userId, user.id));
     return true;
   });
-  await context.access.changed({ userId: user.id });
+  if (done) await loginsEnded(context, user.id);
   return done;
 }

@@ -5,12 +5,13 @@ import {
   type Registration,
   type SignedIn,
   type User,
+  type UserId,
 } from "@pushtalk/protocol";
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import { theRow } from "../db/columns";
 import type { Database } from "../db/database";
-import { memberships } from "../groups/tables";
+import { groupIdsOf } from "../groups/queries";
 import { queueMail } from "../mail/queue";
 import { forgive, spend } from "../rate-limit";
 import { rooms } from "../realtime/rooms";
@@ -94,10 +95,18 @@ export async function logIn(context: Context, credentials: Credentials, address:
   });
 }
 
-export async function logOut({ db, access }: Context, loginId: string, user: UserRow) {
+/** Call after the commit that ended one login, or all. Their sockets close, and a talk of theirs frees the floor. */
+export async function loginsEnded({ db, access, floors }: Context, userId: UserId, loginId?: string) {
+  await access.changed({ userId });
+  const marks = loginId ? { loginId } : { speakerId: userId };
+  await Promise.all((await groupIdsOf(db, userId)).map((groupId) => floors.evict(groupId, "removed", marks)));
+}
+
+export async function logOut(context: Context, loginId: string, user: UserRow) {
+  const { db } = context;
   await db.delete(logins).where(eq(logins.id, loginId));
   if (user.pushToken) await db.update(users).set({ pushToken: null }).where(eq(users.id, user.id));
-  await access.changed({ userId: user.id });
+  await loginsEnded(context, user.id, loginId);
 }
 
 export async function resendVerification(context: Context, user: UserRow) {
@@ -112,7 +121,7 @@ export async function changeProfile({ db, io, access }: Context, user: UserRow, 
   const changed = theRow(await db.update(users).set(change).where(eq(users.id, user.id)).returning());
   if (changed.displayName !== user.displayName) {
     await access.changed({ userId: user.id });
-    for (const { groupId } of await db.select().from(memberships).where(eq(memberships.userId, user.id))) {
+    for (const groupId of await groupIdsOf(db, user.id)) {
       io.to(rooms.channel(groupId)).emit("members.changed", { groupId });
     }
   }

@@ -2,6 +2,8 @@ import { expect, test } from "bun:test";
 import { formCrew } from "@pushtalk/testing/people";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { say, connectedCrew } from "@pushtalk/testing/sockets";
+import { eq } from "drizzle-orm";
+import { groups } from "../groups/tables";
 
 const server = serverForFile();
 const bodiesOf = ({ messages }) => messages.map(({ body }) => body);
@@ -87,4 +89,11 @@ test("unread counts others' messages up to 100, and reading on one device tells 
   await budi.ask("msg.read", { seq: 1_000_000 });
   await say(ani, "later");
   expect((await summary()).unreadCount).toBe(1);
+});
+
+test("a message that crosses with its group's deletion is refused as not found", async () => {
+  const { group, budi } = await connectedCrew(server);
+  // The moment after the commit, when the sockets have yet to lose their rights.
+  await server.context.db.delete(groups).where(eq(groups.id, group.id));
+  expect((await budi.ask("msg.send", { clientId: crypto.randomUUID(), body: "late" })).error.code).toBe("not_found");
 });

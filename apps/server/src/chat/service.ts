@@ -2,9 +2,9 @@ import { type GroupId, type MessageId, type NewMessage, Refusal, type Role, type
 import { and, eq, sql } from "drizzle-orm";
 import { addressToMembers } from "../announcements/recipients";
 import type { Context } from "../context";
-import { isUniqueViolation } from "../db/errors";
-import { adminsOnly } from "../errors";
-import { isMembership } from "../groups/queries";
+import { isDatabaseOutage, isUniqueViolation } from "../db/errors";
+import { adminsOnly, notFound } from "../errors";
+import { findMembership, isMembership } from "../groups/queries";
 import { groups, memberships } from "../groups/tables";
 import { spend } from "../rate-limit";
 import { rooms } from "../realtime/rooms";
@@ -64,7 +64,11 @@ export async function sendMessage(context: Context, sender: Sender, draft: NewMe
     notePublished(context, message.id);
     return message;
   } catch (error) {
-    if (!isUniqueViolation(error) && !(error instanceof Refusal)) throw error;
+    if (isDatabaseOutage(error)) throw error;
+    if (!isUniqueViolation(error) && !(error instanceof Refusal)) {
+      // The group or the account may have been deleted since the socket's rights were read.
+      throw (await findMembership(context.db, sender.groupId, sender.userId)) ? error : notFound("group");
+    }
     const where = and(eq(messages.senderId, sender.userId), eq(messages.clientId, draft.clientId));
     const [stored] = await readMessages(context.db, { where });
     if (!stored) throw error;

@@ -21,6 +21,12 @@ export async function findMembership(db: Database, groupId: GroupId, userId: Use
   return found;
 }
 
+/** In the order in which several groups are locked. */
+export async function groupIdsOf(db: Database, userId: UserId) {
+  const joined = await db.select().from(memberships).where(eq(memberships.userId, userId)).orderBy(memberships.groupId);
+  return joined.map(({ groupId }) => groupId);
+}
+
 /** For a select from `memberships`. */
 const unreadCount = sql<number>`(
   select count(*)::int from (

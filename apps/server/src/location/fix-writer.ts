@@ -1,19 +1,18 @@
 import { type Fix, type GroupId, type NewFix, toIsoTime, type UserId } from "@pushtalk/protocol";
 import { sql } from "drizzle-orm";
+import { createBatches } from "../batches";
 import type { Core } from "../context";
 import { queryRows } from "../db/rows";
 import { rooms } from "../realtime/rooms";
 
 const GATHER_MS = 500;
-/** A smaller difference between the clocks is more likely the network's delay. */
-const CLOCK_TOLERANCE_MS = 3_000;
 
 const keyOf = ({ groupId, userId }: Pick<Fix, "groupId" | "userId">) => `${groupId} ${userId}`;
 
 /** By the server's clock, and never in the future, where it would outlast every real fix. */
 function trueTimeOf(recordedAt: string, sentAt: string | undefined, now: number) {
   const clockErrorMs = sentAt ? Date.parse(sentAt) - now : 0;
-  const corrected = Date.parse(recordedAt) - (Math.abs(clockErrorMs) > CLOCK_TOLERANCE_MS ? clockErrorMs : 0);
+  const corrected = Date.parse(recordedAt) - clockErrorMs;
   return toIsoTime(Math.max(0, Math.min(corrected, now)));
 }
 
@@ -21,10 +20,10 @@ export type FixWriter = ReturnType<typeof createFixWriter>;
 
 /** Stores and relays fixes. They are written together, since a commit for each would cost more than all of voice. */
 export function createFixWriter({ db, io, clock }: Core) {
-  let batch: { fixes: Map<string, Fix>; written: Promise<void> } | undefined;
-
   // The lock on the membership keeps a fix from slipping in behind "sharing off".
-  async function write(fixes: Map<string, Fix>) {
+  async function write(reported: Fix[]) {
+    const oldestFirst = reported.toSorted((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt));
+    const fixes = new Map(oldestFirst.map((fix) => [keyOf(fix), fix]));
     const stored = await queryRows<Pick<Fix, "groupId" | "userId">>(
       db,
       sql`
@@ -48,22 +47,11 @@ export function createFixWriter({ db, io, clock }: Core) {
     }
   }
 
-  function openBatch() {
-    const fixes = new Map<string, Fix>();
-    const written = new Promise<void>((gathered) => clock.after(GATHER_MS, gathered)).then(() => {
-      batch = undefined;
-      return write(fixes);
-    });
-    return { fixes, written };
-  }
+  const add = createBatches(clock, GATHER_MS, write);
 
   return {
     /** Settles after the commit. A fix that is older than the stored one, or is not being shared, is dropped. */
-    report(userId: UserId, groupId: GroupId, reported: NewFix, sentAt?: string) {
-      const fix = { ...reported, userId, groupId, recordedAt: trueTimeOf(reported.recordedAt, sentAt, clock.now()) };
-      batch ??= openBatch();
-      if (fix.recordedAt >= (batch.fixes.get(keyOf(fix))?.recordedAt ?? "")) batch.fixes.set(keyOf(fix), fix);
-      return batch.written;
-    },
+    report: (userId: UserId, groupId: GroupId, fix: NewFix, sentAt?: string) =>
+      add({ ...fix, userId, groupId, recordedAt: trueTimeOf(fix.recordedAt, sentAt, clock.now()) }),
   };
 }

@@ -92,3 +92,11 @@ test("sharing off hides the marker at once, and no fix from before or during the
   await ani.must("DELETE", `/groups/${group.id}/members/${budi.id}`);
   expect(await stored(ani, group)).toEqual([]);
 });
+
+test("a device whose clock is a little slow shows as soon as it shares again", async () => {
+  const { group, ani, budi } = await connectedCrew(server);
+  await share(budi, group, false);
+  await share(budi, group, true);
+  await budi.ask("fix", fixAt(1, { recordedAt: ago(2_000), sentAt: ago(2_000) }));
+  expect(await stored(ani, group)).toMatchObject([{ lat: 1 }]);
+});

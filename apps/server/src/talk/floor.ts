@@ -9,7 +9,7 @@ import {
   type UserId,
 } from "@pushtalk/protocol";
 
-export interface FloorRequest {
+interface FloorRequest {
   sessionId: SessionId;
   loginId: string;
   speakerId: UserId;
@@ -39,7 +39,7 @@ export interface Floor {
   emergencies: { speakerId: UserId; at: number }[];
 }
 
-export type TalkMarks = Partial<Pick<LiveTalk, "speakerId" | "mode">>;
+export type TalkMarks = Partial<Pick<LiveTalk, "speakerId" | "loginId" | "mode">>;
 
 export type FloorEvent =
   | ({ type: "start"; fromSeq: number } & FloorRequest)
@@ -49,7 +49,7 @@ export type FloorEvent =
   | { type: "evict"; reason: TalkEndReason; only: TalkMarks }
   | { type: "tick" };
 
-export type FloorAnswer =
+type FloorAnswer =
   | { type: "done" }
   | { type: "granted"; nextSeq: number }
   | { type: "busy"; holder: LiveTalk }
@@ -62,7 +62,7 @@ export type FloorEffect =
   | { type: "relay"; talk: LiveTalk }
   | { type: "ended"; talk: EndedTalk };
 
-export interface FloorStep {
+interface FloorStep {
   state: Floor;
   effects: FloorEffect[];
   answer: FloorAnswer;

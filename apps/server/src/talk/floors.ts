@@ -130,10 +130,10 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
 
   const current = async (groupId: GroupId) => (await store.read<Floor>(`floor:${groupId}`))?.talk ?? null;
 
-  // The node that watches a talk may die with its speaker, and the listeners must still be told of the end.
+  // The node that watches a talk may die, or its alarm may find the store away. Listeners must still be told of the end.
   repeat(core, "end orphaned talks", ORPHAN_CHECK_PAUSE_MS, async () => {
     for (const groupId of activeGroupsHere(io)) {
-      const talk = alarms.has(groupId) ? null : await current(groupId);
+      const talk = alarms.get(groupId)?.pending ? null : await current(groupId);
       if (talk && deadlineOf(talk).at <= clock.now()) await apply(groupId, { type: "tick" });
     }
   });

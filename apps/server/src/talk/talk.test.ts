@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { packFrames } from "@pushtalk/protocol";
-import { registerPerson } from "@pushtalk/testing/people";
+import { PASSWORD, registerPerson } from "@pushtalk/testing/people";
 import { connectedCrew } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { until } from "@pushtalk/testing/wait";
@@ -177,4 +177,30 @@ test("a talk is listed with who heard it, and its audio is held 10 minutes for t
   expect((await citra.must("GET", path)).packets).toEqual([0, 1].map((seq) => ({ seq, payload })));
   server.clock.advance(10 * 60_000);
   expect((await citra.call("GET", path)).status).toBe(404);
+});
+
+test("a broadcaster who logs out frees the floor at once, and logging out elsewhere does not", async () => {
+  const { group, ani, budi } = await crew();
+  const { token } = await ani.must("POST", "/auth/login", { email: ani.email, password: PASSWORD });
+  const { sessionId } = await speak(ani, 1, { mode: "broadcast" });
+  await fetch(`${server.url}/auth/logout`, { method: "POST", headers: { Authorization: `Bearer ${token}` } });
+  expect(await server.context.floors.current(group.id)).toMatchObject({ sessionId });
+  await ani.must("POST", "/auth/logout");
+  expect((await speak(budi, 0)).answer.ok).toBe(true);
+});
+
+test("listeners are told of a silent talk's end though the store failed at its deadline", async () => {
+  const { group, ani, budi } = await crew();
+  const { sessionId } = await speak(ani, 1);
+  const { store } = server.context;
+  const { update } = store;
+  store.update = (key, ...rest) => {
+    if (key !== `floor:${group.id}`) return update(key, ...rest);
+    store.update = update;
+    return Promise.reject(new Error("away"));
+  };
+  server.clock.advance(4_000);
+  await until(() => store.update === update);
+  server.clock.advance(3_000);
+  expect((await endingAt(budi, sessionId)).reason).toBe("silence");
 });
