@@ -12,7 +12,7 @@ export const emailSchema = z
   .max(ACCOUNT_LIMITS.emailLength, problem("email_invalid"))
   .regex(z.regexes.email, problem("email_invalid"));
 
-export const displayNameSchema = boundedName(ACCOUNT_LIMITS.displayName, "display_name_length");
+const displayNameSchema = boundedName(ACCOUNT_LIMITS.displayName, "display_name_length");
 
 // Keyboards differ in how they compose accents, and the same password must work on each.
 const passwordText = () =>
@@ -20,7 +20,7 @@ const passwordText = () =>
     .normalize("NFC")
     .refine((password) => countCharacters(password) <= ACCOUNT_LIMITS.password.max, problem("password_long"));
 
-export const typedPasswordSchema = passwordText().min(1, problem("password_required"));
+const typedPasswordSchema = passwordText().min(1, problem("password_required"));
 
 export const newPasswordSchema = passwordText()
   .refine(

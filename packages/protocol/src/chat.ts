@@ -7,7 +7,7 @@ export const messageBodySchema = boundedText(CHAT_LIMITS.body, "message_length")
 
 export const messageEditSchema = z.object({ body: messageBodySchema });
 
-export const systemKeySchema = z.enum([
+const systemKeySchema = z.enum([
   "joined",
   "left",
   "removed",

@@ -10,8 +10,8 @@ export const GPS_INTERVALS_SEC = [5, 10, 30, 60, 300] as const;
 /** No O, 0, I or 1, which people misread. */
 export const CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
 
-export const roleSchema = z.enum(["admin", "member"]);
-export const groupNameSchema = boundedName(GROUP_LIMITS.name, "group_name_length");
+const roleSchema = z.enum(["admin", "member"]);
+const groupNameSchema = boundedName(GROUP_LIMITS.name, "group_name_length");
 const gpsIntervalSchema = z.literal(GPS_INTERVALS_SEC);
 
 export const groupCodeSchema = z

@@ -8,7 +8,7 @@ export type AudioQuality = z.infer<typeof audioQualitySchema>;
 
 export const BITRATE_BPS: Record<AudioQuality, number> = { low: 12_000, standard: 24_000, high: 48_000 };
 
-export const talkModeSchema = z.enum(["ptt", "broadcast"]);
+const talkModeSchema = z.enum(["ptt", "broadcast"]);
 export const talkEndReasonSchema = z.enum(["released", "time_limit", "silence", "preempted", "cut_off", "removed"]);
 
 export const talkSchema = z

@@ -9,8 +9,8 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { type MessageKey, paramOf } from "../chat/chat";
 import type { History } from "../chat/history";
-import { bodyOf, isWorthRetrying } from "../connection/api";
-import { syncJob } from "../connection/sync-job";
+import { bodyOf } from "../connection/api";
+import { dropIfFinal, syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import { createSignal } from "../signal";
@@ -22,7 +22,7 @@ const savedSchema = z.object({
   unsent: z.array(z.object({ groupId: groupIdSchema, id: messageIdSchema })),
 });
 
-export type AckStanding = z.infer<typeof standingSchema>;
+type AckStanding = z.infer<typeof standingSchema>;
 
 const REMEMBERED = 600;
 
@@ -66,19 +66,28 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
 
   const sendAcknowledgements = syncJob(core, async () => {
     for (const key of unsent) {
-      await api.groups[":id"].messages[":messageId"].ack.$post(paramOf(key)).then(
-        () => advance([key.id], "acknowledged"),
-        (error: unknown) => isWorthRetrying(error) && Promise.reject(error),
-      );
+      await api.groups[":id"].messages[":messageId"].ack
+        .$post(paramOf(key))
+        .then(() => advance([key.id], "acknowledged"), dropIfFinal);
       unsent = unsent.filter((other) => other !== key);
       save();
     }
   });
 
+  function acknowledge({ groupId, id }: MessageKey) {
+    if (store.getState()[id] !== "acknowledged" && !unsent.some((key) => key.id === id))
+      unsent = [...unsent, { groupId, id }];
+    advance([id], "acknowledging");
+    return sendAcknowledgements();
+  }
+
   const refresh = syncJob(core, async () => {
     const inbox = await bodyOf(api.me.announcements.$get());
     advance(inbox.acknowledged, "acknowledged");
     take(inbox.waiting.map(({ message }) => message));
+    // A tap that the server failed to take cannot be made again by the user.
+    for (const { message } of inbox.waiting)
+      if (store.getState()[message.id] === "acknowledging") void acknowledge(message);
     // A notification needs the group's name and switches.
     if (inbox.waiting.some(({ message }) => !groups.find(message.groupId))) await groups.refresh();
     for (const announcement of inbox.waiting) waiting.fire(announcement);
@@ -107,11 +116,6 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
     onSettled: settled.listen,
 
     /** Works offline. The promise says whether the server has it yet. */
-    acknowledge({ groupId, id }: MessageKey) {
-      if (store.getState()[id] !== "acknowledged" && !unsent.some((key) => key.id === id))
-        unsent = [...unsent, { groupId, id }];
-      advance([id], "acknowledging");
-      return sendAcknowledgements();
-    },
+    acknowledge,
   };
 }

@@ -1,4 +1,4 @@
-import { describe, expect, test } from "bun:test";
+import { describe, expect, spyOn, test } from "bun:test";
 import { createTestClock } from "@pushtalk/testing/clock";
 import { formCrew } from "@pushtalk/testing/people";
 import { createTestPorts } from "@pushtalk/testing/ports";
@@ -216,6 +216,41 @@ describe("notifications", () => {
       () => receipt().acknowledgedAt && budi.account.announcements.inbox.store.getState()[order.id] === "acknowledged",
     );
     expect(alertsOf(budi)).toEqual(["announcement order", "reminder order"]);
+  });
+
+  test("an acknowledgement that the server failed to take is sent again while the order still waits", async () => {
+    const { ani, budi } = await pair();
+    const order = await say(ani, "order", { kind: "announcement", needsAck: true });
+    const { inbox } = budi.account.announcements;
+    await until(() => inbox.store.getState()[order.id]);
+    const failing = spyOn(server.context.db, "update").mockImplementation(() => {
+      throw new Error("a fault");
+    });
+    await inbox.acknowledge(order).finally(() => failing.mockRestore());
+    await budi.restart();
+    await ani.got("receipt", ({ receipt }) => receipt.acknowledgedAt);
+  });
+
+  test("after the server's history has gone back, as in a restore, new messages are unread and notify", async () => {
+    const { group, people, ani, budi, bodies, timeline, goOffline, comeBack } = await pair();
+    for (const body of numbered(5)) await say(ani, body);
+    await until(() => bodies().length === 5);
+    budi.account.chat.markRead(group.id);
+    await until(async () => (await people[1].must("GET", "/groups")).groups[0].readSeq === 6);
+    await goOffline();
+    for (const statement of [
+      `delete from messages where seq > 1 and group_id = '${group.id}'`,
+      `update groups set rev = 1 where id = '${group.id}'`,
+      `update memberships set read_seq = 0 where group_id = '${group.id}'`,
+    ]) {
+      await server.context.db.execute(statement);
+    }
+    comeBack();
+    await until(() => timeline().cursor === 1 && bodies().length === 0);
+    await say(ani, "new");
+    await until(() => bodies().length === 1);
+    expect(unreadCountOf(budi.account.groups.find(group.id), timeline(), budi.account.userId)).toBe(1);
+    expect(alertsOf(budi).at(-1)).toBe("chat new");
   });
 
   test("after an offline logout nothing shows, notifies or sends, and the token ends once the server is reached", async () => {

@@ -5,7 +5,7 @@ import { fetchPage } from "./group-sync";
 import type { History } from "./history";
 import { absorb, type Stretch, withOlderPage } from "./timeline";
 
-export interface Excerpt extends Stretch {
+interface Excerpt extends Stretch {
   groupId: GroupId;
 }
 

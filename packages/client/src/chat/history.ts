@@ -1,22 +1,13 @@
-import {
-  CHAT_LIMITS,
-  createAlarm,
-  type GroupId,
-  groupIdSchema,
-  type Member,
-  type Message,
-  messageSchema,
-} from "@pushtalk/protocol";
+import { CHAT_LIMITS, type GroupId, type Member, type Message, messageSchema } from "@pushtalk/protocol";
 import { z } from "zod";
-import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
+import { openPerGroup } from "../groups/per-group";
 import { createSignal } from "../signal";
 import { createGroupSync, type GroupSync } from "./group-sync";
 import { EMPTY_TIMELINE, isUnread, keepNewest, type Timeline, withNames } from "./timeline";
 
 const savedSchema = z.object({
-  groupId: groupIdSchema,
   timeline: z.object({
     messages: z.array(messageSchema),
     fromSeq: z.int(),
@@ -32,46 +23,41 @@ const CACHE_CHARACTERS = 3_500_000;
 /** How many messages stay in memory for a group that is not on screen. */
 const IDLE_MESSAGES = 2 * CHAT_LIMITS.cachedPerGroup;
 
+/** As many of the newest messages as are cached and fit. */
+function cutToFit(whole: Timeline, characters: number) {
+  let timeline = keepNewest(whole, CHAT_LIMITS.cachedPerGroup);
+  while (timeline.messages.length > 1 && JSON.stringify(timeline.messages).length > characters) {
+    timeline = keepNewest(timeline, Math.floor(timeline.messages.length * 0.8));
+  }
+  return timeline;
+}
+
 export type History = Awaited<ReturnType<typeof openHistory>>;
 
 /** The timelines of all the user's groups, kept in step with the server and cached for offline reading. */
 export async function openHistory(core: Core, groups: Groups) {
-  const { shelf, connection, clock } = core;
-  const saved = await shelf.readFolder("messages/", savedSchema);
-  const store = createStore<Partial<Record<GroupId, Timeline>>>(() =>
-    Object.fromEntries(saved.map(({ groupId, timeline }) => [groupId, timeline])),
-  );
+  const timelines = await openPerGroup<Timeline, { timeline: Timeline }>(core, groups, {
+    folder: "messages/",
+    savedSchema,
+    toSaved: (timeline) => ({ timeline: cutToFit(timeline, CACHE_CHARACTERS / groups.store.getState().list.length) }),
+    fromSaved: ({ timeline }) => timeline,
+    savePauseMs: SAVE_PAUSE_MS,
+  });
   const changed = createSignal<[groupId: GroupId, changes: readonly Message[], unread: readonly Message[]]>();
   const discarded = createSignal<[GroupId]>();
   const syncs = new Map<GroupId, GroupSync>();
-  const unsaved = new Set<GroupId>();
-  const saving = createAlarm(clock);
   let onScreen: GroupId | undefined;
   /** The group that was last read keeps all the pages that were loaded. */
   let browsed: GroupId | undefined;
 
-  const timelineOf = (groupId: GroupId) => store.getState()[groupId] ?? EMPTY_TIMELINE;
-
-  function save() {
-    const budget = CACHE_CHARACTERS / groups.store.getState().list.length;
-    for (const groupId of unsaved) {
-      let timeline = keepNewest(timelineOf(groupId), CHAT_LIMITS.cachedPerGroup);
-      while (timeline.messages.length > 1 && JSON.stringify(timeline.messages).length > budget) {
-        timeline = keepNewest(timeline, Math.floor(timeline.messages.length * 0.8));
-      }
-      shelf.cache(`messages/${groupId}`, { groupId, timeline });
-    }
-    unsaved.clear();
-  }
+  const timelineOf = (groupId: GroupId) => timelines.get(groupId) ?? EMPTY_TIMELINE;
 
   function set(groupId: GroupId, timeline: Timeline, changes: readonly Message[]) {
     const group = groups.find(groupId);
     if (!group) return;
     // Before the store changes, since a chat on screen marks them as read at once.
     const unread = changes.filter((message) => isUnread(message, group.readSeq, core.userId));
-    store.setState({ [groupId]: groupId === browsed ? timeline : keepNewest(timeline, IDLE_MESSAGES) });
-    unsaved.add(groupId);
-    if (!saving.pending) saving.set(SAVE_PAUSE_MS, save);
+    timelines.set(groupId, groupId === browsed ? timeline : keepNewest(timeline, IDLE_MESSAGES));
     if (changes.length > 0) changed.fire(groupId, changes, unread);
   }
 
@@ -92,8 +78,8 @@ export async function openHistory(core: Core, groups: Groups) {
   }
 
   // A hidden app may be ended without another word.
-  const stopWatchingApp = core.app.subscribe(save);
-  connection.on("msg", receive);
+  const stopWatchingApp = core.app.subscribe(timelines.save);
+  core.connection.on("msg", receive);
   groups.onFetched((fetched) => {
     for (const group of fetched) void syncOf(group.id).compare(group.rev);
   });
@@ -101,18 +87,15 @@ export async function openHistory(core: Core, groups: Groups) {
     syncs.get(groupId)?.stop();
     syncs.delete(groupId);
     discarded.fire(groupId);
-    unsaved.delete(groupId);
-    store.setState({ [groupId]: undefined });
-    void shelf.remove(`messages/${groupId}`);
   });
 
   return {
-    store,
+    store: timelines.store,
     timelineOf,
     receive,
     close() {
       stopWatchingApp();
-      save();
+      timelines.save();
     },
 
     onChanged: changed.listen,

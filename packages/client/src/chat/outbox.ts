@@ -30,14 +30,12 @@ const entrySchema = z.object({
 });
 
 export type OutboxEntry = z.infer<typeof entrySchema>;
-export type Draft = Omit<z.input<typeof draftSchema>, "clientId" | "groupId">;
+type Draft = Omit<z.input<typeof draftSchema>, "clientId" | "groupId">;
 
 /** The device could not store the message, so it was not queued. */
 export class StorageFullError extends Error {}
 
 const LONGEST_PAUSE_MS = 10_000;
-
-export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
 /** Messages on their way. Each is stored before it is sent, and leaves only when the server's copy is seen. */
 export async function openOutbox(core: Core, groups: Groups, history: History) {

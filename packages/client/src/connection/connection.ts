@@ -15,7 +15,7 @@ import { type Link, openLink } from "./link";
 import { createServerTime } from "./server-time";
 
 /** `connecting` is a first try, `offline` comes after a failure, and `closed` means that no socket is wanted. */
-export type ConnectionStatus = "closed" | "connecting" | "online" | "offline";
+type ConnectionStatus = "closed" | "connecting" | "online" | "offline";
 
 const LONGEST_PAUSE_MS = 8_000;
 const HURRIED_PAUSE_MS = 300;

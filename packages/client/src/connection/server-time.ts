@@ -1,7 +1,5 @@
 import type { Clock } from "@pushtalk/protocol";
 
-export type ServerTime = ReturnType<typeof createServerTime>;
-
 /** The server's clock as seen from here: behind by the quickest one-way trip, and blind to the device's own date. */
 export function createServerTime(clock: Clock) {
   let offsetMs: number | undefined;

@@ -10,6 +10,11 @@ export function reportUnexpected({ ports }: Pick<Core, "ports">, error: unknown)
   if (!(error instanceof Refusal) || error.code === "internal") ports.reportFailure("sync", error);
 }
 
+/** Catches a failed send from a queue. It throws on what is worth retrying, and gives up on the rest, which would block it. */
+export function dropIfFinal(error: unknown) {
+  if (isWorthRetrying(error)) throw error;
+}
+
 /**
  * Makes a fetch safe to ask for at any time. Runs never overlap, and asking during one brings one more.
  * A failed run is tried again while the socket is up; otherwise the next connect asks anyway.

@@ -21,7 +21,7 @@ import { openUnsentSwitches, type Switches } from "./switches";
 
 const savedSchema = z.object({ list: z.array(groupSchema), activeId: groupIdSchema.optional() });
 
-export interface GroupsState {
+interface GroupsState {
   list: Group[];
   /** Whether the list has ever come from the server. */
   loaded: boolean;
@@ -34,7 +34,7 @@ export const activeGroupOf = ({ list, activeId }: GroupsState) => list.find((gro
 export type Groups = Awaited<ReturnType<typeof openGroups>>;
 
 export async function openGroups(core: Core) {
-  const { api, shelf, connection } = core;
+  const { api, shelf, connection, duty } = core;
   const saved = await shelf.read("groups", savedSchema);
   const store = createStore<GroupsState>(() => ({
     list: saved?.list ?? [],
@@ -65,17 +65,19 @@ export async function openGroups(core: Core) {
   });
 
   /** The device may know of reading and switches that the server does not yet. */
-  const withOwnNews = (group: Group) => ({
-    ...group,
-    ...unsentSwitches.of(group.id),
-    readSeq: Math.max(group.readSeq, find(group.id)?.readSeq ?? 0),
-  });
+  function withOwnNews(group: Group, whenAsked?: Group[]) {
+    // Read past the server's counter even before asking: its history has gone back, as after a restore.
+    const wentBack = whenAsked?.some(({ id, readSeq }) => id === group.id && readSeq > group.rev);
+    const ownReadSeq = wentBack ? 0 : (find(group.id)?.readSeq ?? 0);
+    return { ...group, ...unsentSwitches.of(group.id), readSeq: Math.max(group.readSeq, ownReadSeq) };
+  }
 
   const refresh = syncJob(core, async () => {
     const changesBefore = ownChanges;
+    const whenAsked = store.getState().list;
     const { groups } = await bodyOf(api.groups.$get());
     if (ownChanges !== changesBefore) return void refresh();
-    show(groups.map(withOwnNews));
+    show(groups.map((group) => withOwnNews(group, whenAsked)));
     fetched.fire(groups);
   });
 
@@ -90,6 +92,9 @@ export async function openGroups(core: Core) {
     ownChanges++;
     show(store.getState().list.filter((group) => group.id !== id));
   }
+
+  const onActiveChanged = (listener: () => void) =>
+    void store.subscribe(({ activeId }, before) => activeId !== before.activeId && listener());
 
   const groupCalls = api.groups[":id"];
 
@@ -112,6 +117,14 @@ export async function openGroups(core: Core) {
     onFetched: fetched.listen,
     /** The user is no longer in it. */
     onGone: gone.listen,
+    onActiveChanged,
+
+    /** What the device has of the active group may be out of date. */
+    onActiveStale(listener: () => void) {
+      connection.onCatchUp(listener);
+      // On duty, another group means another socket, which catches up as it opens.
+      onActiveChanged(() => duty.isOn() || listener());
+    },
 
     activate: (id: GroupId) => show(store.getState().list, id),
 

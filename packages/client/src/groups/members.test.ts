@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { packFrames, toIsoTime } from "@pushtalk/protocol";
 import { formCrew } from "@pushtalk/testing/people";
 import { devicesForTests, serverForFile } from "@pushtalk/testing/suite";
 import { until } from "@pushtalk/testing/wait";
@@ -41,4 +42,27 @@ test("a hidden app fetches no members, and catches up when it is shown", async (
 
   client.setVisible(true);
   await until(() => roles()[1] === "admin");
+});
+
+test("off duty, choosing another group still brings its members, positions and talks", async () => {
+  const { group, people } = await formCrew(server, ["Budi"]);
+  const [ani] = (await formCrew(server, ["Ani"])).people;
+  const budi = await people[0].connect(group.id);
+  await ani.must("POST", "/groups/join", { code: group.code });
+  const sessionId = crypto.randomUUID();
+  await budi.ask("fix", { lat: 1, lng: 2, recordedAt: toIsoTime(server.clock.now()) });
+  await budi.ask("ptt.start", { sessionId });
+  await budi.ask("ptt.frame", { sessionId, seq: 0, payload: packFrames([Uint8Array.of(1)]) });
+  await budi.ask("ptt.stop", { sessionId });
+  const device = await open(ani);
+  const { duty, groups, members, location, talk } = device.account;
+  duty.set(false);
+  location.positions.watch();
+  await device.ready();
+  await Promise.all([members.refresh(), talk.log.refresh()]);
+
+  groups.activate(group.id);
+  await until(() => members.store.getState()[group.id]?.length === 2);
+  await until(() => location.positions.store.getState()[group.id]?.length === 1);
+  await until(() => talk.log.store.getState().entries.length === 1);
 });

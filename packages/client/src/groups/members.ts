@@ -1,23 +1,23 @@
-import { type GroupId, groupIdSchema, type Member, memberSchema, type Role, type UserId } from "@pushtalk/protocol";
+import { type GroupId, type Member, memberSchema, type Role, type UserId } from "@pushtalk/protocol";
 import { z } from "zod";
-import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import { createSignal } from "../signal";
 import type { Groups } from "./groups";
-
-const savedSchema = z.object({ groupId: groupIdSchema, members: z.array(memberSchema) });
+import { openPerGroup } from "./per-group";
 
 export type Members = Awaited<ReturnType<typeof openMembers>>;
 
 /** The members of each group as last seen. Those of the active group and of watched ones are kept fresh. */
 export async function openMembers(core: Core, groups: Groups) {
-  const { api, shelf, connection, app } = core;
-  const saved = await shelf.readFolder("members/", savedSchema);
-  const store = createStore<Partial<Record<GroupId, Member[]>>>(() =>
-    Object.fromEntries(saved.map(({ groupId, members }) => [groupId, members])),
-  );
+  const { api, connection, app } = core;
+  const lists = await openPerGroup(core, groups, {
+    folder: "members/",
+    savedSchema: z.object({ members: z.array(memberSchema) }),
+    toSaved: (members: Member[]) => ({ members }),
+    fromSaved: ({ members }) => members,
+  });
 
   const fetched = createSignal<[GroupId, Member[]]>();
   const watchers = new Set<{ groupId: GroupId }>();
@@ -26,9 +26,7 @@ export async function openMembers(core: Core, groups: Groups) {
 
   async function fetchMembers(groupId: GroupId) {
     const { members } = await bodyOf(api.groups[":id"].members.$get({ param: { id: groupId } }));
-    if (!groups.find(groupId)) return;
-    store.setState({ [groupId]: members });
-    shelf.cache(`members/${groupId}`, { groupId, members });
+    lists.set(groupId, members);
     fetched.fire(groupId, members);
   }
 
@@ -45,19 +43,14 @@ export async function openMembers(core: Core, groups: Groups) {
   }
 
   const stopWatchingApp = app.subscribe(() => isOutdated && refreshOnScreen());
-  connection.onCatchUp(refreshOnScreen);
+  groups.onActiveStale(refreshOnScreen);
   connection.on("members.changed", ({ groupId }) => isFollowed(groupId) && refreshOnScreen());
   connection.on("group.online", ({ groupId }) => isWatched(groupId) && void refresh());
-  groups.onGone((groupId) => {
-    store.setState({ [groupId]: undefined });
-    void shelf.remove(`members/${groupId}`);
-  });
 
   return {
-    store,
+    store: lists.store,
     onFetched: fetched.listen,
     close: stopWatchingApp,
-    /** A screen that shows who is online calls this whenever the group's online count changes. */
     refresh,
 
     /** Keeps any group's members fresh, and who of them is online, until the returned function is called. */

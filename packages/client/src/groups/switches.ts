@@ -1,7 +1,6 @@
 import { type GroupId, groupIdSchema, type MemberChange, memberChangeSchema } from "@pushtalk/protocol";
 import { z } from "zod";
-import { isWorthRetrying } from "../connection/api";
-import { syncJob } from "../connection/sync-job";
+import { dropIfFinal, syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 
 export type Switches = Omit<MemberChange, "role">;
@@ -17,9 +16,7 @@ export async function openUnsentSwitches(core: Core, onSent: () => void) {
 
   const send = syncJob(core, async () => {
     for (const [id, switches] of unsent) {
-      await api.groups[":id"].members[":userId"]
-        .$patch({ param: { id, userId }, json: switches })
-        .catch((error: unknown) => isWorthRetrying(error) && Promise.reject(error));
+      await api.groups[":id"].members[":userId"].$patch({ param: { id, userId }, json: switches }).catch(dropIfFinal);
       if (unsent.get(id) === switches) unsent.delete(id);
       save();
       onSent();

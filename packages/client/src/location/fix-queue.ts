@@ -1,12 +1,11 @@
 import { type GroupId, groupIdSchema, LOCATION_LIMITS, newFixSchema, toIsoTime } from "@pushtalk/protocol";
 import { z } from "zod";
-import { isWorthRetrying } from "../connection/api";
-import { syncJob } from "../connection/sync-job";
+import { dropIfFinal, syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 
 const queuedSchema = newFixSchema.extend({ groupId: groupIdSchema });
 
-export type QueuedFix = z.infer<typeof queuedSchema>;
+type QueuedFix = z.infer<typeof queuedSchema>;
 
 /** Fixes on their way, oldest first. The queue outlives a restart, and drops its oldest when full. */
 export async function openFixQueue(core: Core) {
@@ -30,7 +29,7 @@ export async function openFixQueue(core: Core) {
   const upload = syncJob(core, async () => {
     const sending = queue;
     if (sending.length === 0) return;
-    await deliver(sending).catch((error: unknown) => isWorthRetrying(error) && Promise.reject(error));
+    await deliver(sending).catch(dropIfFinal);
     keep(queue.filter((fix) => !sending.includes(fix)));
   });
   connection.onOpen(() => void upload());

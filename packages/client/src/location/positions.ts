@@ -1,12 +1,10 @@
-import { createAlarm, type Fix, fixSchema, type GroupId, groupIdSchema, type UserId } from "@pushtalk/protocol";
+import { createAlarm, type Fix, fixSchema, type GroupId, type UserId } from "@pushtalk/protocol";
 import { z } from "zod";
-import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
-
-const savedSchema = z.object({ groupId: groupIdSchema, fixes: z.array(fixSchema) });
+import { openPerGroup } from "../groups/per-group";
 
 /** Fixes come in bursts, and the map draws once for each burst. */
 const DRAW_PAUSE_MS = 50;
@@ -14,38 +12,31 @@ const SAVE_PAUSE_MS = 5_000;
 
 /** Where each group's members were last seen. Fixes flow only while a map is on screen. */
 export async function openPositions(core: Core, groups: Groups) {
-  const { api, shelf, connection, clock, app } = core;
-  const saved = await shelf.readFolder("positions/", savedSchema);
-  const store = createStore<Partial<Record<GroupId, Fix[]>>>(() =>
-    Object.fromEntries(saved.map(({ groupId, fixes }) => [groupId, fixes])),
-  );
+  const { api, connection, clock, app } = core;
+  const positions = await openPerGroup(core, groups, {
+    folder: "positions/",
+    savedSchema: z.object({ fixes: z.array(fixSchema) }),
+    toSaved: (fixes: Fix[]) => ({ fixes }),
+    fromSaved: ({ fixes }) => fixes,
+    savePauseMs: SAVE_PAUSE_MS,
+  });
   /** So that a fix which crossed with "sharing off" cannot bring the marker back. */
   const hiddenAt = new Map<string, string>();
-  const [drawing, saving] = [createAlarm(clock), createAlarm(clock)];
-  const unsaved = new Set<GroupId>();
+  const drawing = createAlarm(clock);
   let arrived: Fix[] = [];
   let maps = 0;
 
-  const fixesOf = (groupId: GroupId) => store.getState()[groupId] ?? [];
+  const fixesOf = (groupId: GroupId) => positions.get(groupId) ?? [];
   const isWatching = () => maps > 0 && app.getState().visible;
-
-  function save() {
-    saving.clear();
-    for (const groupId of unsaved) shelf.cache(`positions/${groupId}`, { groupId, fixes: fixesOf(groupId) });
-    unsaved.clear();
-  }
 
   /** Keeps the newest of each person's, so that no marker moves back in time. */
   function show(groupId: GroupId, candidates: Fix[]) {
-    if (!groups.find(groupId)) return;
     const newest = new Map<UserId, Fix>();
     for (const fix of candidates) {
       const toBeat = newest.get(fix.userId)?.recordedAt ?? hiddenAt.get(`${groupId} ${fix.userId}`) ?? "";
       if (fix.groupId === groupId && fix.recordedAt > toBeat) newest.set(fix.userId, fix);
     }
-    store.setState({ [groupId]: [...newest.values()] });
-    unsaved.add(groupId);
-    if (!saving.pending) saving.set(SAVE_PAUSE_MS, save);
+    positions.set(groupId, [...newest.values()]);
   }
 
   function draw() {
@@ -61,12 +52,12 @@ export async function openPositions(core: Core, groups: Groups) {
     const before = new Set(fixesOf(groupId));
     const { fixes } = await bodyOf(api.groups[":id"].fixes.$get({ param: { id: groupId } }));
     show(groupId, [...fixesOf(groupId).filter((fix) => !before.has(fix)), ...fixes]);
-    save();
+    positions.save();
   });
 
   const followWatching = () => (isWatching() ? void refresh() : connection.send("map.watch", { on: false }));
 
-  connection.onCatchUp(followWatching);
+  groups.onActiveStale(followWatching);
   connection.on("fix", (fix) => {
     arrived.push(fix);
     if (!drawing.pending) drawing.set(DRAW_PAUSE_MS, draw);
@@ -74,17 +65,12 @@ export async function openPositions(core: Core, groups: Groups) {
   connection.on("fix.hidden", (hidden) => {
     hiddenAt.set(`${hidden.groupId} ${hidden.userId}`, hidden.hiddenAt);
     show(hidden.groupId, fixesOf(hidden.groupId));
-    save();
-  });
-  groups.onGone((groupId) => {
-    store.setState({ [groupId]: undefined });
-    unsaved.delete(groupId);
-    void shelf.remove(`positions/${groupId}`);
+    positions.save();
   });
   const stopWatchingApp = app.subscribe(followWatching);
 
   return {
-    store,
+    store: positions.store,
 
     /** A map calls this while it is on screen, and the returned function when it leaves. */
     watch() {
@@ -96,7 +82,7 @@ export async function openPositions(core: Core, groups: Groups) {
 
     close() {
       stopWatchingApp();
-      save();
+      positions.save();
     },
   };
 }

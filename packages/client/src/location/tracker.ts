@@ -7,7 +7,7 @@ import type { Profile } from "../session/profile";
 import { isDue, type Place, reportIntervalMs } from "./due";
 import { openFixQueue } from "./fix-queue";
 
-export interface TrackerState {
+interface TrackerState {
   /** Null until the device has been asked. */
   permission: LocationPermission | null;
   /** Where the device last was while tracking. */

@@ -81,6 +81,8 @@ export async function openSocketGateway(
     shelf.cache("alerts", seen);
     raise("chat", chatAlertId(groupId), lastChat, lastChat);
   });
+  // Its numbers may begin again, as after a restore.
+  history.onDiscarded((groupId) => delete seen.chatSeqs[groupId]);
   inbox.onWaiting(({ message, remindedAt }) => announce(message, remindedAt));
   connection.on("emergency", ({ id, groupId, speakerName }) =>
     raise("emergency", id, { groupId, senderName: speakerName, body: "" }),

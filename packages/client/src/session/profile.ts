@@ -15,7 +15,7 @@ import type { Core } from "../core";
 
 const savedSchema = z.object({ user: userSchema, unsent: profileChangeSchema });
 
-export interface ProfileState {
+interface ProfileState {
   user: User;
   /** When, by the device's clock, the verification mail may be asked for again. */
   canResendAt: number;

@@ -16,6 +16,7 @@ export function createBroadcastListening({ connection, clock }: Core, groups: Gr
   function setListening(listening: boolean) {
     tunedIn.clear();
     if (listening !== store.getState().listening) connection.send("broadcast.listen", { on: listening });
+    receiver.setListening(listening);
     store.setState({ listening });
   }
 
@@ -30,7 +31,7 @@ export function createBroadcastListening({ connection, clock }: Core, groups: Gr
     broadcastId = session?.mode === "broadcast" ? session.id : undefined;
     if (broadcastId) tunedIn.clear();
   });
-  groups.store.subscribe(({ activeId }, before) => activeId !== before.activeId && setListening(false));
+  groups.onActiveChanged(() => setListening(false));
 
   return {
     store,

@@ -36,6 +36,9 @@ export function noticeOf(
   return { type: "cut_short", ...talk, why, deliveredMs: Math.min(outcome.deliveredMs, talk.spokenMs) };
 }
 
+/** Some or all of what was said did not go out. */
+export const isBadNews = ({ type }: TalkNotice) => type === "cut_short" || type === "busy" || type === "refused";
+
 /** Someone with the phone in a pocket gets the notice by ear. */
 export function cueOf(notice: TalkNotice): Cue | undefined {
   switch (notice.type) {

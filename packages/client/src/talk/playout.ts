@@ -19,7 +19,7 @@ const MOST_CONCEALED_FRAMES = 4;
 /** A broadcast this far behind skips to live. */
 const BROADCAST_LAG_MS = TALK_LIMITS.broadcastBufferMs + 500;
 
-export interface PlayoutCounts {
+interface PlayoutCounts {
   decodedFrames: number;
   concealedFrames: number;
 }

@@ -20,7 +20,7 @@ import type { Output } from "./output";
 import { type Playout, startPlayout } from "./playout";
 import { startReplay } from "./replay";
 
-export interface ReceiverState {
+interface ReceiverState {
   /** Who has the floor, as far as this device knows. */
   live: Talk | null;
   /** What the speaker is playing. It may be the tail of a talk that is over. */
@@ -32,7 +32,7 @@ export interface ReceiverState {
 }
 
 /** What this device got of one talk. */
-export interface Reception {
+interface Reception {
   talk: Talk;
   packets: AudioPacket[];
   receivedMs: number;
@@ -60,6 +60,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
   const received = createSignal<[Reception]>();
   const silence = createAlarm(clock);
   let current: (Reception & { nextSeq: number; playout?: Playout }) | undefined;
+  let listensToBroadcast = false;
 
   // Only a new value may notify, or every packet would render the screen.
   function set<Key extends keyof ReceiverState>(key: Key, value: ReceiverState[Key]) {
@@ -126,6 +127,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     const frames = unpackFrames(payload);
     if (reception?.talk.id !== sessionId || seq < reception.nextSeq || !frames) return;
     const { talk } = reception;
+    if (talk.mode === "broadcast" && !listensToBroadcast) return;
     const durationMs = frames.length * FRAME_MS;
     reception.nextSeq = seq + 1;
     reception.receivedMs += durationMs;
@@ -160,8 +162,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     set("live", null);
     if (status === "closed") hush();
   });
-  groups.store.subscribe(({ activeId }, before) => {
-    if (activeId === before.activeId) return;
+  groups.onActiveChanged(() => {
     hush();
     follow(null);
   });
@@ -173,6 +174,12 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     hush,
     /** Once a talk is over and its tail has played. */
     onReceived: received.listen,
+
+    /** While off, a broadcast's audio that is still on its way is dropped, and its silence means nothing. */
+    setListening(listening: boolean) {
+      listensToBroadcast = listening;
+      if (!listening && current?.talk.mode === "broadcast") silence.clear();
+    },
 
     setBlocked(blocked: boolean) {
       set("blocked", blocked);

@@ -74,8 +74,7 @@ export function createTalkButton(
     tellIfFree();
   });
   duty.store.subscribe(({ onDuty }) => (onDuty ? transmitter.dismissNotice() : stop()));
-  groups.store.subscribe(({ activeId }, before) => {
-    if (activeId === before.activeId) return;
+  groups.onActiveChanged(() => {
     stop();
     const state = transmitter.store.getState();
     // Being removed is itself what changes the group, so that notice has yet to be read.

@@ -19,7 +19,7 @@ interface TalkNews {
 
 const isEmpty = ({ talk }: TalkNews) => talk.endedAt !== null && talk.durationMs === 0;
 
-export type ReplayResult = "played" | "interrupted" | "gone" | "offline";
+type ReplayResult = "played" | "interrupted" | "gone" | "offline";
 
 export type TalkLog = ReturnType<typeof createTalkLog>;
 
@@ -115,7 +115,7 @@ export function createTalkLog(
     if (!talk.endedAt && connection.isOnline()) void refresh();
   });
   connection.on("talk.heard", ({ sessionId, heardBy }) => noteHeardBy(sessionId, heardBy));
-  connection.onCatchUp(() => {
+  groups.onActiveStale(() => {
     archive.store.getState().entries.forEach(reportIfHeard);
     void refresh();
   });

@@ -383,3 +383,62 @@ describe("after a talk is broken off", () => {
     expect([...lengths]).toEqual([3]);
   });
 });
+
+test("someone who stops listening to a broadcast hears no more of it, and still sees that it is live", async () => {
+  const { ani, budi } = await crew();
+  const { broadcast, receiver } = budi.account.talk;
+  await begin(ani, wordsUpTo(10), () => ani.account.talk.button.toggle("broadcast"));
+  await until(() => receiver.store.getState().live);
+  broadcast.listen();
+  await receiving(budi);
+  budi.link.setDelay(200);
+  broadcast.stopListening();
+  const { decodedFrames } = receiver.counts;
+  await budi.account.connection.request("time", null);
+  budi.ports.clock.advance(31_000);
+  expect(receiver.store.getState()).toMatchObject({ live: { mode: "broadcast" }, audible: null });
+  expect(receiver.counts.decodedFrames).toBe(decodedFrames);
+});
+
+test("a speaker that fails at the go-ahead tone leaves neither the microphone nor the floor taken", async () => {
+  const { group, ani } = await crew(["Ani"]);
+  const { speaker, microphone } = ani.ports.audio;
+  const { play } = speaker;
+  speaker.play = () => {
+    speaker.play = play;
+    throw new Error("no output");
+  };
+  ani.account.talk.button.press("touch");
+  await until(() => ani.ports.failures.length > 0);
+  ani.ports.failures.length = 0;
+  expect(microphone.isOpen).toBe(false);
+  await ani.account.connection.request("time", null);
+  await until(async () => (await server.context.floors.current(group.id)) === null);
+});
+
+describe("a refusal that arrives after the next press", () => {
+  async function refusedLate(pressAgain) {
+    const { group, people, budi } = await crew();
+    await people[0].must("PATCH", `/groups/${group.id}`, { allowEmergency: true });
+    const holder = await people[0].connect(group.id);
+    const sessionId = crypto.randomUUID();
+    budi.link.stall("down");
+    await holder.ask("ptt.start", { sessionId });
+    await speak(budi, [0]);
+    await holder.ask("ptt.stop", { sessionId });
+    await begin(budi, [1], () => pressAgain(budi.account.talk.button));
+    budi.link.restore();
+    await budi.account.connection.request("time", null);
+    return budi;
+  }
+
+  test("is still told", async () => {
+    const budi = await refusedLate((button) => button.press("touch"));
+    expect(cuesOf(budi)).toContain("busy");
+  });
+
+  test("does not end an emergency", async () => {
+    const budi = await refusedLate((button) => button.raiseEmergency());
+    expect(stateOf(budi)).toMatchObject({ phase: "talking", kind: "emergency" });
+  });
+});

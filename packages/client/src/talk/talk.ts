@@ -36,7 +36,7 @@ export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
   const log = createTalkLog(core, groups, archive, receiver, transmitter);
   const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
 
-  /** An emergency in a group other than the active one, until the user goes there or dismisses it. */
+  /** An emergency in a group other than the active one, until the user goes there, leaves it, or dismisses it. */
   const emergencyElsewhere = createStore<{ talk: Talk | null }>(() => ({ talk: null }));
   connection.on("emergency", (talk) => {
     if (talk.groupId === groups.active()?.id) return;
@@ -44,7 +44,8 @@ export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
     output.cue("emergency");
   });
   groups.store.subscribe(({ activeId }) => {
-    if (emergencyElsewhere.getState().talk?.groupId === activeId) emergencyElsewhere.setState({ talk: null });
+    const groupId = emergencyElsewhere.getState().talk?.groupId;
+    if (groupId && (groupId === activeId || !groups.find(groupId))) emergencyElsewhere.setState({ talk: null });
   });
 
   return {

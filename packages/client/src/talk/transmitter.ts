@@ -11,13 +11,13 @@ import {
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import { type Codec } from "./codec";
-import { cueOf, noticeOf, type TalkNotice } from "./notice";
+import { cueOf, isBadNews, noticeOf, type TalkNotice } from "./notice";
 import type { Output } from "./output";
 import { createPacketizer } from "./packetizer";
 import { meterLevelOf } from "./samples";
 import { createUplink, type TalkKind, type Uplink } from "./uplink";
 
-export type Transmission =
+type Transmission =
   | { phase: "idle"; notice: TalkNotice | null }
   /** The microphone is starting; nothing is recorded yet. */
   | { phase: "opening"; kind: TalkKind }
@@ -29,9 +29,10 @@ export type Transmission =
 const WARNING_MS = 5_000;
 
 /** One press, from the finger going down until the microphone is off again. */
-function createPress() {
+function createPress(kind: TalkKind) {
   let wake = () => {};
   const press = {
+    kind,
     down: true,
     released: new Promise<void>((resolve) => (wake = resolve)),
     release() {
@@ -70,13 +71,15 @@ export function createTransmitter(core: Core, output: Output, codec: Codec) {
     press.release();
     if (press === latest) return tell(notice);
     // Bad news of an earlier talk ends the one under way too: it is on the same link, or follows a sentence that was cut.
-    if (notice.type !== "cut_short") return;
+    // An emergency goes on regardless.
+    if (!isBadNews(notice) || (latest?.down && latest.kind === "emergency")) return;
     latest?.release();
     latest = undefined;
     tell(notice);
   }
 
-  async function record(press: Press, group: Group, kind: TalkKind) {
+  async function record(press: Press, group: Group) {
+    const { kind } = press;
     if ((await microphone.permission()) !== "granted") {
       // The prompt takes the finger off the button, so this press only asks.
       const allowed = (await microphone.requestPermission()) === "granted";
@@ -105,24 +108,24 @@ export function createTransmitter(core: Core, output: Output, codec: Codec) {
       onLost: press.release,
     });
 
-    if (press.down) {
-      uplink = createUplink(core, { groupId: group.id, sessionId }, kind, (outcome) => {
-        uplinks.delete(sessionId);
-        conclude(press, noticeOf(outcome, { sessionId, kind, spokenMs }));
-      });
-      uplinks.set(sessionId, uplink);
-      show(press, { phase: "talking", kind, sessionId, startedAt: clock.elapsed() });
-      output.cue("go_ahead");
-      await press.released;
-    }
-
     try {
-      await capture.close();
+      if (press.down) {
+        uplink = createUplink(core, { groupId: group.id, sessionId }, kind, (outcome) => {
+          uplinks.delete(sessionId);
+          conclude(press, noticeOf(outcome, { sessionId, kind, spokenMs }));
+        });
+        uplinks.set(sessionId, uplink);
+        show(press, { phase: "talking", kind, sessionId, startedAt: clock.elapsed() });
+        output.cue("go_ahead");
+        await press.released;
+      }
     } finally {
-      if (uplinks.has(sessionId)) show(press, { phase: "finishing", kind });
-      packetizer.finish();
-      uplink?.finish();
-      level.setState({ level: 0 });
+      await capture.close().finally(() => {
+        if (uplinks.has(sessionId)) show(press, { phase: "finishing", kind });
+        packetizer.finish();
+        uplink?.finish();
+        level.setState({ level: 0 });
+      });
     }
     if (!uplink) conclude(press, { type: "too_short" });
   }
@@ -143,11 +146,13 @@ export function createTransmitter(core: Core, output: Output, codec: Codec) {
 
     begin(group: Group, kind: TalkKind) {
       latest?.release();
-      const press = (latest = createPress());
+      const press = (latest = createPress(kind));
       show(press, { phase: "opening", kind });
-      inTurn("microphone", () => record(press, group, kind)).catch((error: unknown) => {
+      inTurn("microphone", () => record(press, group)).catch((error: unknown) => {
         ports.reportFailure("audio", error);
         conclude(press, { type: "microphone_failed" });
+        // The server's word that the talk has ended must not turn this into "sent".
+        if (press === latest) latest = undefined;
       });
     },
 
