@@ -7,10 +7,13 @@ import { prepareOfflineStart } from "@/platform/offlineStart";
 import { connectPocket } from "@/platform/pocket";
 import { ports } from "@/platform/ports";
 import { useTypedServer } from "@/platform/serverAddress";
+import { isAppVisible } from "@/platform/useAppVisible";
 import { useThemeChoice } from "@/ui";
 
 // Outside React, so that the socket and the audio outlive any screen.
 const client = createClient(ports);
+// A phone may launch the app for a position or a notification, and then draws no screen.
+client.setVisible(isAppVisible());
 connectNotifier(client);
 connectPocket(client);
 prepareOfflineStart();

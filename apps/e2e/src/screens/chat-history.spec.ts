@@ -38,6 +38,19 @@ test("the list keeps its place when older pages load and new messages come", asy
   await expect(row(budi, "Fresh three")).toBeInViewport({ ratio: 0.9 });
 });
 
+test("the newest message stays in view when the list loses room", async ({ crew, open }) => {
+  const { group, people } = await crew(["Ayu", "Budi"]);
+  await post(people[0], group, numbered(40));
+  const budi = await open(people[1], { tab: "Chat" });
+  await expect(row(budi, "Report 40.")).toBeInViewport({ ratio: 0.9 });
+
+  await budi.context().setOffline(true);
+  await expect(shown(budi, /You're offline/)).toBeVisible();
+  await expect(row(budi, "Report 40.")).toBeInViewport({ ratio: 0.9 });
+  await budi.setViewportSize({ width: 390, height: 500 });
+  await expect(row(budi, "Report 40.")).toBeInViewport({ ratio: 0.9 });
+});
+
 test("search marks its matches, pages, and jumps to an old message in its context", async ({ crew, open }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
   await post(people[0], group, numbered(200).with(39, "The Café <b>key</b> is under the mat"));
@@ -77,9 +90,9 @@ test("from an old message, scrolling down leads back to the live chat", async ({
 test("an admin downloads the history for a spreadsheet", async ({ crew, open }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
   await post(people[1], group, ["=1+1", "Siap 🚚"]);
-  const ayu = await open(people[0], { tab: "Chat" });
+  const ayu = await open(people[0]);
 
-  await button(ayu, "Search messages").click();
+  await button(ayu, "Settings of Night Shift").click();
   const [download] = await Promise.all([ayu.waitForEvent("download"), button(ayu, "Export history as CSV").click()]);
   expect(download.suggestedFilename()).toMatch(/^push-talk-history-[\d-]+\.csv$/);
   const csv = await readFile(await download.path(), "utf8");

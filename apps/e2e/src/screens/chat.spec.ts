@@ -25,7 +25,7 @@ test("two people chat, and the history is there after the server restarts", asyn
   await expect(shown(ayu, "Sending…")).toHaveCount(0);
 });
 
-test("acceptance 9: a message written in airplane mode shows sending, then sent once for all", async ({
+test("acceptance check 9: a message written in airplane mode shows sending, then sent once for all", async ({
   crew,
   open,
   server,

@@ -146,6 +146,37 @@ test("the sheet and Center on me move the map, names stay text, and positions st
   await expect.poll(() => offCenterPx(ayu, "Ayu (you)")).toBeLessThan(3);
 });
 
+test("people at one spot share a label, which goes to whoever is chosen", async ({ open, crew }) => {
+  const { group, people } = await crew(["Ayu", "Budi", "Citra"]);
+  await report(people[1], group, 0);
+  await report(people[2], group, 3);
+  const ayu = await open(people[0], { tab: "Map" });
+  await expect(shown(ayu, "+1")).toBeVisible();
+
+  for (const [chosen, other] of [
+    ["Budi", "Citra"],
+    ["Citra", "Budi"],
+  ]) {
+    await button(ayu, "3 members").click();
+    await button(ayu, new RegExp(`^${chosen}`)).click();
+    await expect(marker(ayu, chosen)).toContainText(`${chosen}+1`);
+    await expect(marker(ayu, other)).toHaveText("");
+  }
+});
+
+test("the notice about sharing from a browser stays hidden, until the permission changes", async ({ open, crew }) => {
+  const { people } = await crew(["Ayu"]);
+  const ayu = await open(people[0], { tab: "Map", ...located() });
+  await button(ayu, "Hide this notice").click();
+  await ayu.reload();
+  await openTab(ayu, "Map");
+  await expect(marker(ayu, "Ayu (you)")).toBeVisible();
+  await expect(button(ayu, "Hide this notice")).toHaveCount(0);
+
+  await setLocationPermission(ayu, "denied");
+  await expect(shown(ayu, /blocked/)).toBeVisible();
+});
+
 test.describe("with a Google key, against a stand-in for the Map Tiles API", () => {
   const TILES = "https://tile.googleapis.com";
 

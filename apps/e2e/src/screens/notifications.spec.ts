@@ -45,7 +45,7 @@ const clickNotification = (page, action = "") =>
 const send = async (socket, body, more) =>
   (await socket.ask("msg.send", { clientId: crypto.randomUUID(), body, ...more })).message;
 
-test("check 10: a member has no announce toggle, and an announcement notifies a backgrounded device", async ({
+test("acceptance check 10: a member has no announce toggle, and an announcement notifies a backgrounded device", async ({
   crew,
   open,
 }) => {

@@ -39,6 +39,17 @@ test("the space bar talks, unless the dispatcher is typing", async ({ open, crew
   expect((await people[0].must("GET", `/groups/${group.id}/talks`)).talks).toHaveLength(1);
 });
 
+test("a talk's notice can be closed, to give the chat its room back", async ({ open, crew }) => {
+  const { people } = await crew(["Ayu"]);
+  const ayu = await open(people[0], desktop);
+  const release = await holdTalkButton(ayu);
+  await expect(shown(ayu, /^0:[0-5][0-8]$/)).toBeVisible();
+  await release();
+  await expect(shown(ayu, "Nobody heard that")).toBeVisible();
+  await button(ayu, "Close").click();
+  await expect(shown(ayu, "Nobody heard that")).toHaveCount(0);
+});
+
 test("the sidebar and the header lead to every other screen, and back", async ({ open, crew }) => {
   const { people } = await crew(["Ayu"]);
   const page = await open(people[0], desktop);

@@ -8,7 +8,6 @@ import { SearchPill } from "@/features/chat/search/SearchPill";
 import { ActiveGroupScreen } from "@/features/groups/ActiveGroupScreen";
 import { GroupsScreen } from "@/features/groups/GroupsScreen";
 import { GroupMap } from "@/features/location/GroupMap";
-import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { BroadcastBanner } from "@/features/talk/BroadcastBanner";
 import { RecentTalks } from "@/features/talk/RecentTalks";
 import { TalkOptions } from "@/features/talk/TalkOptions";
@@ -52,7 +51,6 @@ export function Desk({ tab }: { tab: string | undefined }) {
           </View>
           <View style={styles.chat}>
             <BroadcastBanner />
-            <NotificationPrompt dismissible />
             <Conversation group={group} />
             <TalkStrip group={group} />
           </View>

@@ -19,6 +19,7 @@ import { KeepAwakeOnAir } from "@/features/talk/KeepAwakeOnAir";
 import { TalkAlerts } from "@/features/talk/TalkAlerts";
 import { chooseLanguage } from "@/i18n/language";
 import { Loading, UnderHeader, useColors, useScheme } from "@/ui";
+import { browserHistory } from "./browserHistory";
 import type { StackRoutes } from "./routes";
 import { SidebarFrame } from "./SidebarFrame";
 import { StackScene } from "./StackScene";
@@ -40,6 +41,7 @@ export function Navigation() {
     <NavigationContainer
       key={session.phase === "signedIn" ? session.account.userId : session.phase}
       theme={theme}
+      linking={browserHistory}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       {session.phase === "signedIn" ? (

@@ -7,6 +7,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useActiveGroup, useGroups, useUser } from "@/client";
 import { useOpenGroup } from "@/features/groups/useOpenGroup";
+import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { Avatar, Badge, Icon, opacity, radius, size, space, Text, themedStyles } from "@/ui";
 
 /** Beside every screen when the window is wide: the user's groups, the ways into another, and Profile. */
@@ -49,6 +50,7 @@ export function Sidebar() {
           onPress={() => navigation.navigate("JoinGroup", undefined, { pop: true })}
         />
       </ScrollView>
+      {groups.length > 0 && <NotificationPrompt dismissible />}
       <View style={[styles.rows, styles.footer]}>
         <Row
           title={user.displayName}

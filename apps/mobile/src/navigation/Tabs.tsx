@@ -64,6 +64,7 @@ export function Tabs() {
         tabBarIcon: ({ focused }) => <Icon glyph={glyphs[name]} color={focused ? "link" : "muted"} size={24} />,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: { ...typography.small, fontFamily: "System", fontWeight: "600" },
+        tabBarBadgeStyle: { ...typography.tag, fontFamily: "System", lineHeight: 18 },
         tabBarStyle: { height: barHeight + bottom },
       })}
     >

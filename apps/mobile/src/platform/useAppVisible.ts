@@ -6,6 +6,8 @@ function subscribe(onChange: () => void) {
   return () => subscription.remove();
 }
 
+export const isAppVisible = () => AppState.currentState !== "background";
+
 export function useAppVisible() {
-  return useSyncExternalStore(subscribe, () => AppState.currentState !== "background");
+  return useSyncExternalStore(subscribe, isAppVisible);
 }

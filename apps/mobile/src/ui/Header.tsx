@@ -24,11 +24,11 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
       <View style={styles.bar}>
         {onBack && <IconButton icon={ChevronLeft} label={t("common.back")} color="onFill" onPress={onBack} />}
         <View style={[styles.titles, !onBack && styles.indented]}>
-          <Text role="heading" variant="title" color="onFill" numberOfLines={1}>
+          <Text role="heading" variant="title" color="onFill" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="onHeaderMuted" numberOfLines={1}>
+            <Text variant="caption" color="onHeaderMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
           )}

@@ -4,7 +4,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { type Ref, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type NativeScrollEvent, Platform } from "react-native";
+import { type LayoutChangeEvent, type NativeScrollEvent, Platform } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
@@ -57,6 +57,13 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
   const showLatest = () => (atLatest && !inExcerpt ? list.current?.scrollToEnd({ animated: false }) : landOnLatest());
   useImperativeHandle(ref, () => ({ showLatest }));
 
+  // A banner, the on-air bar or the keyboard takes its room from the bottom, where the newest message is.
+  const height = useRef(0);
+  function keepLatestInView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (atLatest && layout.height < height.current) list.current?.scrollToEnd({ animated: false });
+    height.current = layout.height;
+  }
+
   const [first] = lines;
   if (!first) {
     if (!loaded) return <NotLoaded />;
@@ -92,6 +99,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
         )}
         {...(landingIndex >= 0 && { initialScrollIndex: landingIndex, initialScrollIndexParams: landingParams })}
         maintainVisibleContentPosition={hasNewer ? anchored : following}
+        onLayout={keepLatestInView}
         onScroll={({ nativeEvent }) => setAwayOn(isAtEnd(nativeEvent) ? undefined : landing)}
         onStartReached={hasOlder && !older.error ? older.run : undefined}
         onStartReachedThreshold={1}

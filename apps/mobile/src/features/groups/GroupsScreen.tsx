@@ -48,11 +48,11 @@ function GroupList() {
   return (
     <>
       <ScrollView>
-        <NotificationPrompt dismissible />
-        <PocketNotice dismissible />
         {groups.map((group) => (
           <GroupRow key={group.id} group={group} active={group.id === active?.id} onPress={() => openGroup(group.id)} />
         ))}
+        <NotificationPrompt dismissible />
+        <PocketNotice dismissible />
       </ScrollView>
       <View style={styles.footer}>
         <WaysIn style={styles.half} />

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { Linking, Platform } from "react-native";
+import { Linking } from "react-native";
 import { create } from "zustand";
 import { codeIn } from "./joinLink";
 
 /** Waits here while its user logs in or registers. */
 const useLinkedCode = create<{ code?: string }>(() => ({}));
+
+export const isJoinLinkWaiting = () => !!useLinkedCode.getState().code;
 
 function note(link?: string | null) {
   const code = codeIn(link ?? "");
@@ -29,8 +31,6 @@ export function useOpenJoinLinks() {
   useEffect(() => {
     if (!code) return;
     useLinkedCode.setState({ code: undefined });
-    // Or every reload would open Join again.
-    if (Platform.OS === "web") history.replaceState(null, "", location.pathname);
     navigation.navigate("JoinGroup", { code }, { pop: true });
   }, [code, navigation]);
 }

@@ -1,11 +1,21 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import X from "lucide-react-native/icons/x";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
+import { create, useStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 import { useAccount } from "@/client";
 import { watchLocationPermission } from "@/platform/locator";
 import { openSystemSettings } from "@/platform/systemSettings";
-import { Button, Notice, space } from "@/ui";
+import { Button, IconButton, Notice, space } from "@/ui";
+
+const useChoice = create(
+  persist(() => ({ dismissedFor: "" }), {
+    name: "pushtalk.locationNotice",
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
 
 /** What the location permission keeps from working, and the way to mend it. The system asks only after a press here. */
 export function PermissionNotice() {
@@ -15,6 +25,7 @@ export function PermissionNotice() {
   const permission = useStore(tracker.store, (state) => state.permission);
   const shares = useStore(groups.store, ({ list }) => list.some((group) => group.sharingLocation));
   const [askedForAlways, setAskedForAlways] = useState(false);
+  const { dismissedFor } = useChoice();
 
   useEffect(() => watchLocationPermission(() => void tracker.checkPermission()), [tracker]);
 
@@ -39,16 +50,28 @@ export function PermissionNotice() {
     denied: { message: t(`location.denied${where}`), action: toSettings },
   }[permission];
 
+  // With nothing to press, it has done its job once it is read.
+  if (!action && dismissedFor === permission) return null;
   return (
     <View style={styles.frame}>
-      <Notice tone={permission === "denied" ? "warning" : "info"} message={message}>
-        {action && <Button {...action} style={styles.button} />}
-      </Notice>
+      <View style={styles.notice}>
+        <Notice tone={permission === "denied" ? "warning" : "info"} message={message}>
+          {action && <Button {...action} style={styles.button} />}
+        </Notice>
+      </View>
+      {!action && (
+        <IconButton
+          icon={X}
+          label={t("location.dismissNotice")}
+          onPress={() => useChoice.setState({ dismissedFor: permission })}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: space.sm },
+  frame: { flexDirection: "row", alignItems: "center", padding: space.sm },
+  notice: { flex: 1 },
   button: { paddingVertical: space.sm },
 });

@@ -35,15 +35,16 @@ const useStyles = themedStyles((colors) => ({
   banner: {
     minHeight: 52,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: space.md,
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
     backgroundColor: colors.selected,
   },
-  lines: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+  lines: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
   live: {
     overflow: "hidden",
     paddingHorizontal: space.sm,

@@ -39,7 +39,14 @@ function Speaker({ group, onAir }: { group: Group; onAir: OnAir }) {
       {!!cutting.error && <Notice tone="error" message={t("talk.notCutOff", { reason: cutting.error })} />}
       <View style={styles.line}>
         <LevelMeter side={onAir.side} color={color} />
-        <Text aria-live="polite" variant="heading" color={color} numberOfLines={2} style={styles.words}>
+        <Text
+          aria-live="polite"
+          variant="heading"
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.words}
+        >
           {onAir.words}
         </Text>
         {onAir.side === "other" && onAir.holdsFloor && group.role === "admin" && (

@@ -30,6 +30,7 @@ export function RecentTalks({ groupId }: { groupId: GroupId }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, minHeight: 64 },
+  // Gives way entirely, so that large text cannot push the talk button off the screen.
+  list: { flex: 1, overflow: "hidden" },
   empty: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

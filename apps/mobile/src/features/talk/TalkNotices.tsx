@@ -19,7 +19,9 @@ export function TalkNotices() {
 
   if (transmission.phase === "talking" && offline) return <Notice tone="warning" message={t("talk.linkLost")} />;
   if (isUnheard) return <Unheard />;
-  return transmission.phase === "idle" && transmission.notice && <PressNotice notice={transmission.notice} />;
+  const notice = transmission.phase === "idle" && transmission.notice;
+  if (!notice || (offline && notice.type === "channel_free")) return null;
+  return <PressNotice notice={notice} />;
 }
 
 function PressNotice({ notice }: { notice: TalkNotice }) {

@@ -3,17 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { space, themedStyles } from "@/ui";
 import { BroadcastButton } from "./BroadcastButton";
 import { ChannelStatus } from "./ChannelStatus";
+import { ClosableNotice } from "./ClosableNotice";
 import { EmergencyButton } from "./EmergencyButton";
 import { MuteButton } from "./MuteButton";
 import { TalkButton } from "./TalkButton";
-import { TalkNotices } from "./TalkNotices";
 
 /** The talk controls, low enough to sit under the chat on a wide screen. */
 export function TalkStrip({ group }: { group: Group }) {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
-      <TalkNotices />
+      <ClosableNotice />
       <ChannelStatus group={group} />
       <View style={styles.row}>
         <TalkButton compact />

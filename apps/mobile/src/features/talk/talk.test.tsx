@@ -1,5 +1,6 @@
 import { Refusal } from "@pushtalk/protocol";
 import { act, screen } from "@testing-library/react-native";
+import { i18n } from "@/i18n";
 import { ana, budi, nightShift } from "@/testing/fixtures";
 import { openApp, openTab, press } from "@/testing/openApp";
 
@@ -99,6 +100,14 @@ test("a notice that was seen on Talk stays there", async () => {
   await show(cutShort("cut_off"));
   await openTab("Chat");
   expect(screen.queryByText(/An admin cut you off/)).toBeNull();
+});
+
+test("nobody is invited to talk while offline", async () => {
+  const show = await openOn("Talk");
+  await show(told({ type: "channel_free" }));
+  expect(screen.getByText(i18n.t("talk.channel_free"))).toBeOnTheScreen();
+  await show({ ...told({ type: "channel_free" }), status: "offline" });
+  expect(screen.queryByText(i18n.t("talk.channel_free"))).toBeNull();
 });
 
 test("a failed Cut off says why, and the words go with that talk", async () => {

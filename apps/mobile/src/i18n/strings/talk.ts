@@ -109,7 +109,7 @@ export const talk = defineStrings({
     tapToTalkHint: "Ketuk sekali untuk mulai, sekali lagi untuk selesai. Cocok untuk sarung tangan dan pembaca layar.",
     stop: "Berhenti",
     cutOff: "Hentikan",
-    notCutOff: "Gagal memutus. {{reason}}",
+    notCutOff: "Gagal menghentikan. {{reason}}",
 
     busy: "Saluran sibuk",
     channel_free: "Saluran sudah kosong. Silakan bicara.",
@@ -124,7 +124,7 @@ export const talk = defineStrings({
     cut_broadcast_limit: "Waktu habis: siaran dibatasi 2 jam.",
     cut_link_lost: "Sambungan terputus.",
     cut_preempted: "Saluran diambil alih panggilan darurat.",
-    cut_cut_off: "Admin menghentikan Anda.",
+    cut_cut_off: "Admin menghentikan transmisi Anda.",
     cut_removed: "Anda bukan anggota grup itu lagi.",
     partThrough: "Yang sampai hanya {{delivered}} pertama dari {{spoken}}.",
     nothingThrough: "Tidak ada yang sampai. Silakan ulangi.",
@@ -138,7 +138,7 @@ export const talk = defineStrings({
     goLiveAgain: "Siaran lagi",
     live: "LANGSUNG",
     listen: "Dengarkan",
-    stopListening: "Berhenti mendengar",
+    stopListening: "Berhenti dengar",
     listeners: "{{count}} pendengar",
 
     emergency: "Darurat",
@@ -149,7 +149,7 @@ export const talk = defineStrings({
     goThere: "Buka",
 
     recent: "Terbaru",
-    noneYet: "Percakapan 24 jam terakhir muncul di sini dan bisa diputar ulang.",
+    noneYet: "Pembicaraan 24 jam terakhir muncul di sini dan bisa diputar ulang.",
     you: "Anda",
     broadcast: "Siaran",
     missed: "Terlewat",

@@ -8,6 +8,7 @@ import { useAccount } from "@/client";
 import { Screen, size, space } from "@/ui";
 import { CodeSection } from "./CodeSection";
 import { EditableSettings } from "./EditableSettings";
+import { HistorySection } from "./HistorySection";
 import { MembersSection } from "./MembersSection";
 import { ReadOnlySettings } from "./ReadOnlySettings";
 import { WaysOut } from "./WaysOut";
@@ -38,6 +39,7 @@ function Sections({ group }: { group: Group }) {
         <>
           <EditableSettings group={group} />
           <CodeSection group={group} />
+          <HistorySection groupId={group.id} />
         </>
       ) : (
         <ReadOnlySettings group={group} />

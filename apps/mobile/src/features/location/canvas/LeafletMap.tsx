@@ -9,11 +9,13 @@ import { size, useColors } from "@/ui";
 import { CLOSE_ZOOM, FRAME_PADDING, whoIsOn } from "./framing";
 import { googleKeys } from "./googleKeys";
 import { useGoogleTiles } from "./googleTiles";
+import { type LabelledPin, layerOf, shareLabels } from "./labels";
 import { MapNote } from "./MapNote";
 import { PIN, PinView } from "./PinView";
-import type { CanvasProps, Pin } from "./types";
+import type { CanvasProps } from "./types";
 
 const MAX_ZOOM = 20;
+const WORLD_PX_AT_ZOOM_0 = 256;
 
 export function LeafletMap({ pins, focus }: CanvasProps) {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ export function LeafletMap({ pins, focus }: CanvasProps) {
   const frame = useRef<HTMLDivElement>(null);
   const movedByUser = useRef(false);
   const [map, setMap] = useState<L.Map>();
+  const [zoom, setZoom] = useState(CLOSE_ZOOM);
   const { browserKey } = googleKeys();
   const tilesFailed = useGoogleTiles(map, browserKey);
 
@@ -41,6 +44,7 @@ export function LeafletMap({ pins, focus }: CanvasProps) {
       attributionControl: false,
     };
     const created = L.map(frame.current, options);
+    created.on("zoomend", () => setZoom(created.getZoom()));
     L.gridLayer({ className: "plain-grid", tileSize: 64, maxZoom: MAX_ZOOM }).addTo(created);
     L.control.scale({ imperial: false, position: "topleft" }).addTo(created);
     // Leaflet notices only the window's size, while banners and panels change its own.
@@ -101,12 +105,14 @@ export function LeafletMap({ pins, focus }: CanvasProps) {
         />
       </View>
       {map &&
-        pins.map((pin) => <LeafletPin key={pin.userId} map={map} {...pin} focused={pin.userId === focus?.userId} />)}
+        shareLabels(pins, focus?.userId, (WORLD_PX_AT_ZOOM_0 * 2 ** zoom) / 360).map((pin) => (
+          <LeafletPin key={pin.userId} map={map} {...pin} />
+        ))}
     </>
   );
 }
 
-type LeafletPinProps = Pin & { map: L.Map; focused: boolean };
+type LeafletPinProps = LabelledPin & { map: L.Map };
 
 /** Leaflet places an empty box and React fills it, so a name never becomes HTML. */
 const LeafletPin = memo(function LeafletPin({ map, userId: _id, lat, lng, ...look }: LeafletPinProps) {
@@ -122,7 +128,8 @@ const LeafletPin = memo(function LeafletPin({ map, userId: _id, lat, lng, ...loo
     return () => void marker.remove();
   }, [map, marker]);
   useEffect(() => void marker.setLatLng([lat, lng]), [marker, lat, lng]);
-  useEffect(() => void marker.setZIndexOffset(look.focused ? 10_000 : 0), [marker, look.focused]);
+  const layer = layerOf(look);
+  useEffect(() => void marker.setZIndexOffset(layer * 10_000), [marker, layer]);
 
   return createPortal(<PinView {...look} />, box);
 });

@@ -4,7 +4,13 @@ import { space, Text, useColors } from "@/ui";
 export function MapNote({ children }: { children: string }) {
   const backgroundColor = useColors().raised;
   return (
-    <Text variant="small" color="muted" centered style={{ padding: space.xs, backgroundColor }}>
+    <Text
+      variant="small"
+      color="muted"
+      centered
+      maxFontSizeMultiplier={1.3}
+      style={{ padding: space.xs, backgroundColor }}
+    >
       {children}
     </Text>
   );

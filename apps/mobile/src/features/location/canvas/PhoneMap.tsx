@@ -1,12 +1,13 @@
 import { memo, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import MapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { useScheme } from "@/ui";
 import { CLOSE_ZOOM, FRAME_PADDING, whoIsOn } from "./framing";
+import { type LabelledPin, layerOf, shareLabels } from "./labels";
 import { MapNote } from "./MapNote";
 import { PIN, PinView } from "./PinView";
-import type { CanvasProps, Pin } from "./types";
+import type { CanvasProps } from "./types";
 
 const ANCHOR = { x: 0.5, y: PIN.disc / 2 / PIN.height };
 const REDRAW_MS = 400;
@@ -22,6 +23,8 @@ export function PhoneMap({ pins, focus }: CanvasProps) {
   const [ready, setReady] = useState(false);
   const [laidOut, setLaidOut] = useState(false);
   const usable = ready && laidOut;
+  const { width } = useWindowDimensions();
+  const [spanDeg, setSpanDeg] = useState(2 * LEAST_MARGIN_DEG);
 
   const frameAll = useEffectEvent(() => {
     if (movedByUser.current || focus || pins.length === 0) return;
@@ -55,19 +58,20 @@ export function PhoneMap({ pins, focus }: CanvasProps) {
         toolbarEnabled={false}
         onMapReady={() => setReady(true)}
         onLayout={() => setLaidOut(true)}
-        onRegionChangeComplete={(_region, { isGesture }) => {
+        onRegionChangeComplete={({ longitudeDelta }, { isGesture }) => {
+          setSpanDeg(longitudeDelta);
           if (isGesture) movedByUser.current = true;
         }}
       >
-        {pins.map((pin) => (
-          <PhoneMarker key={pin.userId} {...pin} focused={pin.userId === focus?.userId} />
+        {shareLabels(pins, focus?.userId, width / spanDeg).map((pin) => (
+          <PhoneMarker key={pin.userId} {...pin} />
         ))}
       </MapView>
     </>
   );
 }
 
-const PhoneMarker = memo(function PhoneMarker({ userId: _id, lat, lng, ...look }: Pin & { focused: boolean }) {
+const PhoneMarker = memo(function PhoneMarker({ userId: _id, lat, lng, ...look }: LabelledPin) {
   // Google draws a picture of the view, on every frame while it tracks changes. So it tracks only just after one.
   const wanted = JSON.stringify([look, useScheme()]);
   const [drawn, setDrawn] = useState<string>();
@@ -80,7 +84,7 @@ const PhoneMarker = memo(function PhoneMarker({ userId: _id, lat, lng, ...look }
     <Marker
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={ANCHOR}
-      zIndex={look.focused ? 1 : 0}
+      zIndex={layerOf(look)}
       tracksViewChanges={drawn !== wanted}
     >
       <PinView {...look} />

@@ -4,12 +4,13 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { radius, space, Text, themedStyles, useColors } from "@/ui";
+import type { LabelledPin } from "./labels";
 import type { Pin } from "./types";
 
 /** The place itself is at the middle of the disc. */
 export const PIN = { width: 144, height: 68, disc: 28 };
 
-export type PinLook = Omit<Pin, "userId" | "lat" | "lng"> & { focused: boolean };
+export type PinLook = Omit<LabelledPin, "userId" | "lat" | "lng">;
 
 /** What the disc's colour and arrow show, in words. */
 export function usePinDetails({ age, stale, headingDeg }: Pick<Pin, "age" | "stale" | "headingDeg">) {
@@ -37,20 +38,35 @@ export function PinDisc({ stale, headingDeg }: Pick<Pin, "stale" | "headingDeg">
   );
 }
 
-export const PinView = memo(function PinView({ name, age, stale, headingDeg, focused }: PinLook) {
+export const PinView = memo(function PinView({ name, age, stale, headingDeg, focused, standsFor }: PinLook) {
   const styles = useStyles();
   const details = usePinDetails({ age, stale, headingDeg });
   return (
     <View role="img" aria-label={`${name}, ${details}`} collapsable={false} style={styles.pin}>
       <PinDisc stale={stale} headingDeg={headingDeg} />
-      <View style={[styles.label, focused && styles.focused]}>
-        <Text variant="tag" color={stale ? "secondary" : "text"} numberOfLines={1} allowFontScaling={false} centered>
-          {name}
-        </Text>
-        <Text variant="small" color="secondary" numberOfLines={1} allowFontScaling={false} centered>
-          {age}
-        </Text>
-      </View>
+      {standsFor > 0 && (
+        <View style={[styles.label, focused && styles.focused]}>
+          <View style={styles.names}>
+            <Text
+              variant="tag"
+              color={stale ? "secondary" : "text"}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.name}
+            >
+              {name}
+            </Text>
+            {standsFor > 1 && (
+              <Text variant="tag" color="link" allowFontScaling={false}>
+                +{standsFor - 1}
+              </Text>
+            )}
+          </View>
+          <Text variant="small" color="secondary" numberOfLines={1} allowFontScaling={false} centered>
+            {age}
+          </Text>
+        </View>
+      )}
     </View>
   );
 });
@@ -77,5 +93,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.strongBorder,
     backgroundColor: colors.surface,
   },
+  names: { flexDirection: "row", justifyContent: "center", gap: space.xs },
+  name: { flexShrink: 1 },
   focused: { borderColor: colors.link, backgroundColor: colors.selected },
 }));

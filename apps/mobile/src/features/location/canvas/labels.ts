@@ -1,0 +1,34 @@
+import type { UserId } from "@pushtalk/protocol";
+import type { Pin } from "./types";
+
+/** Markers nearer than this on the screen would cover each other's labels. */
+const CLEARANCE_PX = { x: 88, y: 40 };
+
+export type LabelledPin = Pin & {
+  focused: boolean;
+  /** How many markers its label stands for, itself included. At 0 it has no label. */
+  standsFor: number;
+};
+
+/** Gives markers at one spot a single label. The chosen member always keeps theirs. */
+export function shareLabels(pins: Pin[], focusedId: UserId | undefined, pxPerDegree: number): LabelledPin[] {
+  const all = pins.map((pin) => ({ ...pin, focused: pin.userId === focusedId, standsFor: 0 }));
+  // By id, since the order of fixes changes and a label should stay with one marker.
+  const byClaim = [...all].sort((a, b) => Number(b.focused) - Number(a.focused) || a.userId.localeCompare(b.userId));
+  const labelled: LabelledPin[] = [];
+  for (const pin of byClaim) {
+    const pxPerLatitude = pxPerDegree / Math.cos((pin.lat * Math.PI) / 180);
+    const neighbour = labelled.find(
+      ({ lat, lng }) =>
+        Math.abs(lng - pin.lng) * pxPerDegree < CLEARANCE_PX.x &&
+        Math.abs(lat - pin.lat) * pxPerLatitude < CLEARANCE_PX.y,
+    );
+    (neighbour ?? pin).standsFor++;
+    if (!neighbour) labelled.push(pin);
+  }
+  return all;
+}
+
+/** Labels lie over bare markers, and the chosen member's over all. */
+export const layerOf = ({ focused, standsFor }: Pick<LabelledPin, "focused" | "standsFor">) =>
+  Number(focused) + Number(standsFor > 0);
