@@ -22,9 +22,8 @@ export const handshakeSchema = z.object({ token: z.string().max(200), groupId: g
 const groupId = groupIdSchema.optional();
 const talkTarget = z.object({ sessionId: sessionIdSchema, groupId });
 /** `fromSeq` is what the server has confirmed, so that a talk goes on even if the server has since lost it. */
-const talkStart = talkTarget.extend({
-  fromSeq: counterSchema.max(TALK_LIMITS.broadcast.durationMs / PACKET_MS).default(0),
-});
+const talkStart = (mode: TalkMode) =>
+  talkTarget.extend({ fromSeq: counterSchema.max(TALK_LIMITS[mode].durationMs / PACKET_MS).default(0) });
 const switchSchema = z.object({ on: z.boolean() });
 
 export const CLIENT_EVENTS = {
@@ -32,12 +31,12 @@ export const CLIENT_EVENTS = {
   "presence.watch": switchSchema,
   "msg.send": newMessageSchema,
   "msg.read": z.object({ seq: counterSchema, groupId }),
-  "msg.typing": z.object({ groupId }),
+  "msg.typing": z.object({ groupId }).nullish(),
   "msg.delivered": z.object({ messageIds: z.array(messageIdSchema).max(CHAT_LIMITS.largestPageSize) }),
-  "ptt.start": talkStart.extend({ emergency: z.boolean().default(false) }),
+  "ptt.start": talkStart("ptt").extend({ emergency: z.boolean().default(false) }),
   "ptt.frame": talkTarget.extend(audioPacketSchema.shape),
   "ptt.stop": talkTarget,
-  "broadcast.start": talkStart,
+  "broadcast.start": talkStart("broadcast"),
   "broadcast.stop": talkTarget,
   "broadcast.listen": switchSchema,
   "talk.heard": talkTarget,

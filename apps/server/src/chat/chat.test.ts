@@ -97,3 +97,9 @@ test("a message that crosses with its group's deletion is refused as not found",
   await server.context.db.delete(groups).where(eq(groups.id, group.id));
   expect((await budi.ask("msg.send", { clientId: crypto.randomUUID(), body: "late" })).error.code).toBe("not_found");
 });
+
+test("typing needs no payload", async () => {
+  const { ani, budi } = await connectedCrew(server);
+  expect(await ani.ask("msg.typing")).toEqual({ ok: true });
+  expect(await budi.got("msg.typing")).toMatchObject({ displayName: "Ani" });
+});

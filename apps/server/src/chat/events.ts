@@ -20,7 +20,7 @@ export const chatEvents = {
     markRead(context, groupOf(socket, groupId).groupId, socket.data.userId, seq),
 
   "msg.typing"({ io }, socket, named) {
-    const { groupId } = groupOf(socket, named.groupId);
+    const { groupId } = groupOf(socket, named?.groupId);
     const { userId, displayName } = socket.data;
     io.to(rooms.presence(groupId)).except(rooms.user(userId)).emit("msg.typing", { groupId, userId, displayName });
   },

@@ -204,3 +204,8 @@ test("listeners are told of a silent talk's end though the store failed at its d
   server.clock.advance(3_000);
   expect((await endingAt(budi, sessionId)).reason).toBe("silence");
 });
+
+test("a talk cannot claim to resume from past its 60 s", async () => {
+  const { ani } = await crew();
+  expect((await speak(ani, 0, { fromSeq: 601 })).answer.error?.code).toBe("invalid");
+});

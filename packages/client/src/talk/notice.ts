@@ -1,4 +1,4 @@
-import type { ErrorDetail, SessionId, TalkEndReason } from "@pushtalk/protocol";
+import { type ErrorDetail, PACKET_MS, type SessionId, type TalkEndReason } from "@pushtalk/protocol";
 import type { Cue } from "../ports";
 import type { TalkKind, UplinkOutcome } from "./uplink";
 
@@ -31,8 +31,11 @@ export function noticeOf(
   if (outcome.type === "refused") {
     return outcome.error.code === "busy" ? { type: "busy" } : { type: "refused", error: outcome.error };
   }
-  const why = outcome.type === "lost" ? "link_lost" : outcome.reason;
-  if (why === "released") return { type: "sent", sessionId: talk.sessionId, kind: talk.kind };
+  const reason = outcome.type === "lost" ? "link_lost" : outcome.reason;
+  // The last packet may be short, and a broadcast skips to live by design.
+  const isWhole = talk.kind === "broadcast" || outcome.deliveredMs > talk.spokenMs - PACKET_MS;
+  if (reason === "released" && isWhole) return { type: "sent", sessionId: talk.sessionId, kind: talk.kind };
+  const why = reason === "released" ? "link_lost" : reason;
   return { type: "cut_short", ...talk, why, deliveredMs: Math.min(outcome.deliveredMs, talk.spokenMs) };
 }
 

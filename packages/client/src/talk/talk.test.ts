@@ -1,5 +1,5 @@
 import { describe, expect, test } from "bun:test";
-import { packFrames } from "@pushtalk/protocol";
+import { packFrames, Refusal } from "@pushtalk/protocol";
 import { formCrew } from "@pushtalk/testing/people";
 import { devicesForTests, serverForFile } from "@pushtalk/testing/suite";
 import { sleep, until } from "@pushtalk/testing/wait";
@@ -441,4 +441,16 @@ describe("a refusal that arrives after the next press", () => {
     const budi = await refusedLate((button) => button.raiseEmergency());
     expect(stateOf(budi)).toMatchObject({ phase: "talking", kind: "emergency" });
   });
+});
+
+test("a talk of which the server dropped a part is not reported as sent", async () => {
+  const { ani, budi } = await crew();
+  const finish = await begin(ani, wordsUpTo(6));
+  const { floors } = server.context;
+  const { apply } = floors;
+  floors.apply = (groupId, event, packet) =>
+    event.seq === 8 ? Promise.reject(new Refusal("unavailable", "away")) : apply(groupId, event, packet);
+  await finish();
+  await logged(budi).finally(() => (floors.apply = apply));
+  expect(await noticeOf(ani)).toMatchObject({ type: "cut_short", why: "link_lost" });
 });
