@@ -7,6 +7,7 @@ import type { TalkKind } from "./uplink";
 
 /** How long after "Channel busy" someone still wants to hear that it is free. */
 const WAITING_MS = 65_000;
+const FREE_NOTICE_MS = 6_000;
 
 /** What the talk controls do: who may begin, and what several fingers and keys at once mean. */
 export function createTalkButton(
@@ -66,6 +67,10 @@ export function createTalkButton(
     busyAt = clock.elapsed();
     // The other talk may have ended while the refusal travelled.
     clock.after(400, tellIfFree);
+  });
+  transmitter.store.subscribe((state) => {
+    if (state.phase !== "idle" || state.notice?.type !== "channel_free") return;
+    clock.after(FREE_NOTICE_MS, () => transmitter.store.getState() === state && transmitter.dismissNotice());
   });
   receiver.store.subscribe(({ live }, before) => {
     const state = transmitter.store.getState();

@@ -36,6 +36,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 52,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     gap: space.sm,
     paddingHorizontal: space.lg,

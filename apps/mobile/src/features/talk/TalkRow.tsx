@@ -58,7 +58,7 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
       </Pressable>
       {standing === "own" && <HeardBy entry={entry} />}
       {missed && (
-        <Text variant="tag" color="errorText" style={styles.missed}>
+        <Text variant="tag" color="errorText" style={styles.missed} onPress={() => void replay()}>
           {t(`talk.${standing}`)}
         </Text>
       )}
