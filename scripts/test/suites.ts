@@ -22,10 +22,11 @@ const skippedExitCode = 77;
 
 /** The slowest come first, so that the quick ones fill the gaps. */
 export const suites: Suite[] = [
+  { name: "server", run: () => bunTests("apps/server/src", ["--path-ignore-patterns=**/cluster/**"]) },
+  { name: "services", needs: [postgres, redis], run: serverTestsOnServices },
   { name: "unit", run: unitTests },
   { name: "bundles", run: phoneBundles },
   { name: "app", run: appTests },
-  { name: "services", needs: [postgres, redis], run: serverTestsOnServices },
   { name: "faults", run: () => bunTests("apps/soak/src", ["one-node"]) },
   { name: "failover", needs: [postgres, redis], run: () => bunTests("apps/soak/src", ["two-nodes"]) },
   { name: "native", run: nativeCheck },
@@ -66,11 +67,11 @@ function bunTests(dir: string, flags: string[] = [], env: Record<string, string>
 }
 
 function unitTests() {
-  const workspaces = [...matching("packages/*/package.json").map(dirname), "apps/server", "apps/bench"];
+  const workspaces = [...matching("packages/*/package.json").map(dirname), "apps/bench"];
   const dirs = [...workspaces.map((workspace) => `${workspace}/src`), "scripts"];
   return inTurn(
     dirs.filter((dir) => matching(`${dir}/**/*.test.ts`).length > 0),
-    (dir) => bunTests(dir, ["--path-ignore-patterns=**/cluster/**"]),
+    (dir) => bunTests(dir),
   );
 }
 

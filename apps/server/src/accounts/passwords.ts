@@ -1,17 +1,17 @@
-import { createTurns, Refusal } from "@pushtalk/protocol";
+import { Refusal } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 
 /** OWASP's recommendation for Argon2id. */
 const COST = { algorithm: "argon2id", memoryCost: 19_456, timeCost: 2 } as const;
 const LONGEST_QUEUE = 500;
 
-const inTurn = createTurns<"hash">();
-let waiting = 0;
-
 // One hash at a time bounds the memory, and leaves the other cores to voice.
+const inTurn = pLimit(1);
+
 async function queued<Result>(work: () => Promise<Result>) {
-  if (waiting >= LONGEST_QUEUE) throw new Refusal("unavailable", "Many people are logging in. Try again shortly.");
-  waiting++;
-  return inTurn("hash", work).finally(() => waiting--);
+  if (inTurn.pendingCount >= LONGEST_QUEUE)
+    throw new Refusal("unavailable", "Many people are logging in. Try again shortly.");
+  return inTurn(work);
 }
 
 export const hashPassword = (password: string) => queued(() => Bun.password.hash(password, COST));

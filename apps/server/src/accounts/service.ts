@@ -4,8 +4,8 @@ import {
   Refusal,
   type Registration,
   type SignedIn,
-  type User,
   type UserId,
+  userSchema,
 } from "@pushtalk/protocol";
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
@@ -19,27 +19,8 @@ import { hashPassword, passwordMatches } from "./passwords";
 import { logins, type UserRow, users } from "./tables";
 import { hashToken, newToken } from "./tokens";
 
-export function toUser({
-  id,
-  email,
-  displayName,
-  emailVerified,
-  language,
-  batterySaver,
-  pushToken,
-  createdAt,
-}: UserRow): User {
-  return {
-    id,
-    email,
-    displayName,
-    emailVerified,
-    language,
-    batterySaver,
-    pushToken,
-    createdAt: createdAt.toISOString(),
-  };
-}
+/** The schema keeps only its own fields, and so never the password's hash. */
+export const toUser = (row: UserRow) => userSchema.parse({ ...row, createdAt: row.createdAt.toISOString() });
 
 async function openLogin(db: Database, user: UserRow, now: Date): Promise<SignedIn> {
   const { token, tokenHash } = newToken();

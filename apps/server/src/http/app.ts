@@ -11,6 +11,7 @@ import { groupRoutes } from "../groups/routes";
 import { locationRoutes } from "../location/routes";
 import { talkRoutes } from "../talk/routes";
 import { healthRoutes } from "./health";
+import { queueReads } from "./read-queue";
 import { serveReference } from "./reference";
 import { logRequests } from "./request-log";
 import { createRouter } from "./router";
@@ -52,6 +53,8 @@ export function createApp(webDir: string) {
     }),
   );
   app.use(compress());
+  const reads = queueReads();
+  for (const path of ["/me/*", "/groups/*"]) app.use(path, reads);
   app.route("/", api);
   serveReference(app);
   app.get("*", serveWebApp(webDir));
