@@ -14,7 +14,7 @@ const run = promisify(execFile);
 export const postgresPlaces = () =>
   [...new Bun.Glob("/usr/lib/postgresql*/*/bin/postgres").scanSync()].sort().reverse();
 
-function freePort() {
+export function freePort() {
   using probe = Bun.listen({ hostname: HOST, port: 0, socket: { data() {} } });
   return String(probe.port);
 }
