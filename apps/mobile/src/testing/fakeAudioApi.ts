@@ -7,6 +7,8 @@ type Recorder = Library.AudioRecorder;
 type Listener = (event: never) => void;
 
 const RATE = 48_000;
+/** A ring of 1,024 slots keeps one of them empty. */
+const QUEUE_CAPACITY = 1_023;
 const listeners = new Map<string, Set<Listener>>();
 const later = (delayMs: number) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
@@ -24,11 +26,15 @@ export const phone = {
   observing: false,
   inCall: false,
   running: false,
+  /** The output says that it runs, but the system asks it for no sound. */
+  stalled: false,
   recording: false,
   refusesMicrophone: false,
   player: undefined as undefined | { title?: string; controls: string[] },
   frame: 0,
   sources: [] as Source[],
+  /** What waits for the audio thread. Only rendering empties `graph`. */
+  queued: { graph: 0, commands: 0 },
 
   /** Android ducks others while we hold the focus, and iOS while our session is active. */
   ducksMusic: () => (Platform.OS === "android" ? phone.observing : phone.sessionActive),
@@ -44,13 +50,13 @@ export const phone = {
   /** What the loudspeaker gives next. The clock stands still unless the output runs. */
   render(frames: number) {
     const heard = new Float32Array(frames);
-    if (!phone.running) return heard;
+    if (!phone.running || phone.stalled) return heard;
+    phone.queued = { graph: 0, commands: 0 };
     for (const source of phone.sources.filter(({ connected }) => connected)) {
       const samples = source.buffer?.getChannelData(0) ?? [];
-      for (let index = 0; index < samples.length && !source.stopped; index++) {
-        const at = source.startFrame + index - phone.frame;
-        if (at >= 0 && at < frames) heard[at] += samples[index];
-      }
+      const offset = source.startFrame - phone.frame;
+      const end = source.stopped ? 0 : Math.min(frames, offset + samples.length);
+      for (let at = Math.max(0, offset); at < end; at++) heard[at] += samples[at - offset];
       // Only a source that is rendered to its end is freed.
       source.finished = source.startFrame + samples.length <= phone.frame + frames;
     }
@@ -59,16 +65,41 @@ export const phone = {
   },
 };
 
+/** Making, connecting or disconnecting a node. When this queue is full, the library spins until there is room. */
+function queueGraphChange() {
+  if (++phone.queued.graph > QUEUE_CAPACITY) throw new Error("The graph's queue is full: the app is frozen");
+}
+
+/** Setting a buffer, starting or stopping. It is done at once if the output is off, and lost if this queue is full. */
+function queueCommand() {
+  if (phone.running && ++phone.queued.commands > QUEUE_CAPACITY) throw new Error("A command to a source was lost");
+}
+
 class Source implements Pick<Library.AudioBufferSourceNode, "start" | "stop" | "disconnect" | "buffer"> {
   buffer: Library.AudioBuffer | null = null;
   startFrame = 0;
   connected = false;
   stopped = false;
   finished = false;
-  connect = () => (this.connected = true);
-  disconnect = () => void (this.connected = false);
-  stop = () => void (this.stopped = true);
+  constructor() {
+    queueGraphChange();
+  }
+  connect() {
+    queueGraphChange();
+    this.connected = true;
+  }
+  disconnect() {
+    queueGraphChange();
+    this.connected = false;
+  }
+  stop() {
+    queueCommand();
+    this.stopped = true;
+  }
   start(whenSec = 0) {
+    // The first stands for setting the buffer.
+    queueCommand();
+    queueCommand();
     // Rounded down, not to the nearest.
     this.startFrame = Math.max(Math.trunc(whenSec * RATE), phone.frame);
     phone.sources.push(this);
@@ -92,6 +123,7 @@ export class AudioContext implements Pick<Library.AudioContext, "currentTime" | 
   async suspend() {
     await later(10);
     phone.running = false;
+    phone.queued.commands = 0;
   }
 }
 

@@ -156,6 +156,32 @@ describe("nothing clipped, nothing stuck", () => {
     await logged(budi);
     expect([standingsOf(budi), budi.ports.failures]).toEqual([["heard"], []]);
   });
+
+  test("a packet that reaches a listener twice is played and kept once", async () => {
+    const { group, people, budi } = await crew();
+    const [raw, witness] = await Promise.all(people.map((person) => person.connect(group.id)));
+    const sessionId = crypto.randomUUID();
+    await raw.ask("ptt.start", { sessionId });
+    await raw.ask("ptt.frame", { sessionId, seq: 0, payload: packFrames(Array(5).fill(Uint8Array.of(248))) });
+    // The floor drops a speaker's own repeats, so this one is made behind it.
+    server.context.io.emit("ptt.frame", await witness.got("ptt.frame"));
+    await raw.ask("ptt.stop", { sessionId });
+    await logged(budi);
+    expect(entriesOf(budi)).toMatchObject([{ playedMs: 100, storedMs: 100 }]);
+  });
+
+  test("a talk that the speaker took but never played is missed, and is not reported as heard", async () => {
+    const { group, people, ani, budi } = await crew();
+    const { speaker } = budi.ports.audio;
+    speaker.positionMs = () => 0;
+    const finish = await begin(ani, wordsUpTo(3));
+    await finish();
+    await noticeOf(ani);
+    speaker.setBlocked(true);
+    await until(() => ani.account.talk.unheard.getState().sessionId);
+    expect(standingsOf(budi)).toEqual(["missed"]);
+    expect((await people[0].must("GET", `/groups/${group.id}/talks`)).talks).toMatchObject([{ heardBy: [] }]);
+  });
 });
 
 describe("bad networks", () => {

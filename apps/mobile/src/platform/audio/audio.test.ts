@@ -14,7 +14,29 @@ jest.useFakeTimers();
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const sound = (length = 4_800) => new Float32Array(length).fill(0.5);
 const playNow = () => speaker.play(sound(), speaker.positionMs());
-const isAudible = () => phone.render(9_600).some(Boolean);
+
+/** Lets time pass with the system asking for sound, and gives what the loudspeaker gave. */
+async function listen(spanMs, stepMs = 10) {
+  const heard = new Float32Array(spanMs * 48);
+  for (let atMs = 0; atMs < spanMs; atMs += stepMs) {
+    await wait(stepMs);
+    heard.set(phone.render(stepMs * 48), atMs * 48);
+  }
+  return heard;
+}
+
+const isAudible = async () => (await listen(200)).some(Boolean);
+
+/** As the client does: a packet every 100 ms, each after the last, and none while it is told that sound is blocked. */
+async function receiveTalk(spanMs) {
+  let endsAtMs = 0;
+  for (let atMs = 0; atMs < spanMs; atMs += 100) {
+    const startMs = Math.max(endsAtMs, speaker.positionMs());
+    if (!blocked) speaker.play(sound(), startMs);
+    endsAtMs = blocked ? 0 : startMs + 100;
+    await listen(100, 100);
+  }
+}
 
 let blocked;
 speaker.watchBlocked((now) => (blocked = now));
@@ -33,17 +55,21 @@ async function close(capture) {
 }
 
 afterEach(async () => {
-  Object.assign(phone, { inCall: false, refusesMicrophone: false });
-  phone.render(96_000);
-  await wait(10_000);
+  Object.assign(phone, { inCall: false, stalled: false, refusesMicrophone: false });
+  await listen(10_000, 500);
   expect([phone.running, phone.recording, phone.ducksMusic(), jest.getTimerCount()]).toEqual([false, false, false, 0]);
 });
+
+function expectUnbroken(heard, frames) {
+  const [first, last] = [heard.findIndex(Boolean), heard.findLastIndex(Boolean)];
+  expect([last + 1 - first, heard.subarray(first, last + 1).every((sample) => sample === 0.5)]).toEqual([frames, true]);
+}
 
 test("music is ducked only while something plays, and no silence is played afterwards", async () => {
   expect(phone.ducksMusic()).toBe(false);
   playNow();
   await wait(10);
-  expect([phone.ducksMusic(), isAudible()]).toEqual([true, true]);
+  expect([phone.ducksMusic(), await isAudible()]).toEqual([true, true]);
   expect(phone.options.iosOptions).toContain("duckOthers");
   await wait(3_100);
   expect([phone.ducksMusic(), phone.running]).toEqual([false, false]);
@@ -55,28 +81,25 @@ test("pieces of any length join with no sample lost or doubled", async () => {
     speaker.play(sound(401 + piece), speaker.positionMs() + frames / 48);
     frames += 401 + piece;
   }
-  await wait(10);
-  expect(phone.render(frames).filter((sample) => sample !== 0.5)).toHaveLength(0);
+  expectUnbroken(await listen(2_200), frames);
 });
 
 test("silenced sound is not heard, and its sources are still freed", async () => {
   playNow();
+  await listen(50);
   const source = phone.sources.at(-1);
   speaker.silence();
-  await wait(10);
-  expect(isAudible()).toBe(false);
+  expect(await isAudible()).toBe(false);
   await wait(3_100);
   expect(source).toMatchObject({ finished: true, connected: false });
 });
 
 test("a talk that begins just as the output is being suspended is heard", async () => {
   playNow();
-  await wait(10);
-  phone.render(9_600);
-  await wait(2_992);
+  await listen(2_990);
+  await wait(12);
   playNow();
-  await wait(50);
-  expect(isAudible()).toBe(true);
+  expect(await isAudible()).toBe(true);
 });
 
 test("sound is blocked during a call, and plays after it although no 'ended' comes", async () => {
@@ -88,13 +111,13 @@ test("sound is blocked during a call, and plays after it although no 'ended' com
   await wait(3_100);
   playNow();
   await wait(10);
-  expect([blocked, isAudible()]).toEqual([true, false]);
+  expect([blocked, await isAudible()]).toEqual([true, false]);
 
   phone.inCall = false;
   await wait(3_100);
   playNow();
   await wait(10);
-  expect([blocked, isAudible()]).toEqual([false, true]);
+  expect([blocked, await isAudible()]).toEqual([false, true]);
 });
 
 test("an output that stops without a word counts as interrupted", async () => {
@@ -103,11 +126,54 @@ test("an output that stops without a word counts as interrupted", async () => {
   expect([blocked, phone.ducksMusic()]).toEqual([true, false]);
 });
 
+test.each([
+  ["a call", { inCall: true }],
+  ["a stalled output", { stalled: true }],
+])("half an hour of talk during %s hands nothing over, and none of it counts as played", async (_name, trouble) => {
+  Object.assign(phone, trouble);
+  const before = [phone.sources.length, speaker.positionMs()];
+  await receiveTalk(30 * 60_000);
+  expect([phone.sources.length, speaker.positionMs()]).toEqual(before);
+
+  Object.assign(phone, { inCall: false, stalled: false });
+  speaker.silence();
+  await wait(6_000);
+  playNow();
+  expectUnbroken(await listen(300), 4_800);
+});
+
+test("an output that stalls in mid-talk is noticed, though packets keep coming", async () => {
+  await receiveTalk(1_000);
+  phone.stalled = true;
+  await receiveTalk(4_000);
+  expect(blocked).toBe(true);
+  const handedOver = phone.sources.length;
+  await receiveTalk(2 * 60_000);
+  expect(phone.sources).toHaveLength(handedOver);
+});
+
+test("a minute of sound that is given at once plays whole", async () => {
+  playNow();
+  await listen(200);
+  for (let piece = 0; piece < 600; piece++) speaker.play(sound(), speaker.positionMs() + piece * 100);
+  expectUnbroken(await listen(61_000, 100), 600 * 4_800);
+});
+
+test("tones and silencing, however many, do not fill the queues of a stalled output", async () => {
+  playNow();
+  await listen(200);
+  phone.stalled = true;
+  for (let press = 0; press < 2_000; press++) {
+    playNow();
+    speaker.silence();
+  }
+  expect(Math.max(phone.queued.graph, phone.queued.commands)).toBeLessThan(1_000);
+});
+
 test("the microphone hands over its short last buffer, and outlasts the speaker's rest", async () => {
   const { capture, onSamples } = await openMicrophone();
   playNow();
-  phone.render(9_600);
-  await wait(5_000);
+  await listen(5_000);
   expect([phone.recording, phone.ducksMusic()]).toEqual([true, true]);
   await close(capture);
   expect(onSamples.mock.calls.map(([samples]) => samples.length)).toEqual([960, 123]);

@@ -1,6 +1,12 @@
-import { SAMPLE_RATE } from "@pushtalk/protocol";
+import { createAlarm, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
 
-const FINISHING_SEC = 0.05;
+const FINISHING_SAMPLES = 0.05 * SAMPLE_RATE;
+/**
+ * On a phone, a source takes three slots in each of two queues of 1,024, which rendering empties. When one is full the
+ * app freezes for good. A source is let go only after the output's clock has passed it, so this many always fit.
+ */
+const MOST_SOURCES = 250;
+const TOP_UP_PAUSE_MS = 100;
 
 interface Source<Buffer, Destination> {
   buffer: Buffer | null;
@@ -21,49 +27,84 @@ interface Context<Buffer, Destination> {
 /** Plays each piece of sound at its exact sample, so that pieces join without a click. */
 export function createScheduler<Buffer extends { getChannelData(channel: number): Float32Array }, Destination>(
   getContext: () => Context<Buffer, Destination>,
-  { nudgeSamples = 0 } = {},
+  { nudgeSamples = 0, paused = false } = {},
 ) {
-  const endSecOf = new Map<Source<Buffer, Destination>, number>();
-  let soundEndsSec = 0;
+  /** What the context has been handed. `endSample` is on the context's clock. */
+  const sources = new Map<Source<Buffer, Destination>, { endSample: number; stopped: boolean }>();
+  const topUp = createAlarm(systemClock);
+  /** `startSample` is on the scheduler's clock, which is the context's less the time spent paused. */
+  let waiting: { samples: Float32Array; startSample: number }[] = [];
+  let pausedAtSample = paused ? 0 : undefined;
+  let skippedSamples = 0;
+
+  const contextSample = () => Math.round(getContext().currentTime * SAMPLE_RATE);
+  const position = () => pausedAtSample ?? contextSample() - skippedSamples;
 
   // A phone frees a source only once it has seen it finish, which a disconnected one never does.
   function releaseFinished() {
-    const { currentTime } = getContext();
-    for (const [source, endSec] of endSecOf) {
-      if (endSec + FINISHING_SEC >= currentTime) continue;
+    const nowSample = contextSample();
+    for (const [source, { endSample }] of sources) {
+      if (endSample + FINISHING_SAMPLES >= nowSample) continue;
       source.disconnect();
-      endSecOf.delete(source);
+      sources.delete(source);
     }
   }
 
+  function startSource(samples: Float32Array, startSample: number) {
+    const context = getContext();
+    const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
+    // Not copyToChannel: on phones it ignores the bounds of a subarray.
+    buffer.getChannelData(0).set(samples);
+    const source = context.createBufferSource();
+    source.buffer = buffer;
+    source.connect(context.destination);
+    source.start((startSample + nudgeSamples) / SAMPLE_RATE);
+    // A piece that is late plays whole, from now.
+    sources.set(source, { endSample: Math.max(startSample, contextSample()) + samples.length, stopped: false });
+  }
+
+  function handOver() {
+    if (pausedAtSample !== undefined) return;
+    releaseFinished();
+    for (const { samples, startSample } of waiting.splice(0, MOST_SOURCES - sources.size)) {
+      startSource(samples, startSample + skippedSamples);
+    }
+    if (waiting.length > 0) topUp.set(TOP_UP_PAUSE_MS, handOver);
+  }
+
   return {
-    positionMs: () => getContext().currentTime * 1000,
+    positionMs: () => (position() * 1000) / SAMPLE_RATE,
 
     isPlaying() {
       releaseFinished();
-      return soundEndsSec > getContext().currentTime;
+      const nowSample = contextSample();
+      return (
+        waiting.length > 0 || [...sources.values()].some(({ endSample, stopped }) => !stopped && endSample > nowSample)
+      );
     },
 
     play(samples: Float32Array, atMs: number) {
-      const context = getContext();
-      const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
-      // Not copyToChannel: on phones it ignores the bounds of a subarray.
-      buffer.getChannelData(0).set(samples);
-      const source = context.createBufferSource();
-      const startSample = Math.round((atMs * SAMPLE_RATE) / 1000);
-      source.buffer = buffer;
-      source.connect(context.destination);
-      source.start((startSample + nudgeSamples) / SAMPLE_RATE);
-      releaseFinished();
-      // A piece that is late plays whole, from now.
-      const endSec = Math.max(startSample / SAMPLE_RATE, context.currentTime) + samples.length / SAMPLE_RATE;
-      endSecOf.set(source, endSec);
-      soundEndsSec = Math.max(soundEndsSec, endSec);
+      waiting.push({ samples, startSample: Math.round((atMs * SAMPLE_RATE) / 1000) });
+      handOver();
     },
 
     silence() {
-      for (const source of endSecOf.keys()) source.stop();
-      soundEndsSec = 0;
+      waiting = [];
+      for (const [source, state] of sources) {
+        if (!state.stopped) source.stop();
+        state.stopped = true;
+      }
+    },
+
+    /** Until `resume`, the position stands still and new sound waits here. */
+    pause() {
+      pausedAtSample = position();
+    },
+
+    resume() {
+      skippedSamples = contextSample() - position();
+      pausedAtSample = undefined;
+      handOver();
     },
   };
 }

@@ -108,8 +108,11 @@ if (Platform.OS === "ios") {
   test("the service, and so the timers, last until the audio has been given back", async () => {
     const { duty } = await start();
     speaker.play(new Float32Array(480), speaker.positionMs());
-    await settle();
-    phone.render(4_800);
+    // The sound is handed over only once the output has been seen to run.
+    for (const frames of [480, 4_800]) {
+      await settle();
+      phone.render(frames);
+    }
     duty.set(false);
     await settle();
     expect(android.service).toBeDefined();
