@@ -41,7 +41,7 @@ export const CLIENT_EVENTS = {
   "broadcast.listen": switchSchema,
   "talk.heard": talkTarget,
   fix: newFixSchema.extend({ sentAt: sentAtSchema }),
-  "map.watch": switchSchema,
+  "map.watch": switchSchema.extend({ groupId }),
 };
 
 export type ClientEvent = keyof typeof CLIENT_EVENTS;
@@ -85,4 +85,6 @@ export interface ServerEvents {
   emergency(talk: Talk): void;
   fix(fix: Fix): void;
   "fix.hidden"(marker: { userId: UserId; groupId: GroupId; hiddenAt: string }): void;
+  /** Which of the user's devices reports their position may have changed. */
+  "reporter.changed"(change: { hasReporter: boolean }): void;
 }

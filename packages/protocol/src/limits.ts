@@ -56,6 +56,8 @@ export const LOCATION_LIMITS = {
   /** A device that has moved less than this sends no fix until its last one is this old. */
   stillWithinM: 10,
   stillForMs: MINUTE_MS,
+  /** Any device may replace a reporter that has been silent for this long. It outlasts the slowest interval, doubled. */
+  reporterSilenceMs: 15 * MINUTE_MS,
 } as const;
 
 /** The server pings each socket, and either side gives up on one that stays silent for both spans. */

@@ -10,6 +10,8 @@ const reading = (max: number) =>
     .nullish()
     .transform((value) => (typeof value === "number" && value >= 0 && value <= max ? value : null));
 
+export const deviceKindSchema = z.enum(["phone", "browser"]);
+
 export const newFixSchema = z.object({
   groupId: groupIdSchema.optional(),
   lat: z.number().min(-90).max(90),
@@ -19,11 +21,13 @@ export const newFixSchema = z.object({
   speedMps: reading(1_000),
   batteryPct: reading(100).transform((percent) => percent && Math.round(percent)),
   recordedAt: timeSchema,
+  /** A browser gives way to a phone, which is what a fix counts as from without this. */
+  device: deviceKindSchema.optional(),
 });
 
 export const sentAtSchema = timeSchema
   .optional()
-  .describe("The device's clock at sending, so that the server can correct a wrong one");
+  .describe("The device's clock at sending, to correct a wrong one. Leave it out if fixes are dated by the server's");
 
 export const fixSchema = z
   .object({
@@ -39,6 +43,11 @@ export const fixSchema = z
   })
   .meta({ id: "LocationFix" });
 
+/** Whose fixes are shown for the user: the asking login's, another's, or nobody's. */
+export const reporterSchema = z.enum(["this", "other", "none"]);
+
+export type DeviceKind = z.infer<typeof deviceKindSchema>;
+export type Reporter = z.infer<typeof reporterSchema>;
 export type NewFix = z.infer<typeof newFixSchema>;
 export type Fix = z.infer<typeof fixSchema>;
 

@@ -10,7 +10,7 @@ export type TestClock = ReturnType<typeof createTestClock>;
 
 /** Runs at real speed, or not at all if `frozen`, and can be pushed ahead. */
 export function createTestClock({ frozen = false, dateErrorMs = 0 } = {}) {
-  const startedAt = Date.now() + dateErrorMs;
+  let startedAt = Date.now() + dateErrorMs;
   const origin = performance.now();
   const timers = new Set<Timer>();
   let aheadMs = 0;
@@ -44,6 +44,8 @@ export function createTestClock({ frozen = false, dateErrorMs = 0 } = {}) {
   return {
     ...clock,
     pendingTimers: () => timers.size,
+    /** Sets the date forward or back. Elapsed time and timers go on as they were. */
+    stepDate: (stepMs: number) => void (startedAt += stepMs),
 
     /** Fires what falls due on the way, in order. */
     advance(spanMs: number) {

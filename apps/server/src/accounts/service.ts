@@ -12,6 +12,7 @@ import type { Context } from "../context";
 import { theRow } from "../db/columns";
 import type { Database } from "../db/database";
 import { groupIdsOf } from "../groups/queries";
+import { reportingEnded } from "../location/reporter";
 import { queueMail } from "../mail/queue";
 import { forgive, spend } from "../rate-limit";
 import { rooms } from "../realtime/rooms";
@@ -76,9 +77,11 @@ export async function logIn(context: Context, credentials: Credentials, address:
   });
 }
 
-/** Call after the commit that ended one login, or all. Their sockets close, and a talk of theirs frees the floor. */
-export async function loginsEnded({ db, access, floors }: Context, userId: UserId, loginId?: string) {
+/** Call after the commit that ended one login, or all. Their sockets close, and their marker and talk go. */
+export async function loginsEnded(context: Context, userId: UserId, loginId?: string) {
+  const { db, access, floors } = context;
   await access.changed({ userId });
+  await reportingEnded(context, userId);
   const marks = loginId ? { loginId } : { speakerId: userId };
   await Promise.all((await groupIdsOf(db, userId)).map((groupId) => floors.evict(groupId, "removed", marks)));
 }

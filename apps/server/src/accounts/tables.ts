@@ -35,6 +35,8 @@ export const logins = pgTable(
     userId: owner(),
     tokenHash: text().notNull().unique(),
     createdAt: time().notNull(),
+    /** When the device last stopped reporting its position. A fix of its own from before then stays hidden. */
+    reportingStoppedAt: time(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -92,6 +92,9 @@ export const ROUTES = [
   spending(row("DELETE /me", { ...signedIn, admin: "last_admin" }, () => ({ body: { password: PASSWORD } }))),
   row("GET /me/announcements", signedIn),
   row("POST /me/fixes", verified, (scene) => ({ body: { fixes: [fixIn(scene)], sentAt: now() } })),
+  row("GET /me/reporter", verified),
+  row("PUT /me/reporter", verified),
+  row("DELETE /me/reporter", verified),
 
   row("GET /groups", signedIn),
   spending(row("POST /groups", verified, () => ({ body: settings }))),
@@ -187,6 +190,7 @@ export const EVENTS = [
   })),
   inGroup("talk.heard", members, ({ talkId }) => ({ sessionId: talkId })),
   inGroup("fix", members, fixIn),
+  inGroup("map.watch: a named group", members, () => ({ on: true })),
 ];
 
 const asText = (value: unknown) => (typeof value === "string" ? value.toWellFormed() : String(JSON.stringify(value)));

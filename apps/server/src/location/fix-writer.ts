@@ -1,57 +1,103 @@
-import { type Fix, type GroupId, type NewFix, toIsoTime, type UserId } from "@pushtalk/protocol";
-import { sql } from "drizzle-orm";
+import type { GroupId, NewFix, UserId } from "@pushtalk/protocol";
+import { and, eq, sql } from "drizzle-orm";
+import { logins, users } from "../accounts/tables";
 import { createBatches } from "../batches";
 import type { Core } from "../context";
-import { queryRows } from "../db/rows";
+import { isAnyOf } from "../db/columns";
+import type { Database } from "../db/database";
+import { memberships } from "../groups/tables";
 import { rooms } from "../realtime/rooms";
+import { announceReporter, saveReporters } from "./reporter";
+import { predates, type Report, reporterAfter, supersedes, timesOf } from "./rules";
+import { type Sender, toFix } from "./service";
+import { type FixRow, fixes, reporters } from "./tables";
 
 const GATHER_MS = 500;
 
-const keyOf = ({ groupId, userId }: Pick<Fix, "groupId" | "userId">) => `${groupId} ${userId}`;
+const keyOf = ({ groupId, userId }: { groupId: GroupId; userId: UserId }) => `${groupId} ${userId}`;
 
-/** By the server's clock, and never in the future, where it would outlast every real fix. */
-function trueTimeOf(recordedAt: string, sentAt: string | undefined, now: number) {
-  const clockErrorMs = sentAt ? Date.parse(sentAt) - now : 0;
-  const corrected = Date.parse(recordedAt) - clockErrorMs;
-  return toIsoTime(Math.max(0, Math.min(corrected, now)));
+/** The locks keep a fix from slipping in behind a logout, a stop, a take-over or "sharing off". */
+async function lockSenders(tx: Database, reports: Report[]) {
+  const userIds = reports.map(({ userId }) => userId);
+  const loginIds = reports.map(({ loginId }) => loginId);
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(isAnyOf(users.id, userIds))
+    .orderBy(users.id)
+    .for("no key update");
+  const signedIn = await tx
+    .select({ id: logins.id, stoppedAt: logins.reportingStoppedAt })
+    .from(logins)
+    .where(isAnyOf(logins.id, loginIds))
+    .for("key share");
+  const sharing = await tx
+    .select({ groupId: memberships.groupId, userId: memberships.userId, since: memberships.sharingSince, shown: fixes })
+    .from(memberships)
+    .leftJoin(fixes, and(eq(fixes.groupId, memberships.groupId), eq(fixes.userId, memberships.userId)))
+    .where(and(isAnyOf(memberships.userId, userIds), eq(memberships.sharingLocation, true)))
+    .orderBy(memberships.groupId, memberships.userId)
+    .for("share", { of: memberships });
+  const reporting = await tx.select().from(reporters).where(isAnyOf(reporters.userId, userIds));
+  return {
+    signedIn: new Map(signedIn.map((login) => [login.id, login])),
+    sharing: new Map(sharing.map((membership) => [keyOf(membership), membership])),
+    reporting: new Map(reporting.map((reporter) => [reporter.userId, reporter])),
+  };
+}
+
+async function saveFixes(tx: Database, rows: FixRow[]) {
+  if (rows.length === 0) return;
+  await tx.execute(sql`
+    insert into fixes (
+      group_id, user_id, login_id, lat, lng, accuracy_m, heading_deg, speed_mps, battery_pct, recorded_at, device_time_ms
+    )
+    select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as fix(
+      "groupId" uuid, "userId" uuid, "loginId" uuid, lat float8, lng float8, "accuracyM" float8,
+      "headingDeg" float8, "speedMps" float8, "batteryPct" int, "recordedAt" timestamptz, "deviceTimeMs" float8
+    )
+    on conflict (group_id, user_id) do update set
+      login_id = excluded.login_id, lat = excluded.lat, lng = excluded.lng, accuracy_m = excluded.accuracy_m,
+      heading_deg = excluded.heading_deg, speed_mps = excluded.speed_mps, battery_pct = excluded.battery_pct,
+      recorded_at = excluded.recorded_at, device_time_ms = excluded.device_time_ms`);
 }
 
 export type FixWriter = ReturnType<typeof createFixWriter>;
 
 /** Stores and relays fixes. They are written together, since a commit for each would cost more than all of voice. */
-export function createFixWriter({ db, io, clock }: Core) {
-  // The lock on the membership keeps a fix from slipping in behind "sharing off".
-  async function write(reported: Fix[]) {
-    const oldestFirst = reported.toSorted((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt));
-    const fixes = new Map(oldestFirst.map((fix) => [keyOf(fix), fix]));
-    const stored = await queryRows<Pick<Fix, "groupId" | "userId">>(
-      db,
-      sql`
-        insert into fixes (group_id, user_id, lat, lng, accuracy_m, heading_deg, speed_mps, battery_pct, recorded_at)
-        select fix.* from json_to_recordset(${JSON.stringify([...fixes.values()])}::text::json) as fix(
-          "groupId" uuid, "userId" uuid, lat float8, lng float8,
-          "accuracyM" float8, "headingDeg" float8, "speedMps" float8, "batteryPct" int, "recordedAt" timestamptz
-        )
-        join memberships on group_id = "groupId" and user_id = "userId"
-        where sharing_location and (sharing_since is null or "recordedAt" >= sharing_since)
-        order by "groupId", "userId" for share of memberships
-        on conflict (group_id, user_id) do update set
-          lat = excluded.lat, lng = excluded.lng, accuracy_m = excluded.accuracy_m, heading_deg = excluded.heading_deg,
-          speed_mps = excluded.speed_mps, battery_pct = excluded.battery_pct, recorded_at = excluded.recorded_at
-        where excluded.recorded_at > fixes.recorded_at
-        returning group_id as "groupId", user_id as "userId"`,
-    );
-    for (const row of stored) {
-      const fix = fixes.get(keyOf(row));
-      if (fix) io.to(rooms.map(fix.groupId)).emit("fix", fix);
+export function createFixWriter(core: Core) {
+  const { db, io, clock } = core;
+
+  async function store(tx: Database, reports: Report[]) {
+    const { signedIn, sharing, reporting: before } = await lockSenders(tx, reports);
+    const now = clock.now();
+    const reporting = new Map(before);
+    const latest = new Map<string, Report>();
+    for (const report of reports) {
+      const login = signedIn.get(report.loginId);
+      const membership = sharing.get(keyOf(report));
+      if (!login || !membership) continue;
+      if (predates(report, login.stoppedAt, now) || predates(report, membership.since, now)) continue;
+      const reporter = reporterAfter(report, reporting.get(report.userId), now);
+      reporting.set(report.userId, reporter);
+      const shown = latest.get(keyOf(report)) ?? membership.shown;
+      if (reporter.loginId === report.loginId && supersedes(report, shown, now)) latest.set(keyOf(report), report);
     }
+    const changed = [...reporting.values()].filter((reporter) => reporter !== before.get(reporter.userId));
+    await saveReporters(tx, changed);
+    await saveFixes(tx, [...latest.values()]);
+    return { latest, newReporters: changed.filter(({ userId, loginId }) => loginId !== before.get(userId)?.loginId) };
   }
 
-  const add = createBatches(clock, GATHER_MS, write);
+  const add = createBatches<Report>(clock, GATHER_MS, async (reports) => {
+    const { latest, newReporters } = await db.transaction((tx) => store(tx, reports));
+    for (const fix of latest.values()) io.to(rooms.map(fix.groupId)).emit("fix", toFix(fix));
+    for (const { userId } of newReporters) announceReporter(core, userId, true);
+  });
 
   return {
-    /** Settles after the commit. A fix that is older than the stored one, or is not being shared, is dropped. */
-    report: (userId: UserId, groupId: GroupId, fix: NewFix, sentAt?: string) =>
-      add({ ...fix, userId, groupId, recordedAt: trueTimeOf(fix.recordedAt, sentAt, clock.now()) }),
+    /** Settles after the commit. A fix is dropped if it is not shared, not the reporter's, or not the latest. */
+    report: ({ userId, loginId }: Sender, groupId: GroupId, fix: NewFix, sentAt?: string) =>
+      add({ ...fix, ...timesOf(fix, sentAt, clock.now()), userId, loginId, groupId, device: fix.device ?? "phone" }),
   };
 }

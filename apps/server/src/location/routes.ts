@@ -1,8 +1,10 @@
 import { createRoute } from "@hono/zod-openapi";
-import { fixSchema, LOCATION_LIMITS, sentAtSchema } from "@pushtalk/protocol";
+import { fixSchema, LOCATION_LIMITS, reporterSchema, sentAtSchema } from "@pushtalk/protocol";
 import { z } from "zod";
+import type { SignedInEnv } from "../accounts/guard";
 import { forMembers, forVerified, groupParams } from "../groups/guard";
 import { createRouter, jsonBody, replies } from "../http/router";
+import { findReporter, stopReporting, takeOver } from "./reporter";
 import { listFixes, uploadFixes } from "./service";
 
 const tags = ["Location"];
@@ -14,6 +16,10 @@ const uploadSchema = z.object({
     .describe("Oldest first, each as the socket's `fix` event, with `groupId`"),
   sentAt: sentAtSchema,
 });
+
+const reporterReply = replies("Whose fixes are shown for the user", z.object({ reporter: reporterSchema }));
+
+const senderOf = ({ user, loginId }: SignedInEnv["Variables"]) => ({ userId: user.id, loginId });
 
 export const locationRoutes = createRouter()
   .openapi(
@@ -40,6 +46,39 @@ export const locationRoutes = createRouter()
     }),
     async (c) => {
       const { fixes, sentAt } = c.req.valid("json");
-      return c.json(await uploadFixes(c.env.context, c.var.user.id, fixes, sentAt), 200);
+      return c.json(await uploadFixes(c.env.context, senderOf(c.var), fixes, sentAt), 200);
     },
+  )
+  .openapi(
+    createRoute({
+      ...forVerified,
+      method: "get",
+      path: "/me/reporter",
+      tags,
+      summary: "Read which of the user's devices reports their position",
+      responses: reporterReply,
+    }),
+    async (c) => c.json({ reporter: await findReporter(c.env.context.db, senderOf(c.var)) }, 200),
+  )
+  .openapi(
+    createRoute({
+      ...forVerified,
+      method: "put",
+      path: "/me/reporter",
+      tags,
+      summary: "Take over from the user's other devices",
+      responses: reporterReply,
+    }),
+    async (c) => c.json({ reporter: await takeOver(c.env.context, senderOf(c.var)) }, 200),
+  )
+  .openapi(
+    createRoute({
+      ...forVerified,
+      method: "delete",
+      path: "/me/reporter",
+      tags,
+      summary: "Say that this device has stopped reporting; the marker goes, unless another reports",
+      responses: reporterReply,
+    }),
+    async (c) => c.json({ reporter: await stopReporting(c.env.context, senderOf(c.var)) }, 200),
   );

@@ -1,24 +1,33 @@
-import { type Fix, type GroupId, newFixSchema, toIsoTime, type UserId } from "@pushtalk/protocol";
+import { type Fix, fixSchema, type GroupId, newFixSchema, toIsoTime, type UserId } from "@pushtalk/protocol";
 import { and, eq } from "drizzle-orm";
 import type { Context, Core } from "../context";
 import type { Database } from "../db/database";
 import { rooms } from "../realtime/rooms";
-import { fixes } from "./tables";
+import { type FixRow, fixes } from "./tables";
+
+/** A signed-in device. */
+export interface Sender {
+  userId: UserId;
+  loginId: string;
+}
+
+/** The schema keeps only its own fields, and so never the login. */
+export const toFix = (row: FixRow) => fixSchema.parse({ ...row, recordedAt: row.recordedAt.toISOString() });
 
 export async function listFixes(db: Database, groupId: GroupId): Promise<Fix[]> {
   const rows = await db.select().from(fixes).where(eq(fixes.groupId, groupId));
-  return rows.map((row) => ({ ...row, recordedAt: row.recordedAt.toISOString() }));
+  return rows.map(toFix);
 }
 
 /** Takes a device's queue, oldest first. A bad fix is counted, and blocks nothing behind it. */
-export async function uploadFixes({ fixWriter }: Context, userId: UserId, queue: unknown[], sentAt?: string) {
+export async function uploadFixes({ fixWriter }: Context, sender: Sender, queue: unknown[], sentAt?: string) {
   const good = queue.flatMap((item) => {
     const fix = newFixSchema.safeParse(item).data;
     return fix?.groupId ? [[fix.groupId, fix] as const] : [];
   });
   // By place in the queue, not by time: the device's clock may have been changed in between.
   const latest = new Map(good);
-  await Promise.all([...latest].map(([groupId, fix]) => fixWriter.report(userId, groupId, fix, sentAt)));
+  await Promise.all([...latest].map(([groupId, fix]) => fixWriter.report(sender, groupId, fix, sentAt)));
   return { refusedCount: queue.length - good.length };
 }
 

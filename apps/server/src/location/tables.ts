@@ -1,7 +1,20 @@
-import type { GroupId, UserId } from "@pushtalk/protocol";
-import { doublePrecision, foreignKey, integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import type { DeviceKind, GroupId, UserId } from "@pushtalk/protocol";
+import { doublePrecision, foreignKey, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { logins, owner } from "../accounts/tables";
 import { time } from "../db/columns";
 import { memberships } from "../groups/tables";
+
+const parentLogin = () => uuid().references(() => logins.id, { onDelete: "cascade" });
+
+/** The one login whose fixes are shown for a person. */
+export const reporters = pgTable("reporters", {
+  userId: owner().primaryKey(),
+  loginId: parentLogin().notNull(),
+  claim: text().$type<DeviceKind | "chosen">().notNull(),
+  heardAt: time().notNull(),
+});
+
+export type ReporterRow = typeof reporters.$inferSelect;
 
 /** Only the latest of each member. Nothing that changes is indexed, so updates leave little to vacuum. */
 export const fixes = pgTable(
@@ -16,6 +29,10 @@ export const fixes = pgTable(
     speedMps: doublePrecision(),
     batteryPct: integer(),
     recordedAt: time().notNull(),
+    /** For a fix that the server had to date, when it was recorded by the device's own clock, in ms since 1970. */
+    deviceTimeMs: doublePrecision(),
+    /** Null only for a fix that the first release stored. */
+    loginId: parentLogin(),
   },
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
@@ -26,3 +43,5 @@ export const fixes = pgTable(
     }).onDelete("cascade"),
   ],
 );
+
+export type FixRow = typeof fixes.$inferSelect;

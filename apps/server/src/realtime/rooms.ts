@@ -15,17 +15,18 @@ export const rooms = {
   listeners: (id: GroupId) => `listeners:${id}`,
 };
 
-function roomsFor({ userId, groups, activeGroupId, watchesPresence, watchesMap }: SocketState, current: Set<string>) {
+function roomsFor(state: SocketState, current: Set<string>) {
+  const { userId, groups, activeGroupId, watchesPresence, watchesMap, mapGroupId = activeGroupId } = state;
   const wanted = [rooms.user(userId)];
   for (const [groupId, { role }] of groups) {
     if (role === "admin") wanted.push(rooms.admins(groupId));
     wanted.push(rooms.group(groupId));
     if (watchesPresence) wanted.push(rooms.roster(groupId));
+    if (watchesMap && groupId === mapGroupId) wanted.push(rooms.map(groupId));
   }
   if (activeGroupId) {
     wanted.push(rooms.channel(activeGroupId));
     if (watchesPresence) wanted.push(rooms.presence(activeGroupId));
-    if (watchesMap) wanted.push(rooms.map(activeGroupId));
     if (current.has(rooms.listeners(activeGroupId))) wanted.push(rooms.listeners(activeGroupId));
   }
   return wanted;

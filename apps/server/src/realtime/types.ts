@@ -20,6 +20,8 @@ export interface SocketState extends Access {
   activeGroupId: GroupId | null;
   watchesPresence: boolean;
   watchesMap: boolean;
+  /** The group whose fixes it has asked for, in place of the active group's. */
+  mapGroupId?: GroupId;
   /** Which round of access changes it had seen when its access was read. */
   accessRound: number;
 }

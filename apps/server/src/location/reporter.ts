@@ -1,0 +1,71 @@
+import type { Reporter, UserId } from "@pushtalk/protocol";
+import { and, eq, isNull, sql } from "drizzle-orm";
+import { logins } from "../accounts/tables";
+import type { Core } from "../context";
+import type { Database } from "../db/database";
+import { lockUser } from "../groups/change";
+import { memberships } from "../groups/tables";
+import { rooms } from "../realtime/rooms";
+import { hideMarker, type Sender } from "./service";
+import { fixes, type ReporterRow, reporters } from "./tables";
+
+export async function findReporter(db: Database, { userId, loginId }: Sender): Promise<Reporter> {
+  const [reporter] = await db.select().from(reporters).where(eq(reporters.userId, userId));
+  if (!reporter) return "none";
+  return reporter.loginId === loginId ? "this" : "other";
+}
+
+export async function saveReporters(tx: Database, rows: ReporterRow[]) {
+  if (rows.length === 0) return;
+  await tx.execute(sql`
+    insert into reporters (user_id, login_id, claim, heard_at)
+    select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
+      as reporter("userId" uuid, "loginId" uuid, claim text, "heardAt" timestamptz)
+    on conflict (user_id) do update set
+      login_id = excluded.login_id, claim = excluded.claim, heard_at = excluded.heard_at`);
+}
+
+export function announceReporter({ io }: Core, userId: UserId, hasReporter: boolean) {
+  io.to(rooms.user(userId)).emit("reporter.changed", { hasReporter });
+}
+
+export async function takeOver(core: Core, sender: Sender): Promise<Reporter> {
+  await core.db.transaction(async (tx) => {
+    await lockUser(tx, sender.userId);
+    await saveReporters(tx, [{ ...sender, claim: "chosen", heardAt: new Date(core.clock.now()) }]);
+  });
+  announceReporter(core, sender.userId, true);
+  return "this";
+}
+
+export async function stopReporting(core: Core, { userId, loginId }: Sender): Promise<Reporter> {
+  await core.db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    const reportingStoppedAt = new Date(core.clock.now());
+    await tx.update(logins).set({ reportingStoppedAt }).where(eq(logins.id, loginId));
+    await tx.delete(reporters).where(eq(reporters.loginId, loginId));
+    await tx.delete(fixes).where(eq(fixes.loginId, loginId));
+  });
+  return (await reportingEnded(core, userId)) ? "other" : "none";
+}
+
+/**
+ * Call after the commit in which a login ended or stopped reporting, and its own fixes went. It takes those off the
+ * maps, and any others if no device reports for the person now. It says whether one does.
+ */
+export async function reportingEnded(core: Core, userId: UserId) {
+  const { hasReporter, unplaced } = await core.db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    const hasReporter = (await tx.$count(reporters, eq(reporters.userId, userId))) > 0;
+    if (!hasReporter) await tx.delete(fixes).where(eq(fixes.userId, userId));
+    const unplaced = await tx
+      .select({ groupId: memberships.groupId })
+      .from(memberships)
+      .leftJoin(fixes, and(eq(fixes.groupId, memberships.groupId), eq(fixes.userId, userId)))
+      .where(and(eq(memberships.userId, userId), eq(memberships.sharingLocation, true), isNull(fixes.userId)));
+    return { hasReporter, unplaced };
+  });
+  for (const { groupId } of unplaced) hideMarker(core, groupId, userId);
+  announceReporter(core, userId, hasReporter);
+  return hasReporter;
+}
