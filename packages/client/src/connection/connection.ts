@@ -25,6 +25,7 @@ const SIGN_OF_LIFE_MS = 1_200;
 /** These wait on no database, so silence after one means a half-dead socket, which is then replaced. */
 const ANSWERED_AT_ONCE = new Set<ClientEvent>(["time", "ptt.start", "broadcast.start"]);
 const CLOCK_CHECK_MS = 5 * 60_000;
+const CLOCK_RECHECK_MS = 5_000;
 
 export type Connection = ReturnType<typeof createConnection>;
 
@@ -36,6 +37,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   const opened = createSignal();
   const refused = createSignal<[Refusal]>();
   const retry = createAlarm(clock);
+  const recheck = createAlarm(clock);
   const hurrying = new Set<object>();
   let link: Link | undefined;
   let groupId: GroupId | undefined;
@@ -51,11 +53,8 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   }
 
   function checkClock() {
-    const askedAt = clock.elapsed();
-    request("time", null).then(
-      ({ serverNow }) => serverTime.measure(serverNow, askedAt),
-      () => {},
-    );
+    recheck.clear();
+    return serverTime.measure(() => request("time", null)).catch(() => {});
   }
 
   function attempt() {
@@ -71,13 +70,13 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       auth: { token, groupId },
       openWithinMs,
       onEvent: events.fire,
-      onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && checkClock(),
+      onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && void checkClock(),
       onOpen() {
         failures = timeouts = 0;
         // Until it is measured: the handshake has taken at least two round trips.
         serverTime.guessRoundTrip((clock.elapsed() - startedAt) / 2);
         store.setState({ status: "online" });
-        checkClock();
+        void checkClock();
         opened.fire();
       },
       onDead(why) {
@@ -94,6 +93,8 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     store,
     serverTime,
     request,
+    /** Settles once the server's clock has been measured, or could not be. */
+    checkClock,
     isOnline: () => onlineLink() !== undefined,
     onOpen: opened.listen,
     /** The server turned the handshake down for a reason that trying again will not mend. */
@@ -117,7 +118,12 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       if (store.getState().status === "closed") return;
       failures = 0;
       if (!onlineLink()) return attempt();
-      checkClock();
+      void checkClock();
+    },
+
+    /** Something suggests that the server's clock has been set. It is measured again, at most once in a few seconds. */
+    doubtClock() {
+      if (!recheck.pending) recheck.set(Math.max(0, CLOCK_RECHECK_MS - serverTime.ageMs()), () => void checkClock());
     },
 
     /** Retries quickly until the returned function is called. */

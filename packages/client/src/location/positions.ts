@@ -9,6 +9,10 @@ import { openPerGroup } from "../groups/per-group";
 /** Fixes come in bursts, and the map draws once for each burst. */
 const DRAW_PAUSE_MS = 50;
 const SAVE_PAUSE_MS = 5_000;
+/** A live fix that is dated further from now than this casts doubt on what the device takes for the server's time. */
+const LIVE_WITHIN_MS = 5_000;
+
+const keyOf = ({ groupId, userId }: { groupId: GroupId; userId: UserId }) => `${groupId} ${userId}`;
 
 /** Where each group's members were last seen. Fixes flow only while a map is on screen. */
 export async function openPositions(core: Core, groups: Groups) {
@@ -20,38 +24,37 @@ export async function openPositions(core: Core, groups: Groups) {
     fromSaved: ({ fixes }) => fixes,
     savePauseMs: SAVE_PAUSE_MS,
   });
-  /** So that a fix which crossed with "sharing off" cannot bring the marker back. */
   const hiddenAt = new Map<string, string>();
+  /** The last live word on each marker, not drawn yet. The server relays only what it has stored, so dates play no part. */
+  const undrawn = new Map<string, Fix>();
+  /** The markers that have had live news since the list was asked for, which the list must not undo. */
+  const newerThanList = new Set<string>();
   const drawing = createAlarm(clock);
-  let arrived: Fix[] = [];
   let maps = 0;
 
   const fixesOf = (groupId: GroupId) => positions.get(groupId) ?? [];
   const isWatching = () => maps > 0 && app.getState().visible;
 
-  /** Keeps the newest of each person's, so that no marker moves back in time. */
-  function show(groupId: GroupId, candidates: Fix[]) {
-    const newest = new Map<UserId, Fix>();
-    for (const fix of candidates) {
-      const toBeat = newest.get(fix.userId)?.recordedAt ?? hiddenAt.get(`${groupId} ${fix.userId}`) ?? "";
-      if (fix.groupId === groupId && fix.recordedAt > toBeat) newest.set(fix.userId, fix);
-    }
-    positions.set(groupId, [...newest.values()]);
-  }
-
   function draw() {
-    for (const groupId of new Set(arrived.map((fix) => fix.groupId))) show(groupId, [...fixesOf(groupId), ...arrived]);
-    arrived = [];
+    for (const groupId of new Set([...undrawn.values()].map((fix) => fix.groupId))) {
+      const fixes = [...fixesOf(groupId), ...undrawn.values()].filter((fix) => fix.groupId === groupId);
+      positions.set(groupId, [...new Map(fixes.map((fix) => [fix.userId, fix])).values()]);
+    }
+    undrawn.clear();
   }
 
   const refresh = syncJob(core, async () => {
     const groupId = groups.active()?.id;
     if (!groupId || !isWatching()) return;
     // Answered before the list is read, so that no fix falls between the list and the live ones.
-    await connection.request("map.watch", { on: true });
-    const before = new Set(fixesOf(groupId));
+    // It names the group, because the socket has none off duty.
+    await connection.request("map.watch", { on: true, groupId });
+    newerThanList.clear();
     const { fixes } = await bodyOf(api.groups[":id"].fixes.$get({ param: { id: groupId } }));
-    show(groupId, [...fixesOf(groupId).filter((fix) => !before.has(fix)), ...fixes]);
+    draw();
+    const listed = fixes.filter((fix) => !newerThanList.has(keyOf(fix)));
+    for (const fix of listed) hiddenAt.delete(keyOf(fix));
+    positions.set(groupId, [...listed, ...fixesOf(groupId).filter((fix) => newerThanList.has(keyOf(fix)))]);
     positions.save();
   });
 
@@ -59,12 +62,24 @@ export async function openPositions(core: Core, groups: Groups) {
 
   groups.onActiveStale(followWatching);
   connection.on("fix", (fix) => {
-    arrived.push(fix);
+    const key = keyOf(fix);
+    if (Math.abs(connection.serverTime.now() - Date.parse(fix.recordedAt)) > LIVE_WITHIN_MS) connection.doubtClock();
+    // Either it crossed with the hiding, or the server's clock has gone back. The list knows which.
+    if (fix.recordedAt <= (hiddenAt.get(key) ?? "")) return void refresh();
+    hiddenAt.delete(key);
+    newerThanList.add(key);
+    undrawn.set(key, fix);
     if (!drawing.pending) drawing.set(DRAW_PAUSE_MS, draw);
   });
   connection.on("fix.hidden", (hidden) => {
-    hiddenAt.set(`${hidden.groupId} ${hidden.userId}`, hidden.hiddenAt);
-    show(hidden.groupId, fixesOf(hidden.groupId));
+    const { groupId, userId } = hidden;
+    hiddenAt.set(keyOf(hidden), hidden.hiddenAt);
+    newerThanList.add(keyOf(hidden));
+    undrawn.delete(keyOf(hidden));
+    positions.set(
+      groupId,
+      fixesOf(groupId).filter((fix) => fix.userId !== userId),
+    );
     positions.save();
   });
   const stopWatchingApp = app.subscribe(followWatching);
