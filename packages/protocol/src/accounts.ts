@@ -1,18 +1,41 @@
 import { z } from "zod";
 import { userIdSchema } from "./ids";
 import { ACCOUNT_LIMITS } from "./limits";
-import { boundedName, countCharacters, problem, storableText, timeSchema } from "./text";
+import { boundedName, countCharacters, problem, storableText, timeSchema, withoutInvisible } from "./text";
 
 export const languageSchema = z.enum(["en", "id"]);
 
+/**
+ * RFC 5321's mailbox, without its quoted form and address literals, so it holds nothing that parts one recipient from
+ * the next. `=?` is left out too: it begins an encoded word, which some mail systems decode into another address.
+ */
+const EMAIL =
+  /^(?!.*=\?)[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
+
 export const emailSchema = z
   .string()
+  .overwrite(withoutInvisible)
   .trim()
   .toLowerCase()
-  .max(ACCOUNT_LIMITS.emailLength, problem("email_invalid"))
-  .regex(z.regexes.email, problem("email_invalid"));
+  .max(ACCOUNT_LIMITS.emailLength, { message: problem("email_invalid"), abort: true })
+  .regex(EMAIL, problem("email_invalid"));
 
-const displayNameSchema = boundedName(ACCOUNT_LIMITS.displayName, "display_name_length");
+/** What stands in for the name of someone whose account is gone. */
+export const DELETED_USER_NAME: Record<Language, string> = { en: "Deleted user", id: "Pengguna terhapus" };
+
+const plainLettersOf = (name: string) =>
+  withoutInvisible(name)
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, "");
+
+const isReserved = (name: string) =>
+  Object.values(DELETED_USER_NAME).some((reserved) => plainLettersOf(reserved) === plainLettersOf(name));
+
+const displayNameSchema = boundedName(ACCOUNT_LIMITS.displayName, "display_name_length").refine(
+  (name) => !isReserved(name),
+  problem("display_name_reserved"),
+);
 
 // Keyboards differ in how they compose accents, and the same password must work on each.
 const passwordText = () =>

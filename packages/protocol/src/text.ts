@@ -3,11 +3,13 @@ import { z } from "zod";
 /** The message of a failed form rule. Apps word it in the reader's language. */
 export type FieldProblem =
   | "text_unreadable"
+  | "text_invisible"
   | "email_invalid"
   | "password_required"
   | "password_weak"
   | "password_long"
   | "display_name_length"
+  | "display_name_reserved"
   | "group_name_length"
   | "code_invalid"
   | "message_length";
@@ -23,18 +25,35 @@ const isStorable = (text: string) => !text.includes("\0") && !/[\ud800-\udfff]/u
 
 export const storableText = () => z.string().refine(isStorable, problem("text_unreadable"));
 
+/**
+ * Characters that draw nothing: zero-width spaces, joiners, variation selectors, Hangul fillers and their kin. Unicode
+ * files the last three as symbols: the blank Braille cell, the placeholder for a lost object, and the null notehead.
+ */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800\ufffc\u{1d159}]/gu;
+
+/** For measuring and comparing. Stored text keeps them, since emoji and many scripts are shaped by them. */
+export const withoutInvisible = (text: string) => text.replace(INVISIBLE, "");
+
+/** An accent shows only on something else. */
+const showsSomething = (text: string) => /[^\s\p{Cc}\p{M}]/u.test(withoutInvisible(text));
+
 export function boundedText({ min, max }: { min: number; max: number }, lengthProblem: FieldProblem) {
+  const fits = (text: string) => countCharacters(text) <= max && countCharacters(withoutInvisible(text).trim()) >= min;
   return storableText()
     .trim()
-    .refine((text) => countCharacters(text) >= min && countCharacters(text) <= max, lengthProblem)
-    .meta({ description: `${min} to ${max} characters, after trimming` });
+    .refine((text) => text === "" || showsSomething(text), { message: problem("text_invisible"), abort: true })
+    .refine(fits, lengthProblem)
+    .meta({ description: `${min} to ${max} characters, after trimming; invisible ones alone are refused` });
 }
+
+/** These can turn a name around, and with it the rest of the sentence that it stands in. */
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
 /** A name: one line, with each run of spaces as one. */
 export function boundedName(length: { min: number; max: number }, lengthProblem: FieldProblem) {
   return z
     .string()
-    .overwrite((name) => name.replace(/\s+/g, " "))
+    .overwrite((name) => name.replace(DIRECTION_CONTROLS, "").replace(/\s+/g, " "))
     .pipe(boundedText(length, lengthProblem))
     .refine((name) => !/\p{Cc}/u.test(name), problem("text_unreadable"));
 }

@@ -3,6 +3,7 @@ import { mailedLink, mailsTo } from "@pushtalk/testing/mailbox";
 import { call, connectSocket, PASSWORD, registerPerson } from "@pushtalk/testing/people";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { until } from "@pushtalk/testing/wait";
+import { eq } from "drizzle-orm";
 import { logins, mailedLinks, users } from "./tables";
 
 const server = serverForFile();
@@ -43,11 +44,24 @@ test.each([
   ["displayName", "😀".repeat(41), "display_name_length"],
   ["displayName", "nul\0", "text_unreadable"],
   ["displayName", "half \ud83d", "text_unreadable"],
+  ["displayName", "\u200b\u3164", "text_invisible"],
+  ["displayName", "Deleted user", "display_name_reserved"],
   ["email", "ani@", "email_invalid"],
   ["email", "ani@example.com\r\nBcc: x@example.com", "email_invalid"],
 ])("registering with the %s %j names the problem", async (field, value, problem) => {
   const { status, body } = await post("/auth/register", form({ [field]: value }));
   expect([status, body.error.fields]).toEqual([400, { [field]: problem }]);
+});
+
+test("someone who took a name before it was refused still logs in, and changes their settings", async () => {
+  for (const displayName of ["Deleted user", "\u200b\u3164"]) {
+    const ani = await registerPerson(server, "Ani");
+    await server.context.db.update(users).set({ displayName }).where(eq(users.email, ani.email));
+    expect((await post("/auth/login", { email: ani.email, password: PASSWORD })).body.user).toMatchObject({
+      displayName,
+    });
+    expect((await ani.call("PATCH", "/me", { language: "id" })).status).toBe(200);
+  }
 });
 
 test("a name's length counts characters, not bytes", async () => {

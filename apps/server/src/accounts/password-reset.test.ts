@@ -3,6 +3,7 @@ import { mailedLink, mailsTo } from "@pushtalk/testing/mailbox";
 import { call, PASSWORD, registerPerson } from "@pushtalk/testing/people";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { until } from "@pushtalk/testing/wait";
+import { RATES } from "../rate-limit";
 
 const server = serverForFile();
 const post = (path, json) => call(server.url, "POST", path, json);
@@ -39,6 +40,18 @@ test("a link works once, even for two at a time, and ends every login", async ()
     [401, 401, 200],
   );
   expect((await fetch(link)).status).toBe(400);
+});
+
+test("wrong guesses at the old password do not lock out the new one, which has its own limit", async () => {
+  const { ani, token } = await forgetful();
+  const guessTooOften = async () => {
+    for (let guess = 0; guess < RATES.passwordGuesses.count; guess++) expect(await logIn(ani, "wrong 123")).toBe(401);
+    expect(await logIn(ani, "wrong 123")).toBe(429);
+  };
+  await guessTooOften();
+  await post("/auth/password/reset", { token, password: "new secret 1" });
+  expect(await logIn(ani, "new secret 1")).toBe(200);
+  await guessTooOften();
 });
 
 test("a link expires after an hour, and a verification link resets nothing", async () => {

@@ -57,9 +57,10 @@ export async function register(context: Context, { password, ...profile }: Regis
 
 /** The user with these credentials, if any. Wrong guesses are limited per account and address. */
 export async function checkCredentials(context: Context, { email, password }: Credentials, address: string) {
-  const guesser = `${hashToken(email)}:${address}`;
-  await spend(context, "passwordGuesses", guesser);
   const [user] = await context.db.select().from(users).where(eq(users.email, email));
+  // Guesses count against the password that they were aimed at, so a new one starts afresh at every address.
+  const guesser = `${hashToken(`${email} ${user?.passwordHash ?? ""}`)}:${address}`;
+  await spend(context, "passwordGuesses", guesser);
   if (!(await passwordMatches(password, user?.passwordHash))) return undefined;
   await forgive(context, "passwordGuesses", guesser);
   return user;

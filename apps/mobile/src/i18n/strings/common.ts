@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME } from "@pushtalk/protocol";
 import { defineStrings } from "../defineStrings";
 
 export const common = defineStrings({
@@ -15,7 +16,7 @@ export const common = defineStrings({
     yesterday: "Yesterday",
     seconds: "{{count}} s",
     minutes: "{{count}} min",
-    deletedUser: "Deleted user",
+    deletedUser: DELETED_USER_NAME.en,
     offline: "You're offline. Reconnecting…",
     notLoaded: "Not loaded yet",
   },
@@ -33,7 +34,7 @@ export const common = defineStrings({
     yesterday: "Kemarin",
     seconds: "{{count}} dtk",
     minutes: "{{count}} mnt",
-    deletedUser: "Pengguna terhapus",
+    deletedUser: DELETED_USER_NAME.id,
     offline: "Anda sedang offline. Menyambung ulang…",
     notLoaded: "Belum dimuat",
   },

@@ -48,11 +48,13 @@ export const problems = defineStrings({
   en: {
     ...({
       text_unreadable: "Remove the characters that can't be shown.",
+      text_invisible: "This has only invisible characters. Type something that others can read.",
       email_invalid: "Enter an email address, like name@example.com.",
       password_required: "Enter your password.",
       password_weak: `Use at least ${password.min} characters, with a letter and a digit.`,
       password_long: `Use at most ${password.max} characters.`,
       display_name_length: `Use ${displayName.min} to ${displayName.max} characters.`,
+      display_name_reserved: "This name marks deleted accounts. Choose another.",
       group_name_length: `Use ${name.min} to ${name.max} characters.`,
       code_invalid: `A code has ${codeLength} letters and digits.`,
       message_length: `A message can have up to ${CHAT_LIMITS.body.max.toLocaleString("en")} characters.`,
@@ -63,11 +65,13 @@ export const problems = defineStrings({
   },
   id: {
     text_unreadable: "Hapus karakter yang tidak dapat ditampilkan.",
+    text_invisible: "Isinya hanya karakter yang tidak terlihat. Ketik sesuatu yang bisa dibaca.",
     email_invalid: "Masukkan alamat email, misalnya nama@contoh.com.",
     password_required: "Masukkan kata sandi Anda.",
     password_weak: `Gunakan minimal ${password.min} karakter, dengan huruf dan angka.`,
     password_long: `Gunakan maksimal ${password.max} karakter.`,
     display_name_length: `Gunakan ${displayName.min} sampai ${displayName.max} karakter.`,
+    display_name_reserved: "Nama ini menandai akun yang sudah dihapus. Pilih nama lain.",
     group_name_length: `Gunakan ${name.min} sampai ${name.max} karakter.`,
     code_invalid: `Kode terdiri dari ${codeLength} huruf dan angka.`,
     message_length: `Pesan maksimal ${CHAT_LIMITS.body.max.toLocaleString("id")} karakter.`,

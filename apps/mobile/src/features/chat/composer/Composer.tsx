@@ -1,4 +1,4 @@
-import { CHAT_LIMITS, countCharacters, messageBodySchema, type Quote } from "@pushtalk/protocol";
+import { CHAT_LIMITS, countCharacters, type FieldProblem, messageBodySchema, type Quote } from "@pushtalk/protocol";
 import X from "lucide-react-native/icons/x";
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -49,7 +49,8 @@ export function Composer({
   });
   const length = countCharacters(text.trim());
   const tooLong = length > CHAT_LIMITS.body.max;
-  const sendable = messageBodySchema.safeParse(text).success;
+  const problem = messageBodySchema.safeParse(text).error?.issues[0]?.message as FieldProblem | undefined;
+  const sendable = !problem;
   const subjectId = subject?.quote.id;
 
   useEffect(() => {
@@ -87,9 +88,9 @@ export function Composer({
         </View>
       )}
       <MentionSuggestions people={mentions.people} active={mentions.active} onPick={pickMention} />
-      {length > 0 && !sendable && (
+      {length > 0 && problem && (
         <Text role="alert" variant="caption" color="errorText" style={styles.note}>
-          {t(tooLong ? "problems.message_length" : "problems.text_unreadable")}
+          {t(`problems.${problem}`)}
         </Text>
       )}
       <View style={styles.capsule}>
