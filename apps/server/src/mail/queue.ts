@@ -1,93 +1,112 @@
 import { createTurns } from "@pushtalk/protocol";
-import { eq, inArray, lte } from "drizzle-orm";
-import { issueLink } from "../accounts/links";
-import { type LinkPurpose, mailedLinks, users } from "../accounts/tables";
+import { and, eq, getTableColumns, lte, not } from "drizzle-orm";
+import { type LinkPurpose, mailedLinks } from "../accounts/tables";
 import type { Core } from "../context";
+import { isAnyOf } from "../db/columns";
 import type { Database } from "../db/database";
-import { inBackground, repeat } from "../timers";
-import { writeLetter } from "./letters";
-import { mailJobs } from "./tables";
-import { createMailTransport } from "./transport";
+import { answeredWithin, inBackground, repeat } from "../timers";
+import { createMailDelivery, type Outcome } from "./delivery";
+import { type MailJob, mailJobs } from "./tables";
 
 const CHECK_PAUSE_MS = 5_000;
-const LONGEST_RETRY_MS = 5 * 60_000;
-/** If the node that took a job dies, another takes it after this long. */
+/** A node renews its claims at every check. If it dies, another takes its jobs after this long. */
 const CLAIM_MS = 2 * 60_000;
+/** On each node. Mail servers commonly allow a client 20 connections or more. */
+const JOBS_AT_ONCE = 10;
+const STOP_PATIENCE_MS = 3_000;
 const LINK_SWEEP_PAUSE_MS = 60 * 60_000;
 
 export async function queueMail(db: Database, purpose: LinkPurpose, email: string, now: Date) {
-  await db.insert(mailJobs).values({ purpose, email, dueAt: now });
-}
-
-/** A 5xx answer to the recipient will not change. Any other failure may be an outage or a wrong setting. */
-function isRecipientRefused(error: unknown) {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === "RCPT TO" && responseCode >= 550;
+  await db.insert(mailJobs).values({ purpose, email, queuedAt: now, dueAt: now });
 }
 
 export type MailQueue = ReturnType<typeof createMailQueue>;
 
-/** Sends queued mail and retries it through outages and restarts. */
+/** Runs queued jobs, each on one node at a time, and keeps them through outages and restarts. */
 export function createMailQueue(core: Core, publicUrl: string) {
-  const { db, clock, log } = core;
-  const send = createMailTransport(core);
-  const inTurn = createTurns<"send">();
+  const { db, clock } = core;
+  const deliver = createMailDelivery(core, publicUrl);
+  const inTurn = createTurns<"check">();
   const after = (delayMs: number) => new Date(clock.now() + delayMs);
+  /** A job stays here until its outcome is stored, so a database outage does not make it run again. */
+  const claimed = new Map<string, { job: MailJob; ended: Promise<void>; outcome?: Outcome }>();
+  const isClaimedHere = () => isAnyOf(mailJobs.id, [...claimed.keys()]);
+  const cutOff = new AbortController();
   let closed = false;
+  let checkIsWaiting = false;
 
-  async function claimNext() {
-    const next = db
-      .select({ id: mailJobs.id })
-      .from(mailJobs)
-      .where(lte(mailJobs.dueAt, after(0)))
-      .orderBy(mailJobs.dueAt)
-      .limit(1)
-      .for("update", { skipLocked: true });
-    const [job] = await db
+  async function storeOutcomes() {
+    for (const [id, { job, outcome }] of claimed) {
+      if (!outcome) continue;
+      if (outcome === "finished") await db.delete(mailJobs).where(eq(mailJobs.id, id));
+      else {
+        const retry = { dueAt: after(outcome.retryInMs), failures: job.failures + 1 };
+        await db.update(mailJobs).set(retry).where(eq(mailJobs.id, id));
+      }
+      claimed.delete(id);
+    }
+  }
+
+  function claimDue(count: number) {
+    const due = db.$with("due").as(
+      db
+        .select({ id: mailJobs.id })
+        .from(mailJobs)
+        .where(and(lte(mailJobs.dueAt, after(0)), not(isClaimedHere())))
+        .orderBy(mailJobs.dueAt)
+        .limit(count)
+        .for("update", { skipLocked: true }),
+    );
+    return db
+      .with(due)
       .update(mailJobs)
       .set({ dueAt: after(CLAIM_MS) })
-      .where(inArray(mailJobs.id, next))
-      .returning();
-    return job;
+      .from(due)
+      .where(eq(mailJobs.id, due.id))
+      .returning(getTableColumns(mailJobs));
   }
 
-  async function deliver({ id, email, purpose, failures }: typeof mailJobs.$inferSelect) {
-    try {
-      const [user] = await db.select().from(users).where(eq(users.email, email));
-      if (user) {
-        const link = publicUrl + (await issueLink(core, user.id, purpose));
-        await send({ to: email, link, ...writeLetter(user.language, purpose, link) });
-      }
-    } catch (error) {
-      log.warn({ error, failures }, "mail not sent");
-      if (!isRecipientRefused(error)) {
-        const dueAt = after(Math.min(CHECK_PAUSE_MS * 2 ** failures, LONGEST_RETRY_MS));
+  function start(job: MailJob) {
+    const ended = deliver(job, cutOff.signal).then((outcome) => {
+      claimed.set(job.id, { job, ended, outcome });
+      checkSoon();
+    });
+    claimed.set(job.id, { job, ended });
+  }
+
+  const check = () =>
+    inTurn("check", async () => {
+      checkIsWaiting = false;
+      await storeOutcomes();
+      if (claimed.size > 0)
         await db
           .update(mailJobs)
-          .set({ dueAt, failures: failures + 1 })
-          .where(eq(mailJobs.id, id));
-        return;
-      }
-    }
-    await db.delete(mailJobs).where(eq(mailJobs.id, id));
-  }
-
-  const sendDue = () =>
-    inTurn("send", async () => {
-      for (let job; !closed && (job = await claimNext());) await deliver(job);
+          .set({ dueAt: after(CLAIM_MS) })
+          .where(isClaimedHere());
+      if (!closed) (await claimDue(JOBS_AT_ONCE - claimed.size)).forEach(start);
     });
 
-  repeat(core, "send mail", CHECK_PAUSE_MS, sendDue);
+  function checkSoon() {
+    if (checkIsWaiting) return;
+    checkIsWaiting = true;
+    void inBackground(core, "send mail", check());
+  }
+
+  repeat(core, "send mail", CHECK_PAUSE_MS, check);
   repeat(core, "sweep links", LINK_SWEEP_PAUSE_MS, async () =>
     db.delete(mailedLinks).where(lte(mailedLinks.expiresAt, after(0))),
   );
 
   return {
-    sendSoon: () => void inBackground(core, "send mail", sendDue()),
-    /** Lets the mail in hand finish. */
-    close() {
+    sendSoon: checkSoon,
+    /** Gives the jobs under way a moment to end. The rest are cut off, and go back in the queue. */
+    async close() {
       closed = true;
-      return inTurn("send", () => {});
+      await inTurn("check", () => {});
+      const allEnded = Promise.all([...claimed.values()].map(({ ended }) => ended));
+      await answeredWithin(STOP_PATIENCE_MS, allEnded).catch(() => cutOff.abort());
+      await allEnded;
+      await inTurn("check", () => {});
     },
   };
 }

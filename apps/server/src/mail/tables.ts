@@ -10,7 +10,10 @@ export const mailJobs = pgTable(
     purpose: text().$type<LinkPurpose>().notNull(),
     email: text().notNull(),
     failures: integer().notNull().default(0),
+    queuedAt: time().notNull().defaultNow(),
     dueAt: time().notNull(),
   },
   (table) => [index().on(table.dueAt)],
 );
+
+export type MailJob = typeof mailJobs.$inferSelect;

@@ -11,40 +11,50 @@ export interface Mail {
   link: string;
 }
 
-const SMTP_PATIENCE_MS = 20_000;
+type SendMail = (mail: Mail, signal: AbortSignal) => Promise<unknown>;
+
+/**
+ * The waits of RFC 5321, 4.5.3.2. The longest is for the answer to a mail's end: by then the server has the mail, so
+ * giving up early would send it twice.
+ */
+const GREETING_PATIENCE_MS = 5 * 60_000;
+const REPLY_PATIENCE_MS = 10 * 60_000;
 
 /** Nodemailer reads its options from the address, where the operator's own take precedence. */
-function withSafeDefaults(smtpUrl: string) {
+export function withSafeDefaults(smtpUrl: string) {
   const url = new URL(smtpUrl);
   const defaults = {
     // Links are as good as passwords, so they leave this machine only encrypted.
     requireTLS: !isLoopback(url.hostname),
-    connectionTimeout: SMTP_PATIENCE_MS,
-    greetingTimeout: SMTP_PATIENCE_MS,
-    socketTimeout: SMTP_PATIENCE_MS,
+    connectionTimeout: GREETING_PATIENCE_MS,
+    greetingTimeout: GREETING_PATIENCE_MS,
+    socketTimeout: REPLY_PATIENCE_MS,
   };
   for (const [name, value] of Object.entries(defaults))
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   return url.href;
 }
 
+/** Given as plain text, an address would be parsed as a list of recipients. */
+const messageOf = ({ to, subject, text }: Mail) => ({ to: { name: "", address: to }, subject, text });
+
 /** Sends through SMTP, or else writes `.eml` files and prints their links. */
-export function createMailTransport({ settings, clock, log }: Core): (mail: Mail) => Promise<unknown> {
+export function createMailTransport({ settings, clock, log }: Core): SendMail {
   const defaults = { from: settings.mailFrom };
   if (settings.smtpUrl) {
     const smtp = createTransport(withSafeDefaults(settings.smtpUrl), defaults);
-    return ({ to, subject, text }) => smtp.sendMail({ to, subject, text });
+    return (mail, signal) => smtp.sendMail({ ...messageOf(mail), signal });
   }
 
   const folder = join(settings.dataDir, "mail");
   const composer = createTransport({ streamTransport: true, buffer: true }, defaults);
-  return async ({ to, subject, text, link }) => {
-    const { message } = await composer.sendMail({ to, subject, text });
+  return async (mail) => {
+    const { message } = await composer.sendMail(messageOf(mail));
     const path = join(folder, `${clock.now()}-${crypto.randomUUID()}`);
     await mkdir(folder, { recursive: true, mode: 0o700 });
     // Renamed once whole, so that a reader never sees half a mail.
     await writeFile(path, message);
     await rename(path, `${path}.eml`);
-    if (log.isLevelEnabled("info")) console.log(`Mail to ${to}: ${link}`);
+    if (log.isLevelEnabled("info")) console.log(`Mail to ${mail.to}: ${mail.link}`);
   };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "mail_jobs" ADD COLUMN "queued_at" timestamp (3) with time zone DEFAULT now() NOT NULL;
