@@ -8,6 +8,8 @@ const untranspiled = [
   "standard-navigation",
   "@shopify/flash-list",
   "lucide-react-native",
+  "p-limit",
+  "yocto-queue",
 ];
 
 const project = (platform) => {

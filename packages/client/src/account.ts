@@ -1,4 +1,5 @@
 import { type GroupId, stoppableClock } from "@pushtalk/protocol";
+import { openActionQueue } from "./actions/queue";
 import { openInbox } from "./announcements/inbox";
 import { createReceipts } from "./announcements/receipts";
 import { openChat } from "./chat/chat";
@@ -10,11 +11,14 @@ import { openGroups } from "./groups/groups";
 import { openMembers } from "./groups/members";
 import { openPositions } from "./location/positions";
 import { openTracker } from "./location/tracker";
+import { notifyOfFailedMessages } from "./notifications/failed-messages";
 import { openNotifications } from "./notifications/notifications";
 import type { Ports } from "./ports";
+import { clearAccount, type LoginEnd } from "./session/after-logout";
 import { openProfile } from "./session/profile";
 import type { SavedLogin } from "./session/saved-login";
-import { createShelf } from "./shelf";
+import { storageOfAccount } from "./storage/account-storage";
+import { migrateStorage } from "./storage/migrations";
 import { openTalk } from "./talk/talk";
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
@@ -31,13 +35,14 @@ interface AccountOptions {
 export async function openAccount({ ports, app, login, justRegistered, onRevoked }: AccountOptions) {
   const { serverUrl, token, user } = login;
   const clock = stoppableClock(ports.clock);
-  const prefix = `v1|${serverUrl}|${user.id}|`;
-  const shelf = createShelf(ports.storage, prefix, ports.reportFailure);
-  const recordings = createShelf(ports.audio.recordings, prefix, ports.reportFailure);
+  const storage = storageOfAccount(ports, serverUrl, user.id);
+  const { cache: shelf, userData, recordings } = storage;
+  await migrateStorage(storage).catch((error: unknown) => ports.reportFailure("storage", error));
   const connection = createConnection(clock, serverUrl, token);
   const api = createApi(serverUrl, ports.clock, { token, onRevoked });
-  const duty = await openDuty(shelf);
-  const core: Core = { ports, userId: user.id, clock, api, connection, shelf, app, duty };
+  const duty = await openDuty(userData);
+  const actions = await openActionQueue({ ports, clock, connection, userData });
+  const core: Core = { ports, userId: user.id, clock, api, connection, shelf, userData, actions, app, duty };
 
   const profile = await openProfile(core, user, justRegistered);
   const groups = await openGroups(core);
@@ -45,6 +50,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const chat = await openChat(core, groups, members);
   const inbox = await openInbox(core, groups, chat.history);
   const notifications = await openNotifications(core, { profile, groups, inbox, history: chat.history });
+  notifyOfFailedMessages(core, groups, chat.history);
   const [talk, tracker, positions] = await Promise.all([
     openTalk(core, groups, recordings),
     openTracker(core, groups, profile),
@@ -60,6 +66,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
 
   function close() {
     stopConnecting();
+    actions.close();
     talk.close();
     tracker.close();
     positions.close();
@@ -73,6 +80,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   return {
     userId: user.id,
     connection,
+    actions,
     duty,
     profile,
     groups,
@@ -90,11 +98,11 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     location: { tracker, positions },
     close,
 
-    /** Closes, and leaves nothing of this account on the device. */
-    async erase() {
+    /** Closes, and clears the account from the device. */
+    erase(end: LoginEnd) {
       close();
       notifications.clear();
-      await Promise.all([shelf.wipe(), recordings.wipe()]);
+      return clearAccount(storage, end);
     },
   };
 }

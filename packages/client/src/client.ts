@@ -10,14 +10,18 @@ import {
 } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
 import { type Account, openAccount } from "./account";
+import { isUsersOwn } from "./actions/kinds";
 import { bodyOf, createApi } from "./connection/api";
 import type { Ports } from "./ports";
+import { type LoginEnd, sendAfterLogout } from "./session/after-logout";
 import { createLoginKeeper, type SavedLogin } from "./session/saved-login";
+import { storageOfAccount } from "./storage/account-storage";
 
 export type Session =
   | { phase: "starting" }
-  /** `revoked` means that the server ended the login, not the user. */
-  | { phase: "signedOut"; revoked: boolean }
+  | { phase: "signedOut"; revoked: false }
+  /** The server ended the login, not the user. What they had not sent waits for their next one. */
+  | { phase: "signedOut"; revoked: true; hasUnsent: boolean }
   | {
       phase: "signedIn";
       account: Account;
@@ -33,7 +37,9 @@ export function createClient(ports: Ports) {
   const session = createStore<Session>(() => ({ phase: "starting" }));
   const app = createStore(() => ({ visible: true }));
   const clock = stoppableClock(ports.clock);
-  const keeper = createLoginKeeper(ports.secrets, clock);
+  const keeper = createLoginKeeper(ports.secrets, clock, (serverUrl, caller) =>
+    sendAfterLogout(ports, storageOfAccount(ports, serverUrl, caller.userId), caller),
+  );
   const inTurn = createTurns<"session">();
 
   function currentAccount() {
@@ -46,11 +52,15 @@ export function createClient(ports: Ports) {
 
   async function enter(login: SavedLogin, justRegistered = false) {
     let deleting = false;
-    const leave = (revoked: boolean) =>
+    const leave = (end: LoginEnd) =>
       inTurn("session", async () => {
         if (currentAccount() !== account) return;
-        session.setState({ phase: "signedOut", revoked }, true);
-        await Promise.all([account.erase(), keeper.end(login)]);
+        const hasUnsent = account.actions.store.getState().actions.some(isUsersOwn);
+        session.setState(
+          end === "revoked" ? { phase: "signedOut", revoked: true, hasUnsent } : { phase: "signedOut", revoked: false },
+          true,
+        );
+        await Promise.all([account.erase(end), keeper.end(login)]);
         endPastLogins();
       });
     const account: Account = await openAccount({
@@ -58,20 +68,20 @@ export function createClient(ports: Ports) {
       app,
       login,
       justRegistered,
-      onRevoked: () => void leave(!deleting),
+      onRevoked: () => void leave(deleting ? "deleted" : "revoked"),
     });
 
     async function deleteAccount(password: string) {
       const json = parseOrRefuse(credentialsSchema.pick({ password: true }), { password });
       // The server closes the socket before it answers, which must not read as being thrown out.
       deleting = true;
-      const api = createApi(login.serverUrl, clock, { token: login.token, onRevoked: () => void leave(true) });
+      const api = createApi(login.serverUrl, clock, { token: login.token, onRevoked: () => void leave("revoked") });
       await api.me.$delete({ json }).finally(() => (deleting = false));
-      await leave(false);
+      await leave("deleted");
     }
 
     session.setState(
-      { phase: "signedIn", account, serverUrl: login.serverUrl, logOut: () => leave(false), deleteAccount },
+      { phase: "signedIn", account, serverUrl: login.serverUrl, logOut: () => leave("logout"), deleteAccount },
       true,
     );
   }

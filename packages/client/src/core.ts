@@ -1,5 +1,6 @@
 import type { Clock, UserId } from "@pushtalk/protocol";
 import type { StoreApi } from "zustand/vanilla";
+import type { ActionQueue } from "./actions/queue";
 import type { Api } from "./connection/api";
 import type { Connection } from "./connection/connection";
 import { type Duty } from "./duty";
@@ -17,6 +18,11 @@ export interface Core {
   api: Api;
   connection: Connection;
   shelf: Shelf;
+  userData: Shelf;
+  actions: ActionQueue;
   app: AppStore;
   duty: Duty;
 }
+
+/** Enough to call the server as the user. */
+export type Caller = Pick<Core, "api" | "userId">;

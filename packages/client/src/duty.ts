@@ -28,14 +28,15 @@ export async function openDuty(shelf: Shelf) {
 
 /**
  * Keeps the socket that is needed now. Off duty it has no group, so the user is offline to others and gets no voice,
- * and it is open only while the app is on screen, for chat. Returns the function that stops following.
+ * and it is open only while the app is on screen, for chat, or while something waits to be sent.
+ * Returns the function that stops following.
  */
-export function connectAsNeeded({ connection, app, duty }: Core, groups: Groups) {
+export function connectAsNeeded({ connection, actions, app, duty }: Core, groups: Groups) {
   function follow() {
     const { activeId } = groups.store.getState();
     if (activeId) duty.startWithFirstGroup();
     if (duty.isOn()) connection.openFor(activeId);
-    else if (app.getState().visible) connection.openFor(undefined);
+    else if (app.getState().visible || actions.hasWaiting()) connection.openFor(undefined);
     else connection.close();
   }
 
@@ -43,6 +44,7 @@ export function connectAsNeeded({ connection, app, duty }: Core, groups: Groups)
   const subscriptions = [
     groups.store.subscribe(follow),
     duty.store.subscribe(follow),
+    actions.store.subscribe(follow),
     app.subscribe(({ visible }) => {
       connection.send("presence.watch", { on: visible });
       if (visible) connection.check();

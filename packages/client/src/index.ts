@@ -1,5 +1,8 @@
 export type { Account } from "./account";
-export { type OutboxEntry, StorageFullError } from "./chat/outbox";
+export type { Action } from "./actions/kinds";
+export { StorageFullError } from "./actions/stored-actions";
+export type { OutboxEntry } from "./chat/outbox";
+export { outlastsLogout } from "./session/after-logout";
 export { EMPTY_TIMELINE, isUnread, lastMessageOf, type Stretch, type Timeline, unreadCountOf } from "./chat/timeline";
 export { type Client, createClient, type Session } from "./client";
 export { activeGroupOf } from "./groups/groups";
@@ -8,5 +11,5 @@ export type { TalkNotice } from "./talk/notice";
 export type { TalkKind } from "./talk/uplink";
 export { audienceOf, isHeldByServer, standingOf, type TalkEntry } from "./talk/log-entry";
 export type { NamedReceipt } from "./announcements/receipts";
-export { BLANK_COMPOSITION } from "./chat/drafts";
+export { type Draft, EMPTY_DRAFT } from "./chat/drafts";
 export type { PushGateway } from "./notifications/push-gateway";

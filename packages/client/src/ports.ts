@@ -87,12 +87,12 @@ export interface Locator {
 export interface Alert {
   /** An alert replaces any earlier one with the same id. */
   id: string;
-  kind: "chat" | "mention" | "announcement" | "reminder" | "emergency";
+  kind: "chat" | "mention" | "announcement" | "reminder" | "emergency" | "unsent";
   groupId: GroupId;
   groupName: string;
   senderName: string | null;
   body: string;
-  /** What a tap opens. An emergency has none. */
+  /** What a tap opens. An emergency has none, nor has a message that was never sent. */
   message: Message | undefined;
 }
 

@@ -54,9 +54,11 @@ export function createShelf(storage: Storage, prefix: string, reportFailure: Por
     /** For what can be fetched again: a failure is only reported. */
     cache: (name: string, value: unknown) => void write(name, value).catch(report),
 
-    async wipe() {
+    /** Nothing is written afterwards. */
+    async wipe(isKept: (name: string) => boolean = () => false) {
       wiped = true;
-      await Promise.all([...new Set([...touched, ...(await names(""))])].map(remove));
+      const all = new Set([...touched, ...(await names(""))]);
+      await Promise.all([...all].filter((name) => !isKept(name)).map(remove));
     },
   };
 }

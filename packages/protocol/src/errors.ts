@@ -66,7 +66,7 @@ export class Refusal extends Error {
   }
 
   get worthRetrying() {
-    return this.code === "rate_limited" || this.code === "unavailable";
+    return this.code === "rate_limited" || this.code === "unavailable" || this.code === "internal";
   }
 }
 

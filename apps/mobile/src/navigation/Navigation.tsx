@@ -17,6 +17,7 @@ import { GroupSettingsScreen } from "@/features/groups/settings/GroupSettingsScr
 import { useLostGroups } from "@/features/groups/useLostGroups";
 import { KeepAwakeOnAir } from "@/features/talk/KeepAwakeOnAir";
 import { TalkAlerts } from "@/features/talk/TalkAlerts";
+import { FailedActionsBar } from "@/features/unsent/FailedActionsBar";
 import { chooseLanguage } from "@/i18n/language";
 import { Loading, UnderHeader, useColors, useScheme } from "@/ui";
 import { browserHistory } from "./browserHistory";
@@ -68,6 +69,7 @@ function SignedInScreens() {
       value={
         <>
           <ConnectionBar />
+          <FailedActionsBar />
           <OffDutyBar />
           <TalkAlerts />
           <LostGroupsBar {...lostGroups} />

@@ -15,6 +15,7 @@ import { useOpenJoinLinks } from "@/features/groups/useJoinLinks";
 import { useNotificationTaps } from "@/features/notifications/useNotificationTaps";
 import { TalkDock } from "@/features/talk/TalkDock";
 import { TalkScreen } from "@/features/talk/TalkScreen";
+import { useFailedActions } from "@/features/unsent/useFailedActions";
 import { badgeText, Icon, typography, useColors } from "@/ui";
 import { Desk } from "./Desk";
 import type { TabRoutes } from "./routes";
@@ -38,13 +39,18 @@ export function Tabs() {
   const unreadHere = groups.find(({ id }) => id === activeId)?.unreadCount ?? 0;
   const unreadElsewhere = groups.reduce((sum, group) => sum + group.unreadCount, 0) - unreadHere;
 
-  const withUnread = (name: keyof TabRoutes, count: number) =>
-    count === 0
-      ? {}
-      : {
-          tabBarBadge: badgeText(count),
-          tabBarAccessibilityLabel: `${t(`tabs.${name}`)}, ${t("groups.unread", { count })}`,
-        };
+  const failed = useFailedActions().filter((action) => action.kind === "message");
+  const failedHere = failed.filter(({ payload }) => payload.groupId === activeId).length;
+
+  /** A message that was not sent matters more than those that are unread. */
+  function withBadge(name: keyof TabRoutes, unreadCount: number, failedCount: number) {
+    if (unreadCount + failedCount === 0) return {};
+    const [tabBarBadge, meaning] =
+      failedCount > 0
+        ? ["!", t("unsent.messagesFailed", { count: failedCount })]
+        : [badgeText(unreadCount), t("groups.unread", { count: unreadCount })];
+    return { tabBarBadge, tabBarAccessibilityLabel: `${t(`tabs.${name}`)}, ${meaning}` };
+  }
 
   return (
     <Tab.Navigator
@@ -68,10 +74,14 @@ export function Tabs() {
         tabBarStyle: { height: barHeight + bottom },
       })}
     >
-      <Tab.Screen name="Groups" component={GroupsScreen} options={withUnread("Groups", unreadElsewhere)} />
+      <Tab.Screen
+        name="Groups"
+        component={GroupsScreen}
+        options={withBadge("Groups", unreadElsewhere, failed.length - failedHere)}
+      />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Talk" component={TalkScreen} />
-      <Tab.Screen name="Chat" component={ChatScreen} options={withUnread("Chat", unreadHere)} />
+      <Tab.Screen name="Chat" component={ChatScreen} options={withBadge("Chat", unreadHere, failedHere)} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -1,30 +1,27 @@
-import {
-  groupIdSchema,
-  type Message,
-  type MessageId,
-  messageIdSchema,
-  type WaitingAnnouncement,
-} from "@pushtalk/protocol";
+import { type Message, type MessageId, messageIdSchema, type WaitingAnnouncement } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { type MessageKey, paramOf } from "../chat/chat";
 import type { History } from "../chat/history";
 import { bodyOf } from "../connection/api";
-import { dropIfFinal, syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import { syncJob } from "../connection/sync-job";
+import type { Caller, Core } from "../core";
 import type { Groups } from "../groups/groups";
 import { createSignal } from "../signal";
 
 /** `acknowledging` is a tap that the server has yet to get. */
 const standingSchema = z.enum(["awaiting", "acknowledging", "acknowledged"]);
-const savedSchema = z.object({
-  standings: z.record(messageIdSchema, standingSchema),
-  unsent: z.array(z.object({ groupId: groupIdSchema, id: messageIdSchema })),
-});
+const savedSchema = z.object({ standings: z.record(messageIdSchema, standingSchema) });
 
 type AckStanding = z.infer<typeof standingSchema>;
 
 const REMEMBERED = 600;
+
+/** Only the queue knows whether a tap is still on its way. */
+const beforeTap = (standing: AckStanding) => (standing === "acknowledging" ? "awaiting" : standing);
+
+export const sendAcknowledgement = ({ api }: Caller, key: MessageKey) =>
+  api.groups[":id"].messages[":messageId"].ack.$post(paramOf(key));
 
 export type AnnouncementInbox = Awaited<ReturnType<typeof openInbox>>;
 
@@ -33,10 +30,11 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
   const { api, connection, shelf, userId } = core;
   const saved = await shelf.read("inbox", savedSchema);
   /** No entry means that the user was not asked. */
-  const store = createStore<Partial<Record<MessageId, AckStanding>>>(() => saved?.standings ?? {});
+  const store = createStore<Partial<Record<MessageId, AckStanding>>>(() =>
+    Object.fromEntries(Object.entries(saved?.standings ?? {}).map(([id, standing]) => [id, beforeTap(standing)])),
+  );
   const waiting = createSignal<[WaitingAnnouncement]>();
   const settled = createSignal<[MessageId]>();
-  let unsent: MessageKey[] = saved?.unsent ?? [];
 
   /** A standing only moves forward, so stale news cannot ask for a second tap. */
   function advance(ids: MessageId[], standing: AckStanding) {
@@ -52,7 +50,7 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
   // Ids are in time order, so the oldest are forgotten.
   const save = () => {
     const newest = Object.entries(store.getState()).sort(([a], [b]) => (a < b ? 1 : -1));
-    shelf.cache("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED)), unsent });
+    shelf.cache("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED)) });
   };
 
   function take(announcements: Message[]) {
@@ -64,30 +62,27 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
     connection.send("msg.delivered", { messageIds: announcements.map(({ id }) => id) });
   }
 
-  const sendAcknowledgements = syncJob(core, async () => {
-    for (const key of unsent) {
-      await api.groups[":id"].messages[":messageId"].ack
-        .$post(paramOf(key))
-        .then(() => advance([key.id], "acknowledged"), dropIfFinal);
-      unsent = unsent.filter((other) => other !== key);
-      save();
-    }
+  const queue = core.actions.register("acknowledgement", async (key) => {
+    await sendAcknowledgement(core, key);
+    advance([key.id], "acknowledged");
   });
 
-  function acknowledge({ groupId, id }: MessageKey) {
-    if (store.getState()[id] !== "acknowledged" && !unsent.some((key) => key.id === id))
-      unsent = [...unsent, { groupId, id }];
-    advance([id], "acknowledging");
-    return sendAcknowledgements();
+  function followQueue() {
+    for (const { status, payload } of queue.list()) {
+      if (status === "sending") advance([payload.id], "acknowledging");
+      // The server takes no acknowledgement of this one, so there is nothing left to tap.
+      else if (store.getState()[payload.id] === "acknowledging") store.setState({ [payload.id]: undefined });
+    }
+    save();
   }
+
+  queue.onChanged(followQueue);
+  followQueue();
 
   const refresh = syncJob(core, async () => {
     const inbox = await bodyOf(api.me.announcements.$get());
     advance(inbox.acknowledged, "acknowledged");
     take(inbox.waiting.map(({ message }) => message));
-    // A tap that the server failed to take cannot be made again by the user.
-    for (const { message } of inbox.waiting)
-      if (store.getState()[message.id] === "acknowledging") void acknowledge(message);
     // A notification needs the group's name and switches.
     if (inbox.waiting.some(({ message }) => !groups.find(message.groupId))) await groups.refresh();
     for (const announcement of inbox.waiting) waiting.fire(announcement);
@@ -103,10 +98,7 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
     ({ messageId, receipt }) =>
       receipt.userId === userId && receipt.acknowledgedAt && advance([messageId], "acknowledged"),
   );
-  connection.onCatchUp(() => {
-    void sendAcknowledgements();
-    void refresh();
-  });
+  connection.onCatchUp(() => void refresh());
 
   return {
     store,
@@ -116,6 +108,7 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
     onSettled: settled.listen,
 
     /** Works offline. The promise says whether the server has it yet. */
-    acknowledge,
+    acknowledge: async ({ groupId, id }: MessageKey) =>
+      store.getState()[id] === "acknowledged" || queue.submit({ groupId, id }),
   };
 }

@@ -23,7 +23,7 @@ async function pair(budisPorts) {
     send: (body, more) => budi.account.chat.outbox.send(group.id, { body, ...more }),
     bodies: () => timeline().messages.flatMap(({ kind, body }) => (kind === "system" ? [] : [body])),
     unsent: () =>
-      budi.account.chat.outbox.store.getState().entries.map(({ draft, status }) => `${draft.body} ${status}`),
+      budi.account.chat.outbox.store.getState().entries.map(({ payload, status }) => `${payload.body} ${status}`),
     goOffline: () => (budi.link.cut(), until(() => !budi.account.connection.isOnline())),
     comeBack: () => (budi.link.restore(), budi.client.networkChanged()),
   };
@@ -53,7 +53,7 @@ describe("the outbox", () => {
     await send("arrived");
     await ani.got("msg");
     await goOffline();
-    const stuck = await send("stuck");
+    await send("stuck");
     budi.ports.clock.advance(290_000);
     expect(unsent()).toEqual(["arrived sending", "stuck sending"]);
     budi.ports.clock.advance(10_000);
@@ -61,7 +61,7 @@ describe("the outbox", () => {
 
     comeBack();
     await until(() => unsent().length === 1);
-    budi.account.chat.outbox.retry(stuck);
+    budi.account.actions.retry(budi.account.chat.outbox.store.getState().entries[0].id);
     await until(() => unsent().length === 0);
     expect(bodies()).toEqual(["arrived", "stuck"]);
   });

@@ -7,7 +7,7 @@ import { openDrafts } from "./drafts";
 import { createExcerpts } from "./excerpt";
 import { fetchPage } from "./group-sync";
 import { openHistory } from "./history";
-import { openOutbox } from "./outbox";
+import { createOutbox } from "./outbox";
 import { followReading } from "./reading";
 import { followTyping } from "./typing";
 
@@ -17,13 +17,13 @@ export const paramOf = ({ groupId, id }: MessageKey) => ({ param: { id: groupId,
 
 export async function openChat(core: Core, groups: Groups, members: Members) {
   const history = await openHistory(core, groups);
-  const [outbox, drafts] = await Promise.all([openOutbox(core, groups, history), openDrafts(core, groups, history)]);
+  const drafts = await openDrafts(core, groups, history);
   const calls = core.api.groups[":id"].messages[":messageId"];
   members.onFetched(history.renameSenders);
 
   return {
     history,
-    outbox,
+    outbox: createOutbox(core, history),
     drafts,
     typing: followTyping(core, history),
     excerpts: createExcerpts(core, history),

@@ -1,30 +1,35 @@
-import { type GroupId, type Quote, quoteSchema } from "@pushtalk/protocol";
+import { type GroupId, quoteOf, quoteSchema } from "@pushtalk/protocol";
 import { z } from "zod";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import { openPerGroup } from "../groups/per-group";
 import type { History } from "./history";
+import type { OutboxEntry } from "./outbox";
 import { freshQuote } from "./timeline";
 
-interface Composition {
-  text: string;
-  replyTo: Quote | null;
-}
+const draftSchema = z.object({
+  text: z.string(),
+  replyTo: quoteSchema.nullable(),
+  /** Null for a plain message. */
+  announcement: z.object({ needsAck: z.boolean(), pinForSec: z.int().nullable() }).nullable().default(null),
+});
 
-export const BLANK_COMPOSITION: Composition = { text: "", replyTo: null };
+export type Draft = z.infer<typeof draftSchema>;
 
-/** What the user has begun to write in each group. It outlives a restart. */
+export const EMPTY_DRAFT: Draft = { text: "", replyTo: null, announcement: null };
+
+/** What the user has begun to write in each group, with its kind, options and reply. It outlives a restart. */
 export async function openDrafts(core: Core, groups: Groups, history: History) {
-  const drafts = await openPerGroup(core, groups, {
+  const drafts = await openPerGroup({ ...core, shelf: core.userData }, groups, {
     folder: "draft/",
-    savedSchema: z.object({ text: z.string(), replyTo: quoteSchema.nullable() }),
-    toSaved: (composition: Composition) => composition,
-    fromSaved: (composition) => composition,
+    savedSchema: draftSchema,
+    toSaved: (draft: Draft) => draft,
+    fromSaved: (draft) => draft,
   });
 
-  function change(groupId: GroupId, changes: Partial<Composition>) {
-    const composition = { ...BLANK_COMPOSITION, ...drafts.get(groupId), ...changes };
-    if (composition.text || composition.replyTo) drafts.set(groupId, composition);
+  function change(groupId: GroupId, changes: Partial<Draft>) {
+    const draft = { ...EMPTY_DRAFT, ...drafts.get(groupId), ...changes };
+    if (draft.text || draft.replyTo || draft.announcement) drafts.set(groupId, draft);
     else drafts.forget(groupId);
   }
 
@@ -34,5 +39,20 @@ export async function openDrafts(core: Core, groups: Groups, history: History) {
     if (original) change(groupId, { replyTo: freshQuote(quote, original) });
   });
 
-  return { store: drafts.store, change };
+  return {
+    store: drafts.store,
+    change,
+
+    /** Takes a failed message back to be corrected. Anything written since stays, after it. */
+    takeBack({ id, payload: { groupId, body, kind, replyToId, needsAck, pinForSec = null } }: OutboxEntry) {
+      const since = drafts.get(groupId) ?? EMPTY_DRAFT;
+      const original = history.timelineOf(groupId).messages.find((message) => message.id === replyToId);
+      change(groupId, {
+        text: [body, since.text].filter(Boolean).join("\n"),
+        replyTo: original ? quoteOf(original) : since.replyTo,
+        announcement: kind === "announcement" ? { needsAck, pinForSec } : since.announcement,
+      });
+      core.actions.discard(id);
+    },
+  };
 }

@@ -10,7 +10,7 @@ const HASTY_READS = 2;
 export const unreachable = () => new Refusal("unavailable", "The server cannot be reached.");
 
 export const isRefusal = (error: unknown, code: Refusal["code"]) => error instanceof Refusal && error.code === code;
-export const isWorthRetrying = (error: unknown) => error instanceof Refusal && error.worthRetrying;
+export const isWorthRetrying = (error: unknown): error is Refusal => error instanceof Refusal && error.worthRetrying;
 
 function parseJson(text: string): unknown {
   try {

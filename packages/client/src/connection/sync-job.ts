@@ -10,17 +10,15 @@ export function reportUnexpected({ ports }: Pick<Core, "ports">, error: unknown)
   if (!(error instanceof Refusal) || error.code === "internal") ports.reportFailure("sync", error);
 }
 
-/** Catches a failed send from a queue. It throws on what is worth retrying, and gives up on the rest, which would block it. */
-export function dropIfFinal(error: unknown) {
-  if (isWorthRetrying(error)) throw error;
-}
-
 /**
- * Makes a fetch safe to ask for at any time. Runs never overlap, and asking during one brings one more.
+ * Makes a fetch or an upload safe to ask for at any time. Runs never overlap, and asking during one brings one more.
  * A failed run is tried again while the socket is up; otherwise the next connect asks anyway.
  * The promise says whether a run that began after the call succeeded.
  */
-export function syncJob(core: Core, work: () => Promise<void>): () => Promise<boolean> {
+export function syncJob(
+  core: Pick<Core, "ports" | "clock" | "connection">,
+  work: () => Promise<unknown>,
+): () => Promise<boolean> {
   const retry = createAlarm(core.clock);
   let last = Promise.resolve(true);
   let waiting: Promise<boolean> | undefined;
@@ -34,9 +32,11 @@ export function syncJob(core: Core, work: () => Promise<void>): () => Promise<bo
       failures = 0;
       return true;
     } catch (error) {
-      reportUnexpected(core, error);
+      // A server that keeps failing is reported once, not at each retry.
+      if (failures++ === 0 || !(error instanceof Refusal)) reportUnexpected(core, error);
       if (isWorthRetrying(error) && core.connection.isOnline()) {
-        retry.set(backoffMs(++failures, LONGEST_PAUSE_MS), () => void run());
+        const askedMs = (error.detail.retryAfterSec ?? 0) * 1000;
+        retry.set(askedMs || backoffMs(failures, LONGEST_PAUSE_MS), () => void run());
       }
       return false;
     }

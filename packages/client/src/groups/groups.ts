@@ -17,7 +17,7 @@ import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import { createSignal } from "../signal";
-import { openUnsentSwitches, type Switches } from "./switches";
+import { queueSwitches, type Switches } from "./switches";
 
 const savedSchema = z.object({ list: z.array(groupSchema), activeId: groupIdSchema.optional() });
 
@@ -36,8 +36,10 @@ export type Groups = Awaited<ReturnType<typeof openGroups>>;
 export async function openGroups(core: Core) {
   const { api, shelf, connection, duty } = core;
   const saved = await shelf.read("groups", savedSchema);
+  const unsentSwitches = queueSwitches(core);
+  const withUnsentSwitches = (group: Group) => ({ ...group, ...unsentSwitches.of(group.id) });
   const store = createStore<GroupsState>(() => ({
-    list: saved?.list ?? [],
+    list: saved?.list.map(withUnsentSwitches) ?? [],
     activeId: saved?.activeId,
     loaded: !!saved,
   }));
@@ -59,17 +61,12 @@ export async function openGroups(core: Core) {
   const withChange = (id: GroupId, change: Partial<Group>) =>
     store.getState().list.map((group) => (group.id === id ? { ...group, ...change } : group));
 
-  const unsentSwitches = await openUnsentSwitches(core, () => {
-    ownChanges++;
-    show([...store.getState().list]);
-  });
-
   /** The device may know of reading and switches that the server does not yet. */
   function withOwnNews(group: Group, whenAsked?: Group[]) {
     // Read past the server's counter even before asking: its history has gone back, as after a restore.
     const wentBack = whenAsked?.some(({ id, readSeq }) => id === group.id && readSeq > group.rev);
     const ownReadSeq = wentBack ? 0 : (find(group.id)?.readSeq ?? 0);
-    return { ...group, ...unsentSwitches.of(group.id), readSeq: Math.max(group.readSeq, ownReadSeq) };
+    return { ...withUnsentSwitches(group), readSeq: Math.max(group.readSeq, ownReadSeq) };
   }
 
   const refresh = syncJob(core, async () => {
@@ -101,6 +98,13 @@ export async function openGroups(core: Core) {
   /** Quick changes reach the server in the order that they were made. */
   const inTurn = createTurns<GroupId>();
 
+  gone.listen(unsentSwitches.forgetGroup);
+  unsentSwitches.onChanged((_unsent, before) => {
+    ownChanges++;
+    if (store.getState().loaded) show(store.getState().list.map(withUnsentSwitches));
+    // A refused switch that is discarded gives way to what the server has.
+    if (before.some(({ status }) => status === "failed")) void refresh();
+  });
   connection.onCatchUp(() => void refresh());
   connection.onRefused((refusal) => refusal.code === "not_found" && void refresh());
   connection.on("group.changed", () => void refresh());
@@ -155,14 +159,10 @@ export async function openGroups(core: Core) {
       forget(id);
     },
 
-    /** Takes effect at once, offline too. The promise says whether the server has them yet. */
-    setSwitches(id: GroupId, switches: Switches) {
-      const sent = unsentSwitches.add(id, switches);
-      show(withChange(id, switches));
-      return sent;
-    },
+    /** Works offline. The promise says whether the server has them yet, or throws a `StorageFullError`. */
+    setSwitches: unsentSwitches.submit,
 
-    isSwitchUnsent: (id: GroupId, name: keyof Switches) => unsentSwitches.of(id)?.[name] !== undefined,
+    isSwitchUnsent: (id: GroupId, name: keyof Switches) => unsentSwitches.of(id)[name] !== undefined,
 
     /** The joined group becomes the active one. */
     async join(code: string) {

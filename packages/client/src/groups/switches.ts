@@ -1,37 +1,26 @@
-import { type GroupId, groupIdSchema, type MemberChange, memberChangeSchema } from "@pushtalk/protocol";
-import { z } from "zod";
-import { dropIfFinal, syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import type { GroupId, MemberChange } from "@pushtalk/protocol";
+import type { Payload } from "../actions/kinds";
+import type { Caller, Core } from "../core";
 
 export type Switches = Omit<MemberChange, "role">;
 
-const savedSchema = z.record(groupIdSchema, memberChangeSchema);
+export const sendSwitch = ({ api, userId }: Caller, { groupId, name, on }: Payload<"switch">) =>
+  api.groups[":id"].members[":userId"].$patch({ param: { id: groupId, userId }, json: { [name]: on } });
 
-/** The user's own switches that the server has yet to get. They take effect on the device at once, offline too. */
-export async function openUnsentSwitches(core: Core, onSent: () => void) {
-  const { api, shelf, connection, userId } = core;
-  const saved = (await shelf.read("switches", savedSchema)) ?? {};
-  const unsent = new Map(Object.entries(saved) as [GroupId, Switches][]);
-  const save = () => shelf.cache("switches", Object.fromEntries(unsent));
-
-  const send = syncJob(core, async () => {
-    for (const [id, switches] of unsent) {
-      await api.groups[":id"].members[":userId"].$patch({ param: { id, userId }, json: switches }).catch(dropIfFinal);
-      if (unsent.get(id) === switches) unsent.delete(id);
-      save();
-      onSent();
-    }
-  });
-  connection.onCatchUp(() => void send());
+/** The user's own switches that the server has yet to take. They hold on the device meanwhile, offline too. */
+export function queueSwitches(core: Core) {
+  const queue = core.actions.register("switch", (change) => sendSwitch(core, change));
 
   return {
-    of: (id: GroupId) => unsent.get(id),
+    onChanged: queue.onChanged,
+    forgetGroup: (id: GroupId) => queue.removeWhere(({ groupId }) => groupId === id),
 
-    /** The promise says whether the server has them yet. */
-    add(id: GroupId, switches: Switches) {
-      unsent.set(id, { ...unsent.get(id), ...switches });
-      save();
-      return send();
+    of(id: GroupId): Switches {
+      const ofGroup = queue.list().filter(({ payload }) => payload.groupId === id);
+      return Object.fromEntries(ofGroup.map(({ payload }) => [payload.name, payload.on]));
     },
+
+    submit: (groupId: GroupId, switches: Switches) =>
+      queue.submit(...Object.entries(switches).map(([name, on]) => ({ groupId, name: name as keyof Switches, on }))),
   };
 }

@@ -22,7 +22,7 @@ async function tracked() {
     server.clock.advance(10_000);
     return budi.ports.locator.moveTo(north(metres));
   };
-  const queued = () => JSON.parse([...budi.ports.storage.items].find(([key]) => key.endsWith("|fixes"))[1]);
+  const queued = () => [...budi.ports.storage.items.values()].filter((item) => JSON.parse(item).kind === "fix");
   return { group, people, ani, budi, markers, walk, queued, stopWatching };
 }
 
@@ -43,7 +43,7 @@ test("tracking follows the shortest interval, battery saver, the permission and 
   expect(locator.plan).toEqual({ intervalMs: 10_000, accuracy: "high", background: true });
   await budi.account.groups.create({ name: "Slow", gpsIntervalSec: 60, audioQuality: "low" });
   await people[0].must("PATCH", `/groups/${group.id}`, { gpsIntervalSec: 30 });
-  budi.account.profile.change({ batterySaver: true });
+  await budi.account.profile.change({ batterySaver: true });
   await until(() => locator.plan.intervalMs === 60_000 && locator.plan.accuracy === "balanced");
 
   locator.allowed = "foreground";

@@ -5,7 +5,7 @@ import type { Groups } from "../groups/groups";
 import type { LocationPermission, Position, TrackingPlan } from "../ports";
 import type { Profile } from "../session/profile";
 import { isDue, type Place, reportIntervalMs } from "./due";
-import { openFixQueue } from "./fix-queue";
+import { queueFixes } from "./fix-queue";
 
 interface TrackerState {
   /** Null until the device has been asked. */
@@ -17,7 +17,7 @@ interface TrackerState {
 /** Reports the device's position to each group that the user shares with, at that group's interval. */
 export async function openTracker(core: Core, groups: Groups, profile: Profile) {
   const { ports, clock, app, duty } = core;
-  const queue = await openFixQueue(core);
+  const queue = queueFixes(core);
   const store = createStore<TrackerState>(() => ({ permission: null, here: null }));
   const lastReported = new Map<GroupId, Place & { at: number }>();
   const inTurn = createTurns<"locator">();
@@ -44,7 +44,8 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
       );
     });
     for (const { id } of due) lastReported.set(id, { ...here, at: clock.now() });
-    if (due.length > 0) await queue.add(due.map(({ id }) => ({ ...fix, groupId: id })));
+    // A full storage has been reported, and the next fix replaces this one.
+    if (due.length > 0) await queue.submit(...due.map(({ id }) => ({ ...fix, groupId: id }))).catch(() => {});
   }
 
   function wantedPlan(): TrackingPlan | undefined {

@@ -89,7 +89,7 @@ export async function openSocketGateway(
   );
 
   return {
-    register: (pushToken) => profile.change({ pushToken }),
+    register: (pushToken) => void profile.change({ pushToken }).catch(() => {}),
     onReceive: (handler) => void handlers.push(handler),
     // The server clears the token with the logout.
     unregister: () => void (handlers = []),

@@ -51,7 +51,7 @@ test("a change of profile made offline survives a restart, and reaches the serve
   const { group, people } = await formCrew(server, ["Ani", "Budi"]);
   const [ani, budi] = await Promise.all(people.map((person) => open(person)));
   budi.link.cut();
-  budi.account.profile.change({ language: "id", displayName: " Budi  S. " });
+  await budi.account.profile.change({ language: "id", displayName: " Budi  S. " });
   await budi.restart();
   expect(budi.account.profile.store.getState().user).toMatchObject({ language: "id", displayName: "Budi S." });
   budi.link.restore();

@@ -9,11 +9,11 @@ import {
 } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { bodyOf, isWorthRetrying } from "../connection/api";
+import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import type { Caller, Core } from "../core";
 
-const savedSchema = z.object({ user: userSchema, unsent: profileChangeSchema });
+const savedSchema = z.object({ user: userSchema });
 
 interface ProfileState {
   user: User;
@@ -21,57 +21,56 @@ interface ProfileState {
   canResendAt: number;
 }
 
+export const sendProfileChange = ({ api }: Caller, json: ProfileChange) => api.me.$patch({ json });
+
 export type Profile = Awaited<ReturnType<typeof openProfile>>;
 
 /** The user's own account. A change shows at once, and reaches the server when it can. */
 export async function openProfile(core: Core, known: User, justMailed: boolean) {
-  const { api, shelf, connection, clock } = core;
+  const { api, actions, shelf, connection, clock } = core;
   const saved = await shelf.read("profile", savedSchema);
-  let unsent: ProfileChange = saved?.unsent ?? {};
+  const queue = actions.register("profile", (change) => sendProfileChange(core, change));
+  const withUnsent = (user: User) => queue.list().reduce((all, { payload }) => ({ ...all, ...payload }), user);
   const store = createStore<ProfileState>(() => ({
-    user: saved?.user ?? known,
+    user: withUnsent(saved?.user ?? known),
     canResendAt: justMailed ? clock.now() + ACCOUNT_LIMITS.resendCooldownMs : 0,
   }));
+  /** Counts this device's own changes, so that an account fetched before one cannot undo it. */
+  let ownChanges = 0;
 
   function show(user: User) {
-    store.setState({ user: { ...user, ...unsent } });
-    shelf.cache("profile", { user: store.getState().user, unsent });
+    store.setState({ user: withUnsent(user) });
+    shelf.cache("profile", { user: store.getState().user });
   }
 
-  async function exchange() {
-    const sending = unsent;
-    if (Object.keys(sending).length === 0) return show(await bodyOf(api.me.$get()));
-    const forgetSent = () => {
-      if (unsent === sending) unsent = {};
-    };
-    try {
-      const user = await bodyOf(api.me.$patch({ json: sending }));
-      forgetSent();
-      show(user);
-    } catch (error) {
-      if (!isWorthRetrying(error)) forgetSent();
-      throw error;
-    }
+  async function reload(): Promise<User> {
+    const changesBefore = ownChanges;
+    const user = await bodyOf(api.me.$get());
+    if (ownChanges !== changesBefore) return reload();
+    show(user);
+    return store.getState().user;
   }
 
-  const sync = syncJob(core, exchange);
-  connection.onCatchUp(() => void sync());
-  connection.on("me.changed", () => void sync());
+  const refresh = syncJob(core, reload);
+  connection.onCatchUp(() => void refresh());
+  connection.on("me.changed", () => void refresh());
+  queue.onChanged((_unsent, before) => {
+    ownChanges++;
+    show(store.getState().user);
+    // A refused change that is discarded gives way to what the server has.
+    if (before.some(({ status }) => status === "failed")) void refresh();
+  });
 
   return {
     store,
 
     /** Fetches the account again, or throws a `Refusal`. */
-    async reload() {
-      show(await bodyOf(api.me.$get()));
-      return store.getState().user;
-    },
+    reload,
 
-    /** Throws a `Refusal` with `fields` if a value breaks a rule. */
-    change(change: ProfileChange) {
-      unsent = { ...unsent, ...parseOrRefuse(profileChangeSchema, change) };
-      show(store.getState().user);
-      void sync();
+    /** Settles once it is stored. Throws a `Refusal` with `fields` if a value breaks a rule, or a `StorageFullError`. */
+    async change(change: ProfileChange) {
+      const fields = Object.entries(parseOrRefuse(profileChangeSchema, change));
+      await queue.add(...fields.map(([name, value]) => ({ [name]: value })));
     },
 
     async resendVerification() {

@@ -1,18 +1,23 @@
-import { type Clock, createAlarm, createTurns, userSchema } from "@pushtalk/protocol";
+import { type Clock, createAlarm, createTurns, userIdSchema, userSchema } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createApi, isWorthRetrying } from "../connection/api";
 import { backoffMs } from "../connection/backoff";
+import type { Caller } from "../core";
 import type { KeyValueStore } from "../ports";
 
 const loginSchema = z.object({ serverUrl: z.string(), token: z.string(), user: userSchema });
-const unendedSchema = z.array(loginSchema.omit({ user: true }));
+const unendedSchema = z.array(loginSchema.omit({ user: true }).extend({ userId: userIdSchema.optional() }));
 
 export type SavedLogin = z.infer<typeof loginSchema>;
 
 const LONGEST_PAUSE_MS = 5 * 60_000;
 
 /** The device's login, and tokens of past ones that the server has yet to be told about. */
-export function createLoginKeeper(secrets: KeyValueStore, clock: Clock) {
+export function createLoginKeeper(
+  secrets: KeyValueStore,
+  clock: Clock,
+  sendLeftovers: (serverUrl: string, caller: Caller) => Promise<void>,
+) {
   const inTurn = createTurns<"unended">();
   const retry = createAlarm(clock);
   let failures = 0;
@@ -26,10 +31,18 @@ export function createLoginKeeper(secrets: KeyValueStore, clock: Clock) {
       await (logins.length > 0 ? secrets.set("unended", JSON.stringify(logins)) : secrets.remove("unended"));
     });
 
+  async function logOut({ serverUrl, token, userId }: z.infer<typeof unendedSchema>[number]) {
+    const api = createApi(serverUrl, clock, { token, onRevoked() {} });
+    // If the user is back, their open account sends what is left.
+    if (userId && (await read("login", loginSchema))?.user.id !== userId)
+      await sendLeftovers(serverUrl, { api, userId });
+    await api.auth.logout.$post();
+  }
+
   async function endOnServer() {
-    for (const { serverUrl, token } of (await read("unended", unendedSchema)) ?? []) {
-      const api = createApi(serverUrl, clock, { token, onRevoked() {} });
-      const failed = await api.auth.logout.$post().then(() => false, isWorthRetrying);
+    for (const ended of (await read("unended", unendedSchema)) ?? []) {
+      const { token } = ended;
+      const failed = await logOut(ended).then(() => false, isWorthRetrying);
       if (failed) retry.set(backoffMs(failures++, LONGEST_PAUSE_MS), () => void endOnServer());
       else await changeUnended((logins) => logins.filter((login) => login.token !== token));
     }
@@ -41,8 +54,8 @@ export function createLoginKeeper(secrets: KeyValueStore, clock: Clock) {
     endOnServer,
 
     /** Works offline: the server is told when it can be reached. */
-    async end({ serverUrl, token }: SavedLogin) {
-      await changeUnended((logins) => [...logins, { serverUrl, token }]);
+    async end({ serverUrl, token, user }: SavedLogin) {
+      await changeUnended((logins) => [...logins, { serverUrl, token, userId: user.id }]);
       if ((await read("login", loginSchema))?.token === token) await secrets.remove("login");
     },
   };

@@ -20,14 +20,14 @@ const preferencesSchema = z.object({
 });
 
 export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
-  const { connection, shelf, ports } = core;
+  const { connection, userData, ports } = core;
   const codec = createCodec(core);
   const [archive, savedPreferences] = await Promise.all([
     openArchive(core, recordings),
-    shelf.read("talk", preferencesSchema),
+    userData.read("talk", preferencesSchema),
   ]);
   const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
-  preferences.subscribe((chosen) => shelf.cache("talk", chosen));
+  preferences.subscribe((chosen) => userData.cache("talk", chosen));
 
   const output = createOutput(core.clock, ports.audio);
   const receiver = createReceiver(core, groups, output, codec);

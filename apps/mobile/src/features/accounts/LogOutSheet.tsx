@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 import { useSignedIn } from "@/client";
+import { UnsentAtLogout } from "@/features/unsent/UnsentAtLogout";
 import { useAction } from "@/forms/useAction";
-import { ConfirmSheet, Notice } from "@/ui";
+import { ConfirmSheet } from "@/ui";
 
 export function LogOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const session = useSignedIn();
-  const unsentCount = useStore(session.account.chat.outbox.store, ({ entries }) => entries.length);
   const { run, busy, error } = useAction(() => session.logOut());
   return (
     <ConfirmSheet
@@ -21,7 +20,7 @@ export function LogOutSheet({ onClose }: { onClose: () => void }) {
       onConfirm={run}
       onClose={onClose}
     >
-      {unsentCount > 0 && <Notice tone="warning" message={t("accounts.unsentLost", { count: unsentCount })} />}
+      <UnsentAtLogout />
     </ConfirmSheet>
   );
 }

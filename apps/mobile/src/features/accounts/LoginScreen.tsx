@@ -35,7 +35,12 @@ export function LoginScreen() {
           {t("accounts.tagline")}
         </Text>
       </View>
-      {session.phase === "signedOut" && session.revoked && <Notice tone="warning" message={t("errors.unauthorized")} />}
+      {session.phase === "signedOut" && session.revoked && (
+        <Notice
+          tone="warning"
+          message={[t("errors.unauthorized"), ...(session.hasUnsent ? [t("unsent.keptForNextLogin")] : [])].join(" ")}
+        />
+      )}
       <Form>
         <ServerField control={control} onNext={() => focus("email")} />
         <FormField

@@ -21,7 +21,7 @@ export function NameSheet({ visible, displayName, onClose }: NameSheetProps) {
     schema,
     defaults: { displayName },
     onSubmit: async (change) => {
-      profile.change(change);
+      await profile.change(change);
       onClose();
       showToast(t("accounts.nameSaved"));
     },

@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useAccount, useUser } from "@/client";
 import { DutySwitch } from "@/features/duty/DutySwitch";
 import { PocketNotice } from "@/features/duty/PocketNotice";
+import { sayNotStored } from "@/features/unsent/sayNotStored";
 import {
   Avatar,
   Choice,
@@ -77,7 +78,7 @@ export function ProfileScreen() {
             label={t("accounts.language")}
             options={languageOptions}
             value={user.language}
-            onChange={(language) => profile.change({ language })}
+            onChange={(language) => void profile.change({ language }).catch(sayNotStored)}
           />
           <Choice
             label={t("accounts.theme")}
@@ -90,7 +91,7 @@ export function ProfileScreen() {
           label={t("accounts.batterySaver")}
           hint={t("accounts.batterySaverHint")}
           value={user.batterySaver}
-          onChange={(batterySaver) => profile.change({ batterySaver })}
+          onChange={(batterySaver) => void profile.change({ batterySaver }).catch(sayNotStored)}
         />
         <NotificationSwitches />
         <SectionTitle>{t("accounts.account")}</SectionTitle>

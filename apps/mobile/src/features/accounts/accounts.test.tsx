@@ -126,7 +126,7 @@ test("logging out warns of unsent messages only when there are some", async () =
   await press("Log out");
   expect(screen.queryByText(/will be lost/)).toBeNull();
   await act(() => account.chat.outbox.send(nightShift.id, { body: "On my way", kind: "text" }));
-  expect(screen.getByText("1 message hasn't been sent, and will be lost.")).toBeOnTheScreen();
+  expect(screen.getByText(/will be lost:\s• Message to Night Shift: “On my way”$/)).toBeOnTheScreen();
 });
 
 test.each([

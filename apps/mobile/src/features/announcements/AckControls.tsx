@@ -8,6 +8,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useConversation } from "@/features/chat/conversationContext";
+import { sayNotStored } from "@/features/unsent/sayNotStored";
 import { Button, Icon, opacity, size, space, Text } from "@/ui";
 import { useReceipts } from "./useReceipts";
 
@@ -34,7 +35,7 @@ function OwnAck({ message }: { message: Message }) {
         label={t("announcements.acknowledge")}
         icon={Check}
         style={styles.button}
-        onPress={() => void inbox.acknowledge(message)}
+        onPress={() => void inbox.acknowledge(message).catch(sayNotStored)}
       />
     );
   }

@@ -1,11 +1,9 @@
+import type { Draft } from "@pushtalk/client";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Choice, radius, space, SwitchRow, themedStyles } from "@/ui";
 
-export interface AnnounceChoices {
-  needsAck: boolean;
-  pinForSec: number | null;
-}
+export type AnnounceChoices = NonNullable<Draft["announcement"]>;
 
 export const PLAIN_ANNOUNCEMENT: AnnounceChoices = { needsAck: false, pinForSec: null };
 

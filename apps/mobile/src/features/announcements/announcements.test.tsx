@@ -21,7 +21,7 @@ test("an admin's choices go out with the announcement, and the next message is p
     await fill("Message", text);
     await press("Send");
   }
-  expect(account.chat.outbox.store.getState().entries.map(({ draft }) => draft)).toMatchObject([
+  expect(account.chat.outbox.store.getState().entries.map(({ payload }) => payload)).toMatchObject([
     { kind: "announcement", needsAck: true, pinForSec: 8 * 3600 },
     { kind: "text", needsAck: false },
   ]);

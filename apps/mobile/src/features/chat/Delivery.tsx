@@ -4,9 +4,9 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAccount } from "@/client";
+import { FailedActionButtons } from "@/features/unsent/FailedActionButtons";
 import { useErrorText } from "@/i18n/useErrorText";
-import { Button, Icon, space, Text } from "@/ui";
+import { Icon, space, Text } from "@/ui";
 
 const looks = {
   sending: { glyph: Clock, color: "muted" },
@@ -18,39 +18,24 @@ const looks = {
 export function Delivery({ unsent }: { unsent: OutboxEntry | undefined }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { outbox } = useAccount().chat;
   const status = unsent?.status ?? "sent";
   const { glyph, color } = looks[status];
 
   return (
-    <View style={styles.line}>
-      <Icon glyph={glyph} color={color} size={13} />
-      <Text variant="small" color={color} style={styles.words}>
-        {t(`chat.${status}`)}
-        {unsent?.refusal && `. ${errorText(unsent.refusal)}`}
-      </Text>
-      {unsent?.status === "failed" && (
-        <>
-          <Button
-            label={t("chat.retry")}
-            variant="link"
-            style={styles.action}
-            onPress={() => outbox.retry(unsent.draft.clientId)}
-          />
-          <Button
-            label={t("chat.discard")}
-            variant="link"
-            style={styles.action}
-            onPress={() => outbox.discard(unsent.draft.clientId)}
-          />
-        </>
-      )}
-    </View>
+    <>
+      <View style={styles.line}>
+        <Icon glyph={glyph} color={color} size={13} />
+        <Text variant="small" color={color} style={styles.words}>
+          {t(`chat.${status}`)}
+          {unsent?.refusal && `. ${errorText(unsent.refusal)}`}
+        </Text>
+      </View>
+      {unsent?.status === "failed" && <FailedActionButtons action={unsent} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs, marginTop: 2 },
+  line: { flexDirection: "row", alignItems: "center", columnGap: space.xs, marginTop: 2 },
   words: { flexShrink: 1 },
-  action: { paddingVertical: 0, paddingHorizontal: space.sm },
 });

@@ -43,11 +43,11 @@ test("a message goes from sending to failed, back by Retry, and then to sent, on
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
 
   const [entry] = outbox.store.getState().entries;
-  await act(() => outbox.store.setState({ entries: [{ ...entry, status: "failed" }] }));
+  await act(() => account.actions.store.setState({ actions: [{ ...entry, status: "failed" }] }));
   await press("Retry");
   expect(screen.getByText("Sending…")).toBeOnTheScreen();
 
-  await act(() => history.receive(messageFrom(ana, 1, "On my way", { clientId: entry.draft.clientId })));
+  await act(() => history.receive(messageFrom(ana, 1, "On my way", { clientId: entry.payload.clientId })));
   expect(screen.getByText("Sent")).toBeOnTheScreen();
   expect(screen.getAllByText("On my way")).toHaveLength(1);
 });
@@ -74,12 +74,12 @@ test("text that the device cannot store goes back into the composer", async () =
 });
 
 test("a refused message says why, and can be discarded", async () => {
-  const { store } = (await openChat([])).account.chat.outbox;
+  const { store } = (await openChat([])).account.actions;
   await fill("Message", "On my way");
   await press("Send");
   await screen.findByText("Sending…");
-  const refused = { ...store.getState().entries[0], status: "failed", refusal: refusal("forbidden").error };
-  await act(() => store.setState({ entries: [refused] }));
+  const refused = { ...store.getState().actions[0], status: "failed", refusal: refusal("forbidden").error };
+  await act(() => store.setState({ actions: [refused] }));
   expect(screen.getByText("Not sent. You aren't allowed to do that in this group.")).toBeOnTheScreen();
   await press("Discard");
   expect(screen.queryByText("On my way")).toBeNull();
@@ -100,7 +100,7 @@ test("a long press copies and replies, and the reply carries its quote while it 
   await press("Send");
   await screen.findByText("Sending…");
   expect(account.chat.outbox.store.getState().entries).toMatchObject([
-    { draft: { body: "Ask @Budi Santoso", replyToId: original.id, kind: "text" } },
+    { payload: { body: "Ask @Budi Santoso", replyToId: original.id, kind: "text" } },
   ]);
   expect(screen.getAllByText("Need the key")).toHaveLength(2);
   expect(screen.queryByText("Replying to Budi Santoso")).toBeNull();

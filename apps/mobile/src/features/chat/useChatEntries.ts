@@ -20,7 +20,7 @@ type Shown =
 export type ChatEntry = (Message & { unsent?: undefined }) | (Pick<Message, Shown> & { unsent: OutboxEntry });
 
 function entryOf(unsent: OutboxEntry, user: User, messages: readonly Message[]): ChatEntry {
-  const { clientId, kind, body, replyToId } = unsent.draft;
+  const { clientId, kind, body, replyToId } = unsent.payload;
   return {
     senderId: user.id,
     senderName: user.displayName,
@@ -50,7 +50,7 @@ export function useChatEntries(groupId: GroupId) {
 
   const lines = useMemo(() => {
     const unsent = entries
-      .filter(({ draft }) => draft.groupId === groupId && toSeq === null)
+      .filter(({ payload }) => payload.groupId === groupId && toSeq === null)
       .map((entry) => entryOf(entry, user, messages));
     const lines = chatLines<ChatEntry>([...messages, ...unsent], (entry) => !entry.unsent && pageStarts.has(entry.seq));
     if (lines[0] && fromSeq > 0) lines[0].startsDay = false;

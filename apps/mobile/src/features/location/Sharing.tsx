@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useOnDuty } from "@/features/duty/useOnDuty";
+import { sayNotStored } from "@/features/unsent/sayNotStored";
 import { Button, showToast, space, SwitchRow } from "@/ui";
 
 function useSharing() {
@@ -30,9 +31,8 @@ export function SharingRow({ group }: { group: Group }) {
   }
 
   function share(on: boolean) {
-    const sent = groups.setSwitches(group.id, { sharingLocation: on });
-    if (!on) void sent.then(warnUnless);
-    else if (permission === "undetermined") void tracker.requestPermission();
+    groups.setSwitches(group.id, { sharingLocation: on }).then((sent) => warnUnless(on || sent), sayNotStored);
+    if (on && permission === "undetermined") void tracker.requestPermission();
   }
 
   return (
@@ -56,7 +56,7 @@ export function PauseAllButton({ group }: { group: Group }) {
       label={t("location.pauseAll")}
       variant="link"
       style={{ flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.sm }}
-      onPress={() => void tracker.pauseAll().then((sent) => warnUnless(sent.every(Boolean)))}
+      onPress={() => void tracker.pauseAll().then((sent) => warnUnless(sent.every(Boolean)), sayNotStored)}
     />
   );
 }

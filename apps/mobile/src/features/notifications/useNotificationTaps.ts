@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { requestJump } from "@/features/chat/jumpRequest";
+import { sayNotStored } from "@/features/unsent/sayNotStored";
 import { useTap } from "@/platform/notifier";
 
 /** Opens what a tapped notification was about: its message, or for an emergency the group's Talk screen. */
@@ -18,9 +19,10 @@ export function useNotificationTaps() {
     const { groupId, message } = tap;
     if (tap.userId !== userId || !groups.find(groupId)) return;
 
-    if (message && tap.acknowledges) void announcements.inbox.acknowledge({ groupId, id: message.id });
+    if (message && tap.acknowledges)
+      void announcements.inbox.acknowledge({ groupId, id: message.id }).catch(sayNotStored);
     groups.activate(groupId);
     if (message) requestJump(groupId, message.seq);
-    navigation.navigate("Tabs", { screen: message ? "Chat" : "Talk" }, { pop: true });
+    navigation.navigate("Tabs", { screen: message || tap.opensChat ? "Chat" : "Talk" }, { pop: true });
   }, [tap, loaded, userId, groups, announcements, navigation]);
 }

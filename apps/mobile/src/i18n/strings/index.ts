@@ -9,6 +9,7 @@ import { location } from "./location";
 import { notifications } from "./notifications";
 import { tabs } from "./tabs";
 import { talk } from "./talk";
+import { unsent } from "./unsent";
 
 /** Each name here starts its feature's keys, as in `t("common.back")`. */
 export const strings = {
@@ -24,4 +25,5 @@ export const strings = {
   problems,
   tabs,
   talk,
+  unsent,
 };

@@ -11,6 +11,7 @@ const CHANNELS = {
   announcement: "announcements",
   reminder: "announcements",
   emergency: "emergencies",
+  unsent: "chat",
 } as const satisfies Record<Alert["kind"], string>;
 
 export type Channel = (typeof CHANNELS)[Alert["kind"]];
@@ -20,6 +21,7 @@ export const targetSchema = z.object({
   userId: userIdSchema,
   groupId: groupIdSchema,
   message: z.object({ id: messageIdSchema, seq: z.int() }).optional(),
+  opensChat: z.boolean().optional(),
 });
 
 export type Card = ReturnType<typeof cardOf>;
@@ -27,13 +29,19 @@ export type Card = ReturnType<typeof cardOf>;
 /** An alert in the user's language. */
 export function cardOf({ id, kind, groupId, groupName, senderName, body, message }: Alert, userId: UserId) {
   const name = senderName ?? i18n.t("notifications.someone");
+  const isUnsent = kind === "unsent";
   return {
     id,
     channel: CHANNELS[kind],
     title: i18n.t(`notifications.${kind}`, { group: groupName }),
-    body: i18n.t(message ? "notifications.said" : "notifications.callsForHelp", { name, body }),
+    body: isUnsent ? body : i18n.t(message ? "notifications.said" : "notifications.callsForHelp", { name, body }),
     needsAck: message?.needsAck ?? false,
-    target: { userId, groupId, ...(message && { message: { id: message.id, seq: message.seq } }) },
+    target: {
+      userId,
+      groupId,
+      ...(message && { message: { id: message.id, seq: message.seq } }),
+      ...(isUnsent && { opensChat: true }),
+    },
   };
 }
 

@@ -1,6 +1,5 @@
-import { BLANK_COMPOSITION } from "@pushtalk/client";
+import { EMPTY_DRAFT } from "@pushtalk/client";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
@@ -17,20 +16,18 @@ export function NewComposer({ onSent }: { onSent: () => void }) {
   const { drafts, outbox, typing } = useAccount().chat;
   const { groupId, isAdmin } = useConversation();
   const { nameOf } = useMessageText();
-  const { text, replyTo } = useStore(drafts.store, (all) => all[groupId] ?? BLANK_COMPOSITION);
-  const [choices, setChoices] = useState<AnnounceChoices>();
-  const announcing = isAdmin ? choices : undefined;
+  const draft = useStore(drafts.store, (all) => all[groupId] ?? EMPTY_DRAFT);
+  const { text, replyTo, announcement } = draft;
+  const setAnnouncement = (choices: AnnounceChoices | null) => drafts.change(groupId, { announcement: choices });
 
   const send = useAction(async () => {
-    drafts.change(groupId, BLANK_COMPOSITION);
-    setChoices(undefined);
+    drafts.change(groupId, EMPTY_DRAFT);
     try {
-      const kind = announcing ? "announcement" : "text";
-      await outbox.send(groupId, { body: text, replyToId: replyTo?.id, kind, ...announcing });
+      const kind = announcement ? "announcement" : "text";
+      await outbox.send(groupId, { body: text, replyToId: replyTo?.id, kind, ...announcement });
     } catch (error) {
       const typedSince = drafts.store.getState()[groupId]?.text ?? "";
-      drafts.change(groupId, { text: text + typedSince, replyTo });
-      setChoices(announcing);
+      drafts.change(groupId, { ...draft, text: text + typedSince });
       throw error;
     }
     onSent();
@@ -43,7 +40,7 @@ export function NewComposer({ onSent }: { onSent: () => void }) {
 
   return (
     <Composer
-      placeholder={t(announcing ? "announcements.placeholder" : "chat.placeholder")}
+      placeholder={t(announcement ? "announcements.placeholder" : "chat.placeholder")}
       text={text}
       onChange={write}
       onSubmit={send.run}
@@ -60,12 +57,13 @@ export function NewComposer({ onSent }: { onSent: () => void }) {
           : undefined
       }
       leading={
-        isAdmin && (
-          <AnnounceToggle on={!!announcing} onChange={(on) => setChoices(on ? PLAIN_ANNOUNCEMENT : undefined)} />
+        // Someone who stopped being an admin in mid-draft must still be able to switch it off.
+        (isAdmin || announcement) && (
+          <AnnounceToggle on={!!announcement} onChange={(on) => setAnnouncement(on ? PLAIN_ANNOUNCEMENT : null)} />
         )
       }
     >
-      {announcing && <AnnounceOptions choices={announcing} onChange={setChoices} />}
+      {announcement && <AnnounceOptions choices={announcement} onChange={setAnnouncement} />}
     </Composer>
   );
 }

@@ -1,0 +1,47 @@
+import type { Action } from "@pushtalk/client";
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useAccount } from "@/client";
+import { Button, showToast, space } from "@/ui";
+
+interface FailedActionButtonsProps {
+  action: Action;
+  /** Called once a message is back in its group's composer. */
+  onTakenBack?: (message: Action<"message">) => void;
+}
+
+/** What can be done about an action that failed. A message's text can also be corrected or copied. */
+export function FailedActionButtons({ action, onTakenBack }: FailedActionButtonsProps) {
+  const { t } = useTranslation();
+  const { actions, chat, groups } = useAccount();
+  const message = action.kind === "message" ? action : undefined;
+
+  const link = (label: string, onPress: () => void) => (
+    <Button label={label} variant="link" style={styles.link} onPress={onPress} />
+  );
+
+  async function copy(text: string) {
+    const copied = await setStringAsync(text).catch(() => false);
+    showToast(t(copied ? "chat.copied" : "errors.internal"));
+  }
+
+  return (
+    <View style={styles.line}>
+      {link(t("chat.retry"), () => actions.retry(action.id))}
+      {message &&
+        groups.find(message.payload.groupId) &&
+        link(t("chat.edit"), () => {
+          chat.drafts.takeBack(message);
+          onTakenBack?.(message);
+        })}
+      {message && link(t("chat.copy"), () => void copy(message.payload.body))}
+      {link(t("chat.discard"), () => actions.discard(action.id))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.sm },
+  link: { paddingVertical: 0, paddingHorizontal: space.sm },
+});

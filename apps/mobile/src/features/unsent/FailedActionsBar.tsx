@@ -1,0 +1,53 @@
+import { useIsFocused } from "@react-navigation/native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { Icon, opacity, size, space, Text, themedStyles } from "@/ui";
+import { FailedActionsSheet } from "./FailedActionsSheet";
+import { useFailedActions } from "./useFailedActions";
+
+/** On every screen, for as long as something that the user did has not reached the server and never will by itself. */
+export function FailedActionsBar() {
+  const failed = useFailedActions();
+  const onlyMessages = failed.every(({ kind }) => kind === "message");
+  return useIsFocused() && failed.length > 0 && <Bar count={failed.length} onlyMessages={onlyMessages} />;
+}
+
+function Bar({ count, onlyMessages }: { count: number; onlyMessages: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [reviewing, setReviewing] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setReviewing(true)}
+        style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
+      >
+        <Icon glyph={CircleAlert} color="errorText" size={16} />
+        <Text role="alert" variant="label" color="errorText" style={styles.words}>
+          {t(onlyMessages ? "unsent.messagesFailed" : "unsent.thingsFailed", { count })}
+        </Text>
+        <Text variant="label" color="errorText" style={styles.review}>
+          {t("unsent.review")}
+        </Text>
+      </Pressable>
+      {reviewing && <FailedActionsSheet onClose={() => setReviewing(false)} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.errorPanel,
+  },
+  pressed: { opacity: opacity.pressed },
+  words: { flex: 1, paddingVertical: space.sm },
+  review: { textDecorationLine: "underline" },
+}));

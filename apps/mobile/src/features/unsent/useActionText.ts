@@ -1,0 +1,49 @@
+import type { Action } from "@pushtalk/client";
+import type { GroupId, ProfileChange } from "@pushtalk/protocol";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
+import { languageOptions } from "@/features/accounts/languageOptions";
+
+const switchLabels = {
+  sharingLocation: "location.share",
+  notifyChat: "notifications.chatSwitch",
+  notifyAnnouncements: "notifications.announcementsSwitch",
+} as const;
+
+/** Names an unsent action in a few words. What the device queued by itself has no name. */
+export function useActionText() {
+  const { t } = useTranslation();
+  const groups = useStore(useAccount().groups.store, ({ list }) => list);
+  const nameOf = (groupId: GroupId) => groups.find(({ id }) => id === groupId)?.name ?? t("unsent.formerGroup");
+  const onOrOff = (on: boolean) => t(on ? "unsent.on" : "unsent.off");
+  const setting = (name: string, value: string) => t("unsent.setting", { name, value });
+
+  function profileText({ displayName, language, batterySaver }: ProfileChange) {
+    const languageName = languageOptions.find(({ value }) => value === language)?.label;
+    if (languageName) return setting(t("accounts.language"), languageName);
+    if (displayName) return setting(t("accounts.displayName"), displayName);
+    if (batterySaver !== undefined) return setting(t("accounts.batterySaver"), onOrOff(batterySaver));
+  }
+
+  return ({ kind, payload }: Action) => {
+    switch (kind) {
+      case "message":
+        return t(payload.kind === "text" ? "unsent.message" : "unsent.announcement", {
+          group: nameOf(payload.groupId),
+        });
+      case "acknowledgement":
+        return t("unsent.acknowledgement", { group: nameOf(payload.groupId) });
+      case "switch":
+        return t("unsent.switch", {
+          name: t(switchLabels[payload.name]),
+          group: nameOf(payload.groupId),
+          value: onOrOff(payload.on),
+        });
+      case "profile":
+        return profileText(payload);
+      default:
+        return undefined;
+    }
+  };
+}

@@ -1,0 +1,75 @@
+import {
+  CHAT_LIMITS,
+  errorDetailSchema,
+  groupIdSchema,
+  LOCATION_LIMITS,
+  memberChangeSchema,
+  messageIdSchema,
+  newFixSchema,
+  newMessageSchema,
+  profileChangeSchema,
+} from "@pushtalk/protocol";
+import { z } from "zod";
+
+/** Text is read back as it was stored. If the rules for it have tightened since, the server says so. */
+const PAYLOAD_SCHEMAS = {
+  message: newMessageSchema.extend({ groupId: groupIdSchema, body: z.string() }),
+  acknowledgement: z.object({ groupId: groupIdSchema, id: messageIdSchema }),
+  switch: z.object({ groupId: groupIdSchema, name: memberChangeSchema.omit({ role: true }).keyof(), on: z.boolean() }),
+  /** Each action changes one field. */
+  profile: profileChangeSchema.extend({ displayName: z.string().optional() }),
+  fix: newFixSchema.extend({ groupId: groupIdSchema }),
+};
+
+export type ActionKind = keyof typeof PAYLOAD_SCHEMAS;
+export type Payload<Kind extends ActionKind> = z.output<(typeof PAYLOAD_SCHEMAS)[Kind]>;
+
+export const ACTION_KINDS = Object.keys(PAYLOAD_SCHEMAS) as ActionKind[];
+
+interface Rules<Kind extends ActionKind> {
+  /** The actions of one lane go out in order, and never hold up another lane. */
+  laneOf(payload: Payload<Kind>): string;
+  /** How many actions a lane keeps before the oldest make way. With 1, the last choice replaces the one before. */
+  keepLatest?: number;
+  /** All that waits in the lane goes out in one request. */
+  batched?: boolean;
+  /** After this long it fails, and waits for the user to say whether it is still wanted. */
+  failAfterMs?: number;
+  /** The device made it, not the user, so it is dropped without a word when it is refused or the login ends. */
+  automatic?: boolean;
+}
+
+export const ACTION_RULES: { [Kind in ActionKind]: Rules<Kind> } = {
+  message: { laneOf: ({ groupId }) => groupId, failAfterMs: CHAT_LIMITS.failAfterMs },
+  acknowledgement: { laneOf: ({ id }) => id, keepLatest: 1 },
+  switch: { laneOf: ({ groupId, name }) => `${groupId} ${name}`, keepLatest: 1 },
+  profile: { laneOf: (change) => Object.keys(change).join(), keepLatest: 1 },
+  fix: { laneOf: () => "all", keepLatest: LOCATION_LIMITS.queueLength, batched: true, automatic: true },
+};
+
+const envelopeSchema = z.object({
+  id: z.string(),
+  /** The order of queueing, which a clock cannot be trusted for. */
+  position: z.number(),
+  queuedAt: z.number(),
+  status: z.enum(["sending", "failed"]),
+  /** Why the server refused it. Null if it only ran out of time. */
+  refusal: errorDetailSchema.nullable(),
+});
+
+/** Something that the server has yet to get. */
+export type Action<Kind extends ActionKind = ActionKind> = {
+  [Each in Kind]: z.infer<typeof envelopeSchema> & { kind: Each; payload: Payload<Each> };
+}[Kind];
+
+export const actionSchema = z.union(
+  ACTION_KINDS.map((kind) => envelopeSchema.extend({ kind: z.literal(kind), payload: PAYLOAD_SCHEMAS[kind] })),
+) as z.ZodType<Action>;
+
+export const laneOf = <Kind extends ActionKind>({ kind, payload }: Action<Kind>) =>
+  `${kind} ${ACTION_RULES[kind].laneOf(payload)}`;
+
+export const isUsersOwn = ({ kind }: Action) => !ACTION_RULES[kind].automatic;
+
+/** Tells the server. The same payloads may be given again, so it must be safe to repeat. */
+export type Deliver<Kind extends ActionKind> = (...payloads: [Payload<Kind>, ...Payload<Kind>[]]) => Promise<unknown>;

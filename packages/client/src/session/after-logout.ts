@@ -1,0 +1,50 @@
+import { type Action, type ActionKind, actionSchema, isUsersOwn, type Payload } from "../actions/kinds";
+import { ACTIONS_FOLDER, openStoredActions, storageNameOf } from "../actions/stored-actions";
+import { sendAcknowledgement } from "../announcements/inbox";
+import { isRefusal } from "../connection/api";
+import type { Caller } from "../core";
+import { sendSwitch } from "../groups/switches";
+import type { Ports } from "../ports";
+import type { AccountStorage } from "../storage/account-storage";
+import { VERSION_NAME } from "../storage/migrations";
+import { sendProfileChange } from "./profile";
+
+export type LoginEnd = "logout" | "revoked" | "deleted";
+
+/** These hold no text or position, so they outlast a logout, and are sent before the server is told of it. */
+const SENT_AFTER_LOGOUT: { [Kind in ActionKind]?: (caller: Caller, payload: Payload<Kind>) => Promise<unknown> } = {
+  acknowledgement: sendAcknowledgement,
+  switch: sendSwitch,
+  profile: sendProfileChange,
+};
+
+export const outlastsLogout = ({ kind }: Action) => kind in SENT_AFTER_LOGOUT;
+
+/**
+ * Clears an account from the device. If the server ended the login, the user had no warning, so all that they did waits
+ * for their next one.
+ */
+export async function clearAccount({ userData, cache, recordings }: AccountStorage, end: LoginEnd) {
+  const actions = end === "deleted" ? [] : await userData.readFolder(ACTIONS_FOLDER, actionSchema);
+  const kept = actions.filter(end === "logout" ? outlastsLogout : isUsersOwn);
+  const keptNames = new Set(kept.length > 0 ? [VERSION_NAME, ...kept.map(storageNameOf)] : []);
+  const isKept = (name: string) => keptNames.has(name) || (end === "revoked" && !name.startsWith(ACTIONS_FOLDER));
+  await Promise.all([userData.wipe(isKept), cache.wipe(), recordings.wipe()]);
+}
+
+const send = <Kind extends ActionKind>(caller: Caller, { kind, payload }: Action<Kind>) =>
+  SENT_AFTER_LOGOUT[kind]?.(caller, payload);
+
+/** Throws while the server cannot be reached. What it will not take waits for the account's next login. */
+export async function sendAfterLogout(ports: Ports, { userData }: AccountStorage, caller: Caller) {
+  const stored = await openStoredActions(userData, ports);
+  for (const action of stored.all().filter(outlastsLogout)) {
+    try {
+      await send(caller, action);
+      await userData.remove(storageNameOf(action));
+    } catch (error) {
+      if (isRefusal(error, "unavailable")) throw error;
+    }
+  }
+  if ((await userData.names("")).every((name) => name === VERSION_NAME)) await userData.remove(VERSION_NAME);
+}
