@@ -1,7 +1,9 @@
 import { existsSync } from "node:fs";
-import { dirname, join, resolve } from "node:path";
+import { dirname, join } from "node:path";
 import { type DatabaseLocation, openDatabase } from "../db/database";
 import { DataDirInUse } from "../db/embedded/lock";
+import { reasonOf } from "../db/errors";
+import { resolveTypedPath } from "../paths";
 import { readDatabaseLocation } from "../settings";
 import { askServerForBackup } from "./door";
 import { restoreBackup } from "./restore";
@@ -27,11 +29,11 @@ const [action, file] = process.argv.slice(2);
 try {
   if (!file) throw new Error(`Name a file: npm run ${action} -- push-talk.backup`);
   // npm runs a script in the project's root, wherever the user stands.
-  const path = resolve(process.env.INIT_CWD ?? "", file);
+  const path = resolveTypedPath(file, process.env.INIT_CWD);
   if (action === "restore" && !existsSync(path)) throw new Error(`There is no file ${path}.`);
   await (action === "restore" ? restoreBackup : backUp)(readDatabaseLocation(process.env), path);
   console.log(action === "restore" ? `Restored from ${path}` : `Backed up to ${path}`);
 } catch (error) {
-  console.error(error instanceof Error ? error.message.slice(0, 300) : error);
+  console.error(reasonOf(error));
   process.exit(1);
 }

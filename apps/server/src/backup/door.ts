@@ -2,6 +2,7 @@ import { readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { hashToken, newToken } from "../accounts/tokens";
 import type { Database } from "../db/database";
+import { reasonOf } from "../db/errors";
 import { writeBackup } from "./write";
 
 const keyPathOf = (dataDir: string) => join(dataDir, "backup.key");
@@ -23,7 +24,7 @@ export async function openBackupDoor(db: Database, dataDir: string) {
       server.timeout(request, 0);
       return writeBackup(db, await request.text()).then(
         () => new Response("Done."),
-        (error: Error) => new Response(error.message, { status: 500 }),
+        (error: unknown) => new Response(reasonOf(error), { status: 500 }),
       );
     },
   });

@@ -1,28 +1,12 @@
 import { randomInt } from "node:crypto";
-import { createReadStream } from "node:fs";
 import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { createInterface } from "node:readline";
-import { pipeline } from "node:stream";
-import { createGunzip } from "node:zlib";
 import { sql } from "drizzle-orm";
 import { type Database, type DatabaseLocation, openDatabase } from "../db/database";
 import { formatOf, MIGRATIONS_FOLDER, readJournal, refuseIfNewer } from "../db/format";
 import { queryRows } from "../db/rows";
-import type { BackupLine } from "./write";
-
-const notABackup = (cause?: unknown) =>
-  new Error("That file is not a whole Push Talk backup. Nothing was restored.", { cause });
-
-async function* linesIn(path: string): AsyncGenerator<BackupLine> {
-  const text = pipeline(createReadStream(path), createGunzip(), () => {});
-  try {
-    for await (const line of createInterface({ input: text, crlfDelay: Infinity })) yield JSON.parse(line);
-  } catch (error) {
-    throw notABackup(error);
-  }
-}
+import { readBackupFormat, readBackupRows } from "./file";
 
 /** Opens the database with the migrations up to the backup's format. The rest are applied at the server's next start. */
 async function openAtFormat(location: DatabaseLocation, format: number) {
@@ -52,31 +36,25 @@ async function refuseIfInUse(location: DatabaseLocation, backupFormat: number) {
   }
 }
 
-async function load(tx: Database, lines: AsyncIterable<BackupLine>) {
-  let whole = false;
-  for await (const line of lines) {
-    whole = "end" in line;
-    if (!("table" in line)) continue;
-    const table = sql.identifier(line.table);
+async function load(tx: Database, path: string) {
+  for await (const { table: name, json } of readBackupRows(path)) {
+    const table = sql.identifier(name);
     await tx.execute(
-      sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(line.rows)}::text::json)`,
+      sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${json}::text::json -> 'rows')`,
     );
   }
-  if (!whole) throw notABackup();
   // Devices may hold history from after the backup. A leap in the counter makes each of them load it afresh.
   await tx.execute(sql`update groups set rev = rev + ${randomInt(1_000_000, 10_000_000)}`);
 }
 
 /** All or nothing, and only into a database that holds nobody. */
 export async function restoreBackup(location: DatabaseLocation, path: string) {
-  let head: BackupLine | undefined;
-  for await (head of linesIn(path)) break;
-  if (!head || !("pushTalkBackup" in head)) throw notABackup();
-  refuseIfNewer(head.format);
-  await refuseIfInUse(location, head.format);
-  const { db, close } = await openAtFormat(location, head.format);
+  const format = await readBackupFormat(path);
+  refuseIfNewer(format);
+  await refuseIfInUse(location, format);
+  const { db, close } = await openAtFormat(location, format);
   await db
-    .transaction((tx) => load(tx, linesIn(path)))
+    .transaction((tx) => load(tx, path))
     .then(() => db.execute(sql`analyze`))
     .finally(close);
 }

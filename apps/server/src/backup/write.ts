@@ -1,14 +1,14 @@
 import { createWriteStream } from "node:fs";
-import { link, rm } from "node:fs/promises";
+import { rename, rm, writeFile } from "node:fs/promises";
+import { dirname } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { formatOf } from "../db/format";
 import { queryRows } from "../db/rows";
-
-/** A backup is gzipped JSON, one of these to a line: the head, the rows, and an end that shows it is whole. */
-export type BackupLine = { pushTalkBackup: 1; format: number } | { table: string; rows: unknown[] } | { end: true };
+import { syncPath } from "../paths";
+import { type BackupLine, readBackupRows } from "./file";
 
 const ROWS_PER_LINE = 2_000;
 
@@ -26,9 +26,11 @@ async function tablesInOrder(tx: Database) {
   return rows.map(({ name }) => name);
 }
 
-async function* linesOf(tx: Database) {
+async function* linesOf(tx: Database, written: { rowCount: number }) {
   const format = await formatOf(tx);
   if (format === 0) throw new Error("There is no Push Talk data here. Check DATA_DIR and DATABASE_URL.");
+  // A database may be set to round its floating-point numbers.
+  await tx.execute(sql`set local extra_float_digits = 3`);
   yield `${JSON.stringify({ pushTalkBackup: 1, format } satisfies BackupLine)}\n`;
   for (const table of await tablesInOrder(tx)) {
     await tx.execute(
@@ -38,6 +40,7 @@ async function* linesOf(tx: Database) {
       let rows;
       (rows = await queryRows<{ json: string }>(tx, sql.raw(`fetch ${ROWS_PER_LINE} from backup`))).length > 0;
     ) {
+      written.rowCount += rows.length;
       yield `{"table":${JSON.stringify(table)},"rows":[${rows.map(({ json }) => json).join()}]}\n`;
     }
     await tx.execute(sql`close backup`);
@@ -45,16 +48,45 @@ async function* linesOf(tx: Database) {
   yield `${JSON.stringify({ end: true } satisfies BackupLine)}\n`;
 }
 
-/** One consistent snapshot. The file appears only once it is whole and on disk, and never replaces another. */
+/** With the reader that a restore uses. */
+async function readBack(path: string, writtenRowCount: number) {
+  try {
+    let rowCount = 0;
+    for await (const line of readBackupRows(path)) rowCount += line.rowCount;
+    if (rowCount !== writtenRowCount) throw new Error(`It has ${rowCount} of ${writtenRowCount} rows.`);
+  } catch (cause) {
+    throw new Error("The backup could not be read back whole, so it was not kept. Check the disk.", { cause });
+  }
+}
+
+/** A rename replaces what is in its way, so the name is first taken with an empty file. Not every disk has hard links. */
+async function moveToFreeName(from: string, to: string) {
+  await writeFile(to, "", { flag: "wx", mode: 0o600 });
+  try {
+    await rename(from, to);
+  } catch (error) {
+    await rm(to);
+    throw error;
+  }
+  syncPath(dirname(to));
+}
+
+/** One consistent snapshot. It gets its name only once it is on disk and reads back whole, and never replaces a file. */
 export async function writeBackup(db: Database, path: string) {
   const unfinished = `${path}.${crypto.randomUUID()}.part`;
+  const written = { rowCount: 0 };
   try {
     await db.transaction(
       (tx) =>
-        pipeline(linesOf(tx), createGzip({ level: 3 }), createWriteStream(unfinished, { mode: 0o600, flush: true })),
+        pipeline(
+          linesOf(tx, written),
+          createGzip({ level: 3 }),
+          createWriteStream(unfinished, { mode: 0o600, flush: true }),
+        ),
       { isolationLevel: "repeatable read", accessMode: "read only" },
     );
-    await link(unfinished, path);
+    await readBack(unfinished, written.rowCount);
+    await moveToFreeName(unfinished, path);
   } finally {
     await rm(unfinished, { force: true });
   }

@@ -1,3 +1,6 @@
+import { DrizzleQueryError } from "drizzle-orm";
+
+const insufficientPrivilege = "42501";
 const foreignKeyViolation = "23503";
 const uniqueViolation = "23505";
 
@@ -41,4 +44,16 @@ export function isUniqueViolation(error: unknown): boolean {
 /** The row refers to one that is gone. */
 export function isForeignKeyViolation(error: unknown): boolean {
   return codesOf(error).includes(foreignKeyViolation);
+}
+
+export const GIVE_RIGHTS = "Make the user in DATABASE_URL the owner of the database and its tables.";
+
+/** Why a command failed, for the operator who ran it. Drizzle's own message has the statement and its data, but no reason. */
+export function reasonOf(error: unknown): string {
+  if (error instanceof DrizzleQueryError) return reasonOf(error.cause);
+  if (error instanceof AggregateError) return error.errors.map(reasonOf).join("; ");
+  if (!(error instanceof Error)) return String(error);
+  return codesOf(error).includes(insufficientPrivilege)
+    ? `PostgreSQL says: ${error.message}. ${GIVE_RIGHTS}`
+    : error.message;
 }
