@@ -1,3 +1,4 @@
+import { exitWithReason } from "@pushtalk/server";
 import { formCrew, PASSWORD, registerPerson } from "@pushtalk/testing/people";
 import { startTestServer } from "@pushtalk/testing/server";
 import { sleep } from "@pushtalk/testing/wait";
@@ -15,7 +16,9 @@ const LINES = [
 ];
 const TURN_PAUSE_MS = 9_000;
 
-const server = await startTestServer({ durable: true, env: { PORT: process.env.PORT ?? "3000" } });
+const server = await startTestServer({ durable: true, env: { PORT: process.env.PORT ?? "3000" } }).catch(
+  exitWithReason,
+);
 const dispatcher = await registerPerson(server, "Dispatcher", { email: EMAIL });
 const { group, people } = await formCrew(server, CALL_SIGNS, { name: "Jakarta Fleet", gpsIntervalSec: 5 }, dispatcher);
 await dispatcher.must("PATCH", `/groups/${group.id}`, { allowEmergency: true });

@@ -1,9 +1,17 @@
+import { sep } from "node:path";
 import { startServer } from "./server";
 import { readSettings } from "./settings";
+import { exitWithReason } from "./start-failure";
 
 try {
   const server = await startServer(readSettings(process.env));
   console.log(`Push Talk is running at ${server.url}`);
+  if (server.context.settings.dataDir.split(sep).includes("~")) {
+    server.context.log.warn(
+      { dataDir: server.context.settings.dataDir },
+      "the data is in a folder named ~, which is not the home folder; to change that, stop the server and move it",
+    );
+  }
   let stopping: Promise<never> | undefined;
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => {
@@ -11,6 +19,5 @@ try {
     });
   }
 } catch (error) {
-  console.error(`Push Talk cannot start. ${error instanceof Error ? error.message : String(error)}`);
-  process.exit(1);
+  exitWithReason(error);
 }

@@ -1,4 +1,7 @@
-import { expect, test } from "bun:test";
+import { expect, onTestFinished, test } from "bun:test";
+import { mkdirSync, mkdtempSync, realpathSync, rmSync } from "node:fs";
+import { homedir, tmpdir } from "node:os";
+import { join, relative } from "node:path";
 import { makeCertificate } from "@pushtalk/testing/certificate";
 import { clientAddressOf } from "./http/client-address";
 import { readSettings } from "./settings";
@@ -24,6 +27,29 @@ test("by default it listens on loopback, and blank or oddly typed values do no h
   });
 });
 
+test("~ is the home folder in every path", () => {
+  const fromHome = (path) => `~/${relative(homedir(), path)}`;
+  const paths = { DATA_DIR: "~/talk", WEB_DIR: "~", TLS_CERT: fromHome(tls.TLS_CERT), TLS_KEY: fromHome(tls.TLS_KEY) };
+  expect(readSettings(paths)).toMatchObject({
+    dataDir: join(homedir(), "talk"),
+    database: { dataDir: join(homedir(), "talk") },
+    webDir: homedir(),
+    tls: readSettings(tls).tls,
+  });
+});
+
+test("data that is already in a folder named ~ is not left behind", () => {
+  const [before, folder] = [process.cwd(), realpathSync(mkdtempSync(join(tmpdir(), "push-talk-")))];
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  mkdirSync(join(folder, "~/talk"), { recursive: true });
+  process.chdir(folder);
+  try {
+    expect(readSettings({ DATA_DIR: "~/talk" }).database.dataDir).toBe(join(folder, "~/talk"));
+  } finally {
+    process.chdir(before);
+  }
+});
+
 test.each([
   [{ ...https, ...smtp }],
   [{ ...https, ...smtp, ...tls }],
@@ -40,6 +66,8 @@ test.each([
   [https, "needs SMTP_URL"],
   [{ TLS_CERT: tls.TLS_CERT }, "both TLS_CERT and TLS_KEY"],
   [{ ...tls, TLS_KEY: "missing.pem" }, "cannot read"],
+  [{ ...tls, TLS_CERT: join(import.meta.dir, "main.ts") }, "must be a PEM file"],
+  [{ DATA_DIR: "~talk/data" }, "full path"],
   [{ REDIS_URL: "redis://127.0.0.1" }, "DATABASE_URL"],
   [{ PORT: "http" }, "PORT"],
   [{ PUBLIC_URL: "https://example.com/talk" }, "no path"],
@@ -52,6 +80,12 @@ test.each([
   ["203.0.113.9", "198.51.100.1", "203.0.113.9"],
   ["10.0.0.2", "198.51.100.1", "198.51.100.1"],
   ["::ffff:10.0.0.2", "6.6.6.6, 198.51.100.1 , 10.1.1.1", "198.51.100.1"],
+  ["10.0.0.2", "198.51.100.1:51234, 10.1.1.1:80", "198.51.100.1"],
+  ["203.0.113.9", "198.51.100.1:51234", "203.0.113.9"],
+  ["10.0.0.2", "[2001:db8:1:2::1]:51234", "2001:db8:1:2::/64"],
+  ["10.0.0.2", "[2001:db8:1:2::1]", "2001:db8:1:2::/64"],
+  ["10.0.0.2", "2001:db8:1:2:3:4:5:6:51234", "2001:db8:1:2::/64"],
+  ["10.0.0.2", "::ffff:198.51.100.1:51234", "198.51.100.1"],
   ["10.0.0.2", "nonsense", "10.0.0.2"],
   ["::1", "2001:db8:1:2:aaaa::1", "2001:db8:1:2::/64"],
 ])("a request from %s forwarded for %j counts against %s", (peer, forwardedFor, address) => {

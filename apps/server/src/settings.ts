@@ -1,19 +1,31 @@
 import { readFileSync } from "node:fs";
 import { BlockList, isIP } from "node:net";
-import { join, resolve } from "node:path";
+import { join } from "node:path";
 import { z } from "zod";
 import type { DatabaseLocation } from "./db/database";
+import { resolveTypedPath } from "./paths";
 
 const lowerCase = () => z.string().toLowerCase();
 
-const pemFile = z.string().transform((path, check) => {
+const path = z.string().transform((typed, check) => {
   try {
-    return readFileSync(path, "utf8");
-  } catch {
-    check.addIssue(`cannot read ${resolve(path)}`);
+    return resolveTypedPath(typed);
+  } catch (error) {
+    check.addIssue((error as Error).message);
     return z.NEVER;
   }
 });
+
+const pemFile = path
+  .transform((file, check) => {
+    try {
+      return readFileSync(file, "utf8");
+    } catch {
+      check.addIssue(`cannot read ${file}`);
+      return z.NEVER;
+    }
+  })
+  .pipe(z.string().includes("-----BEGIN ", "must be a PEM file"));
 
 const networks = z
   .string()
@@ -30,8 +42,8 @@ const variablesSchema = z.object({
     .transform((url) => new URL(url))
     .refine((url) => url.href === `${url.origin}/`, "must have no path")
     .optional(),
-  DATA_DIR: z.string().default("data"),
-  WEB_DIR: z.string().default(join(import.meta.dir, "../../mobile/dist")),
+  DATA_DIR: path.prefault("data"),
+  WEB_DIR: path.prefault(join(import.meta.dir, "../../mobile/dist")),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -94,7 +106,7 @@ type Environment = Record<string, string | undefined>;
 /** All that backup and restore need. */
 export function readDatabaseLocation(environment: Environment): DatabaseLocation {
   const { DATA_DIR, DATABASE_URL } = parse(variablesSchema.pick({ DATA_DIR: true, DATABASE_URL: true }), environment);
-  return DATABASE_URL ? { kind: "postgres", url: DATABASE_URL } : { kind: "embedded", dataDir: resolve(DATA_DIR) };
+  return DATABASE_URL ? { kind: "postgres", url: DATABASE_URL } : { kind: "embedded", dataDir: DATA_DIR };
 }
 
 export type Settings = ReturnType<typeof readSettings>;
@@ -111,8 +123,8 @@ export function readSettings(environment: Environment) {
     publicUrl: PUBLIC_URL?.origin,
     tls: cert && key ? { cert, key } : undefined,
     trustedProxies: toAddressList(variables.TRUSTED_PROXIES),
-    dataDir: resolve(variables.DATA_DIR),
-    webDir: resolve(variables.WEB_DIR),
+    dataDir: variables.DATA_DIR,
+    webDir: variables.WEB_DIR,
     database: readDatabaseLocation(environment),
     redisUrl: variables.REDIS_URL,
     smtpUrl: variables.SMTP_URL,

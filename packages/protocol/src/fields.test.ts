@@ -11,9 +11,9 @@ const BLANKS = Array.from(
   "\u200b\u200c\u200d\u2060\u00ad\u034f\u180e\u2800\u3164\u115f\u1160\uffa0\ufe0f\ufffc\u{e0041}",
 );
 
-test("text that shows nothing is refused, as a message and as a name", () => {
+test("text that shows nothing is refused, as a message and as a name", async () => {
   const blank = fc.constantFrom(...BLANKS, "\u0301", "\u20e3", "\u0085");
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(blank, { minLength: 1 }), fc.constantFrom("", " ", "\n", "\u00a0"), (blanks, between) => {
       for (const field of textFields) expect(problemOf(field, blanks.join(between))).toBe("text_invisible");
     }),
@@ -31,10 +31,10 @@ test.each(["👨‍👩‍👧", "❤️", "1️⃣", "🏴󠁧󠁢󠁳󠁣󠁴�
   for (const field of textFields) expect(field.parse(`Ani ${text}`)).toBe(`Ani ${text}`);
 });
 
-test("nobody can take the name that marks a deleted account, however it is disguised", () => {
+test("nobody can take the name that marks a deleted account, however it is disguised", async () => {
   const filler = fc.constantFrom("", " ", "\u0301", "-", ...BLANKS);
   const disguise = fc.array(fc.tuple(fc.boolean(), filler), { minLength: 17, maxLength: 17 });
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.constantFrom("deleted user", "pengguna terhapus", "ｄｅｌｅｔｅｄuser"),
       disguise,
@@ -79,9 +79,9 @@ test.each([
   expect(problemOf(emailSchema, email)).toBe("email_invalid");
 });
 
-test("every address that an account may have had from the first release still logs in", () => {
+test("every address that an account may have had from the first release still logs in", async () => {
   const address = fc.stringMatching(/^[a-z0-9_'+.-]{1,6}@[a-z0-9-]{1,3}\.([a-z0-9-]{1,3}\.)?[a-z]{2,3}$/);
-  fc.assert(
+  await fc.assert(
     fc.property(address, (email) => !z.regexes.email.test(email) || emailSchema.parse(email) === email),
     { seed: 1, numRuns: 2_000 },
   );

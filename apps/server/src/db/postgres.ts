@@ -2,6 +2,7 @@ import { drizzle } from "drizzle-orm/postgres-js";
 import { migrate } from "drizzle-orm/postgres-js/migrator";
 import postgres from "postgres";
 import type { OpenedDatabase } from "./database";
+import { refuseIfUnfit } from "./fitness";
 import { formatOf, refuseIfNewer } from "./format";
 import { casing, idleTransactionLimitMs } from "./settings";
 
@@ -28,6 +29,7 @@ async function migrateInTurn(url: string, migrationsFolder: string) {
   try {
     await session`select pg_advisory_lock(hashtext('push-talk migrations'))`;
     const db = drizzle({ client: session, casing });
+    await refuseIfUnfit(db);
     refuseIfNewer(await formatOf(db), migrationsFolder);
     await migrate(db, { migrationsFolder });
   } finally {
