@@ -12,13 +12,16 @@ import type { Settings } from "./settings";
 import type { Floors } from "./talk/floors";
 import type { Hearings } from "./talk/hearings";
 import type { HeldAudio } from "./talk/held-audio";
+import type { SteadyClock } from "./time/steady-clock";
 
 /** What everything stands on. */
 export interface Core {
   settings: Settings;
   db: Database;
-  /** Its timers die when the server stops. */
+  /** Its `now` is only for times that people see. Its timers die when the server stops. */
   clock: Clock;
+  /** For any span or order that another node, or a later run, must agree with. */
+  steady: SteadyClock;
   log: Log;
   io: Io;
   store: LiveStore;

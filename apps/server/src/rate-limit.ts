@@ -34,10 +34,10 @@ export function pourInto(emptyAt: number, { count, perMs }: Rate, now: number) {
 type RateName = keyof typeof RATES;
 
 /** Counts one use across all nodes, or throws `rate_limited`. */
-export async function spend({ store, clock }: Core, name: RateName, who: string) {
+export async function spend({ store, steady }: Core, name: RateName, who: string) {
   const rate = RATES[name];
   const { waitMs } = await store.update(`rate:${name}:${who}`, rate.perMs, (before: number = 0) => {
-    const { emptyAt, waitMs } = pourInto(before, rate, clock.now());
+    const { emptyAt, waitMs } = pourInto(before, rate, steady.now());
     return { state: emptyAt, waitMs };
   });
   if (waitMs > 0) throw Refusal.rateLimited(waitMs);

@@ -5,6 +5,7 @@ import { createPeers } from "./cluster/peers";
 import { createRecovery } from "./cluster/recovery";
 import { connectRedis } from "./cluster/redis";
 import { createRedisStore } from "./cluster/redis-store";
+import { joinSharedTime, keepSharingTime } from "./cluster/shared-time";
 import type { Context, Core } from "./context";
 import { openDatabase } from "./db/database";
 import { createApp } from "./http/app";
@@ -22,6 +23,8 @@ import type { Settings } from "./settings";
 import { createFloors } from "./talk/floors";
 import { createHearings } from "./talk/hearings";
 import { createHeldAudio } from "./talk/held-audio";
+import { keepSavingClockReadings, resumeSteadyClock, saveClockReading } from "./time/readings";
+import { createSteadyClock } from "./time/steady-clock";
 import { answeredWithin } from "./timers";
 
 const IDLE_CONNECTION_SEC = 60;
@@ -56,9 +59,13 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
   const clock = parts.adopt(stoppableClock(baseClock), ({ stop }) => stop());
 
   const { io, engine, websocket } = createSocketServer(redis?.adapter);
+  const steady = createSteadyClock(clock);
+  let onLateAnswer = () => {};
   const store = redis
-    ? createRedisStore(redis.commands, () => recovery.fromLateAnswer())
+    ? createRedisStore(redis.commands, steady, () => onLateAnswer())
     : createMemoryStore({ clock, log });
+  if (!redis || !(await joinSharedTime({ store }))) await resumeSteadyClock({ db, clock, steady });
+  if (redis) await keepSharingTime({ clock, log, steady, store });
   const app = createApp(settings.webDir);
 
   const listener = Bun.serve({
@@ -82,12 +89,14 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
   const url = settings.publicUrl ?? `${listener.url.protocol}//localhost:${port}`;
 
   const context = createContext(
-    { settings, db, clock, log, io, store, peers: createPeers(io, redis !== undefined) },
+    { settings, db, clock, steady, log, io, store, peers: createPeers(io, redis !== undefined) },
     url,
   );
   acceptSockets(context);
   keepReminding(context);
+  keepSavingClockReadings(context);
   const recovery = createRecovery(context);
+  onLateAnswer = recovery.fromLateAnswer;
   redis?.onReturn(recovery.fromOutage);
 
   parts.defer(context.mail.close);
@@ -95,7 +104,12 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
   parts.defer(async () => {
     const drained = listener.stop();
     engine.close();
-    const leaving = Promise.allSettled([drained, context.presence.withdraw(), context.floors.handOver()]);
+    const leaving = Promise.allSettled([
+      drained,
+      context.presence.withdraw(),
+      context.floors.handOver(),
+      saveClockReading(context),
+    ]);
     await answeredWithin(DRAIN_MS, leaving).catch(() => {});
     await listener.stop(true);
   });

@@ -49,7 +49,7 @@ export type EventInput<Event extends ClientEvent> = z.input<(typeof CLIENT_EVENT
 export type EventPayload<Event extends ClientEvent> = z.output<(typeof CLIENT_EVENTS)[Event]>;
 
 interface Replies {
-  time: { serverNow: number };
+  time: { serverNow: number; steadyNow: number };
   "msg.send": { message: Message };
   "ptt.start": { nextSeq: number };
   "broadcast.start": { nextSeq: number };

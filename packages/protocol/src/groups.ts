@@ -3,7 +3,7 @@ import { messageSchema } from "./chat";
 import { groupIdSchema, userIdSchema } from "./ids";
 import { GROUP_LIMITS } from "./limits";
 import { audioQualitySchema } from "./talk";
-import { boundedName, problem, timeSchema } from "./text";
+import { boundedName, problem, steadyTimeSchema, timeSchema } from "./text";
 
 export const GPS_INTERVALS_SEC = [5, 10, 30, 60, 300] as const;
 
@@ -49,6 +49,7 @@ export const groupSchema = z
     rev: z.int().describe("The change counter of its messages"),
     ...membershipFields,
     joinedAt: timeSchema,
+    steadyJoinedAt: steadyTimeSchema,
     readSeq: z.int(),
     onlineCount: z.int(),
     unreadCount: z.int().describe("Counted up to 100"),
@@ -63,6 +64,7 @@ export const memberSchema = z
     displayName: z.string(),
     ...membershipFields,
     joinedAt: timeSchema,
+    steadyJoinedAt: steadyTimeSchema,
     online: z.boolean(),
   })
   .meta({ id: "Member" });

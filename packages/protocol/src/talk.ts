@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { SAMPLE_RATE } from "./audio-packet";
 import { groupIdSchema, sessionIdSchema, userIdSchema } from "./ids";
-import { counterSchema, timeSchema } from "./text";
+import { counterSchema, steadyTimeSchema, timeSchema } from "./text";
 
 export const audioQualitySchema = z.enum(["low", "standard", "high"]);
 export type AudioQuality = z.infer<typeof audioQualitySchema>;
@@ -23,6 +23,7 @@ export const talkSchema = z
     codec: z.literal("opus"),
     sampleRate: z.literal(SAMPLE_RATE),
     startedAt: timeSchema,
+    steadyStartedAt: steadyTimeSchema,
     endedAt: timeSchema.nullable(),
     durationMs: z.int().describe("Of the audio that reached the server"),
     listenerCount: z.int().describe("How many people's devices have played it"),

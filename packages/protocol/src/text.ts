@@ -60,6 +60,12 @@ export function boundedName(length: { min: number; max: number }, lengthProblem:
 
 export const timeSchema = z.iso.datetime({ offset: true });
 
+/** Optional, because a device may have stored the record before servers gave it. */
+export const steadyTimeSchema = z
+  .int()
+  .optional()
+  .describe("The same moment in ms on the server's steady clock, which keeps its order when the date is changed");
+
 /** A counter or cursor: it fits PostgreSQL's integer. */
 export const counterSchema = z.int32().min(0);
 

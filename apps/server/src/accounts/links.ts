@@ -11,15 +11,15 @@ const LINKS = {
 };
 
 /** The path and query of a new link. */
-export async function issueLink({ db, clock }: Core, userId: UserId, purpose: LinkPurpose) {
+export async function issueLink({ db, steady }: Core, userId: UserId, purpose: LinkPurpose) {
   const { path, lifeMs } = LINKS[purpose];
   const { token, tokenHash } = newToken();
-  await db.insert(mailedLinks).values({ tokenHash, userId, purpose, expiresAt: new Date(clock.now() + lifeMs) });
+  await db.insert(mailedLinks).values({ tokenHash, userId, purpose, expiresAt: new Date(steady.now() + lifeMs) });
   return `${path}?token=${token}`;
 }
 
 /** Whose link it is, while it works. */
-export async function findLinkOwner({ db, clock }: Core, token: string, purpose: LinkPurpose) {
+export async function findLinkOwner({ db, steady }: Core, token: string, purpose: LinkPurpose) {
   const [link] = await db
     .select({ user: users })
     .from(mailedLinks)
@@ -28,7 +28,7 @@ export async function findLinkOwner({ db, clock }: Core, token: string, purpose:
       and(
         eq(mailedLinks.tokenHash, hashToken(token)),
         eq(mailedLinks.purpose, purpose),
-        gt(mailedLinks.expiresAt, new Date(clock.now())),
+        gt(mailedLinks.expiresAt, new Date(steady.now())),
       ),
     );
   return link?.user;

@@ -19,7 +19,7 @@ export async function mailResetLink(context: Context, email: string) {
     if (error instanceof Refusal && error.code === "rate_limited") return;
     throw error;
   }
-  await queueMail(context.db, "reset", email, new Date(context.clock.now()));
+  await queueMail(context.db, "reset", email, context.steady.now());
   context.mail.sendSoon();
 }
 

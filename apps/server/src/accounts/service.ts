@@ -48,7 +48,7 @@ export async function register(context: Context, { password, ...profile }: Regis
       .onConflictDoNothing()
       .returning();
     if (!user) throw new Refusal("email_taken", "An account with this email address exists already.");
-    await queueMail(tx, "verify", user.email, now);
+    await queueMail(tx, "verify", user.email, context.steady.now());
     return openLogin(tx, user, now);
   });
   context.mail.sendSoon();
@@ -97,7 +97,7 @@ export async function logOut(context: Context, loginId: string, user: UserRow) {
 export async function resendVerification(context: Context, user: UserRow) {
   if (user.emailVerified) return;
   await spend(context, "verificationResends", user.id);
-  await queueMail(context.db, "verify", user.email, new Date(context.clock.now()));
+  await queueMail(context.db, "verify", user.email, context.steady.now());
   context.mail.sendSoon();
 }
 

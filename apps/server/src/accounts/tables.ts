@@ -49,6 +49,7 @@ export const mailedLinks = pgTable(
     tokenHash: text().primaryKey(),
     userId: owner(),
     purpose: text().$type<LinkPurpose>().notNull(),
+    /** On the steady clock. */
     expiresAt: time().notNull(),
   },
   (table) => [index().on(table.userId)],

@@ -8,7 +8,8 @@ import { receipts, reminders } from "./tables";
 /** Call in the transaction that writes the announcement. */
 export async function addressToMembers(
   tx: Database,
-  { id: messageId, groupId, senderId, needsAck, createdAt }: MessageRow,
+  { id: messageId, groupId, senderId, needsAck }: MessageRow,
+  steadyNow: number,
 ) {
   const members = await tx
     .select({ userId: memberships.userId })
@@ -18,7 +19,7 @@ export async function addressToMembers(
   if (recipients.length === 0) return;
   await tx.insert(receipts).values(recipients.map(({ userId }) => ({ messageId, userId })));
   if (!needsAck) return;
-  const afterIntervals = (count: number) => new Date(createdAt.getTime() + count * CHAT_LIMITS.reminderIntervalMs);
+  const afterIntervals = (count: number) => new Date(steadyNow + count * CHAT_LIMITS.reminderIntervalMs);
   await tx
     .insert(reminders)
     .values({ messageId, dueAt: afterIntervals(1), lastDueAt: afterIntervals(CHAT_LIMITS.reminderCount) });

@@ -39,7 +39,7 @@ export async function remindNow(core: Core, groupId: GroupId, messageId: Message
 }
 
 async function sendDueReminders(core: Core) {
-  const now = core.clock.now();
+  const now = core.steady.now();
   for (const { messageId, dueAt, lastDueAt } of await core.db
     .select()
     .from(reminders)

@@ -32,6 +32,7 @@ export const receipts = pgTable(
   ],
 );
 
+/** Its times are on the steady clock. */
 export const reminders = pgTable("reminders", {
   messageId: announcement().primaryKey(),
   dueAt: time().notNull(),

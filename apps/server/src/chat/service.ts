@@ -21,7 +21,11 @@ export interface Sender {
   role: Role;
 }
 
-async function write({ db, clock }: Context, { groupId, userId, role, displayName }: Sender, draft: NewMessage) {
+async function write(
+  { db, clock, steady }: Context,
+  { groupId, userId, role, displayName }: Sender,
+  draft: NewMessage,
+) {
   const { clientId, kind, replyToId, needsAck, pinForSec } = draft;
   if (kind === "announcement" && role !== "admin") throw adminsOnly();
   if (kind !== "announcement" && (needsAck || pinForSec))
@@ -39,7 +43,7 @@ async function write({ db, clock }: Context, { groupId, userId, role, displayNam
       : await db.transaction(async (tx) => {
           const expiresAt = pinForSec ? new Date(now + pinForSec * 1000) : null;
           const announcement = await appendMessage(tx, { ...values, needsAck, pinned: true, expiresAt });
-          await addressToMembers(tx, announcement);
+          await addressToMembers(tx, announcement, steady.now());
           return announcement;
         });
   // A quote is read after the commit: an edit just before it would otherwise never reach this message.

@@ -1,6 +1,7 @@
 import { createTurns } from "@pushtalk/protocol";
 import { unavailable } from "../errors";
 import type { LiveStore } from "../realtime/live-store";
+import type { SteadyClock } from "../time/steady-clock";
 import { answeredWithin } from "../timers";
 import type { Redis } from "./redis";
 
@@ -16,12 +17,20 @@ const SWAP = `
   end
   return found`;
 
-const parse = <State>(text: string | null) => (text ? (JSON.parse(text) as State) : undefined);
-
 /** The rules run here, not in Redis: a change is worked out on the last value seen, and again if that was stale. */
-export function createRedisStore(redis: Redis, onLateAnswer: () => void): LiveStore {
+export function createRedisStore(redis: Redis, steady: SteadyClock, onLateAnswer: () => void): LiveStore {
   const inTurn = createTurns<string>();
   const lastSeen = new Map<string, string>();
+
+  // Each value carries its writer's steady time, so no node finds a time in it that is still to come.
+  const serialize = (state: unknown) => (state === undefined ? "" : JSON.stringify({ writtenAt: steady.now(), state }));
+
+  function parse<State>(text: string | null) {
+    if (!text) return undefined;
+    const { writtenAt, state } = JSON.parse(text) as { writtenAt: number; state: State };
+    steady.catchUp(writtenAt);
+    return state;
+  }
 
   const ask = <Reply>(command: Promise<Reply>) =>
     answeredWithin(PATIENCE_MS, command).catch(() => {
@@ -38,7 +47,7 @@ export function createRedisStore(redis: Redis, onLateAnswer: () => void): LiveSt
         if (lastSeen.size > REMEMBERED_KEYS) lastSeen.clear();
         for (let expected = lastSeen.get(key) ?? ""; ;) {
           const outcome = change(parse(expected));
-          const next = JSON.stringify(outcome.state) ?? "";
+          const next = serialize(outcome.state);
           const found = (await ask(
             redis.eval(SWAP, { keys: [PREFIX + key], arguments: [expected, next, String(lifeMs)] }),
           )) as string;

@@ -1,7 +1,10 @@
 import { type SQL, sql } from "drizzle-orm";
-import { type AnyPgColumn, timestamp } from "drizzle-orm/pg-core";
+import { type AnyPgColumn, bigint, timestamp } from "drizzle-orm/pg-core";
 
 export const time = () => timestamp({ withTimezone: true, precision: 3 });
+
+/** A reading of the steady clock. */
+export const steadyTime = () => bigint({ mode: "number" });
 
 /** One parameter however many ids there are. */
 export const isAnyOf = (column: AnyPgColumn, ids: readonly string[]): SQL => sql`${column} = any(${uuidArray(ids)})`;

@@ -34,7 +34,7 @@ async function noteWrongCode(tx: Database, userId: UserId, now: number) {
   await tx.insert(wrongCodes).values({ userId, triedAt: new Date(now) });
 }
 
-async function admit({ tx, note }: Change, { id: groupId, rev }: GroupRow, userId: UserId, now: number) {
+async function admit({ tx, note }: Change, { id: groupId, rev }: GroupRow, userId: UserId, { clock, steady }: Context) {
   if (await findMembership(tx, groupId, userId)) return;
   if ((await tx.$count(removals, and(eq(removals.groupId, groupId), eq(removals.userId, userId)))) > 0) {
     throw new Refusal("forbidden", "You were removed from this group. Ask an admin for a new code.");
@@ -43,7 +43,14 @@ async function admit({ tx, note }: Change, { id: groupId, rev }: GroupRow, userI
   if ((await tx.$count(memberships, eq(memberships.groupId, groupId))) >= membersPerGroup) {
     throw new Refusal("group_full", `A group can have at most ${membersPerGroup} members.`);
   }
-  await tx.insert(memberships).values({ groupId, userId, role: "member", readSeq: rev, joinedAt: new Date(now) });
+  await tx.insert(memberships).values({
+    groupId,
+    userId,
+    role: "member",
+    readSeq: rev,
+    joinedAt: new Date(clock.now()),
+    steadyJoinedAt: steady.now(),
+  });
   await note(groupId, { key: "joined", actorId: userId });
 }
 
@@ -53,12 +60,10 @@ export async function joinGroup(context: Context, userId: UserId, code: string) 
     async (change) => {
       const { tx } = change;
       await lockUser(tx, userId);
-      await refuseIfGuessing(tx, userId, context.clock.now());
+      await refuseIfGuessing(tx, userId, context.steady.now());
       const [group] = await tx.select().from(groups).where(eq(groups.code, code)).for("no key update");
       // A wrong code is refused only after the commit, or its count would roll back.
-      await (group
-        ? admit(change, group, userId, context.clock.now())
-        : noteWrongCode(tx, userId, context.clock.now()));
+      await (group ? admit(change, group, userId, context) : noteWrongCode(tx, userId, context.steady.now()));
       return group?.id;
     },
     async (joinedId) => joinedId && membershipChanged(context, joinedId, userId),

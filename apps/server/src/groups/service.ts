@@ -33,7 +33,9 @@ export async function createGroup(context: Context, userId: UserId, settings: Ne
     await refuseIfInTooMany(tx, userId);
     const values = { ...settings, code: await unusedCode(tx), createdBy: userId, createdAt: now };
     const { id } = theRow(await tx.insert(groups).values(values).returning());
-    await tx.insert(memberships).values({ groupId: id, userId, role: "admin", joinedAt: now });
+    await tx
+      .insert(memberships)
+      .values({ groupId: id, userId, role: "admin", joinedAt: now, steadyJoinedAt: context.steady.now() });
     return id;
   });
   await membershipChanged(context, groupId, userId);

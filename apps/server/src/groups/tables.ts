@@ -1,7 +1,7 @@
 import type { AudioQuality, GpsIntervalSec, GroupId, Role } from "@pushtalk/protocol";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { author, owner } from "../accounts/tables";
-import { time } from "../db/columns";
+import { steadyTime, time } from "../db/columns";
 
 export const groups = pgTable("groups", {
   id: uuid().$type<GroupId>().primaryKey().defaultRandom(),
@@ -36,6 +36,7 @@ export const memberships = pgTable(
     notifyAnnouncements: boolean().notNull().default(true),
     readSeq: integer().notNull().default(0),
     joinedAt: time().notNull(),
+    steadyJoinedAt: steadyTime().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
 );
@@ -48,6 +49,7 @@ export const removals = pgTable("removals", { groupId: parentGroup(), userId: ow
   primaryKey({ columns: [table.groupId, table.userId] }),
 ]);
 
+/** `triedAt` is on the steady clock. */
 export const wrongCodes = pgTable("wrong_codes", { userId: owner(), triedAt: time().notNull() }, (table) => [
   index().on(table.userId),
 ]);

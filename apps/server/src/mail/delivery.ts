@@ -12,7 +12,7 @@ export type Outcome = "finished" | { retryInMs: number };
 
 /** Gives the function that tries once to send a job's mail. It never throws. */
 export function createMailDelivery(core: Core, publicUrl: string) {
-  const { db, clock, log } = core;
+  const { db, steady, log } = core;
   const send = createMailTransport(core);
 
   return async ({ id, email, purpose, failures, queuedAt }: MailJob, signal: AbortSignal): Promise<Outcome> => {
@@ -25,7 +25,7 @@ export function createMailDelivery(core: Core, publicUrl: string) {
     } catch (error) {
       const facts = { job: id, purpose, failures, smtp: smtpReplyOf(error) };
       log.warn({ ...facts, error }, "mail not sent");
-      const next = nextStepAfter(error, { failures, ageMs: clock.now() - queuedAt.getTime() });
+      const next = nextStepAfter(error, { failures, ageMs: steady.now() - queuedAt.getTime() });
       if ("retryInMs" in next) return next;
       log.error({ ...facts, reason: next.giveUp }, "mail given up");
       return "finished";

@@ -84,7 +84,7 @@ test("a mail that is slow to be confirmed holds up no other, and no node sends i
       await until(() => smtp.copiesFor(email));
     }
     const { dueAt } = (await jobsOf(nodes[0])).find(({ email }) => email === "slow@example.com");
-    expect(dueAt.getTime()).toBeGreaterThan(nodes[0].clock.now());
+    expect(dueAt.getTime()).toBeGreaterThan(nodes[0].context.steady.now());
   }
   smtp.confirm();
   await untilEmpty(nodes[0]);

@@ -16,7 +16,8 @@ const JOBS_AT_ONCE = 10;
 const STOP_PATIENCE_MS = 3_000;
 const LINK_SWEEP_PAUSE_MS = 60 * 60_000;
 
-export async function queueMail(db: Database, purpose: LinkPurpose, email: string, now: Date) {
+export async function queueMail(db: Database, purpose: LinkPurpose, email: string, steadyNow: number) {
+  const now = new Date(steadyNow);
   await db.insert(mailJobs).values({ purpose, email, queuedAt: now, dueAt: now });
 }
 
@@ -24,10 +25,10 @@ export type MailQueue = ReturnType<typeof createMailQueue>;
 
 /** Runs queued jobs, each on one node at a time, and keeps them through outages and restarts. */
 export function createMailQueue(core: Core, publicUrl: string) {
-  const { db, clock } = core;
+  const { db, steady } = core;
   const deliver = createMailDelivery(core, publicUrl);
   const inTurn = createTurns<"check">();
-  const after = (delayMs: number) => new Date(clock.now() + delayMs);
+  const after = (delayMs: number) => new Date(steady.now() + delayMs);
   /** A job stays here until its outcome is stored, so a database outage does not make it run again. */
   const claimed = new Map<string, { job: MailJob; ended: Promise<void>; outcome?: Outcome }>();
   const isClaimedHere = () => isAnyOf(mailJobs.id, [...claimed.keys()]);

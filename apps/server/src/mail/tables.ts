@@ -2,7 +2,7 @@ import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import type { LinkPurpose } from "../accounts/tables";
 import { time } from "../db/columns";
 
-/** Mail still to send. Its link is made at sending, so no usable token waits here. */
+/** Mail still to send. Its link is made at sending, so no usable token waits here. Its times are on the steady clock. */
 export const mailJobs = pgTable(
   "mail_jobs",
   {

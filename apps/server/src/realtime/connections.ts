@@ -13,7 +13,7 @@ import type { DeviceSocket, SocketState } from "./types";
 const SOCKETS_PER_USER = 30;
 
 const handlers: EventHandlers = {
-  time: ({ clock }) => ({ serverNow: clock.now() }),
+  time: ({ clock, steady }) => ({ serverNow: clock.now(), steadyNow: steady.now() }),
   "presence.watch"(_context, socket, { on }) {
     socket.data.watchesPresence = on;
     placeInRooms(socket);

@@ -34,7 +34,7 @@ export function answerEvents(context: Context, socket: DeviceSocket, handlers: E
   let underWay = 0;
 
   async function run<Event extends ClientEvent>(event: Event, input: unknown) {
-    const poured = pourInto(emptyAt, RATES.eventsPerSocket, context.clock.now());
+    const poured = pourInto(emptyAt, RATES.eventsPerSocket, context.clock.elapsed());
     emptyAt = poured.emptyAt;
     if (poured.waitMs > 0) throw Refusal.rateLimited(poured.waitMs);
     // While storage is slow, events would pile up even at the allowed rate.

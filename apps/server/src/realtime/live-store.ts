@@ -1,7 +1,7 @@
 import type { Core } from "../context";
 import { repeat } from "../timers";
 
-/** Short-lived state that all nodes share. Values are plain JSON and are never changed in place. */
+/** Short-lived state that all nodes share. Values are plain JSON and are never changed in place. Times in them are steady ones. */
 export interface LiveStore {
   read<State>(key: string): Promise<State | undefined>;
   /** Applies `change` atomically. It may be called more than once, so it must have no effects. */
@@ -19,7 +19,7 @@ export function createMemoryStore(core: Pick<Core, "clock" | "log">): LiveStore 
 
   function current<State>(key: string) {
     const entry = entries.get(key);
-    return entry && entry.expiresAt > core.clock.now() ? (entry.state as State) : undefined;
+    return entry && entry.expiresAt > core.clock.elapsed() ? (entry.state as State) : undefined;
   }
 
   repeat(core, "sweep live state", SWEEP_PAUSE_MS, async () => {
@@ -31,7 +31,7 @@ export function createMemoryStore(core: Pick<Core, "clock" | "log">): LiveStore 
     async update(key, lifeMs, change) {
       const outcome = change(current(key));
       if (outcome.state === undefined) entries.delete(key);
-      else entries.set(key, { state: outcome.state, expiresAt: core.clock.now() + lifeMs });
+      else entries.set(key, { state: outcome.state, expiresAt: core.clock.elapsed() + lifeMs });
       return outcome;
     },
   };

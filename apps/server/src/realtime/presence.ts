@@ -27,7 +27,7 @@ export type Presence = ReturnType<typeof createPresence>;
 
 /** Who has a group active, and who listens to its broadcast. It follows the rooms, and counts people. */
 export function createPresence(core: Core) {
-  const { io, store, clock } = core;
+  const { io, store, clock, steady } = core;
   const nodeId = crypto.randomUUID();
   const occupied = new Set<GroupId>();
   /** Groups due for a publish, and whether a newcomer waits for the counts even if they stay the same. */
@@ -38,12 +38,12 @@ export function createPresence(core: Core) {
   const shareOfThisNode = (groupId: GroupId): NodeShare => ({
     online: peopleIn(rooms.channel(groupId)),
     listening: peopleIn(rooms.listeners(groupId)),
-    expiresAt: clock.now() + SHARE_LIFE_MS,
+    expiresAt: steady.now() + SHARE_LIFE_MS,
   });
 
   function combine(stored: GroupPresence | undefined, own: NodeShare) {
     const alive = Object.entries({ ...stored?.shares, [nodeId]: own }).filter(
-      ([, share]) => share.expiresAt > clock.now() && share.online.length > 0,
+      ([, share]) => share.expiresAt > steady.now() && share.online.length > 0,
     );
     return {
       shares: Object.fromEntries(alive),
@@ -63,8 +63,8 @@ export function createPresence(core: Core) {
       const announcedCounts = JSON.stringify(counts);
       const before = { announcedAt: 0, announcedCounts: "", ...stored, shares };
       const wanted = forNewcomer || announcedCounts !== before.announcedCounts;
-      const waitMs = before.announcedAt + ANNOUNCE_PAUSE_MS - clock.now();
-      const state = wanted && waitMs <= 0 ? { shares, announcedCounts, announcedAt: clock.now() } : before;
+      const waitMs = before.announcedAt + ANNOUNCE_PAUSE_MS - steady.now();
+      const state = wanted && waitMs <= 0 ? { shares, announcedCounts, announcedAt: steady.now() } : before;
       return { state, counts, wanted, waitMs };
     });
     if (!wanted) return;

@@ -7,7 +7,12 @@ import type { DeviceSocket } from "../realtime/types";
 
 const notYours = () => new Refusal("forbidden", "That talk is someone else's.");
 
-async function start({ floors }: Context, socket: DeviceSocket, mode: TalkMode, request: EventPayload<"ptt.start">) {
+async function start(
+  { floors, steady }: Context,
+  socket: DeviceSocket,
+  mode: TalkMode,
+  request: EventPayload<"ptt.start">,
+) {
   const { groupId, role, audioQuality: quality, allowEmergency } = groupOf(socket, request.groupId);
   const { sessionId, emergency, fromSeq } = request;
   if (mode === "broadcast" && role !== "admin") throw adminsOnly();
@@ -27,6 +32,7 @@ async function start({ floors }: Context, socket: DeviceSocket, mode: TalkMode, 
     mode,
     emergency,
     quality,
+    wallOffsetMs: steady.wallOffsetMs(),
   });
   switch (answer.type) {
     case "granted":

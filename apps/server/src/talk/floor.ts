@@ -17,6 +17,8 @@ interface FloorRequest {
   mode: TalkMode;
   emergency: boolean;
   quality: AudioQuality;
+  /** The floor's times are steady ones. Adding this gives the wall time, by the clock as it was set at the start. */
+  wallOffsetMs: number;
 }
 
 export interface LiveTalk extends FloorRequest {

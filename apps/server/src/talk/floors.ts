@@ -36,7 +36,7 @@ export type Floors = ReturnType<typeof createFloors>;
 
 /** Applies the floor's rules through the shared store, and carries out their effects. Nothing here waits on the database. */
 export function createFloors(core: Core, heldAudio: HeldAudio) {
-  const { io, store, clock } = core;
+  const { io, store, clock, steady } = core;
   // Audio may follow a start at once, and must not overtake it.
   const inTurn = createTurns<GroupId>();
   const alarms = new Map<GroupId, Alarm>();
@@ -45,7 +45,7 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
     const audience = talk.mode === "broadcast" ? rooms.listeners(groupId) : rooms.channel(groupId);
     io.to(audience)
       .except(rooms.user(talk.speakerId))
-      .emit("ptt.frame", { sessionId: talk.sessionId, ...packet, at: clock.now() });
+      .emit("ptt.frame", { sessionId: talk.sessionId, ...packet, at: steady.now() + talk.wallOffsetMs });
     if (talk.mode === "ptt") heldAudio.hold(groupId, talk.sessionId, packet);
   }
 
@@ -90,7 +90,7 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
     } else if (restart || !alarm.pending) {
       alarms.set(groupId, alarm);
       alarm.set(
-        deadlineOf(talk).at - clock.now(),
+        deadlineOf(talk).at - steady.now(),
         () => void inBackground(core, "free floor", apply(groupId, { type: "tick" })),
       );
     }
@@ -98,7 +98,7 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
 
   async function step(groupId: GroupId, event: FloorEvent, packet?: AudioPacket) {
     const outcome = await store.update(`floor:${groupId}`, FLOOR_LIFE_MS, (floor: Floor = FREE_FLOOR) =>
-      stepFloor(floor, event, clock.now()),
+      stepFloor(floor, event, steady.now()),
     );
     for (const effect of outcome.effects) if (effect.type === "relay" && packet) relay(groupId, effect.talk, packet);
     announce(groupId, outcome.state, outcome.effects);
@@ -134,7 +134,7 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
   repeat(core, "end orphaned talks", ORPHAN_CHECK_PAUSE_MS, async () => {
     for (const groupId of activeGroupsHere(io)) {
       const talk = alarms.get(groupId)?.pending ? null : await current(groupId);
-      if (talk && deadlineOf(talk).at <= clock.now()) await apply(groupId, { type: "tick" });
+      if (talk && deadlineOf(talk).at <= steady.now()) await apply(groupId, { type: "tick" });
     }
   });
 

@@ -31,7 +31,7 @@ export function createHeldAudio(core: Pick<Core, "clock" | "log" | "peers">, cap
     }
   }
 
-  const hasExpired = (talk: HeldTalk) => talk.expiresAt <= core.clock.now();
+  const hasExpired = (talk: HeldTalk) => talk.expiresAt <= core.clock.elapsed();
   repeat(core, "sweep held audio", SWEEP_PAUSE_MS, async () => dropWhere(hasExpired));
 
   function readHere({ groupId, sessionId }: { groupId: GroupId; sessionId: SessionId }) {
@@ -45,7 +45,7 @@ export function createHeldAudio(core: Pick<Core, "clock" | "log" | "peers">, cap
     const bytes = packets.reduce((total, { payload }) => total + payload.length + PACKET_OVERHEAD_BYTES, 0);
     talk.packets.push(...packets);
     talk.bytes += bytes;
-    talk.expiresAt = Math.max(talk.expiresAt, core.clock.now() + lifeMs);
+    talk.expiresAt = Math.max(talk.expiresAt, core.clock.elapsed() + lifeMs);
     talks.set(key, talk);
     totalBytes += bytes;
     // Frees a tenth, so that a full store is not walked for every packet.
@@ -69,7 +69,11 @@ export function createHeldAudio(core: Pick<Core, "clock" | "log" | "peers">, cap
     /** Before a clean stop. The newest go first, in case time runs out. */
     async handOver() {
       for (const [key, { packets, expiresAt }] of [...talks].reverse()) {
-        const takers = await core.peers.ask("takeHeldAudio", { key, packets, leftMs: expiresAt - core.clock.now() });
+        const takers = await core.peers.ask("takeHeldAudio", {
+          key,
+          packets,
+          leftMs: expiresAt - core.clock.elapsed(),
+        });
         if (takers.length === 0) return;
       }
     },

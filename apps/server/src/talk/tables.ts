@@ -1,7 +1,7 @@
 import type { AudioQuality, SessionId, TalkMode, UserId } from "@pushtalk/protocol";
 import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { author } from "../accounts/tables";
-import { time } from "../db/columns";
+import { steadyTime, time } from "../db/columns";
 import { parentGroup } from "../groups/tables";
 
 /** Who spoke when, and who heard. The audio is never stored. */
@@ -17,7 +17,12 @@ export const talks = pgTable(
     durationMs: integer().notNull(),
     heardBy: uuid().array().$type<UserId[]>().notNull().default([]),
     startedAt: time().notNull(),
+    steadyStartedAt: steadyTime().notNull().default(0),
     endedAt: time(),
   },
-  (table) => [index().on(table.groupId, table.startedAt), index().on(table.speakerId)],
+  (table) => [
+    index().on(table.groupId, table.startedAt),
+    index().on(table.groupId, table.steadyStartedAt),
+    index().on(table.speakerId),
+  ],
 );

@@ -1,8 +1,9 @@
 import { createTurns, type GroupId, SAMPLE_RATE, type SessionId, type Talk } from "@pushtalk/protocol";
-import { and, desc, eq, isNotNull, isNull, lt, or } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, lt, min, or } from "drizzle-orm";
 import { users } from "../accounts/tables";
 import type { Context, Core } from "../context";
 import { isoOrNull, toPage } from "../db/columns";
+import type { Database } from "../db/database";
 import { isDatabaseOutage, isForeignKeyViolation } from "../db/errors";
 import { notFound } from "../errors";
 import type { MembershipRow } from "../groups/tables";
@@ -18,8 +19,8 @@ type TalkRow = typeof talks.$inferSelect;
 export const inTalksTurn = createTurns<SessionId>();
 
 function toRow(groupId: GroupId, talk: LiveTalk | EndedTalk): TalkRow {
-  const { sessionId: id, speakerId, mode, emergency, quality, durationMs } = talk;
-  const endedAt = "endedAt" in talk ? new Date(talk.endedAt) : null;
+  const { sessionId: id, speakerId, mode, emergency, quality, durationMs, wallOffsetMs } = talk;
+  const endedAt = "endedAt" in talk ? new Date(talk.endedAt + wallOffsetMs) : null;
   return {
     id,
     groupId,
@@ -29,7 +30,8 @@ function toRow(groupId: GroupId, talk: LiveTalk | EndedTalk): TalkRow {
     quality,
     durationMs,
     heardBy: [],
-    startedAt: new Date(talk.startedAt),
+    startedAt: new Date(talk.startedAt + wallOffsetMs),
+    steadyStartedAt: talk.startedAt,
     endedAt,
   };
 }
@@ -68,30 +70,41 @@ export function recordTalk(core: Core, groupId: GroupId, talk: LiveTalk | EndedT
   });
 }
 
+/** A page goes on from the talk that began at that wall time. Any other time is taken as it stands. */
+async function spokenBefore(db: Database, groupId: GroupId, wallTime: Date) {
+  const [named] = await db
+    .select({ steadyStartedAt: min(talks.steadyStartedAt) })
+    .from(talks)
+    .where(and(eq(talks.groupId, groupId), eq(talks.startedAt, wallTime)));
+  return named?.steadyStartedAt ? lt(talks.steadyStartedAt, named.steadyStartedAt) : lt(talks.startedAt, wallTime);
+}
+
 export async function listTalks({ db, floors }: Context, groupId: GroupId, limit: number, before?: string) {
   // A row that never ended and is not on the air was cut short by a crash, and its audio is gone.
   const live = await floors.current(groupId);
   const endedOrLive = or(isNotNull(talks.endedAt), live ? eq(talks.id, live.sessionId) : undefined);
+  const onPage = before ? await spokenBefore(db, groupId, new Date(before)) : undefined;
   const found = await db
     .select({ row: talks, speakerName: users.displayName })
     .from(talks)
     .leftJoin(users, eq(users.id, talks.speakerId))
-    .where(and(eq(talks.groupId, groupId), endedOrLive, before ? lt(talks.startedAt, new Date(before)) : undefined))
-    .orderBy(desc(talks.startedAt))
+    .where(and(eq(talks.groupId, groupId), endedOrLive, onPage))
+    .orderBy(desc(talks.steadyStartedAt))
     .limit(limit + 1);
   const { rows, hasMore } = toPage(found, limit);
   return { talks: rows.map(({ row, speakerName }) => toTalk(row, speakerName)), hasMore };
 }
 
 /** Only for those who were members when it was spoken. */
-export async function readHeldAudio({ db, heldAudio }: Context, { groupId, joinedAt }: MembershipRow, id: SessionId) {
+export async function readHeldAudio({ db, heldAudio }: Context, member: MembershipRow, id: SessionId) {
+  const { groupId, steadyJoinedAt } = member;
   const [talk] = await inTalksTurn(id, async () =>
     db
       .select()
       .from(talks)
       .where(and(eq(talks.id, id), eq(talks.groupId, groupId))),
   );
-  const packets = talk && joinedAt <= talk.startedAt ? await heldAudio.read(groupId, id) : [];
+  const packets = talk && steadyJoinedAt <= talk.steadyStartedAt ? await heldAudio.read(groupId, id) : [];
   if (packets.length === 0) throw notFound("audio: the server holds a talk for 10 minutes");
   return packets;
 }

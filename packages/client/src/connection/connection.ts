@@ -33,6 +33,8 @@ export type Connection = ReturnType<typeof createConnection>;
 export function createConnection(clock: Clock, serverUrl: string, token: string) {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "closed" }));
   const serverTime = createServerTime(clock);
+  /** The server's steady clock, which ignores changes of its date. */
+  const steadyTime = createServerTime(clock);
   const events = createSignal<[event: string, payload: unknown]>();
   const opened = createSignal();
   const refused = createSignal<[Refusal]>();
@@ -52,9 +54,11 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     return onlineLink()?.request(event, payload, silenceLimitMs) ?? Promise.reject(unreachable());
   }
 
-  function checkClock() {
+  async function checkClock() {
     recheck.clear();
-    return serverTime.measure(() => request("time", null)).catch(() => {});
+    const answer = request("time", null);
+    const steadyAnswer = async () => ({ serverNow: (await answer).steadyNow });
+    await Promise.allSettled([serverTime.measure(() => answer), steadyTime.measure(steadyAnswer)]);
   }
 
   function attempt() {
@@ -92,6 +96,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   return {
     store,
     serverTime,
+    steadyTime,
     request,
     /** Settles once the server's clock has been measured, or could not be. */
     checkClock,

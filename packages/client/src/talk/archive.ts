@@ -10,7 +10,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Shelf } from "../shelf";
-import { type TalkEntry, talkEntrySchema } from "./log-entry";
+import { steadyStartOf, type TalkEntry, talkEntrySchema } from "./log-entry";
 
 const KEPT_BYTES = 40 * 1024 * 1024;
 const KEPT_TALKS = 2_000;
@@ -26,7 +26,7 @@ export async function openArchive({ connection }: Core, recordings: Shelf, capBy
     const oldestKept = connection.serverTime.now() - TALK_LIMITS.keptOnDeviceMs;
     const kept: TalkEntry[] = [];
     let bytes = 0;
-    for (let entry of all.sort((a, b) => (a.talk.startedAt < b.talk.startedAt ? 1 : -1))) {
+    for (let entry of all.sort((a, b) => steadyStartOf(b.talk) - steadyStartOf(a.talk))) {
       const { id, startedAt } = entry.talk;
       if (isUnwanted(entry) || kept.length === KEPT_TALKS || Date.parse(startedAt) < oldestKept) {
         void recordings.remove(`audio/${id}`).then(() => recordings.remove(`talk/${id}`));

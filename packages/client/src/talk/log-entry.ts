@@ -1,4 +1,4 @@
-import { type Member, TALK_LIMITS, talkSchema, type UserId } from "@pushtalk/protocol";
+import { type Member, type Talk, TALK_LIMITS, talkSchema, type UserId } from "@pushtalk/protocol";
 import { z } from "zod";
 
 export const talkEntrySchema = z.object({
@@ -28,14 +28,25 @@ export function standingOf(
   return playedMs > 0 ? "partly_missed" : "missed";
 }
 
-export const isHeldByServer = ({ talk }: TalkEntry, serverNow: number) =>
-  talk.mode === "ptt" && serverNow < Date.parse(talk.endedAt ?? talk.startedAt) + TALK_LIMITS.heldOnServerMs;
+/** Talks are put in order by this, since the server's date may be set back between two of them. */
+export const steadyStartOf = (talk: Talk) => talk.steadyStartedAt ?? Date.parse(talk.startedAt);
+
+/** How far the talk's wall times, and the `at` of its packets, are ahead of the server's steady clock. */
+export const wallOffsetOf = (talk: Talk) => Date.parse(talk.startedAt) - steadyStartOf(talk);
+
+export const hadJoinedBy = (talk: Talk, member: Pick<Member, "joinedAt" | "steadyJoinedAt">) =>
+  (member.steadyJoinedAt ?? Date.parse(member.joinedAt)) <= steadyStartOf(talk);
+
+export function isHeldByServer({ talk }: TalkEntry, steadyNow: number) {
+  const steadyEndedAt = Date.parse(talk.endedAt ?? talk.startedAt) - wallOffsetOf(talk);
+  return talk.mode === "ptt" && steadyNow < steadyEndedAt + TALK_LIMITS.heldOnServerMs;
+}
 
 /** The other people who were in the group when it was spoken. */
 export function audienceOf({ talk }: TalkEntry, members: readonly Member[]) {
   const heard = (member: Member) => talk.heardBy.includes(member.userId);
   const audience = members.filter(
-    (member) => member.userId !== talk.speakerId && (member.joinedAt <= talk.startedAt || heard(member)),
+    (member) => member.userId !== talk.speakerId && (hadJoinedBy(talk, member) || heard(member)),
   );
   return { heard: audience.filter(heard), notHeard: audience.filter((member) => !heard(member)) };
 }

@@ -16,6 +16,7 @@ import type { Groups } from "../groups/groups";
 import { createSignal } from "../signal";
 import { type Codec } from "./codec";
 import { createJitterMeter } from "./jitter";
+import { wallOffsetOf } from "./log-entry";
 import type { Output } from "./output";
 import { type Playout, startPlayout } from "./playout";
 import { startReplay } from "./replay";
@@ -60,6 +61,8 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
   const received = createSignal<[Reception]>();
   const silence = createAlarm(clock);
   let current: (Reception & { nextSeq: number; playout?: Playout }) | undefined;
+  /** Of the live talk, by the server's latest word: a talk that is resumed on another node gets a new one. */
+  let wallOffsetMs = 0;
   let listensToBroadcast = false;
 
   // Only a new value may notify, or every packet would render the screen.
@@ -98,7 +101,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
       reception.talk = {
         ...reception.talk,
         durationMs: ending.durationMs,
-        endedAt: toIsoTime(connection.serverTime.now()),
+        endedAt: toIsoTime(connection.steadyTime.now() + wallOffsetOf(reception.talk)),
       };
     }
     if (!reception.playout) return received.fire(reception);
@@ -117,6 +120,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
         output.cue("emergency");
       }
     }
+    if (talk) wallOffsetMs = wallOffsetOf(talk);
     set("live", current?.talk ?? null);
     // A speaker's own devices get no audio, nor does someone who is not listening to a broadcast.
     if (talk?.mode === "ptt" && talk.speakerId !== userId) watchForSilence(talk);
@@ -136,7 +140,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     watchForSilence(talk);
 
     const { muted, blocked } = store.getState();
-    const stale = connection.serverTime.latenessMs(at) > STALE_MS;
+    const stale = connection.steadyTime.latenessMs(at - wallOffsetMs) > STALE_MS;
     const decoder = codec.decoderIfLoaded();
     if (stale || blocked || !decoder || (muted && !talk.emergency)) return;
     stopReplay();

@@ -4,7 +4,7 @@ import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import type { Archive } from "./archive";
-import { isHeldByServer, type TalkEntry, wasPlayed } from "./log-entry";
+import { hadJoinedBy, isHeldByServer, steadyStartOf, type TalkEntry, wasPlayed } from "./log-entry";
 import type { Receiver } from "./receiver";
 import type { Transmitter } from "./transmitter";
 
@@ -32,8 +32,8 @@ export function createTalkLog(
   transmitter: Transmitter,
 ) {
   const { api, connection, userId } = core;
-  /** Per group, when the newest talk began that the list is known to be whole up to. */
-  const listedUpTo = new Map<GroupId, string>();
+  /** Per group, the steady time when the newest talk began that the list is known to be whole up to. */
+  const listedUpTo = new Map<GroupId, number>();
 
   function reportIfHeard(entry: TalkEntry) {
     const { id: sessionId, groupId, speakerId, heardBy } = entry.talk;
@@ -61,7 +61,7 @@ export function createTalkLog(
 
   function concernsUser({ talk, packets }: TalkNews) {
     const group = groups.find(talk.groupId);
-    return !!group && (talk.startedAt >= group.joinedAt || !!packets?.length);
+    return !!group && (hadJoinedBy(talk, group) || !!packets?.length);
   }
 
   function withWhatIsKnown({ talk, playedMs = 0, packets }: TalkNews) {
@@ -78,18 +78,19 @@ export function createTalkLog(
   const refresh = syncJob(core, async () => {
     const groupId = groups.active()?.id;
     if (!groupId) return;
-    const dayAgo = new Date(connection.serverTime.now() - TALK_LIMITS.keptOnDeviceMs).toISOString();
-    const floor = listedUpTo.get(groupId) ?? dayAgo;
+    const dayAgo = connection.serverTime.now() - TALK_LIMITS.keptOnDeviceMs;
+    const isRecent = (talk: Talk) => Date.parse(talk.startedAt) > dayAgo;
+    const floor = listedUpTo.get(groupId) ?? -Infinity;
     const listed: Talk[] = [];
     for (const limit of PAGE_SIZES) {
       const query = { limit: String(limit), before: listed.at(-1)?.startedAt };
       const { talks, hasMore } = await bodyOf(api.groups[":id"].talks.$get({ param: { id: groupId }, query }));
       listed.push(...talks);
-      if (!hasMore || (talks.at(-1)?.startedAt ?? "") <= floor) break;
+      if (!hasMore || talks.some((talk) => !isRecent(talk) || steadyStartOf(talk) <= floor)) break;
     }
-    const ended = listed.filter((talk) => talk.endedAt !== null && talk.startedAt > dayAgo);
+    const ended = listed.filter((talk) => talk.endedAt !== null && isRecent(talk));
     noteAll(ended.map((talk) => ({ talk })));
-    if (ended[0]) listedUpTo.set(groupId, ended[0].startedAt);
+    if (ended[0]) listedUpTo.set(groupId, steadyStartOf(ended[0]));
   });
 
   /** The whole talk if the server still holds it, and otherwise as much as the device keeps. */
@@ -97,7 +98,7 @@ export function createTalkLog(
     const { id, groupId, durationMs, endedAt } = entry.talk;
     const kept = entry.storedMs > 0 ? await archive.readAudio(id) : [];
     const isWhole = kept.length > 0 && endedAt !== null && entry.storedMs >= durationMs;
-    if (isWhole || !isHeldByServer(entry, connection.serverTime.now())) return kept;
+    if (isWhole || !isHeldByServer(entry, connection.steadyTime.now())) return kept;
     try {
       const { packets } = await bodyOf(
         api.groups[":id"].talks[":sessionId"].audio.$get({ param: { id: groupId, sessionId: id } }),

@@ -1,9 +1,9 @@
-import { describe, expect, test } from "bun:test";
+import { describe, expect, onTestFinished, test } from "bun:test";
 import { packFrames, Refusal } from "@pushtalk/protocol";
 import { formCrew } from "@pushtalk/testing/people";
 import { devicesForTests, serverForFile } from "@pushtalk/testing/suite";
 import { sleep, until } from "@pushtalk/testing/wait";
-import { standingOf } from "./log-entry";
+import { audienceOf, standingOf } from "./log-entry";
 
 const server = serverForFile();
 const open = devicesForTests(server);
@@ -480,3 +480,30 @@ test("a talk of which the server dropped a part is not reported as sent", async 
   await logged(budi).finally(() => (floors.apply = apply));
   expect(await noticeOf(ani)).toMatchObject({ type: "cut_short", why: "link_lost" });
 });
+
+test.each([-3_600_000, 3_600_000])(
+  "talk is heard, listed in order and fetched after the server's date steps %d ms",
+  async (stepMs) => {
+    const { people, ani, budi, citra } = await crew(["Ani", "Budi", "Citra"]);
+    onTestFinished(() => server.clock.stepDate(-stepMs));
+    citra.link.cut();
+    const finish = await begin(ani, wordsUpTo(4));
+    await receiving(budi);
+    server.clock.stepDate(stepMs);
+    await finish();
+    await noticeOf(ani);
+    await speak(ani, [4, 5]);
+    await logged(budi, 2);
+    expect([wordsHeardBy(budi), standingsOf(budi)]).toEqual([wordsUpTo(6), ["heard", "heard"]]);
+    const { members } = await people[0].must("GET", `/groups/${ani.account.groups.active().id}/members`);
+    expect(audienceOf(entriesOf(ani)[0], members).notHeard).toContainEqual(
+      expect.objectContaining({ displayName: "Citra" }),
+    );
+
+    citra.link.restore();
+    citra.client.networkChanged();
+    await logged(citra, 2);
+    for (const { talk } of entriesOf(citra).toReversed()) await citra.account.talk.log.replay(talk.id);
+    expect(wordsHeardBy(citra)).toEqual(wordsUpTo(6));
+  },
+);
