@@ -1,4 +1,4 @@
-import { afterAll, expect, onTestFinished, setDefaultTimeout, spyOn, test } from "bun:test";
+import { afterAll, expect, mock, onTestFinished, setDefaultTimeout, spyOn, test } from "bun:test";
 import * as fs from "node:fs";
 import * as files from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -8,6 +8,7 @@ import { newPostgresDatabase } from "@pushtalk/testing/server";
 import { sql } from "drizzle-orm";
 import * as fc from "fast-check";
 import { openDatabase } from "../db/database";
+import { MIGRATIONS_FOLDER } from "../db/format";
 import { queryRows } from "../db/rows";
 import { filesOf } from "../fixtures/layout";
 import { readDatabaseLocation } from "../settings";
@@ -19,7 +20,7 @@ const scratch = fs.mkdtempSync(join(tmpdir(), "push-talk-backup-"));
 afterAll(() => fs.rmSync(scratch, { recursive: true }));
 const newPath = () => join(scratch, crypto.randomUUID());
 
-async function open(location = { kind: "memory" }, migrations = undefined) {
+async function open(location = { kind: "memory" }, migrations = MIGRATIONS_FOLDER) {
   const { db, close } = await openDatabase(location, migrations);
   onTestFinished(close);
   return db;
@@ -94,8 +95,11 @@ async function contentOf(db, table, columns) {
   const kept = columns
     .filter(({ name }) => `${table}.${name}` !== "groups.rev")
     .map(({ name }) => sql.identifier(name));
-  const rows = await queryRows(db, sql`select row${kept}::text as row from ${sql.identifier(table)}`);
-  return rows.map(({ row }) => row).sort();
+  const rows = await queryRows(
+    db,
+    sql`select row${kept}::text collate "C" as row from ${sql.identifier(table)} order by 1`,
+  );
+  return rows.map(({ row }) => row);
 }
 
 test("any value in any column comes back from a backup as it was", async () => {
@@ -132,14 +136,15 @@ test("a backup needs no hard links, replaces no file, and is not kept unless it 
   const folder = newPath();
   fs.mkdirSync(folder);
   const failureOf = (name) => writeBackup(db, join(folder, name)).catch((error) => error.message);
-  using _noLinks = spyOn(files, "link").mockRejectedValue(new Error("EPERM"));
+  onTestFinished(() => mock.restore());
+  spyOn(files, "link").mockRejectedValue(new Error("EPERM"));
 
   const outcomes = await Promise.all([failureOf("first"), failureOf("first")]);
   expect(outcomes.filter(Boolean)).toEqual([expect.stringContaining("EEXIST")]);
   expect(gunzipSync(fs.readFileSync(join(folder, "first"))).toString()).toEndWith('{"end":true}\n');
 
   const { createReadStream } = { ...fs };
-  using _badDisk = spyOn(fs, "createReadStream").mockImplementation((path) => createReadStream(path, { end: 30 }));
+  spyOn(fs, "createReadStream").mockImplementation((path) => createReadStream(path, { end: 30 }));
   expect(await failureOf("second")).toContain("could not be read back");
   expect(fs.readdirSync(folder)).toEqual(["first"]);
 });

@@ -1,8 +1,9 @@
 import { onTestFinished } from "bun:test";
 import type { AddressInfo } from "node:net";
+import type { Readable } from "node:stream";
 import { parseMail } from "@pushtalk/testing/mailbox";
 import { call, PASSWORD } from "@pushtalk/testing/people";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerSession } from "smtp-server";
 
 /** A refusal, as the server words it: "550 5.1.1 User unknown". Nothing means yes. */
 type Answer = (recipient: string) => Promise<string | void> | string | void;
@@ -13,20 +14,22 @@ const toError = (reply: string | void) =>
 /** A real SMTP server on loopback, for one test. It notes each mail as it arrives, before it answers. */
 export async function startMailServer({ atRecipient, atEnd }: { atRecipient?: Answer; atEnd?: Answer } = {}) {
   const mails: (Awaited<ReturnType<typeof parseMail>> & { recipients: string[] })[] = [];
+  async function receive(stream: Readable, { envelope }: SMTPServerSession) {
+    const recipients = envelope.rcptTo.map(({ address }) => address);
+    mails.push({ ...(await parseMail(Buffer.concat(await stream.toArray()))), recipients });
+    return atEnd?.(recipients.join());
+  }
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo: async ({ address }, _session, answer) => answer(toError(await atRecipient?.(address))),
-    async onData(stream, { envelope }, answer) {
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      mails.push({ ...(await parseMail(Buffer.concat(await stream.toArray()))), recipients });
-      answer(toError(await atEnd?.(recipients.join())));
-    },
+    onRcptTo: ({ address }, _session, answer) =>
+      void Promise.resolve(atRecipient?.(address)).then(toError).then(answer),
+    onData: (stream, session, answer) => void receive(stream, session).then(toError).then(answer),
   });
   await new Promise<void>((listening) => smtp.listen(0, "127.0.0.1", listening));
-  onTestFinished(() => void smtp.close());
+  onTestFinished(() => smtp.close());
   return {
     SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mails,

@@ -57,6 +57,9 @@ test("blank and overlong text cannot be sent, and an emoji counts as one charact
   const send = () => screen.getByRole("button", { name: "Send" });
   await fill("Message", " \n ");
   expect(send()).toBeDisabled();
+  await fill("Message", "\u200b\u3164");
+  expect(send()).toBeDisabled();
+  expect(screen.getByText(/only invisible characters/)).toBeOnTheScreen();
   await fill("Message", "🚚".repeat(1000));
   expect(send()).toBeEnabled();
   await fill("Message", "a".repeat(1001));
