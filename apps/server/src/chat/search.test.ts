@@ -3,16 +3,15 @@ import { connectedCrew, say } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { eq } from "drizzle-orm";
 import { groups } from "../groups/tables";
+import { wordsToIndex } from "./search";
+import { messages } from "./tables";
 
 const server = serverForFile();
 const searcher =
   (person, group) =>
   async (query, more = "") => {
-    const { messages, hasMore } = await person.must(
-      "GET",
-      `/groups/${group.id}/messages?q=${encodeURIComponent(query)}${more}`,
-    );
-    return [...messages.map(({ body }) => body), ...(hasMore ? ["…"] : [])];
+    const page = await person.must("GET", `/groups/${group.id}/messages?q=${encodeURIComponent(query)}${more}`);
+    return [...page.messages.map(({ body }) => body), ...(page.hasMore ? ["…"] : [])];
   };
 
 test("search finds word beginnings in either language, blind to case and accents, in this group only", async () => {
@@ -46,4 +45,18 @@ test("search reaches the whole history, pages through it, and follows edits", as
   expect(await search("ban", `&before=${sent[1].seq}`)).toEqual(["ban 1"]);
   await ani.must("PATCH", `/groups/${group.id}/messages/${sent[0].id}`, { body: "tyre 1" });
   expect([await search("tyre"), await search("ban 1")]).toEqual([["tyre 1"], []]);
+});
+
+test("older results come from this group alone, though another group's id begins alike", async () => {
+  const [{ group, ani }, other] = await Promise.all([connectedCrew(server), connectedCrew(server)]);
+  const { db } = server.context;
+  await say(ani, "payroll here");
+  const { id, body } = await say(other.ani, "payroll elsewhere");
+  // The index tells groups apart only by the start of their ids.
+  await db
+    .update(messages)
+    .set({ words: wordsToIndex(group.id, body) })
+    .where(eq(messages.id, id));
+  await db.update(groups).set({ rev: 20_000 }).where(eq(groups.id, group.id));
+  expect(await searcher(ani, group)("payroll")).toEqual(["payroll here"]);
 });
