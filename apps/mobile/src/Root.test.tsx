@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 const mockClient = { setVisible: jest.fn(), start: jest.fn() };
 jest.mock("@pushtalk/client", () => ({ ...jest.requireActual("@pushtalk/client"), createClient: () => mockClient }));
 jest.mock("@/App", () => ({}));
+jest.mock("@/features/chat/exportFiles", () => ({ eraseExportsAtLogout: jest.fn() }));
 jest.mock("@/platform/network");
 jest.mock("@/platform/notifier", () => ({ connectNotifier() {} }));
 jest.mock("@/platform/pocket", () => ({ connectPocket() {} }));
@@ -15,4 +16,5 @@ test("launched with no screen, the client knows it before it starts", async () =
   });
   require("./Root");
   expect(await started).toEqual([[false]]);
+  expect(require("@/features/chat/exportFiles").eraseExportsAtLogout).toHaveBeenCalledWith(mockClient);
 });

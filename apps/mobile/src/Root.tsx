@@ -1,5 +1,6 @@
 import { createClient } from "@pushtalk/client";
 import { App } from "@/App";
+import { eraseExportsAtLogout } from "@/features/chat/exportFiles";
 import { useLanguage } from "@/i18n/language";
 import { watchNetwork } from "@/platform/network";
 import { connectNotifier } from "@/platform/notifier";
@@ -16,6 +17,7 @@ const client = createClient(ports);
 client.setVisible(isAppVisible());
 connectNotifier(client);
 connectPocket(client);
+eraseExportsAtLogout(client);
 prepareOfflineStart();
 watchNetwork(() => client.networkChanged());
 

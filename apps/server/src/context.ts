@@ -1,4 +1,5 @@
 import type { Clock, MessageId } from "@pushtalk/protocol";
+import type { Exports } from "./chat/export";
 import { type Peers } from "./cluster/peers";
 import type { Database } from "./db/database";
 import { type FixWriter } from "./location/fix-writer";
@@ -36,6 +37,7 @@ export interface Context extends Core {
   heldAudio: HeldAudio;
   hearings: Hearings;
   fixWriter: FixWriter;
+  exports: Exports;
   mail: MailQueue;
   /** The last messages that this node has sent out. */
   publishedHere: Set<MessageId>;

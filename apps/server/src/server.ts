@@ -1,6 +1,7 @@
 import { type Clock, stoppableClock, systemClock } from "@pushtalk/protocol";
 import { keepReminding } from "./announcements/reminders";
 import { openBackupDoor } from "./backup/door";
+import { createExports } from "./chat/export";
 import { createPeers } from "./cluster/peers";
 import { createRecovery } from "./cluster/recovery";
 import { connectRedis } from "./cluster/redis";
@@ -42,6 +43,7 @@ function createContext(core: Core, publicUrl: string): Context {
     heldAudio,
     hearings: createHearings(core),
     fixWriter: createFixWriter(core),
+    exports: createExports(core),
     mail: createMailQueue(core, publicUrl),
     publishedHere: new Set(),
   };

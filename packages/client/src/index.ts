@@ -10,6 +10,5 @@ export type * from "./ports";
 export type { TalkNotice } from "./talk/notice";
 export type { TalkKind } from "./talk/uplink";
 export { audienceOf, isHeldByServer, standingOf, type TalkEntry } from "./talk/log-entry";
-export type { NamedReceipt } from "./announcements/receipts";
 export { type Draft, EMPTY_DRAFT } from "./chat/drafts";
 export type { PushGateway } from "./notifications/push-gateway";

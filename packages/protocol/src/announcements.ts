@@ -7,6 +7,14 @@ export const receiptSchema = z
   .object({ userId: userIdSchema, deliveredAt: timeSchema.nullable(), acknowledgedAt: timeSchema.nullable() })
   .meta({ id: "Receipt" });
 
+export const namedReceiptSchema = receiptSchema.extend({
+  displayName: z.string(),
+  departure: z
+    .enum(["left", "deleted"])
+    .nullable()
+    .describe("Null for a member. `left` includes removal. With `deleted` the account is gone, and so is its name"),
+});
+
 const waitingAnnouncementSchema = z.object({ message: messageSchema, remindedAt: timeSchema.nullable() });
 
 export const inboxSchema = z.object({
@@ -15,6 +23,7 @@ export const inboxSchema = z.object({
 });
 
 export type Receipt = z.infer<typeof receiptSchema>;
+export type NamedReceipt = z.infer<typeof namedReceiptSchema>;
 export type WaitingAnnouncement = z.infer<typeof waitingAnnouncementSchema>;
 export type Inbox = z.infer<typeof inboxSchema>;
 

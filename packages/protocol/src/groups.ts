@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { messageSchema } from "./chat";
-import { groupIdSchema, userIdSchema } from "./ids";
+import { clientIdSchema, groupIdSchema, userIdSchema } from "./ids";
 import { GROUP_LIMITS } from "./limits";
 import { audioQualitySchema } from "./talk";
 import { boundedName, problem, steadyTimeSchema, timeSchema } from "./text";
@@ -23,6 +23,10 @@ export const newGroupSchema = z.object({
   name: groupNameSchema,
   gpsIntervalSec: gpsIntervalSchema,
   audioQuality: audioQualitySchema,
+});
+
+export const groupCreationSchema = newGroupSchema.extend({
+  clientId: clientIdSchema.optional().describe("A UUID of yours. A repeat of it gets the group that it made"),
 });
 
 const membershipFields = {
@@ -72,6 +76,7 @@ export const memberSchema = z
 export type Role = z.infer<typeof roleSchema>;
 export type GpsIntervalSec = z.infer<typeof gpsIntervalSchema>;
 export type NewGroup = z.infer<typeof newGroupSchema>;
+export type GroupCreation = z.infer<typeof groupCreationSchema>;
 export type Group = z.infer<typeof groupSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type GroupChange = z.infer<typeof groupChangeSchema>;

@@ -1,4 +1,5 @@
 import { button, shown } from "@pushtalk/testing/app-page";
+import { PASSWORD } from "@pushtalk/testing/people";
 import { startProxy } from "@pushtalk/testing/proxy";
 import { chooseFromMenu, numbered, post, row, write } from "../support/chatting";
 import { expect, test } from "../support/fixtures";
@@ -7,7 +8,7 @@ const toggle = (page, name) => page.getByRole("switch", { name, exact: true });
 const pin = (page) => page.getByTestId("pin");
 
 test("the admin watches acknowledgements come in, one of them tapped offline", async ({ crew, open, server }) => {
-  const { people } = await crew(["Ayu", "Budi", "Citra", "Dewi"]);
+  const { group, people } = await crew(["Ayu", "Budi", "Citra", "Dewi"]);
   const link = await startProxy(server.url);
   const [ayu, budi] = await Promise.all(people.slice(0, 2).map((person) => open(person, { tab: "Chat" })));
   const citra = await open(people[2], { tab: "Chat", origin: link.url });
@@ -33,6 +34,12 @@ test("the admin watches acknowledgements come in, one of them tapped offline", a
   link.restore();
   await expect(pin(citra)).toContainText("You acknowledged this");
   await expect(pin(ayu)).toContainText("2 of 3 acknowledged");
+
+  await people[1].must("DELETE", "/me", { password: PASSWORD });
+  await people[3].must("DELETE", `/groups/${group.id}/members/${people[3].id}`);
+  await expect(receipts).toContainText([/CitraAcknowledged/, /Dewi\(left\)Not delivered/, /Deleted userAcknowledged/]);
+  await expect(pin(ayu)).toContainText("2 of 3 acknowledged");
+  await expect(button(ayu, "Remind")).toHaveCount(0);
   link.close();
 });
 

@@ -1,4 +1,7 @@
+import { readFile } from "node:fs/promises";
 import { button, field, openTab, shown, talkButton } from "@pushtalk/testing/app-page";
+import { startProxy } from "@pushtalk/testing/proxy";
+import { post } from "../support/chatting";
 import { expect, test } from "../support/fixtures";
 
 const openSettings = (page) => button(page, /^Settings of/).click();
@@ -28,17 +31,42 @@ test("settings take effect live, and a removed member is shut out", async ({ cre
   await expect(shown(ayu, "Remove Budi?")).toBeVisible();
   await inSheet(ayu, "Remove from group").click();
   await expect(shown(ayu, "1 member")).toBeVisible();
+  await expect(shown(ayu, group.code)).toHaveCount(0);
+  const newCode = await shown(ayu, /^[A-Z0-9]{6}$/).innerText();
   await expect(shown(budi, "No groups yet")).toBeVisible();
   await expect(budi.getByTestId("crew-picture").locator("svg")).toBeVisible();
 
   await button(budi, "Join with code").click();
   await field(budi, "Group code").fill(group.code);
   await button(budi, "Join group").click();
+  await expect(shown(budi, /^No group has this code/)).toBeVisible();
+  await field(budi, "Group code").fill(newCode);
+  await button(budi, "Join group").click();
   await expect(shown(budi, /^You were removed from this group/)).toBeVisible();
 
   await button(ayu, "Delete group").click();
   await inSheet(ayu, "Delete group").click();
   await expect(shown(ayu, "No groups yet")).toBeVisible();
+});
+
+test("an export that fails says so and saves nothing, and the next one is whole", async ({ crew, open, server }) => {
+  const { group, people } = await crew(["Ayu"]);
+  await post(people[0], group, ["Gate 3 is closed"]);
+  const link = await startProxy(server.url);
+  const ayu = await open(people[0], { origin: link.url });
+  const downloads = [];
+  ayu.on("download", (download) => downloads.push(download));
+  await openSettings(ayu);
+  await expect(button(ayu, /^Export/)).toBeVisible();
+
+  link.cut();
+  await button(ayu, /^Export/).click();
+  await expect(shown(ayu, /^The export failed, and no file was saved/)).toBeVisible();
+  link.restore();
+  await button(ayu, /^Export/).click();
+  await expect.poll(() => downloads.length).toBe(1);
+  expect(await readFile(await downloads[0].path(), "utf8")).toContain("Gate 3 is closed");
+  link.close();
 });
 
 test("once switched on, an emergency takes the floor from a broadcast, which goes live again with its listener", async ({

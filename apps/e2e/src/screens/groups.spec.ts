@@ -26,3 +26,21 @@ test("acceptance check 3: a new group shows its code and its admin, and the code
   await expect(shown(budi, code)).toHaveCount(0);
   await expect(roleOf(ayu, "Budi")).toContainText("Member");
 });
+
+test("Create group, tapped again after a lost answer, makes one group", async ({ open, server }) => {
+  const person = await registerPerson(server, "Ayu");
+  const ayu = await open(person, { serviceWorkers: "block" });
+  await button(ayu, "Create group").click();
+  await field(ayu, "Group name").fill("Night Shift");
+  await ayu.route("**/groups", async (route) => {
+    if (route.request().method() !== "POST") return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await button(ayu, "Create group").click();
+  await expect(shown(ayu, /^Can't reach the server/)).toBeVisible();
+  await ayu.unrouteAll();
+  await button(ayu, "Create group").click();
+  const code = await shown(ayu, /^[A-Z0-9]{6}$/).innerText();
+  expect((await person.must("GET", "/groups")).groups).toMatchObject([{ code }]);
+});

@@ -6,10 +6,21 @@ const keptForSavingMs = 60_000;
 const unreachable = () => Promise.reject(new Refusal("unavailable", "The download failed."));
 
 /** A plain link could not carry the login, so the page fetches the file and hands it over. */
-export async function downloadCsv({ url, headers, fileName }: CsvDownload) {
-  const response = await fetch(url, { headers }).catch(unreachable);
-  if (!response.ok) throw Refusal.from(errorReplySchema.parse(await response.json().catch(unreachable)).error);
+export async function downloadCsv({ url, headers, fileName, signal }: CsvDownload) {
+  const response = await fetch(url, { headers, signal }).catch(unreachable);
+  if (!response.ok)
+    throw Refusal.from(
+      (
+        await response
+          .json()
+          .then((body) => errorReplySchema.parse(body))
+          .catch(unreachable)
+      ).error,
+    );
   const href = URL.createObjectURL(await response.blob().catch(unreachable));
   Object.assign(document.createElement("a"), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), keptForSavingMs);
 }
+
+/** A saved file is the user's own, and the page keeps no copy. */
+export function eraseDownloads() {}

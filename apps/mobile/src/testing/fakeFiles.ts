@@ -1,7 +1,7 @@
 import type * as Library from "expo-file-system";
 
 /** Each folder that exists, with its files. */
-const folders = new Map<string, Map<string, string>>();
+const folders = new Map([["cache", new Map<string, string>()]]);
 
 function filesIn(folder: string) {
   const files = folders.get(folder);
@@ -9,12 +9,10 @@ function filesIn(folder: string) {
   return files;
 }
 
-export const Paths = { cache: "cache" };
-
 export class Directory implements Pick<Library.Directory, "exists" | "create"> {
   path: string;
-  constructor(...parts: string[]) {
-    this.path = parts.join("/");
+  constructor(...parts: (string | Directory)[]) {
+    this.path = parts.map((part) => (typeof part === "string" ? part : part.path)).join("/");
   }
   get exists() {
     return folders.has(this.path);
@@ -23,10 +21,13 @@ export class Directory implements Pick<Library.Directory, "exists" | "create"> {
     if (!this.exists) folders.set(this.path, new Map());
     else if (!options?.idempotent) throw new Error("The folder exists");
   };
-  list = () => [...filesIn(this.path).keys()].map((name) => ({ name }));
+  list = () => [...filesIn(this.path).keys()].map((name) => new File(this, name));
 }
 
+export const Paths = { cache: new Directory("cache") };
+
 export class File implements Pick<Library.File, "exists" | "text" | "write" | "delete"> {
+  static downloadFileAsync = jest.fn();
   folder: string;
   name: string;
   constructor(folder: Directory, name: string) {

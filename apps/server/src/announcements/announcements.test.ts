@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { PASSWORD } from "@pushtalk/testing/people";
 import { connectedCrew, say } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { sleep, until } from "@pushtalk/testing/wait";
@@ -96,4 +97,44 @@ test("reminders stop for someone who leaves, and for a withdrawn announcement", 
     (await budi.must("GET", "/me/announcements")).waiting,
     (await budi.call("POST", `${path}/ack`)).code,
   ]).toEqual([[], "not_found"]);
+});
+
+const tallyOf = async (admin, path) =>
+  (await admin.must("GET", `${path}/receipts`)).receipts.map(
+    ({ displayName, departure, deliveredAt, acknowledgedAt }) => [
+      displayName,
+      departure,
+      acknowledgedAt ? "acknowledged" : deliveredAt && "delivered",
+    ],
+  );
+
+test("recipients who are removed or delete their account stay in the tally, and owe nothing", async () => {
+  const { group, ani, budi, citra, order, path } = await ordered();
+  const receipt = await budi.must("POST", `${path}/ack`);
+  await budi.must("DELETE", "/me", { password: PASSWORD });
+  await ani.must("DELETE", `/groups/${group.id}/members/${citra.id}`);
+  await citra.ask("msg.delivered", { messageIds: [order.id] });
+  expect(await tallyOf(ani, path)).toEqual([
+    ["Citra", "left", null],
+    ["Deleted user", "deleted", "acknowledged"],
+  ]);
+  expect((await ani.must("GET", `${path}/receipts`)).receipts[1]).toMatchObject(receipt);
+  expect((await citra.must("GET", "/me/announcements")).waiting).toEqual([]);
+
+  await citra.must("DELETE", "/me", { password: PASSWORD });
+  expect(await tallyOf(ani, path)).toHaveLength(2);
+  expect(await ani.must("POST", `${path}/remind`)).toEqual({ remindedCount: 0 });
+});
+
+test("someone who leaves and comes back is asked again, and can acknowledge", async () => {
+  const { group, ani, budi, order, path } = await ordered();
+  await budi.ask("msg.delivered", { messageIds: [order.id] });
+  await budi.must("DELETE", `/groups/${group.id}/members/${budi.id}`);
+  expect((await tallyOf(ani, path))[0]).toEqual(["Budi", "left", "delivered"]);
+  expect((await budi.call("POST", `${path}/ack`)).code).toBe("not_found");
+
+  await budi.must("POST", "/groups/join", { code: group.code });
+  expect((await budi.must("GET", "/me/announcements")).waiting).toMatchObject([{ message: { id: order.id } }]);
+  await budi.must("POST", `${path}/ack`);
+  expect((await tallyOf(ani, path))[0]).toEqual(["Budi", null, "acknowledged"]);
 });

@@ -1,16 +1,28 @@
-import { type GroupId, type Inbox, type MessageId, type Receipt, Refusal, type UserId } from "@pushtalk/protocol";
-import { and, desc, eq, isNotNull, isNull, sql } from "drizzle-orm";
-import { users } from "../accounts/tables";
+import {
+  type GroupId,
+  type Inbox,
+  type Language,
+  type MessageId,
+  type NamedReceipt,
+  type Receipt,
+  Refusal,
+  type UserId,
+} from "@pushtalk/protocol";
+import { and, desc, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 import { readMessage, readMessages } from "../chat/queries";
 import { messages } from "../chat/tables";
 import type { Core } from "../context";
-import { isAnyOf, isoOrNull } from "../db/columns";
+import { isAnyOf, isoOrNull, isoText, theRow } from "../db/columns";
 import type { Database } from "../db/database";
+import { queryRows } from "../db/rows";
 import { notFound } from "../errors";
 import { rooms } from "../realtime/rooms";
+import { recipientIsMember } from "./recipients";
 import { receipts } from "./tables";
 
 const INBOX_SIZE = 200;
+
+export const DELETED_USER: Record<Language, string> = { en: "Deleted user", id: "Pengguna terhapus" };
 
 const toReceipt = ({ userId, deliveredAt, acknowledgedAt }: typeof receipts.$inferSelect): Receipt => ({
   userId,
@@ -43,6 +55,7 @@ export async function markDelivered(core: Core, userId: UserId, messageIds: Mess
         eq(receipts.userId, userId),
         isAnyOf(receipts.messageId, messageIds),
         isNull(receipts.deliveredAt),
+        recipientIsMember,
       ),
     )
     .returning({ groupId: messages.groupId, row: receipts });
@@ -66,14 +79,22 @@ export async function acknowledge(core: Core, groupId: GroupId, messageId: Messa
   return publishReceipt(core, groupId, row);
 }
 
-export async function readReceipts(db: Database, messageIds: MessageId[]) {
-  const rows = await db
-    .select({ row: receipts, displayName: users.displayName })
-    .from(receipts)
-    .innerJoin(users, eq(users.id, receipts.userId))
-    .where(isAnyOf(receipts.messageId, messageIds))
-    .orderBy(users.displayName);
-  return rows.map(({ row, displayName }) => ({ ...toReceipt(row), messageId: row.messageId, displayName }));
+/** A subquery: the receipts of the announcement that this names, as a JSON array of `NamedReceipt` in order of name. */
+export const namedReceiptsOf = (messageId: SQL, language: Language) => sql`(
+  select coalesce(json_agg(json_build_object(
+    'userId', receipts.user_id,
+    'deliveredAt', ${isoText(receipts.deliveredAt)},
+    'acknowledgedAt', ${isoText(receipts.acknowledgedAt)},
+    'displayName', coalesce(users.display_name, ${DELETED_USER[language]}),
+    'departure', case when users.id is null then 'deleted' when not ${recipientIsMember} then 'left' end
+  ) order by users.display_name, receipts.user_id), '[]')
+  from receipts left join users on users.id = receipts.user_id
+  where receipts.message_id = ${messageId}
+)`;
+
+export async function readReceipts(db: Database, messageId: MessageId, language: Language) {
+  const statement = sql`select ${namedReceiptsOf(sql`${messageId}`, language)} as named`;
+  return theRow(await queryRows<{ named: NamedReceipt[] }>(db, statement)).named;
 }
 
 export async function readInbox(db: Database, userId: UserId): Promise<Inbox> {
@@ -81,7 +102,7 @@ export async function readInbox(db: Database, userId: UserId): Promise<Inbox> {
   const owed = await db
     .select()
     .from(receipts)
-    .where(and(own, isNull(receipts.settledAt)))
+    .where(and(own, isNull(receipts.settledAt), recipientIsMember))
     .orderBy(desc(receipts.messageId))
     .limit(INBOX_SIZE);
   const remindedAt = new Map(owed.map((row) => [row.messageId, isoOrNull(row.remindedAt)]));

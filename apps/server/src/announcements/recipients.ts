@@ -1,6 +1,6 @@
-import { CHAT_LIMITS, type GroupId, type MessageId, type UserId } from "@pushtalk/protocol";
-import { and, eq, exists, isNull } from "drizzle-orm";
-import { type MessageRow, messages } from "../chat/tables";
+import { CHAT_LIMITS, type MessageId } from "@pushtalk/protocol";
+import { and, eq, isNull, sql } from "drizzle-orm";
+import type { MessageRow } from "../chat/tables";
 import type { Database } from "../db/database";
 import { memberships } from "../groups/tables";
 import { receipts, reminders } from "./tables";
@@ -34,11 +34,8 @@ export async function releaseRecipients(tx: Database, messageId: MessageId, now:
     .where(and(eq(receipts.messageId, messageId), isNull(receipts.settledAt)));
 }
 
-/** Someone who leaves owes nothing more, and drops out of the counts. What they acknowledged stays on record. */
-export async function dropRecipient(tx: Database, groupId: GroupId, userId: UserId) {
-  const inGroup = tx
-    .select({ id: messages.id })
-    .from(messages)
-    .where(and(eq(messages.id, receipts.messageId), eq(messages.groupId, groupId)));
-  await tx.delete(receipts).where(and(eq(receipts.userId, userId), isNull(receipts.settledAt), exists(inGroup)));
-}
+/** For a statement on `receipts`. Someone who has left is sent nothing and changes nothing, unless they come back. */
+export const recipientIsMember = sql<boolean>`exists (
+  select 1 from messages as announcement join memberships using (group_id)
+  where announcement.id = receipts.message_id and memberships.user_id = receipts.user_id
+)`;

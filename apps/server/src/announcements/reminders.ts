@@ -7,6 +7,7 @@ import { spend } from "../rate-limit";
 import { rooms } from "../realtime/rooms";
 import { repeat } from "../timers";
 import { readAnnouncement } from "./receipts";
+import { recipientIsMember } from "./recipients";
 import { receipts, reminders } from "./tables";
 
 const CHECK_PAUSE_MS = 5_000;
@@ -17,7 +18,7 @@ async function remind({ db, io, clock }: Core, messageId: MessageId) {
   const owing = await db
     .update(receipts)
     .set({ remindedAt })
-    .where(and(eq(receipts.messageId, messageId), isNull(receipts.settledAt)))
+    .where(and(eq(receipts.messageId, messageId), isNull(receipts.settledAt), recipientIsMember))
     .returning({ userId: receipts.userId });
   const [message] = await readMessages(db, { where: eq(messages.id, messageId) });
   // With no room named, Socket.IO would send it to everyone.

@@ -1,5 +1,5 @@
 import { createRoute } from "@hono/zod-openapi";
-import { inboxSchema, messageSchema, receiptSchema } from "@pushtalk/protocol";
+import { inboxSchema, messageSchema, namedReceiptSchema, receiptSchema } from "@pushtalk/protocol";
 import { z } from "zod";
 import { signedIn } from "../accounts/guard";
 import { unpinMessage } from "../chat/changes";
@@ -69,14 +69,14 @@ export const announcementRoutes = createRouter()
       path: "/groups/{id}/messages/{messageId}/receipts",
       summary: "See who has got and acknowledged an announcement",
       responses: replies(
-        "One for each recipient",
-        z.object({ receipts: z.array(receiptSchema.extend({ displayName: z.string() })) }),
+        "One for each recipient, also those who have gone since",
+        z.object({ receipts: z.array(namedReceiptSchema) }),
       ),
     }),
     async (c) => {
       const { db } = c.env.context;
       const { id } = await readAnnouncement(db, c.var.group.id, c.req.valid("param").messageId);
-      return c.json({ receipts: (await readReceipts(db, [id])).map(({ messageId: _, ...receipt }) => receipt) }, 200);
+      return c.json({ receipts: await readReceipts(db, id, c.var.user.language) }, 200);
     },
   )
   .openapi(

@@ -1,7 +1,6 @@
-import type { MessageId } from "@pushtalk/protocol";
+import type { MessageId, UserId } from "@pushtalk/protocol";
 import { sql } from "drizzle-orm";
 import { index, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
-import { owner } from "../accounts/tables";
 import { messages } from "../chat/tables";
 import { time } from "../db/columns";
 
@@ -11,12 +10,13 @@ const announcement = () =>
     .notNull()
     .references(() => messages.id, { onDelete: "cascade" });
 
-/** One for each person who was a member when the announcement was sent. */
+/** One for each person who was a member when the announcement was sent. It stays when they go, so no tally changes. */
 export const receipts = pgTable(
   "receipts",
   {
     messageId: announcement(),
-    userId: owner(),
+    /** Not a foreign key, since the receipt outlives the account. */
+    userId: uuid().$type<UserId>().notNull(),
     deliveredAt: time(),
     acknowledgedAt: time(),
     remindedAt: time(),

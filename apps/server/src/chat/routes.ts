@@ -12,7 +12,6 @@ import { forAdmins, forMembers, groupParams } from "../groups/guard";
 import { createRouter, jsonBody, replies } from "../http/router";
 import { spend } from "../rate-limit";
 import { deleteMessage, editMessage } from "./changes";
-import { exportHistory } from "./export";
 import { changesSince, pageAfter, pageBefore } from "./history";
 import { searchMessages } from "./search";
 
@@ -95,12 +94,17 @@ export const chatRoutes = createRouter()
       summary: "Export the history with its acknowledgements",
       request: { params: groupParams },
       responses: {
-        200: { description: "CSV in your language, streamed", content: { "text/csv": { schema: z.string() } } },
+        200: {
+          description:
+            "CSV in your language, of one moment, streamed. If it cannot be finished, the connection is broken",
+          content: { "text/csv": { schema: z.string() } },
+        },
       },
     }),
     async (c) => {
       await spend(c.env.context, "exportsPerUser", c.var.user.id);
-      return c.body(exportHistory(c.env.context.db, c.var.group, c.var.user.language), 200, {
+      const { group, loginId, user } = c.var;
+      return c.body(await c.env.context.exports.open({ groupId: group.id, loginId, language: user.language }), 200, {
         "Content-Type": "text/csv; charset=utf-8",
         "Content-Disposition": 'attachment; filename="push-talk-history.csv"',
       });

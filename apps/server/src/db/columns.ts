@@ -13,6 +13,10 @@ export const uuidArray = (ids: readonly string[]): SQL => sql`${`{${ids.join(","
 
 export const isoOrNull = (date: Date | null) => date?.toISOString() ?? null;
 
+/** A time as `toISOString` would give it, for JSON that the database builds. */
+export const isoText = (column: AnyPgColumn): SQL =>
+  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** The row of a statement that always returns one. */
 export function theRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error("The statement returned no row");

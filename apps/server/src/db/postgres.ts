@@ -15,8 +15,16 @@ const connectionOptions = { connect_timeout: connectLimitSeconds, backoff: retry
 
 export async function openPostgres(url: string, migrationsFolder: string | null): Promise<OpenedDatabase> {
   if (migrationsFolder) await migrateInTurn(url, migrationsFolder);
+  return connect(url);
+}
+
+/** One connection of its own, for state that lasts longer than a transaction. */
+export const openPostgresSession = (url: string) => connect(url, { max: 1, max_lifetime: null });
+
+function connect(url: string, poolOptions?: { max: number; max_lifetime: null }): OpenedDatabase {
   const pool = postgres(url, {
     ...connectionOptions,
+    ...poolOptions,
     query_timeout: queryLimitSeconds,
     connection: { TimeZone: "UTC", idle_in_transaction_session_timeout: idleTransactionLimitMs },
   });

@@ -37,7 +37,10 @@ async function noteWrongCode(tx: Database, userId: UserId, now: number) {
 async function admit({ tx, note }: Change, { id: groupId, rev }: GroupRow, userId: UserId, { clock, steady }: Context) {
   if (await findMembership(tx, groupId, userId)) return;
   if ((await tx.$count(removals, and(eq(removals.groupId, groupId), eq(removals.userId, userId)))) > 0) {
-    throw new Refusal("forbidden", "You were removed from this group. Ask an admin for a new code.");
+    throw new Refusal(
+      "forbidden",
+      "You were removed from this group. To come back, ask an admin to regenerate its code.",
+    );
   }
   await refuseIfInTooMany(tx, userId);
   if ((await tx.$count(memberships, eq(memberships.groupId, groupId))) >= membersPerGroup) {

@@ -9,6 +9,9 @@ import { listMembers } from "./queries";
 
 const forGroup = { ...forMembers, tags: ["Members"] };
 const memberParams = groupParams.extend({ userId: userIdSchema });
+const removalQuery = z.object({
+  keepCode: z.stringbool().default(false).describe("`true` removes someone without regenerating the code"),
+});
 
 export const memberRoutes = createRouter()
   .openapi(
@@ -44,13 +47,13 @@ export const memberRoutes = createRouter()
       ...forGroup,
       method: "delete",
       path: "/groups/{id}/members/{userId}",
-      summary: "Leave, or as an admin remove someone, who then cannot return with the same code",
-      request: { params: memberParams },
+      summary: "Leave, or as an admin remove someone, which regenerates the code",
+      request: { params: memberParams, query: removalQuery },
       responses: repliesDone,
     }),
     async (c) => {
       const { id, userId } = c.req.valid("param");
-      await endMembership(c.env.context, c.var.user.id, id, userId);
+      await endMembership(c.env.context, c.var.user.id, id, userId, c.req.valid("query"));
       return c.json(DONE, 200);
     },
   );

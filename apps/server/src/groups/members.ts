@@ -1,11 +1,12 @@
 import { type GroupId, type MemberChange, Refusal, type UserId } from "@pushtalk/protocol";
 import { and, eq, ne } from "drizzle-orm";
-import { dropRecipient } from "../announcements/recipients";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { notFound } from "../errors";
 import { deleteFix, hideMarker } from "../location/service";
+import { rooms } from "../realtime/rooms";
 import { commitChange, lockGroup, membershipChanged } from "./change";
+import { replaceCode } from "./code";
 import { findMembership, isMembership } from "./queries";
 import { type MembershipRow, memberships, removals } from "./tables";
 
@@ -72,19 +73,32 @@ export async function memberGone(context: Context, groupId: GroupId, userId: Use
   await evict();
 }
 
-/** Leaving if the actor is the member, and otherwise a removal. */
-export function endMembership(context: Context, actorId: UserId, groupId: GroupId, userId: UserId) {
+/**
+ * Leaving if the actor is the member, and otherwise a removal. A removal replaces the code, with which the person could
+ * come back under another account.
+ */
+export function endMembership(
+  context: Context,
+  actorId: UserId,
+  groupId: GroupId,
+  userId: UserId,
+  { keepCode }: { keepCode: boolean },
+) {
   const leaving = actorId === userId;
+  const replacesCode = !leaving && !keepCode;
   return commitChange(
     context,
     async ({ tx, note }) => {
       await lockGroup(tx, groupId, actorId, leaving ? "member" : "admin");
       await refuseIfLastAdmin(tx, await findMember(tx, groupId, userId));
       await tx.delete(memberships).where(isMembership(groupId, userId));
-      await dropRecipient(tx, groupId, userId);
       if (!leaving) await tx.insert(removals).values({ groupId, userId });
+      if (replacesCode) await replaceCode(tx, groupId);
       await note(groupId, leaving ? { key: "left", actorId } : { key: "removed", actorId, subjectId: userId });
     },
-    () => memberGone(context, groupId, userId),
+    async () => {
+      await memberGone(context, groupId, userId);
+      if (replacesCode) context.io.to(rooms.admins(groupId)).emit("group.changed", { groupId });
+    },
   );
 }

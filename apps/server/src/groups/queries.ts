@@ -56,7 +56,11 @@ export async function listGroups({ db, presence }: Context, userId: UserId, only
 
   return Promise.all(
     rows.map(
-      async ({ group, membership: { groupId, userId: _, sharingSince: _since, joinedAt, ...own }, unreadCount }) => ({
+      async ({
+        group: { clientId: _clientId, ...group },
+        membership: { groupId, userId: _, sharingSince: _since, joinedAt, ...own },
+        unreadCount,
+      }) => ({
         ...group,
         ...own,
         code: own.role === "admin" ? group.code : null,

@@ -1,5 +1,5 @@
 import { createRoute } from "@hono/zod-openapi";
-import { groupChangeSchema, groupCodeSchema, groupSchema, newGroupSchema } from "@pushtalk/protocol";
+import { groupChangeSchema, groupCodeSchema, groupCreationSchema, groupSchema } from "@pushtalk/protocol";
 import { z } from "zod";
 import { signedIn } from "../accounts/guard";
 import { BEARER, createRouter, DONE, jsonBody, replies, repliesDone } from "../http/router";
@@ -31,7 +31,7 @@ export const groupRoutes = createRouter()
       path: "/groups",
       tags,
       summary: "Create a group, with you as its admin",
-      request: { body: jsonBody(newGroupSchema) },
+      request: { body: jsonBody(groupCreationSchema) },
       responses: repliesGroup,
     }),
     async (c) => c.json(await createGroup(c.env.context, c.var.user.id, c.req.valid("json")), 200),
@@ -66,7 +66,7 @@ export const groupRoutes = createRouter()
       method: "post",
       path: "/groups/{id}/code",
       tags,
-      summary: "Replace the code; the old one stops working",
+      summary: "Replace the code; the old one stops working, and people who were removed may join with the new one",
       request: { params: groupParams },
       responses: repliesGroup,
     }),

@@ -1,37 +1,29 @@
-import { randomInt } from "node:crypto";
-import {
-  CODE_ALPHABET,
-  GROUP_LIMITS,
-  type GroupChange,
-  type GroupId,
-  type NewGroup,
-  type UserId,
-} from "@pushtalk/protocol";
-import { eq } from "drizzle-orm";
+import type { GroupChange, GroupCreation, GroupId, UserId } from "@pushtalk/protocol";
+import { and, eq } from "drizzle-orm";
 import type { SystemLine } from "../chat/counter";
 import type { Context } from "../context";
 import { theRow } from "../db/columns";
-import type { Database } from "../db/database";
 import { rooms } from "../realtime/rooms";
 import { commitChange, lockGroup, lockUser, membershipChanged } from "./change";
+import { replaceCode, unusedCode } from "./code";
 import { refuseIfInTooMany } from "./joining";
 import { readGroup, readMemberRows } from "./queries";
 import { type GroupRow, groups, memberships, removals } from "./tables";
 
-async function unusedCode(db: Database): Promise<string> {
-  const code = Array.from(
-    { length: GROUP_LIMITS.codeLength },
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-  ).join("");
-  return (await db.$count(groups, eq(groups.code, code))) === 0 ? code : unusedCode(db);
-}
-
-export async function createGroup(context: Context, userId: UserId, settings: NewGroup) {
+/** A repeat of the user's `clientId` gets the group that it made, even if another would be refused by now. */
+export async function createGroup(context: Context, userId: UserId, creation: GroupCreation) {
   const now = new Date(context.clock.now());
   const groupId = await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
+    const [made] = creation.clientId
+      ? await tx
+          .select()
+          .from(groups)
+          .where(and(eq(groups.createdBy, userId), eq(groups.clientId, creation.clientId)))
+      : [];
+    if (made) return made.id;
     await refuseIfInTooMany(tx, userId);
-    const values = { ...settings, code: await unusedCode(tx), createdBy: userId, createdAt: now };
+    const values = { ...creation, code: await unusedCode(tx), createdBy: userId, createdAt: now };
     const { id } = theRow(await tx.insert(groups).values(values).returning());
     await tx
       .insert(memberships)
@@ -70,13 +62,11 @@ export async function changeSettings(context: Context, actorId: UserId, groupId:
   return readGroup(context, actorId, groupId);
 }
 
+/** Unlike the new code that comes with a removal, this one lets removed people back in. */
 export async function regenerateCode(context: Context, actorId: UserId, groupId: GroupId) {
   await context.db.transaction(async (tx) => {
     await lockGroup(tx, groupId, actorId, "admin");
-    await tx
-      .update(groups)
-      .set({ code: await unusedCode(tx) })
-      .where(eq(groups.id, groupId));
+    await replaceCode(tx, groupId);
     await tx.delete(removals).where(eq(removals.groupId, groupId));
   });
   await settingsChanged(context, groupId);

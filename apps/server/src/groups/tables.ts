@@ -1,20 +1,26 @@
-import type { AudioQuality, GpsIntervalSec, GroupId, Role } from "@pushtalk/protocol";
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { AudioQuality, ClientId, GpsIntervalSec, GroupId, Role } from "@pushtalk/protocol";
+import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { author, owner } from "../accounts/tables";
 import { steadyTime, time } from "../db/columns";
 
-export const groups = pgTable("groups", {
-  id: uuid().$type<GroupId>().primaryKey().defaultRandom(),
-  name: text().notNull(),
-  code: text().notNull().unique(),
-  gpsIntervalSec: integer().$type<GpsIntervalSec>().notNull(),
-  audioQuality: text().$type<AudioQuality>().notNull(),
-  allowEmergency: boolean().notNull().default(false),
-  /** The change counter: each new or changed message takes the next number. */
-  rev: integer().notNull().default(0),
-  createdBy: author(),
-  createdAt: time().notNull(),
-});
+export const groups = pgTable(
+  "groups",
+  {
+    id: uuid().$type<GroupId>().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    code: text().notNull().unique(),
+    gpsIntervalSec: integer().$type<GpsIntervalSec>().notNull(),
+    audioQuality: text().$type<AudioQuality>().notNull(),
+    allowEmergency: boolean().notNull().default(false),
+    /** The change counter: each new or changed message takes the next number. */
+    rev: integer().notNull().default(0),
+    createdBy: author(),
+    /** From the creator's request, so that a repeat of it makes no second group. */
+    clientId: uuid().$type<ClientId>(),
+    createdAt: time().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.createdBy, table.clientId)],
+);
 
 /** The group that a row belongs to, and goes with. */
 export const parentGroup = () =>
@@ -44,7 +50,7 @@ export const memberships = pgTable(
 export type GroupRow = typeof groups.$inferSelect;
 export type MembershipRow = typeof memberships.$inferSelect;
 
-/** People whom the group's present code does not let back in. */
+/** People whom no code lets back in, until an admin regenerates it by hand. */
 export const removals = pgTable("removals", { groupId: parentGroup(), userId: owner() }, (table) => [
   primaryKey({ columns: [table.groupId, table.userId] }),
 ]);

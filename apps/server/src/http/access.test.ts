@@ -91,7 +91,7 @@ test("calls that are open to everyone neither show an outsider the group nor put
   await member.ask("fix", { lat: 1, lng: 2, recordedAt: new Date().toISOString() });
   expect((await admin.must("GET", `${path}/fixes`)).fixes.map(({ userId }) => userId)).toEqual([member.id]);
   const { receipts } = await admin.must("GET", `${path}/messages/${scene.announcement.id}/receipts`);
-  expect(receipts.map(({ deliveredAt }) => deliveredAt)).toEqual([null, null]);
+  expect(receipts.map(({ deliveredAt }) => deliveredAt)).toEqual([null, null, null]);
   expect(await Promise.all([stranger, unverified, removed].map(newsOf))).toEqual([[], [], []]);
   expect(JSON.stringify([await member.must("GET", "/groups"), member.events])).not.toContain(scene.group.code);
   await scene.close();

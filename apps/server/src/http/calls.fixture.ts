@@ -97,7 +97,7 @@ export const ROUTES = [
   row("DELETE /me/reporter", verified),
 
   row("GET /groups", signedIn),
-  spending(row("POST /groups", verified, () => ({ body: settings }))),
+  spending(row("POST /groups", verified, () => ({ body: { ...settings, clientId: crypto.randomUUID() } }))),
   spending(
     row("POST /groups/join", { ...verified, removed: "forbidden" }, ({ group }) => ({ body: { code: group.code } })),
   ),
@@ -125,7 +125,10 @@ export const ROUTES = [
   row("DELETE /groups/{id}/members/{userId}: leaving", { ...members, admin: "last_admin" }, (scene, role) => ({
     params: self(scene, role),
   })),
-  row("DELETE /groups/{id}/members/{userId}: removing", admins, (scene) => ({ params: other(scene) })),
+  row("DELETE /groups/{id}/members/{userId}: removing", admins, (scene) => ({
+    params: other(scene),
+    query: { keepCode: "false" },
+  })),
 
   row("GET /groups/{id}/messages", members),
   row("GET /groups/{id}/messages: search", members, () => ({ query: { q: "gate" } })),

@@ -59,7 +59,7 @@ export async function setScene(server: ServerUnderTest, cast: Cast) {
   const announcement = await say(actors.admin, "Gather at the gate", { kind: "announcement", needsAck: true });
   const talkId = await startTalk(actors.bystander);
   await actors.bystander.ask("ptt.stop", { sessionId: talkId });
-  await admin.must("DELETE", `/groups/${group.id}/members/${removed.id}`);
+  await admin.must("DELETE", `/groups/${group.id}/members/${removed.id}?keepCode=true`);
 
   return {
     ...cast,

@@ -1,13 +1,9 @@
-import type { MessageId, Receipt } from "@pushtalk/protocol";
+import type { MessageId, NamedReceipt, Receipt } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
 import { type MessageKey, paramOf } from "../chat/chat";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
-
-export interface NamedReceipt extends Receipt {
-  displayName: string;
-}
 
 /** A receipt's times are only ever filled in, so news can be merged in any order. */
 const merge = (receipt: NamedReceipt, news: Receipt | undefined): NamedReceipt => ({

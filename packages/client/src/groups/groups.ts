@@ -8,7 +8,6 @@ import {
   groupIdSchema,
   groupSchema,
   type NewGroup,
-  newGroupSchema,
   parseOrRefuse,
 } from "@pushtalk/protocol";
 import { z } from "zod";
@@ -17,6 +16,7 @@ import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import { createSignal } from "../signal";
+import { groupCreator } from "./creation";
 import { queueSwitches, type Switches } from "./switches";
 
 const savedSchema = z.object({ list: z.array(groupSchema), activeId: groupIdSchema.optional() });
@@ -94,6 +94,7 @@ export async function openGroups(core: Core) {
     void store.subscribe(({ activeId }, before) => activeId !== before.activeId && listener());
 
   const groupCalls = api.groups[":id"];
+  const createGroup = groupCreator(core);
 
   /** Quick changes reach the server in the order that they were made. */
   const inTurn = createTurns<GroupId>();
@@ -138,7 +139,7 @@ export async function openGroups(core: Core) {
 
     /** The new group becomes the active one. */
     async create(form: NewGroup) {
-      const group = await bodyOf(api.groups.$post({ json: parseOrRefuse(newGroupSchema, form) }));
+      const group = await createGroup(form);
       return adopt(group, group.id);
     },
 
@@ -155,7 +156,7 @@ export async function openGroups(core: Core) {
     },
 
     async leave(id: GroupId) {
-      await groupCalls.members[":userId"].$delete({ param: { id, userId: core.userId } });
+      await groupCalls.members[":userId"].$delete({ param: { id, userId: core.userId }, query: {} });
       forget(id);
     },
 

@@ -1,6 +1,6 @@
 import { type GroupId, type Member, memberSchema, type Role, type UserId } from "@pushtalk/protocol";
 import { z } from "zod";
-import { bodyOf } from "../connection/api";
+import { bodyOf, isRefusal } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
 import { createSignal } from "../signal";
@@ -28,6 +28,7 @@ export async function openMembers(core: Core, groups: Groups) {
     const { members } = await bodyOf(api.groups[":id"].members.$get({ param: { id: groupId } }));
     lists.set(groupId, members);
     fetched.fire(groupId, members);
+    return members;
   }
 
   const refresh = syncJob(core, async () => {
@@ -47,6 +48,19 @@ export async function openMembers(core: Core, groups: Groups) {
   connection.on("members.changed", ({ groupId }) => isFollowed(groupId) && refreshOnScreen());
   connection.on("group.online", ({ groupId }) => isWatched(groupId) && void refresh());
 
+  const memberCalls = api.groups[":id"].members[":userId"];
+
+  /** A second try is refused if the first worked and its answer was lost. That is no failure, if the role is as wanted. */
+  async function ensureRole(id: GroupId, userId: UserId, wanted: Role | undefined, call: Promise<unknown>) {
+    try {
+      await call;
+    } catch (error) {
+      if (!isRefusal(error, "not_found") && !isRefusal(error, "forbidden")) throw error;
+      if ((await fetchMembers(id)).find((member) => member.userId === userId)?.role !== wanted) throw error;
+    }
+    await Promise.all([refresh(), groups.refresh()]);
+  }
+
   return {
     store: lists.store,
     onFetched: fetched.listen,
@@ -61,14 +75,16 @@ export async function openMembers(core: Core, groups: Groups) {
       return () => void watchers.delete(watcher);
     },
 
-    async setRole(id: GroupId, userId: UserId, role: Role) {
-      await api.groups[":id"].members[":userId"].$patch({ param: { id, userId }, json: { role } });
-      await refresh();
-    },
+    setRole: (id: GroupId, userId: UserId, role: Role) =>
+      ensureRole(id, userId, role, memberCalls.$patch({ param: { id, userId }, json: { role } })),
 
-    async remove(id: GroupId, userId: UserId) {
-      await api.groups[":id"].members[":userId"].$delete({ param: { id, userId } });
-      await refresh();
-    },
+    /** The group gets a new code too, unless it is kept. */
+    remove: (id: GroupId, userId: UserId, { keepCode = false } = {}) =>
+      ensureRole(
+        id,
+        userId,
+        undefined,
+        memberCalls.$delete({ param: { id, userId }, query: keepCode ? { keepCode: "true" } : {} }),
+      ),
   };
 }

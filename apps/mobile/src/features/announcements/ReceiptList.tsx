@@ -1,5 +1,4 @@
-import type { NamedReceipt } from "@pushtalk/client";
-import type { Message } from "@pushtalk/protocol";
+import type { Message, NamedReceipt } from "@pushtalk/protocol";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
@@ -25,9 +24,13 @@ function stateOf({ acknowledgedAt, deliveredAt }: NamedReceipt) {
   return deliveredAt ? "delivered" : "notDelivered";
 }
 
-/** Those who still need chasing come first. */
+/** Those who still need chasing come first, and those who have gone last. */
 const byNeed = (a: NamedReceipt, b: NamedReceipt) =>
-  states[stateOf(a)].rank - states[stateOf(b)].rank || a.displayName.localeCompare(b.displayName);
+  Number(!!a.departure) - Number(!!b.departure) ||
+  states[stateOf(a)].rank - states[stateOf(b)].rank ||
+  a.displayName.localeCompare(b.displayName);
+
+const canBeReminded = ({ acknowledgedAt, departure }: NamedReceipt) => !acknowledgedAt && !departure;
 
 export function ReceiptList({ message }: { message: Message }) {
   const { t } = useTranslation();
@@ -46,7 +49,7 @@ export function ReceiptList({ message }: { message: Message }) {
       <View style={styles.track}>
         <View style={[styles.progress, { width: `${receipts.share * 100}%` }]} />
       </View>
-      {message.needsAck && receipts.share < 1 && <Remind message={message} />}
+      {message.needsAck && receipts.people.some(canBeReminded) && <Remind message={message} />}
       <View role="list" style={styles.people}>
         {[...receipts.people].sort(byNeed).map((person) => (
           <Person key={person.userId} receipt={person} />
@@ -77,13 +80,21 @@ function Person({ receipt }: { receipt: NamedReceipt }) {
   const state = stateOf(receipt);
   const { glyph, color } = states[state];
   const moment = receipt.acknowledgedAt ?? receipt.deliveredAt;
+  const name = receipt.departure === "deleted" ? t("common.deletedUser") : receipt.displayName;
   return (
     <View role="listitem" style={styles.person}>
-      <Avatar name={receipt.displayName} seed={receipt.userId} />
+      <Avatar name={name} seed={receipt.userId} />
       <View style={styles.words}>
-        <Text variant="name" numberOfLines={1}>
-          {receipt.displayName}
-        </Text>
+        <View style={styles.heading}>
+          <Text variant="name" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          {receipt.departure === "left" && (
+            <Text variant="caption" color="muted">
+              {t("announcements.left")}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" color={color}>
           {t(`announcements.${state}`)}
           {moment && ` · ${day(moment)}, ${time(moment)}`}
@@ -100,4 +111,6 @@ const useStyles = themedStyles((colors) => ({
   people: { gap: space.md },
   person: { flexDirection: "row", alignItems: "center", gap: space.md },
   words: { flex: 1 },
+  heading: { flexDirection: "row", alignItems: "baseline", gap: space.xs },
+  name: { flexShrink: 1 },
 }));

@@ -53,6 +53,24 @@ test("an admin sees who has not got it, and reminds them", async () => {
   expect(await screen.findByText("Reminded 1 person who hasn't acknowledged.")).toBeOnTheScreen();
 });
 
+test("people who have gone stay in the tally, and leave nobody to remind", async () => {
+  const { createdAt } = order;
+  const receipts = [
+    { userId: "citra", displayName: "Citra", departure: "left", deliveredAt: null, acknowledgedAt: null },
+    {
+      userId: budi.id,
+      displayName: "Pengguna terhapus",
+      departure: "deleted",
+      deliveredAt: createdAt,
+      acknowledgedAt: createdAt,
+    },
+  ];
+  await openChat(ana, [order], { [`GET ${path}/receipts`]: { receipts } });
+  await userEvent.press(await within(screen.getByTestId("pin")).findByText("1 of 2 acknowledged"));
+  for (const words of ["Citra", "(left)", "Deleted user"]) expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Remind" })).toBeNull();
+});
+
 test("several pins are one bar, which leaves out the expired", async () => {
   const pinned = (seq, more) => messageFrom(ana, seq, `Order ${seq}`, { kind: "announcement", pinned: true, ...more });
   await openChat(budi, [order, pinned(2), pinned(3, { expiresAt: order.createdAt })]);

@@ -27,7 +27,12 @@ test("creating a group sends the chosen settings and shows the code", async () =
   await userEvent.press(screen.getByRole("radio", { name: "High" }));
   await press("Create group");
   expect(await screen.findByText("You're the admin of this group.")).toBeOnTheScreen();
-  expect(requests[0].body).toEqual({ name: "Night Shift", gpsIntervalSec: 10, audioQuality: "high" });
+  expect(requests[0].body).toEqual({
+    name: "Night Shift",
+    gpsIntervalSec: 10,
+    audioQuality: "high",
+    clientId: expect.any(String),
+  });
   await press("Copy code");
   expect(setStringAsync).toHaveBeenCalledWith("K7M2QX");
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction } from "@/forms/useAction";
 import { ConfirmSheet } from "@/ui";
@@ -10,10 +11,12 @@ interface ConfirmActionProps {
   name: string;
   action: () => Promise<unknown>;
   onClose: () => void;
+  /** Choices that go with the action. */
+  children?: ReactNode;
 }
 
 /** Asks, then acts. A refusal is shown in the sheet, which stays open. */
-export function ConfirmAction({ question, name, action, onClose }: ConfirmActionProps) {
+export function ConfirmAction({ question, name, action, onClose, children }: ConfirmActionProps) {
   const { t } = useTranslation();
   const { run, busy, error } = useAction(() => action().then(onClose));
   return (
@@ -27,6 +30,8 @@ export function ConfirmAction({ question, name, action, onClose }: ConfirmAction
       error={error}
       onConfirm={run}
       onClose={onClose}
-    />
+    >
+      {children}
+    </ConfirmSheet>
   );
 }

@@ -4,9 +4,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAccount } from "@/client";
 import { Icon, ListRow, space } from "@/ui";
-import { leaveKnowingly } from "../useLostGroups";
+import { useKnowingExit } from "../useLostGroups";
 import { ConfirmAction } from "./ConfirmAction";
 
 const glyphs = { leave: LogOut, delete: Trash };
@@ -14,7 +13,6 @@ type Way = keyof typeof glyphs;
 
 export function WaysOut({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const { groups } = useAccount();
   const [asked, setAsked] = useState<Way>();
   const ways: Way[] = group.role === "admin" ? ["leave", "delete"] : ["leave"];
   return (
@@ -28,16 +26,14 @@ export function WaysOut({ group }: { group: Group }) {
           onPress={() => setAsked(way)}
         />
       ))}
-      {asked && (
-        <ConfirmAction
-          question={asked}
-          name={group.name}
-          action={() => leaveKnowingly(group.id, () => groups[asked](group.id))}
-          onClose={() => setAsked(undefined)}
-        />
-      )}
+      {asked && <ConfirmExit group={group} way={asked} onClose={() => setAsked(undefined)} />}
     </View>
   );
+}
+
+function ConfirmExit({ group, way, onClose }: { group: Group; way: Way; onClose: () => void }) {
+  const exit = useKnowingExit(group.id, way);
+  return <ConfirmAction question={way} name={group.name} action={exit} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({ section: { marginTop: space.xl } });

@@ -83,6 +83,32 @@ test("an admin promotes a member, then removes them", async () => {
   expect(await screen.findByText("1 member")).toBeOnTheScreen();
 });
 
+test("removing says that the code changes, and the admin can keep it", async () => {
+  const { replies } = await openSettings({ [`DELETE ${path}/members/${budi.id}?keepCode=true`]: {} });
+  await press(/Budi Santoso/);
+  await press("Remove from group");
+  expect(screen.getByText(/^The current code and its invitations stop working/)).toBeOnTheScreen();
+  await fireEvent(screen.getByLabelText("Change the group code too"), "valueChange", false);
+  expect(screen.getByText(/^The code stays/)).toBeOnTheScreen();
+  replies[`GET ${path}/members`] = { members: [members[0]] };
+  await press("Remove from group");
+  expect(await screen.findByText("1 member")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Leave group", `DELETE ${path}/members/${ana.id}`],
+  ["Delete group", `DELETE ${path}`],
+])("%s, tapped again after a lost answer, is neither a failure nor news", async (label, call) => {
+  const { replies } = await openSettings();
+  await press(label);
+  await pressLast(label);
+  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
+  Object.assign(replies, { [call]: refusal("not_found"), "GET /groups": { groups: [dayShift] } });
+  await pressLast(label);
+  expect(await screen.findByText("Day Shift")).toBeOnTheScreen();
+  expect(screen.queryByText(/Night Shift/)).toBeNull();
+});
+
 test.each([
   ["en", "Leave group", "Make another member an admin first."],
   ["id", "Keluar dari grup", "Jadikan anggota lain sebagai admin terlebih dahulu."],

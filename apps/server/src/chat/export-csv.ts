@@ -1,0 +1,99 @@
+import type { GroupId, Language, Message, NamedReceipt } from "@pushtalk/protocol";
+import { stringify } from "csv-stringify/sync";
+import { sql } from "drizzle-orm";
+import { DELETED_USER, namedReceiptsOf } from "../announcements/receipts";
+import { isoText } from "../db/columns";
+import { messages } from "./tables";
+
+// A spreadsheet set to Indonesian writes decimals with a comma, and so expects semicolons.
+// prettier-ignore
+const FORMS = {
+  en: {
+    delimiter: ",",
+    left: "left",
+    kinds: { text: "Message", announcement: "Announcement", system: "System" },
+    header: ["No.", "Time (UTC)", "Sender", "Kind", "Text", "Reply to", "Edited (UTC)", "Deleted (UTC)", "Recipients", "Acknowledged", "Acknowledged by", "Delivered only", "Not delivered"],
+  },
+  id: {
+    delimiter: ";",
+    left: "keluar",
+    kinds: { text: "Pesan", announcement: "Pengumuman", system: "Sistem" },
+    header: ["No.", "Waktu (UTC)", "Pengirim", "Jenis", "Teks", "Balasan untuk", "Diubah (UTC)", "Dihapus (UTC)", "Penerima", "Dikonfirmasi", "Dikonfirmasi oleh", "Hanya terkirim", "Belum terkirim"],
+  },
+} satisfies Record<Language, unknown>;
+
+export interface ExportRow extends Pick<
+  Message,
+  "seq" | "kind" | "body" | "senderName" | "createdAt" | "editedAt" | "deletedAt"
+> {
+  /** Who or what a system line is about. */
+  subject: string | null;
+  replyToSeq: number | null;
+  receipts: NamedReceipt[] | null;
+}
+
+/** One statement, so that messages, names and receipts are all of the same moment. */
+export const selectExportRows = (groupId: GroupId, language: Language) => sql`
+  select seq, kind, body, sender.display_name as "senderName", coalesce(subject.display_name, system_value) as subject,
+    ${isoText(messages.createdAt)} as "createdAt",
+    ${isoText(messages.editedAt)} as "editedAt",
+    ${isoText(messages.deletedAt)} as "deletedAt",
+    case when reply_to_id is not null then (select seq from messages as original where id = messages.reply_to_id) end as "replyToSeq",
+    case when kind = 'announcement' then ${namedReceiptsOf(sql`messages.id`, language)} end as receipts
+  from messages
+  left join users as sender on sender.id = sender_id
+  left join users as subject on subject.id = subject_id
+  where group_id = ${groupId} order by seq`;
+
+const timeCell = (time: string | null) => time?.slice(0, 19).replace("T", " ");
+
+/** A spreadsheet would turn "0812 345" into a number, and "1/2" into a date. */
+const textCell = (text: string) => (/^[\d(.][\d\s.,:/%()eE+-]*$/.test(text) ? `'${text}` : text);
+
+function receiptCells(receipts: NamedReceipt[], language: Language) {
+  const acknowledged = receipts.filter((receipt) => receipt.acknowledgedAt);
+  const delivered = receipts.filter((receipt) => receipt.deliveredAt && !receipt.acknowledgedAt);
+  const undelivered = receipts.filter((receipt) => !receipt.deliveredAt);
+  function line({ displayName, departure, acknowledgedAt, deliveredAt }: NamedReceipt) {
+    const notes = [timeCell(acknowledgedAt ?? deliveredAt), departure === "left" && FORMS[language].left];
+    return [displayName, ...notes.filter(Boolean).map((note) => `(${note})`)].join(" ");
+  }
+  return [
+    receipts.length,
+    acknowledged.length,
+    ...[acknowledged, delivered, undelivered].map((some) => textCell(some.map(line).join("\n"))),
+  ];
+}
+
+function toCells(row: ExportRow, language: Language) {
+  const { seq, createdAt, senderName, kind, subject, body, replyToSeq, editedAt, deletedAt, receipts } = row;
+  return [
+    seq,
+    timeCell(createdAt),
+    textCell(senderName ?? DELETED_USER[language]),
+    FORMS[language].kinds[kind],
+    textCell(subject ? `${body}: ${subject}` : body),
+    replyToSeq,
+    timeCell(editedAt),
+    timeCell(deletedAt),
+    ...(receipts ? receiptCells(receipts, language) : ["", "", "", "", ""]),
+  ];
+}
+
+const optionsFor = (language: Language) =>
+  ({
+    delimiter: FORMS[language].delimiter,
+    record_delimiter: "windows",
+    quoted_string: true,
+    escape_formulas: true,
+  }) as const;
+
+/** Without the byte order mark, Excel does not read the file as UTF-8. */
+export const csvHeader = (language: Language) =>
+  stringify([FORMS[language].header], { ...optionsFor(language), bom: true });
+
+export const csvLines = (rows: ExportRow[], language: Language) =>
+  stringify(
+    rows.map((row) => toCells(row, language)),
+    optionsFor(language),
+  );
