@@ -10,7 +10,8 @@ import { connectAsNeeded, openDuty } from "./duty";
 import { openGroups } from "./groups/groups";
 import { openMembers } from "./groups/members";
 import { openPositions } from "./location/positions";
-import { openTracker } from "./location/tracker";
+import { openReporterRole } from "./location/reporter";
+import { createTracker } from "./location/tracker";
 import { notifyOfFailedMessages } from "./notifications/failed-messages";
 import { openNotifications } from "./notifications/notifications";
 import type { Ports } from "./ports";
@@ -51,11 +52,9 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const inbox = await openInbox(core, groups, chat.history);
   const notifications = await openNotifications(core, { profile, groups, inbox, history: chat.history });
   notifyOfFailedMessages(core, groups, chat.history);
-  const [talk, tracker, positions] = await Promise.all([
-    openTalk(core, groups, recordings),
-    openTracker(core, groups, profile),
-    openPositions(core, groups),
-  ]);
+  const reporter = await openReporterRole(core, groups);
+  const tracker = createTracker(core, groups, profile, reporter);
+  const [talk, positions] = await Promise.all([openTalk(core, groups, recordings), openPositions(core, groups)]);
   // A message without a sender means a deleted account, whose name may stand on kept talks too.
   chat.history.onChanged(
     (groupId, messages) => messages.some(({ senderId }) => !senderId) && talk.log.listAgain(groupId),
@@ -95,7 +94,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     }),
 
     talk,
-    location: { tracker, positions },
+    location: { tracker, reporter, positions },
     close,
 
     /** Closes, and clears the account from the device. */

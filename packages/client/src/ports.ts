@@ -1,4 +1,4 @@
-import type { Clock, GroupId, Message } from "@pushtalk/protocol";
+import type { Clock, DeviceKind, GroupId, Message } from "@pushtalk/protocol";
 
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
@@ -73,6 +73,7 @@ export interface TrackingPlan {
 }
 
 export interface Locator {
+  readonly device: DeviceKind;
   permission(): Promise<LocationPermission>;
   /** Asks for the most that the platform will give next. */
   requestPermission(): Promise<LocationPermission>;

@@ -45,6 +45,7 @@ function createTestNotifier() {
 function createTestLocator() {
   let listener: Parameters<Locator["start"]>[1] | undefined;
   const locator = {
+    device: "phone" as Locator["device"],
     allowed: "undetermined" as LocationPermission,
     plan: undefined as TrackingPlan | undefined,
     permission: async () => locator.allowed,

@@ -1,6 +1,6 @@
 import { button, field, openTab, shown } from "@pushtalk/testing/app-page";
 import { PHONE, signedInStorage } from "@pushtalk/testing/browser";
-import { registerPerson } from "@pushtalk/testing/people";
+import { actAs, call, PASSWORD, registerPerson } from "@pushtalk/testing/people";
 import { expect, test } from "../support/fixtures";
 
 const BLUE = "rgb(18, 100, 163)";
@@ -124,6 +124,46 @@ test("the switch hides a marker and brings it back, and Pause all hides it in ev
   await expect(marker(ayu, "Budi")).toHaveCount(0);
   const sharing = async () => (await people[1].must("GET", "/groups")).groups.map((group) => group.sharingLocation);
   await expect.poll(sharing).toEqual([false, false]);
+});
+
+test("a browser stands by for a phone and takes over, and off duty loses its marker but keeps a live map", async ({
+  open,
+  crew,
+  server,
+}) => {
+  const { group, people } = await crew(["Ayu", "Budi"], { gpsIntervalSec: 300 });
+  const phone = actAs(
+    server,
+    (await call(server.url, "POST", "/auth/login", { email: people[1].email, password: PASSWORD })).body,
+  );
+  const placedLats = async () => (await people[0].must("GET", `/groups/${group.id}/fixes`)).fixes.map(({ lat }) => lat);
+  await report(phone, group, 500);
+  const ayu = await open(people[0], { tab: "Map" });
+  const desk = await open(people[1], { tab: "Map", ...located() });
+  await expect(shown(desk, /comes from another of your devices/)).toBeVisible();
+  expect(await placedLats()).toEqual([north(500).latitude]);
+
+  await button(desk, "Use this device").click();
+  await expect.poll(placedLats).toEqual([north(0).latitude]);
+  await expect(shown(desk, /comes from another of your devices/)).toHaveCount(0);
+  await expect(marker(ayu, "Budi")).toBeVisible();
+
+  await openTab(desk, "Profile");
+  await desk.getByRole("switch", { name: "On duty" }).click();
+  await expect(marker(ayu, "Budi")).toHaveCount(0);
+  await openTab(desk, "Map");
+  await expect(marker(desk, "Budi (you)")).toHaveCount(0);
+  await report(people[0], group, 100);
+  await expect(disc(desk, "Ayu")).toHaveCSS("background-color", BLUE);
+});
+
+test("withdrawing the permission takes the marker off others' maps", async ({ open, crew }) => {
+  const { people } = await crew(["Ayu", "Budi"], { gpsIntervalSec: 5 });
+  const ayu = await open(people[0], { tab: "Map" });
+  const budi = await open(people[1], located());
+  await expect(marker(ayu, "Budi")).toBeVisible();
+  await setLocationPermission(budi, "denied");
+  await expect(marker(ayu, "Budi")).toHaveCount(0, { timeout: 20_000 });
 });
 
 test("the sheet and Center on me move the map, names stay text, and positions stay offline", async ({ open, crew }) => {

@@ -101,6 +101,7 @@ async function permission(): Promise<LocationPermission> {
 }
 
 export const locator: Locator = {
+  device: "phone",
   permission,
 
   async requestPermission() {

@@ -24,6 +24,7 @@ async function permission(): Promise<LocationPermission> {
 }
 
 export const locator: Locator = {
+  device: "browser",
   permission,
 
   async requestPermission() {

@@ -19,6 +19,7 @@ const PAYLOAD_SCHEMAS = {
   /** Each action changes one field. */
   profile: profileChangeSchema.extend({ displayName: z.string().optional() }),
   fix: newFixSchema.extend({ groupId: groupIdSchema }),
+  reportingStop: z.object({}),
 };
 
 export type ActionKind = keyof typeof PAYLOAD_SCHEMAS;
@@ -45,6 +46,7 @@ export const ACTION_RULES: { [Kind in ActionKind]: Rules<Kind> } = {
   switch: { laneOf: ({ groupId, name }) => `${groupId} ${name}`, keepLatest: 1 },
   profile: { laneOf: (change) => Object.keys(change).join(), keepLatest: 1 },
   fix: { laneOf: () => "all", keepLatest: LOCATION_LIMITS.queueLength, batched: true, automatic: true },
+  reportingStop: { laneOf: () => "all", keepLatest: 1, automatic: true },
 };
 
 const envelopeSchema = z.object({

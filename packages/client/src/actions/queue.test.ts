@@ -46,8 +46,10 @@ function breakTransactions() {
 }
 
 /** A second tab of the same browser: its own memory and socket, on the first one's storage and link. */
-async function openTab({ ports: { storage, secrets } }) {
-  const client = createClient({ ...createTestPorts(), storage, secrets });
+async function openTab({ ports: { storage, secrets, locator } }) {
+  const ports = { ...createTestPorts(), storage, secrets };
+  ports.locator.allowed = locator.allowed;
+  const client = createClient(ports);
   onTestFinished(() => client.close());
   await client.start();
   return { client, account: client.session.getState().account };

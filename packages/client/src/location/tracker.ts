@@ -1,4 +1,4 @@
-import { createTurns, type GroupId, newFixSchema, toIsoTime } from "@pushtalk/protocol";
+import { createAlarm, createTurns, type GroupId, newFixSchema, toIsoTime } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
@@ -6,6 +6,10 @@ import type { LocationPermission, Position, TrackingPlan } from "../ports";
 import type { Profile } from "../session/profile";
 import { isDue, type Place, reportIntervalMs } from "./due";
 import { queueFixes } from "./fix-queue";
+import type { ReporterRole } from "./reporter";
+
+/** After this many intervals without a position, the permission may have been withdrawn. */
+const SILENT_INTERVALS = 2;
 
 interface TrackerState {
   /** Null until the device has been asked. */
@@ -14,13 +18,19 @@ interface TrackerState {
   here: Place | null;
 }
 
-/** Reports the device's position to each group that the user shares with, at that group's interval. */
-export async function openTracker(core: Core, groups: Groups, profile: Profile) {
+const isAllowed = (permission: LocationPermission | null) => permission === "always" || permission === "foreground";
+
+/**
+ * Reports the device's position to each group that the user shares with, at that group's interval. It goes on while
+ * another device is the reporter, which is how it takes over from one that has died.
+ */
+export function createTracker(core: Core, groups: Groups, profile: Profile, reporter: ReporterRole) {
   const { ports, clock, app, duty } = core;
   const queue = queueFixes(core);
   const store = createStore<TrackerState>(() => ({ permission: null, here: null }));
   const lastReported = new Map<GroupId, Place & { at: number }>();
   const inTurn = createTurns<"locator">();
+  const silence = createAlarm(clock);
   let followedPlan: string | undefined;
   let closed = false;
 
@@ -29,10 +39,23 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
   const receiving = () => sharing().filter(({ id }) => !groups.isSwitchUnsent(id, "sharingLocation"));
   const isSavingBattery = () => profile.store.getState().user.batterySaver;
 
+  const mayReport = () => duty.isOn() && isAllowed(store.getState().permission);
+
+  function watchForSilence() {
+    const plan = wantedPlan();
+    if (plan) silence.set(SILENT_INTERVALS * plan.intervalMs, () => void checkPermission().then(watchForSilence));
+    else silence.clear();
+  }
+
   async function report(position: Position) {
-    // The platform's own time may come from GPS, while a wrong clock is corrected by the device's.
-    const fix = newFixSchema.safeParse({ ...position, recordedAt: toIsoTime(clock.now()) }).data;
-    if (!fix || closed || !duty.isOn()) return;
+    watchForSilence();
+    // The platform's own time may come from GPS, while it is the device's clock that is compared with the server's.
+    const fix = newFixSchema.safeParse({
+      ...position,
+      device: ports.locator.device,
+      recordedAt: toIsoTime(clock.now()),
+    }).data;
+    if (!fix || closed || !mayReport()) return;
     const here = { lat: fix.lat, lng: fix.lng };
     store.setState({ here });
     const due = receiving().filter(({ id, gpsIntervalSec }) => {
@@ -60,8 +83,11 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
   }
 
   function replan() {
-    const groupIds = receiving().map(({ id }) => id);
-    queue.keepOnlyFor(sharing().map(({ id }) => id));
+    const groupIds = mayReport() ? receiving().map(({ id }) => id) : [];
+    if (!closed && store.getState().permission) {
+      queue.keepOnlyFor(mayReport() ? sharing().map(({ id }) => id) : []);
+      if (!mayReport()) reporter.stopped();
+    }
     for (const id of lastReported.keys()) if (!groupIds.includes(id)) lastReported.delete(id);
 
     const plan = wantedPlan();
@@ -69,6 +95,8 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
     const key = JSON.stringify(plan ? [plan, groupIds] : null);
     if (key === followedPlan) return;
     followedPlan = key;
+    if (plan) reporter.started();
+    watchForSilence();
     inTurn("locator", () => (plan ? ports.locator.start(plan, report) : ports.locator.stop())).catch(
       (error: unknown) => {
         followedPlan = undefined;
@@ -88,6 +116,12 @@ export async function openTracker(core: Core, groups: Groups, profile: Profile) 
     input.subscribe(() => store.getState().permission && replan());
   // The user may have been to the system's settings.
   const stopWatchingApp = app.subscribe(({ visible }) => (visible ? void checkPermission() : replan()));
+  reporter.onFixWanted(() => {
+    if (!wantedPlan()) return;
+    lastReported.clear();
+    followedPlan = undefined;
+    replan();
+  });
   void checkPermission();
 
   return {

@@ -11,7 +11,7 @@ test("off duty the talk button and the map say so, and the bar leads back", asyn
   const { account } = await open();
   await act(() => account.duty.set(false));
   await openTab("Map");
-  expect(screen.getByText("Off duty: your position is not being updated")).toBeVisible();
+  expect(screen.getByText("Off duty: you're not on the map")).toBeVisible();
   await openTab("Talk");
   expect(screen.getByRole("button", { name: "Push to talk: Off duty" })).toBeDisabled();
   await press("Go on duty");

@@ -12,6 +12,7 @@ import { MapCanvas } from "./canvas/MapCanvas";
 import type { Focus } from "./canvas/types";
 import { MembersSheet } from "./MembersSheet";
 import { PermissionNotice } from "./PermissionNotice";
+import { ReporterNotice } from "./ReporterNotice";
 import { PauseAllButton, SharingRow } from "./Sharing";
 import { usePins } from "./usePins";
 
@@ -26,6 +27,7 @@ export function GroupMap({ group }: { group: Group }) {
   const [listsMembers, setListsMembers] = useState(false);
 
   useEffect(() => (onScreen ? location.positions.watch() : undefined), [location, onScreen]);
+  useEffect(() => (onScreen ? location.reporter.watch() : undefined), [location, onScreen]);
 
   const fixOf = (id: UserId) => location.positions.store.getState()[group.id]?.find((fix) => fix.userId === id);
 
@@ -46,6 +48,7 @@ export function GroupMap({ group }: { group: Group }) {
   return (
     <View style={styles.fill}>
       <PermissionNotice />
+      <ReporterNotice />
       <View style={styles.fill}>
         <LivePins group={group} focus={focus} onScreen={onScreen} />
       </View>

@@ -3,12 +3,12 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { create, useStore } from "zustand";
+import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { useAccount } from "@/client";
 import { watchLocationPermission } from "@/platform/locator";
 import { openSystemSettings } from "@/platform/systemSettings";
 import { Button, IconButton, Notice, space } from "@/ui";
+import { useSharing } from "./useSharing";
 
 const useChoice = create(
   persist(() => ({ dismissedFor: "" }), {
@@ -20,16 +20,14 @@ const useChoice = create(
 /** What the location permission keeps from working, and the way to mend it. The system asks only after a press here. */
 export function PermissionNotice() {
   const { t } = useTranslation();
-  const { groups, location } = useAccount();
-  const { tracker } = location;
-  const permission = useStore(tracker.store, (state) => state.permission);
-  const shares = useStore(groups.store, ({ list }) => list.some((group) => group.sharingLocation));
+  const { tracker, permission, count, isFromOtherDevice } = useSharing();
   const [askedForAlways, setAskedForAlways] = useState(false);
   const { dismissedFor } = useChoice();
 
   useEffect(() => watchLocationPermission(() => void tracker.checkPermission()), [tracker]);
 
-  if (!permission || permission === "always" || (!shares && permission !== "denied")) return null;
+  if (!permission || permission === "always" || (count === 0 && permission !== "denied")) return null;
+  if (isFromOtherDevice && permission === "foreground") return null;
 
   const toSettings = openSystemSettings && { label: t("location.openSettings"), onPress: openSystemSettings };
   const askForAlways = {

@@ -1,32 +1,22 @@
 import type { Group } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 import { useAccount } from "@/client";
-import { useOnDuty } from "@/features/duty/useOnDuty";
 import { sayNotStored } from "@/features/unsent/sayNotStored";
-import { Button, showToast, space, SwitchRow } from "@/ui";
-
-function useSharing() {
-  const { t } = useTranslation();
-  const { groups, location } = useAccount();
-  const permission = useStore(location.tracker.store, (state) => state.permission);
-  const count = useStore(groups.store, ({ list }) => list.filter((each) => each.sharingLocation).length);
-  const denied = permission === "denied";
-  const warnUnless = (serverKnows: boolean) => serverKnows || showToast(t("location.hiddenOnceOnline"));
-  return { tracker: location.tracker, permission, denied, count, warnUnless };
-}
+import { Button, space, SwitchRow } from "@/ui";
+import { useSharing } from "./useSharing";
 
 /** The switch for this group, and how many groups see the user in all. */
 export function SharingRow({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { groups } = useAccount();
-  const { tracker, permission, denied, count, warnUnless } = useSharing();
-  const onDuty = useOnDuty();
+  const { tracker, permission, onDuty, mayReport, isFromOtherDevice, isMarkerLeftBehind, blocked, count, warnUnless } =
+    useSharing();
 
   function hint() {
     if (count === 0) return t("location.sharingWithNone");
-    if (!onDuty) return t("duty.notSending");
-    if (denied || permission === "undetermined") return t("location.notFromThisDevice");
+    if (isMarkerLeftBehind) return t("location.hiddenOnceOnline");
+    if (permission && !mayReport && !isFromOtherDevice)
+      return t(onDuty ? "location.notFromThisDevice" : "duty.notSending");
     return t(group.sharingLocation ? "location.sharingWith" : "location.sharingWithOthers", { count });
   }
 
@@ -39,8 +29,8 @@ export function SharingRow({ group }: { group: Group }) {
     <SwitchRow
       label={t("location.share")}
       hint={hint()}
-      value={group.sharingLocation && !denied}
-      disabled={denied}
+      value={group.sharingLocation && !blocked}
+      disabled={blocked}
       onChange={share}
     />
   );
@@ -49,8 +39,8 @@ export function SharingRow({ group }: { group: Group }) {
 /** Shows wherever the switch alone cannot hide the user from everyone. */
 export function PauseAllButton({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const { tracker, denied, count, warnUnless } = useSharing();
-  if (count <= (group.sharingLocation && !denied ? 1 : 0)) return null;
+  const { tracker, blocked, count, warnUnless } = useSharing();
+  if (count <= (group.sharingLocation && !blocked ? 1 : 0)) return null;
   return (
     <Button
       label={t("location.pauseAll")}

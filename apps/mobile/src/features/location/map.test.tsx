@@ -109,3 +109,19 @@ test("positions are watched only while the map is on screen", async () => {
   await openTab("Groups");
   expect([watch.mock.calls.length, stop.mock.calls.length]).toEqual([1, 1]);
 });
+
+test("while another device reports, the switch shows the truth, and only a device that can report offers to", async () => {
+  const { account, ports, replies } = await openMap({ permission: "denied" });
+  await act(() => account.location.reporter.store.setState({ reporter: "other" }));
+  expect(screen.getByText(/comes from another of your devices/)).toBeOnTheScreen();
+  expect(sharingSwitch().props.value ?? sharingSwitch().props.on).toBe(true);
+  expect(screen.queryByText("Use this device")).toBeNull();
+
+  ports.locator.permission.mockResolvedValue("always");
+  await act(() => account.location.tracker.checkPermission());
+  await press("Use this device");
+  expect(await screen.findByRole("alert")).toBeOnTheScreen();
+  replies["PUT /me/reporter"] = { reporter: "this" };
+  await press("Use this device");
+  expect(screen.queryByText(/comes from another of your devices/)).toBeNull();
+});
