@@ -70,7 +70,9 @@ export async function openReporterRole(core: Core, groups: Groups) {
     watch() {
       watchers++;
       void refresh();
-      return () => void watchers--;
+      return () => {
+        watchers--;
+      };
     },
   };
 }
