@@ -124,6 +124,11 @@ test("a slow export is the history as it was at its start, and chat goes on mean
   expect(file.equals(before)).toBe(true);
 });
 
+const dropSnapshots = process.env.TEST_DATABASE_URL
+  ? sql`select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and query ~ '^(declare|fetch) '`
+  : sql`close all`;
+
 test.each([
   ["its admin is removed", ({ group, ani, budi }) => budi.must("DELETE", `/groups/${group.id}/members/${ani.id}`)],
   [
@@ -132,15 +137,7 @@ test.each([
   ],
   ["its admin logs out", ({ ani }) => ani.must("POST", "/auth/logout")],
   ["the group is deleted", ({ group, budi }) => budi.must("DELETE", `/groups/${group.id}`)],
-  [
-    "the database loses the snapshot",
-    () =>
-      server.context.db.execute(
-        process.env.TEST_DATABASE_URL
-          ? sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'fetch %'`
-          : sql`close all`,
-      ),
-  ],
+  ["the database loses the snapshot", () => server.context.db.execute(dropSnapshots)],
 ])("a slow export fails, and does not just end, when %s", async (_, interrupt) => {
   const crew = await crewWithLongHistory();
   const finish = await startSlowDownload(crew.ani, crew.group);
@@ -176,6 +173,6 @@ test("only so many exports run at once, and each gives up its place when it is f
   ).toBe("failed");
   expect((await ani.call("GET", `/groups/${group.id}/export`)).status).toBe(200);
   const leftOpen = sql`select 1 from pg_cursors where is_holdable
-    union all select 1 from pg_stat_activity where datname = current_database() and query like 'declare %'`;
+    union all select 1 from pg_stat_activity where datname = current_database() and query ~ '^(declare|fetch|close) '`;
   await until(async () => (await queryRows(db, leftOpen)).length === 0);
 });
