@@ -16,7 +16,9 @@ export async function openSnapshot<Row>(location: DatabaseLocation, shared: Data
   await using parts = new AsyncDisposableStack();
   parts.defer(session.close);
   await session.db.execute(sql`declare ${cursor} no scroll cursor with hold for ${query}`);
-  parts.defer(async () => void (await session.db.execute(sql`close ${cursor}`)));
+  parts.defer(async () => {
+    await session.db.execute(sql`close ${cursor}`);
+  });
 
   const opened = parts.move();
   return {

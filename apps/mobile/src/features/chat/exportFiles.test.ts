@@ -10,7 +10,7 @@ const account = { exportRequest: () => ({ url: "export", headers: {} }) };
 const cached = () => Paths.cache.list().map(({ name }) => name);
 
 /** The download writes to its file, as Android does, and then does `finish`. */
-function start(finish = () => {}) {
+function start(finish = async () => {}) {
   shareAsync.mockClear();
   const session = createStore(() => ({ phase: "starting" }));
   eraseExportsAtLogout({ session });
