@@ -149,6 +149,15 @@ test("after a password reset elsewhere, a message and a draft wait for that acco
 });
 
 describe("an acknowledgement", () => {
+  test("of an order from before leaving and rejoining is recorded", async () => {
+    const { group, people, path, budi, order, isAcknowledged } = await crew();
+    const announcement = await order();
+    await people[1].must("DELETE", `${path}/members/${people[1].id}`);
+    await budi.account.groups.join(group.code);
+    expect(await budi.account.announcements.inbox.acknowledge(announcement)).toBe(true);
+    expect(await isAcknowledged(announcement)).toBe(true);
+  });
+
   test("that is refused says so, and neither waits nor offers the button again", async () => {
     const { people, path, budi, order } = await crew();
     const announcement = await order();

@@ -18,16 +18,18 @@ function Bar({ count, onlyMessages }: { count: number; onlyMessages: boolean }) 
   const { t } = useTranslation();
   const styles = useStyles();
   const [reviewing, setReviewing] = useState(false);
+  const summary = t(onlyMessages ? "unsent.messagesFailed" : "unsent.thingsFailed", { count });
   return (
     <>
       <Pressable
         role="button"
+        aria-label={`${summary}. ${t("unsent.review")}`}
         onPress={() => setReviewing(true)}
         style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
       >
         <Icon glyph={CircleAlert} color="errorText" size={16} />
         <Text role="alert" variant="label" color="errorText" style={styles.words}>
-          {t(onlyMessages ? "unsent.messagesFailed" : "unsent.thingsFailed", { count })}
+          {summary}
         </Text>
         <Text variant="label" color="errorText" style={styles.review}>
           {t("unsent.review")}
