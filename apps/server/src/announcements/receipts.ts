@@ -1,4 +1,5 @@
 import {
+  DELETED_USER_NAME,
   type GroupId,
   type Inbox,
   type Language,
@@ -21,8 +22,6 @@ import { recipientIsMember } from "./recipients";
 import { receipts } from "./tables";
 
 const INBOX_SIZE = 200;
-
-export const DELETED_USER: Record<Language, string> = { en: "Deleted user", id: "Pengguna terhapus" };
 
 const toReceipt = ({ userId, deliveredAt, acknowledgedAt }: typeof receipts.$inferSelect): Receipt => ({
   userId,
@@ -85,7 +84,7 @@ export const namedReceiptsOf = (messageId: SQL, language: Language) => sql`(
     'userId', receipts.user_id,
     'deliveredAt', ${isoText(receipts.deliveredAt)},
     'acknowledgedAt', ${isoText(receipts.acknowledgedAt)},
-    'displayName', coalesce(users.display_name, ${DELETED_USER[language]}),
+    'displayName', coalesce(users.display_name, ${DELETED_USER_NAME[language]}),
     'departure', case when users.id is null then 'deleted' when not ${recipientIsMember} then 'left' end
   ) order by users.display_name, receipts.user_id), '[]')
   from receipts left join users on users.id = receipts.user_id

@@ -1,7 +1,7 @@
-import type { GroupId, Language, Message, NamedReceipt } from "@pushtalk/protocol";
+import { DELETED_USER_NAME, type GroupId, type Language, type Message, type NamedReceipt } from "@pushtalk/protocol";
 import { stringify } from "csv-stringify/sync";
 import { sql } from "drizzle-orm";
-import { DELETED_USER, namedReceiptsOf } from "../announcements/receipts";
+import { namedReceiptsOf } from "../announcements/receipts";
 import { isoText } from "../db/columns";
 import { messages } from "./tables";
 
@@ -70,7 +70,7 @@ function toCells(row: ExportRow, language: Language) {
   return [
     seq,
     timeCell(createdAt),
-    textCell(senderName ?? DELETED_USER[language]),
+    textCell(senderName ?? DELETED_USER_NAME[language]),
     FORMS[language].kinds[kind],
     textCell(subject ? `${body}: ${subject}` : body),
     replyToSeq,

@@ -17,7 +17,7 @@ const savedSchema = z.object({ user: userSchema });
 
 interface ProfileState {
   user: User;
-  /** When, by the device's clock, the verification mail may be asked for again. */
+  /** When, on the clock's `elapsed` scale, the verification mail may be asked for again. */
   canResendAt: number;
 }
 
@@ -33,7 +33,7 @@ export async function openProfile(core: Core, known: User, justMailed: boolean) 
   const withUnsent = (user: User) => queue.list().reduce((all, { payload }) => ({ ...all, ...payload }), user);
   const store = createStore<ProfileState>(() => ({
     user: withUnsent(saved?.user ?? known),
-    canResendAt: justMailed ? clock.now() + ACCOUNT_LIMITS.resendCooldownMs : 0,
+    canResendAt: justMailed ? clock.elapsed() + ACCOUNT_LIMITS.resendCooldownMs : -Infinity,
   }));
   /** Counts this device's own changes, so that an account fetched before one cannot undo it. */
   let ownChanges = 0;
@@ -73,13 +73,15 @@ export async function openProfile(core: Core, known: User, justMailed: boolean) 
       await queue.add(...fields.map(([name, value]) => ({ [name]: value })));
     },
 
+    resendWaitMs: () => store.getState().canResendAt - clock.elapsed(),
+
     async resendVerification() {
       try {
         await api.auth.verify.resend.$post();
-        store.setState({ canResendAt: clock.now() + ACCOUNT_LIMITS.resendCooldownMs });
+        store.setState({ canResendAt: clock.elapsed() + ACCOUNT_LIMITS.resendCooldownMs });
       } catch (error) {
         const waitSec = error instanceof Refusal && error.detail.retryAfterSec;
-        if (waitSec) store.setState({ canResendAt: clock.now() + waitSec * 1000 });
+        if (waitSec) store.setState({ canResendAt: clock.elapsed() + waitSec * 1000 });
         throw error;
       }
     },

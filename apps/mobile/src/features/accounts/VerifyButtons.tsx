@@ -1,8 +1,9 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useAction } from "@/forms/useAction";
+import { useNow } from "@/platform/useNow";
 import { Button, Notice, showToast } from "@/ui";
 
 export function VerifyButtons({ onVerified }: { onVerified?: () => void }) {
@@ -23,26 +24,19 @@ export function VerifyButtons({ onVerified }: { onVerified?: () => void }) {
       {stillUnverified && <Notice tone="error" message={t("accounts.notVerifiedYet")} />}
       {!!check.error && <Notice tone="error" message={check.error} />}
       <Button label={t("accounts.verified")} busy={check.busy} onPress={check.run} />
-      <ResendButton key={canResendAt} canResendAt={canResendAt} />
+      <ResendButton key={canResendAt} />
     </>
   );
 }
 
-function ResendButton({ canResendAt }: { canResendAt: number }) {
+function ResendButton() {
   const { t } = useTranslation();
   const { profile } = useAccount();
-  const [nowMs, setNowMs] = useState(Date.now);
-  const waitSec = Math.ceil((canResendAt - nowMs) / 1000);
+  const waitSec = Math.ceil(useNow(profile.resendWaitMs, 1000) / 1000);
   const resend = useAction(async () => {
     await profile.resendVerification();
     showToast(t("accounts.resent"));
   });
-
-  useEffect(() => {
-    if (nowMs >= canResendAt) return;
-    const timer = setTimeout(() => setNowMs(Date.now()), 1000);
-    return () => clearTimeout(timer);
-  }, [nowMs, canResendAt]);
 
   return (
     <>
