@@ -3,7 +3,15 @@ export type { Action } from "./actions/kinds";
 export { StorageFullError } from "./actions/stored-actions";
 export type { OutboxEntry } from "./chat/outbox";
 export { outlastsLogout } from "./session/after-logout";
-export { EMPTY_TIMELINE, isUnread, lastMessageOf, type Stretch, type Timeline, unreadCountOf } from "./chat/timeline";
+export {
+  covers,
+  EMPTY_TIMELINE,
+  isUnread,
+  lastMessageOf,
+  type Stretch,
+  type Timeline,
+  unreadCountOf,
+} from "./chat/timeline";
 export { type Client, createClient, type Session } from "./client";
 export { activeGroupOf } from "./groups/groups";
 export type * from "./ports";

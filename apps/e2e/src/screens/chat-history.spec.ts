@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { button, openTab, shown } from "@pushtalk/testing/app-page";
-import { numbered, post, row } from "../support/chatting";
+import { numbered, post, readAll, row } from "../support/chatting";
 import { expect, test } from "../support/fixtures";
 
 const topOf = async (page, text) => Math.round((await row(page, text).boundingBox()).y);
@@ -15,6 +15,7 @@ const scrollUntil = (list, top, row) =>
 test("the list keeps its place when older pages load and new messages come", async ({ crew, open }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
   await post(people[0], group, numbered(240));
+  await readAll(people[1], group);
   const budi = await open(people[1]);
   const held = Promise.withResolvers();
   await budi.route(/before=/, (route) => held.promise.then(() => route.continue()));
@@ -41,6 +42,7 @@ test("the list keeps its place when older pages load and new messages come", asy
 test("the newest message stays in view when the list loses room", async ({ crew, open }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
   await post(people[0], group, numbered(40));
+  await readAll(people[1], group);
   const budi = await open(people[1], { tab: "Chat" });
   await expect(row(budi, "Report 40.")).toBeInViewport({ ratio: 0.9 });
 
@@ -54,6 +56,7 @@ test("the newest message stays in view when the list loses room", async ({ crew,
 test("search marks its matches, pages, and jumps to an old message in its context", async ({ crew, open }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
   await post(people[0], group, numbered(200).with(39, "The Café <b>key</b> is under the mat"));
+  await readAll(people[1], group);
   const budi = await open(people[1], { tab: "Chat" });
 
   await button(budi, "Search messages").click();
@@ -78,11 +81,14 @@ test("from an old message, scrolling down leads back to the live chat", async ({
   const { group, people } = await crew(["Ayu", "Budi"]);
   const [first] = await post(people[0], group, ["The question", ...numbered(150)]);
   await post(people[0], group, ["The answer"], { replyToId: first.id });
+  await readAll(people[1], group);
   const budi = await open(people[1], { tab: "Chat" });
 
   await button(budi, /The question/).click();
   await expect(row(budi, "Report 1.")).toBeInViewport();
+  await expect(button(budi, "Jump to latest")).toBeVisible();
   await scrollUntil(budi.getByTestId("messages"), 1e6, row(budi, "The answer"));
+  await expect(button(budi, "Jump to latest")).toHaveCount(0);
   await post(people[0], group, ["Live again"]);
   await expect(row(budi, "Live again")).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import { button, field, openTab, shown } from "@pushtalk/testing/app-page";
 import { startProxy } from "@pushtalk/testing/proxy";
-import { chooseFromMenu, expectMessages, numbered, post, row, write } from "../support/chatting";
+import { chooseFromMenu, expectMessages, numbered, post, readAll, row, write } from "../support/chatting";
 import { touch } from "../support/finger";
 import { expect, test } from "../support/fixtures";
 
@@ -133,6 +133,7 @@ test("with no way to the server, a cold start shows the history, the draft and w
 }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);
   await post(people[0], group, numbered(30));
+  await readAll(people[1], group);
   const link = await startProxy(server.url);
   const budi = await open(people[1], { tab: "Chat", origin: link.url });
   await expect(row(budi, "Report 30.")).toBeInViewport();

@@ -1,16 +1,8 @@
 import { button, field, openTab, shown, tabOf } from "@pushtalk/testing/app-page";
+import { flood, numbered, setHidden } from "../support/chatting";
 import { expect, test } from "../support/fixtures";
 
 const allowed = { permissions: ["notifications"] };
-
-const setHidden = (page, hidden) =>
-  page.evaluate(
-    (state) => {
-      Object.defineProperty(document, "visibilityState", { value: state, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    },
-    hidden ? "hidden" : "visible",
-  );
 
 /** Notes each title once the browser has shown it, since a repeat would only replace the first in the tray. */
 function noteShownTitles() {
@@ -87,6 +79,30 @@ test("acceptance check 10: a member has no announce toggle, and an announcement 
   await expectShown(page, [`Announcement in ${group.name}`]);
   admin.socket.close();
 });
+
+for (const count of [150, 1000]) {
+  test(`${count} messages at once in another group raise no error, and drop no notification`, async ({
+    crew,
+    open,
+  }) => {
+    const { group, people } = await crew(["Ayu", "Budi", "Citra"]);
+    await people[1].must("POST", "/groups", { name: "Depot", gpsIntervalSec: 10, audioQuality: "standard" });
+    const page = await open(people[1], allowed);
+    await button(page, /^Depot/).click();
+    await expect(shown(page, "1 online")).toBeVisible();
+
+    const bodies = numbered(count).map((body, index) => (index % (count / 25) === 1 ? `@Budi ${body}` : body));
+    // The page is kept busy meanwhile, so that the messages reach it back to back.
+    const busy = page.evaluate(() => {
+      for (const until = Date.now() + 4000; Date.now() < until;);
+    });
+    await Promise.all([busy, flood([people[0], people[2]], group, bodies)]);
+
+    const expected = [...bodies.filter((body) => body.startsWith("@")), bodies.at(-1)];
+    const inTray = async () => (await trayOf(page)).map(({ body }) => body.replace(/^\w+: /, ""));
+    await expect.poll(async () => new Set(await inTray())).toEqual(new Set(expected));
+  });
+}
 
 test("Acknowledge on a notification reaches the admin, and logging out clears the tray", async ({ crew, open }) => {
   const { group, people } = await crew(["Ayu", "Budi"]);

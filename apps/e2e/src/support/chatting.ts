@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import type { Group, Message, NewMessage } from "@pushtalk/protocol";
 import { button, field } from "@pushtalk/testing/app-page";
 import type { Person } from "@pushtalk/testing/people";
+import { say } from "@pushtalk/testing/sockets";
 
 export async function write(page: Page, text: string) {
   await field(page, "Message").fill(text);
@@ -20,6 +21,32 @@ export async function post(person: Person, group: Group, bodies: string[], more:
   socket.close();
   return sent;
 }
+
+/** Sends without waiting for answers. The writers take equal runs, since each may send only 600 a minute. */
+export async function flood(writers: Person[], group: Group, bodies: string[]) {
+  const share = Math.ceil(bodies.length / writers.length);
+  for (const [turn, writer] of writers.entries()) {
+    const link = await writer.connect(group.id);
+    await Promise.all(bodies.slice(turn * share, (turn + 1) * share).map((body) => say(link, body)));
+    link.socket.close();
+  }
+}
+
+/** Marks everything as read, as another device of this person would. */
+export async function readAll(person: Person, group: Group) {
+  const { ask, socket } = await person.connect(group.id);
+  await ask("msg.read", { seq: 2 ** 30 });
+  socket.close();
+}
+
+export const setHidden = (page: Page, hidden: boolean) =>
+  page.evaluate(
+    (state) => {
+      Object.defineProperty(document, "visibilityState", { value: state, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    },
+    hidden ? "hidden" : "visible",
+  );
 
 export const numbered = (count: number) => Array.from({ length: count }, (_, index) => `Report ${index + 1}.`);
 

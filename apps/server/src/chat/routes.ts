@@ -13,6 +13,7 @@ import { createRouter, jsonBody, replies } from "../http/router";
 import { spend } from "../rate-limit";
 import { deleteMessage, editMessage } from "./changes";
 import { changesSince, pageAfter, pageBefore } from "./history";
+import { mentionsSince } from "./mentions";
 import { searchMessages } from "./search";
 
 const tags = ["Chat"];
@@ -55,6 +56,26 @@ export const chatRoutes = createRouter()
       if (since !== undefined) return c.json(await changesSince(db, group, limit, since), 200);
       if (after !== undefined) return c.json(await pageAfter(db, group, limit, after), 200);
       return c.json(await pageBefore(db, group, limit, before), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      ...forMembers,
+      method: "get",
+      path: "/groups/{id}/mentions",
+      tags,
+      summary: "List the messages that mention you",
+      request: {
+        params: groupParams,
+        query: z.object({
+          since: counterParameter().optional().describe("Only those new or changed since this `rev`"),
+        }),
+      },
+      responses: replies("The latest 200, by `rev`", z.object({ messages: z.array(messageSchema) })),
+    }),
+    async (c) => {
+      const { since = 0 } = c.req.valid("query");
+      return c.json({ messages: await mentionsSince(c.env.context.db, c.var.group.id, c.var.user.id, since) }, 200);
     },
   )
   .openapi(

@@ -132,6 +132,7 @@ export const ROUTES = [
 
   row("GET /groups/{id}/messages", members),
   row("GET /groups/{id}/messages: search", members, () => ({ query: { q: "gate" } })),
+  row("GET /groups/{id}/mentions", members, () => ({ query: { since: 1 } })),
   row("PATCH /groups/{id}/messages/{messageId}: one's own", members, (scene, role) => ({
     params: ownText(scene, role),
     body: edit,

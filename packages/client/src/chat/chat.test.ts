@@ -151,17 +151,17 @@ describe("history", () => {
   });
 
   test("unread counts agree on all of a user's devices, also after reading offline", async () => {
-    const { group, people, ani, budi, goOffline, comeBack } = await pair();
+    const { group, people, ani, budi, timeline, goOffline, comeBack } = await pair();
     const tablet = await open(people[1]);
     const unread = ({ account }) =>
       unreadCountOf(account.groups.find(group.id), account.chat.history.timelineOf(group.id), account.userId);
     for (const body of numbered(3)) await say(ani, body);
     await until(() => unread(budi) === 3 && unread(tablet) === 3);
     await goOffline();
-    budi.account.chat.markRead(group.id);
+    budi.account.chat.markRead(group.id, timeline().messages.at(-2).seq);
     await say(ani, "later");
     comeBack();
-    await until(() => unread(budi) === 1 && unread(tablet) === 1);
+    await until(() => unread(budi) === 2 && unread(tablet) === 2);
   });
 
   test("a removed member's device forgets the group", async () => {
@@ -235,7 +235,7 @@ describe("notifications", () => {
     const { group, people, ani, budi, bodies, timeline, goOffline, comeBack } = await pair();
     for (const body of numbered(5)) await say(ani, body);
     await until(() => bodies().length === 5);
-    budi.account.chat.markRead(group.id);
+    budi.account.chat.markRead(group.id, 6);
     await until(async () => (await people[1].must("GET", "/groups")).groups[0].readSeq === 6);
     await goOffline();
     for (const statement of [

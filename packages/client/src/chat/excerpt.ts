@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import { fetchPage } from "./group-sync";
 import type { History } from "./history";
-import { absorb, type Stretch, withOlderPage } from "./timeline";
+import { absorb, covers, type Stretch, withOlderPage } from "./timeline";
 
 interface Excerpt extends Stretch {
   groupId: GroupId;
@@ -11,7 +11,7 @@ interface Excerpt extends Stretch {
 
 const CONTEXT_MESSAGES = 25;
 
-/** A stretch of old history around one message, for a jump from a search, a quote or a pin. It follows edits too. */
+/** A stretch of old history around one message, such as the first unread or a search result. It follows edits too. */
 export function createExcerpts(core: Core, history: History) {
   const store = createStore<{ excerpt: Excerpt | null }>(() => ({ excerpt: null }));
   let jumps = 0;
@@ -52,20 +52,27 @@ export function createExcerpts(core: Core, history: History) {
     loadOlder: () => extend("fromSeq"),
     loadNewer: () => extend("toSeq"),
 
-    /** Once it settles, the message is in the excerpt if there is one, and otherwise in the timeline. Throws a `Refusal`. */
+    /**
+     * Once it gives true, that place is in the excerpt if there is one, and otherwise in the timeline.
+     * It gives false if a later jump has overtaken it. Throws a `Refusal`.
+     */
     async reveal(groupId: GroupId, seq: number) {
-      const holds = (stretch?: Stretch | null) =>
-        stretch?.messages.some((message) => message.groupId === groupId && message.seq === seq);
-      if (holds(store.getState().excerpt)) return;
-      if (holds(history.timelineOf(groupId))) return close();
       const jump = ++jumps;
+      const { excerpt: open } = store.getState();
+      if (open?.groupId === groupId && covers(open, seq)) return true;
+      const timeline = history.timelineOf(groupId);
+      if (covers(timeline, seq) && seq <= (timeline.cursor ?? 0)) {
+        close();
+        return true;
+      }
       const [older, newer] = await Promise.all([
         fetchPage(core, groupId, { before: seq + 1, limit: CONTEXT_MESSAGES }),
         fetchPage(core, groupId, { after: seq, limit: CONTEXT_MESSAGES }),
       ]);
-      if (jump !== jumps) return;
+      if (jump !== jumps) return false;
       const excerpt = withOlderPage({ groupId, messages: [], fromSeq: 0, toSeq: null }, older);
       show(withNewerPage(excerpt, newer), Math.min(older.rev, newer.rev));
+      return true;
     },
   };
 }

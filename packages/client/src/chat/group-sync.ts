@@ -1,4 +1,4 @@
-import { CHAT_LIMITS, createAlarm, type GroupId, type Message } from "@pushtalk/protocol";
+import { CHAT_LIMITS, createAlarm, type GroupId, type Message, type MessagePage } from "@pushtalk/protocol";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { Core } from "../core";
@@ -23,12 +23,15 @@ interface TimelineSlot {
   set(timeline: Timeline, changes: readonly Message[]): void;
   /** Changes have been skipped, so whatever else was kept of the history may be stale. */
   discarded(): void;
+  readSeq(): number;
 }
 
 export type GroupSync = ReturnType<typeof createGroupSync>;
 
 /** Keeps one group's timeline equal to the server's history, by the group's change counter alone. */
 export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot) {
+  const groupCalls = core.api.groups[":id"];
+  const param = { id: groupId };
   const gap = createAlarm(core.clock);
   /** Numbers that arrived ahead of the cursor. */
   const early = new Set<number>();
@@ -47,6 +50,13 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
 
   const isBehind = () => !stopped && (slot.get().cursor ?? -1) < knownRev;
 
+  /** Starting from the newest page skips changes, and the mentions among them must still notify. */
+  async function fetchSkippedMentions(newest: MessagePage, cursor: number | null) {
+    if (!newest.hasMore) return [];
+    const query = { since: String(Math.max(cursor ?? 0, slot.readSeq())) };
+    return (await bodyOf(groupCalls.mentions.$get({ param, query }))).messages;
+  }
+
   const catchUp = syncJob(core, async () => {
     while (isBehind()) {
       const { cursor } = slot.get();
@@ -61,10 +71,13 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
       // The cursor may have moved, either way, while the page travelled.
       const cursorNow = slot.get().cursor ?? -1;
       if (afresh) {
-        const pins = await bodyOf(core.api.groups[":id"].pins.$get({ param: { id: groupId } }));
+        const [pins, mentions] = await Promise.all([
+          bodyOf(groupCalls.pins.$get({ param })),
+          fetchSkippedMentions(page, cursor),
+        ]);
         early.clear();
         slot.discarded();
-        store(restartFrom(slot.get(), page, pins.messages), page.messages);
+        store(restartFrom(slot.get(), page, pins.messages), [...mentions, ...page.messages]);
       } else if (cursorNow >= cursor) {
         const reached = page.hasMore ? (page.messages.at(-1)?.rev ?? cursor) : page.rev;
         store({ ...absorbChanges(slot.get(), page.messages), cursor: Math.max(reached, cursorNow) }, page.messages);
@@ -100,10 +113,12 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
     rewindTo,
     stop: () => void (stopped = true),
 
-    receive(message: Message) {
-      early.add(message.rev);
-      knownRev = Math.max(knownRev, message.rev);
-      store(absorbChanges(slot.get(), [message]), [message]);
+    receive(messages: readonly Message[]) {
+      for (const { rev } of messages) {
+        early.add(rev);
+        knownRev = Math.max(knownRev, rev);
+      }
+      store(absorbChanges(slot.get(), messages), messages);
       if (isBehind() && !gap.pending) gap.set(GAP_PATIENCE_MS, () => void catchUp());
     },
 

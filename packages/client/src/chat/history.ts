@@ -4,8 +4,9 @@ import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import { openPerGroup } from "../groups/per-group";
 import { createSignal } from "../signal";
+import { gatherBursts } from "./bursts";
 import { createGroupSync, type GroupSync } from "./group-sync";
-import { EMPTY_TIMELINE, isUnread, keepNewest, type Timeline, withNames } from "./timeline";
+import { EMPTY_TIMELINE, isNewMention, isUnread, keepNewest, latestOf, type Timeline, withNames } from "./timeline";
 
 const savedSchema = z.object({
   timeline: z.object({
@@ -44,6 +45,7 @@ export async function openHistory(core: Core, groups: Groups) {
     savePauseMs: SAVE_PAUSE_MS,
   });
   const changed = createSignal<[groupId: GroupId, changes: readonly Message[], unread: readonly Message[]]>();
+  const mentioned = createSignal<[Message]>();
   const discarded = createSignal<[GroupId]>();
   const syncs = new Map<GroupId, GroupSync>();
   let onScreen: GroupId | undefined;
@@ -52,12 +54,15 @@ export async function openHistory(core: Core, groups: Groups) {
 
   const timelineOf = (groupId: GroupId) => timelines.get(groupId) ?? EMPTY_TIMELINE;
 
-  function set(groupId: GroupId, timeline: Timeline, changes: readonly Message[]) {
+  function set(groupId: GroupId, timeline: Timeline, versions: readonly Message[]) {
     const group = groups.find(groupId);
     if (!group) return;
+    const changes = latestOf(versions);
     // Before the store changes, since a chat on screen marks them as read at once.
     const unread = changes.filter((message) => isUnread(message, group.readSeq, core.userId));
+    const mentions = changes.filter((change) => isNewMention(change, timelineOf(groupId), group.readSeq, core.userId));
     timelines.set(groupId, groupId === browsed ? timeline : keepNewest(timeline, IDLE_MESSAGES));
+    for (const message of mentions) mentioned.fire(message);
     if (changes.length > 0) changed.fire(groupId, changes, unread);
   }
 
@@ -66,20 +71,23 @@ export async function openHistory(core: Core, groups: Groups) {
       get: () => timelineOf(groupId),
       set: set.bind(undefined, groupId),
       discarded: () => discarded.fire(groupId),
+      readSeq: () => groups.find(groupId)?.readSeq ?? 0,
     };
     const sync = syncs.get(groupId) ?? createGroupSync(core, groupId, slot);
     syncs.set(groupId, sync);
     return sync;
   }
 
-  function receive(message: Message) {
-    if (groups.find(message.groupId)) syncOf(message.groupId).receive(message);
-    else void groups.refresh();
+  function receive(messages: readonly Message[]) {
+    for (const groupId of new Set(messages.map((message) => message.groupId))) {
+      if (groups.find(groupId)) syncOf(groupId).receive(messages.filter((message) => message.groupId === groupId));
+      else void groups.refresh();
+    }
   }
 
   // A hidden app may be ended without another word.
   const stopWatchingApp = core.app.subscribe(timelines.save);
-  core.connection.on("msg", receive);
+  core.connection.on("msg", gatherBursts<Message>(core.clock, receive));
   groups.onFetched((fetched) => {
     for (const group of fetched) void syncOf(group.id).compare(group.rev);
   });
@@ -92,13 +100,15 @@ export async function openHistory(core: Core, groups: Groups) {
   return {
     store: timelines.store,
     timelineOf,
-    receive,
+    receive: (message: Message) => receive([message]),
     close() {
       stopWatchingApp();
       timelines.save();
     },
 
     onChanged: changed.listen,
+    /** It may tell of one message more than once. */
+    onMentioned: mentioned.listen,
     onDiscarded: discarded.listen,
     rewindTo: (groupId: GroupId, rev: number) => syncOf(groupId).rewindTo(rev),
     renameSenders: (groupId: GroupId, members: readonly Member[]) =>

@@ -3,7 +3,7 @@ import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import type { History } from "./history";
 
-/** Keeps the read position the same on all of a user's devices. Returns the action that marks a group as read. */
+/** Keeps the read position the same on all of a user's devices. Returns the action that moves it up to a message. */
 export function followReading({ connection }: Core, groups: Groups, history: History) {
   connection.on("msg.read", ({ groupId, readSeq }) => groups.advanceReading(groupId, readSeq));
 
@@ -15,10 +15,9 @@ export function followReading({ connection }: Core, groups: Groups, history: His
     }
   });
 
-  return function markRead(groupId: GroupId) {
-    const { messages, cursor } = history.timelineOf(groupId);
+  return function markRead(groupId: GroupId, seenSeq: number) {
     // Not past the cursor: a gap there may still fill with something unseen.
-    const seq = Math.min(messages.at(-1)?.seq ?? 0, cursor ?? 0);
+    const seq = Math.min(seenSeq, history.timelineOf(groupId).cursor ?? 0);
     if (seq <= (groups.find(groupId)?.readSeq ?? Infinity)) return;
     groups.advanceReading(groupId, seq);
     connection.send("msg.read", { groupId, seq });

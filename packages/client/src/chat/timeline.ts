@@ -50,13 +50,21 @@ export function absorb<Target extends Stretch>(stretch: Target, changes: readonl
   return { ...stretch, messages };
 }
 
-/** The same for a timeline, whose pins follow too. */
+/** The latest version of each message, oldest message first. */
+export const latestOf = (changes: readonly Message[]) =>
+  absorb<Stretch>({ messages: [], fromSeq: 0, toSeq: null }, changes).messages;
+
+/** Whether it has the message with this `seq`, or else the first one after it. */
+export const covers = ({ messages, fromSeq }: Stretch, seq: number) =>
+  fromSeq <= seq && seq <= (messages.at(-1)?.seq ?? 0);
+
+/** As `absorb`, for a timeline, whose pins follow too. */
 export function absorbChanges(timeline: Timeline, changes: readonly Message[]): Timeline {
   const absorbed = absorb(timeline, changes);
   if (timeline.pins.length === 0 && !changes.some(({ pinned }) => pinned)) return absorbed;
   // The timeline's own copies are among the candidates, so that a late repeat cannot pin again what was unpinned.
-  const all = absorb({ messages: timeline.pins, fromSeq: 0, toSeq: null }, [...absorbed.messages, ...changes]);
-  return { ...absorbed, pins: all.messages.filter(({ pinned }) => pinned).reverse() };
+  const all = latestOf([...timeline.pins, ...absorbed.messages, ...changes]);
+  return { ...absorbed, pins: all.filter(({ pinned }) => pinned).reverse() };
 }
 
 /** A change of name changes no message on the server, so cached ones take it from the member list. */
@@ -100,6 +108,15 @@ export function keepNewest(timeline: Timeline, count: number): Timeline {
 
 export const isUnread = (message: Message, readSeq: number, userId: UserId) =>
   message.seq > readSeq && message.senderId !== userId && message.kind !== "system" && !message.deletedAt;
+
+/** Whether a change calls on the user: an unread mention, or one that an edit has put into a message that they have read. */
+export function isNewMention(change: Message, before: Timeline, readSeq: number, userId: UserId) {
+  if (change.kind !== "text" || change.senderId === userId || !change.mentions.includes(userId)) return false;
+  if (change.seq > readSeq) return true;
+  if (change.rev <= readSeq || before.cursor === null) return false;
+  const known = before.messages.find(({ id }) => id === change.id);
+  return !known || (known.rev < change.rev && !known.mentions.includes(userId));
+}
 
 const isLoaded = (timeline: Timeline | undefined): timeline is Timeline =>
   timeline !== undefined && timeline.cursor !== null;

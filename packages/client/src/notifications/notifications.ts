@@ -8,6 +8,10 @@ export async function openNotifications(core: Core, sources: Parameters<typeof o
   const { notifier, newUuid } = core.ports;
   const gateway = await openSocketGateway(core, sources);
   const shown = new Map<string, Alert>();
+  /** Mentions that an edit put behind the read position, where reading on says nothing of having seen them. */
+  const lateMentions = new WeakSet<Alert>();
+
+  const isRead = ({ groupId, message }: Alert) => (groups.find(groupId)?.readSeq ?? 0) >= (message?.seq ?? 0);
 
   function dismiss(id: string) {
     shown.delete(id);
@@ -19,20 +23,23 @@ export async function openNotifications(core: Core, sources: Parameters<typeof o
 
   gateway.onReceive((alert) => {
     shown.set(alert.id, alert);
+    if (alert.kind === "mention" && isRead(alert)) lateMentions.add(alert);
     notifier.show(alert);
   });
   inbox.onSettled(dismiss);
   history.onChanged((groupId, messages) => {
-    for (const { id, deletedAt, rev } of messages) {
+    for (const { id, deletedAt, rev, mentions } of messages) {
+      const { kind, message } = shown.get(id) ?? {};
+      if (kind === "mention" && rev > (message?.rev ?? 0) && !mentions.includes(core.userId)) dismiss(id);
       if (!deletedAt || rev <= (groups.find(groupId)?.readSeq ?? 0)) continue;
       dismiss(id);
       if (shown.get(chatAlertId(groupId))?.message?.id === id) dismiss(chatAlertId(groupId));
     }
   });
   groups.store.subscribe(() =>
-    dismissWhere(({ groupId, kind, message }) => {
-      const group = groups.find(groupId);
-      return !group || ((kind === "chat" || kind === "mention") && group.readSeq >= (message?.seq ?? 0));
+    dismissWhere((alert) => {
+      const endsByReading = (alert.kind === "chat" || alert.kind === "mention") && !lateMentions.has(alert);
+      return !groups.find(alert.groupId) || (endsByReading && isRead(alert));
     }),
   );
 

@@ -1,4 +1,4 @@
-import type { Message } from "@pushtalk/protocol";
+import type { GroupId, Message } from "@pushtalk/protocol";
 import { z } from "zod";
 import type { AnnouncementInbox } from "../announcements/inbox";
 import type { History } from "../chat/history";
@@ -17,6 +17,8 @@ export interface PushGateway {
 const savedSchema = z.object({ raised: z.array(z.string()), chatSeqs: z.record(z.string(), z.int()) });
 
 const REMEMBERED = 1_000;
+/** An open chat gets this long to show a mention. One that lies beyond the edge of the screen then notifies. */
+const TIME_TO_SEE_MS = 2_000;
 
 export const chatAlertId = (groupId: string) => `chat ${groupId}`;
 
@@ -29,7 +31,7 @@ interface Sources {
 
 /** Turns what arrives over the socket, live or on catching up, into alerts. Each is raised once on a device. */
 export async function openSocketGateway(
-  { shelf, connection, userId, app }: Core,
+  { shelf, connection, userId, app, clock }: Core,
   { profile, groups, history, inbox }: Sources,
 ): Promise<PushGateway> {
   const seen = (await shelf.read("alerts", savedSchema)) ?? { raised: [], chatSeqs: {} };
@@ -65,18 +67,28 @@ export async function openSocketGateway(
     if (first || reminded) raise(first ? "announcement" : "reminder", message.id, message, message);
   }
 
+  const isWatched = (groupId: GroupId) => app.getState().visible && history.isOnScreen(groupId);
+  const isRead = ({ groupId, seq }: Message) => seq <= (groups.find(groupId)?.readSeq ?? Infinity);
+
+  history.onMentioned((message) => {
+    const { id, groupId } = message;
+    if (!isNew(id)) return;
+    if (!isWatched(groupId) || isRead(message)) return raise("mention", id, message, message);
+    clock.after(TIME_TO_SEE_MS, () => {
+      const latest = history.timelineOf(groupId).messages.find((other) => other.id === id) ?? message;
+      if (!isRead(latest) && latest.mentions.includes(userId)) raise("mention", id, latest, latest);
+    });
+  });
   history.onChanged((groupId, _changes, unread) => {
     const group = groups.find(groupId);
     if (!group) return;
-    const isWatched = app.getState().visible && history.isOnScreen(groupId);
     let lastChat: Message | undefined;
     for (const message of unread) {
       if (message.kind === "announcement") announce(message);
-      else if (!message.mentions.includes(userId)) lastChat = message.seq > (lastChat?.seq ?? 0) ? message : lastChat;
-      else if (isNew(message.id) && !isWatched) raise("mention", message.id, message, message);
+      else if (!message.mentions.includes(userId)) lastChat = message;
     }
     // A group has one chat notification, which each new message replaces.
-    if (!lastChat || lastChat.seq <= (seen.chatSeqs[groupId] ?? 0) || !group.notifyChat || isWatched) return;
+    if (!lastChat || lastChat.seq <= (seen.chatSeqs[groupId] ?? 0) || !group.notifyChat || isWatched(groupId)) return;
     seen.chatSeqs[groupId] = lastChat.seq;
     shelf.cache("alerts", seen);
     raise("chat", chatAlertId(groupId), lastChat, lastChat);

@@ -1,10 +1,10 @@
 import { isUnread, unreadCountOf } from "@pushtalk/client";
 import type { Group } from "@pushtalk/protocol";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useIsFocused } from "@react-navigation/native";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { type Ref, useImperativeHandle, useRef, useState } from "react";
+import { type Ref, useEffect, useImperativeHandle, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, type NativeScrollEvent, Platform } from "react-native";
+import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
@@ -12,56 +12,61 @@ import { useAction } from "@/forms/useAction";
 import { useBackButton } from "@/navigation/useBackButton";
 import { EmptyState } from "@/ui";
 import type { ChatLine } from "./chatLines";
-import { JumpToLatest } from "./JumpToLatest";
+import { JumpToLatest, JumpToUnread } from "./JumpButtons";
 import { ListTop } from "./ListTop";
 import { LoadMore } from "./LoadMore";
 import { MessageRow } from "./MessageRow";
+import { ReadingList } from "./ReadingList";
+import type { Place } from "./readingPlace";
 import { useChatEntries, type ChatEntry } from "./useChatEntries";
-import { useJump } from "./useJump";
-import { useReading } from "./useReading";
+import { useLanding } from "./useLanding";
+import { useNewDivider } from "./useNewDivider";
 
 export interface MessageListHandle {
   showLatest(): void;
 }
 
-/** As a share of the list's height: this near to the end, it follows new messages. */
-const followingRange = 0.2;
-const anchored = { startRenderingFromBottom: true, animateAutoScrollToBottom: false };
-const following = { ...anchored, autoscrollToBottomThreshold: followingRange };
 /** Every row that is drawn is drawn twice more when an older page comes, so fewer than a browser's default. */
 const drawDistance = 300;
-/** Leaves some of what came before in view. */
-const landingParams = { viewOffset: -120 };
+const settled: Place = { away: false, skipped: false };
 
 // The same key before and after the server has it, so that a row stays in place.
 const keyOf = ({ entry }: ChatLine<ChatEntry>) => `${entry.senderId} ${entry.clientId}`;
 const typeOf = ({ entry, headed }: ChatLine<ChatEntry>) => `${entry.kind} ${headed}`;
 
-const isAtEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y - height <= height * followingRange;
-
 export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageListHandle> }) {
   const { t } = useTranslation();
   const { chat, userId } = useAccount();
-  const list = useRef<FlashListRef<ChatLine<ChatEntry>>>(null);
+  const focused = useIsFocused();
   const { lines, loaded, inExcerpt, fromSeq, hasOlder, hasNewer, loadOlder, loadNewer } = useChatEntries(group.id);
-  const { landing, highlightedSeq, landOnLatest } = useJump(group.id);
-  useBackButton(inExcerpt, landOnLatest);
-  const [awayOn, setAwayOn] = useState<typeof landing>();
-  const atLatest = !hasNewer && awayOn !== landing;
-  const newAfterSeq = useReading(group.id, atLatest);
   const unreadCount = useStore(chat.history.store, (all) => unreadCountOf(group, all[group.id], userId));
+  const { landing, highlightedSeq, landAtEnd, landOnUnread } = useLanding(group, unreadCount > 0);
+  useBackButton(inExcerpt && landing.at === "message", landOnUnread);
+  const [place, setPlace] = useState({ ...settled, landing });
+  const { away, skipped } = place.landing === landing ? place : settled;
+  const atLatest = !hasNewer && !away;
+  const newAfterSeq = useNewDivider(group.id, atLatest);
   const older = useAction(loadOlder);
   const newer = useAction(loadNewer);
 
-  const showLatest = () => (atLatest && !inExcerpt ? list.current?.scrollToEnd({ animated: false }) : landOnLatest());
-  useImperativeHandle(ref, () => ({ showLatest }));
+  useEffect(() => {
+    if (!focused) return;
+    chat.history.setOnScreen(group.id);
+    return () => chat.history.setOnScreen(undefined);
+  }, [chat, group.id, focused]);
 
-  // A banner, the on-air bar or the keyboard takes its room from the bottom, where the newest message is.
-  const height = useRef(0);
-  function keepLatestInView({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (atLatest && layout.height < height.current) list.current?.scrollToEnd({ animated: false });
-    height.current = layout.height;
+  useImperativeHandle(ref, () => ({ showLatest: () => !atLatest && landAtEnd() }));
+
+  function keepPlace(next: Place) {
+    const isSame = (last: typeof place) =>
+      last.landing === landing && last.away === next.away && last.skipped === next.skipped;
+    setPlace((last) => (isSame(last) ? last : { ...next, landing }));
+  }
+
+  /** The button has said how many are unread below, so the user has chosen to leave them. */
+  function skipToLatest() {
+    if (!skipped) chat.markRead(group.id, chat.history.timelineOf(group.id).messages.at(-1)?.seq ?? 0);
+    landAtEnd();
   }
 
   const [first] = lines;
@@ -70,7 +75,6 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
     return <EmptyState icon={MessageCircle} title={t("chat.emptyTitle")} message={t("chat.emptyMessage")} />;
   }
 
-  const landingIndex = lines.findIndex(({ entry }) => !entry.unsent && entry.seq === landing.seq);
   // No divider while its place is on a page that has yet to load.
   const firstNew =
     newAfterSeq !== undefined &&
@@ -78,10 +82,14 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
     lines.find(({ entry }) => !entry.unsent && isUnread(entry, newAfterSeq, userId));
   return (
     <>
-      <FlashList
+      <ReadingList
         // A jump starts the list afresh at its target, so that the rows between need not be measured.
         key={landing.count}
-        ref={list}
+        group={group}
+        landing={landing}
+        lacksUnread={unreadCount > 0 && fromSeq > group.readSeq + 1}
+        hasNewer={hasNewer}
+        onMoved={keepPlace}
         testID="messages"
         data={lines}
         keyExtractor={keyOf}
@@ -97,10 +105,6 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
             }
           />
         )}
-        {...(landingIndex >= 0 && { initialScrollIndex: landingIndex, initialScrollIndexParams: landingParams })}
-        maintainVisibleContentPosition={hasNewer ? anchored : following}
-        onLayout={keepLatestInView}
-        onScroll={({ nativeEvent }) => setAwayOn(isAtEnd(nativeEvent) ? undefined : landing)}
         onStartReached={hasOlder && !older.error ? older.run : undefined}
         onStartReachedThreshold={1}
         onEndReached={hasNewer && !newer.error && !newer.busy ? newer.run : undefined}
@@ -109,7 +113,8 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
         ListHeaderComponent={<ListTop older={hasOlder ? older : undefined} moment={first.entry.createdAt} />}
         ListFooterComponent={hasNewer ? <LoadMore label={t("chat.loadNewer")} action={newer} /> : null}
       />
-      {!atLatest && <JumpToLatest unreadCount={unreadCount} onPress={showLatest} />}
+      {skipped && <JumpToUnread onPress={landOnUnread} />}
+      {!atLatest && <JumpToLatest unreadCount={skipped ? 0 : unreadCount} onPress={skipToLatest} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -31,7 +31,7 @@ test("the history shows shared headings, system lines and deleted users, and is 
   expect(screen.getAllByText("Budi Santoso")).toHaveLength(1);
   expect(screen.getByText("Budi Santoso joined")).toBeOnTheScreen();
   expect(screen.getByText("Deleted user")).toBeOnTheScreen();
-  expect(account.groups.active().readSeq).toBe(4);
+  await waitFor(() => expect(account.groups.active().readSeq).toBe(4));
 });
 
 test("a message goes from sending to failed, back by Retry, and then to sent, once", async () => {

@@ -1,0 +1,89 @@
+import { isUnread } from "@pushtalk/client";
+import type { Group } from "@pushtalk/protocol";
+import { useIsFocused } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useAccount } from "@/client";
+import { useAppVisible } from "@/platform/useAppVisible";
+import type { ChatLine } from "./chatLines";
+import { ListCell } from "./ListCell";
+import { contextPx, createReadingPlace, type Place, type Rows } from "./readingPlace";
+import type { ChatEntry } from "./useChatEntries";
+import type { Landing } from "./useLanding";
+
+type Line = ChatLine<ChatEntry>;
+
+interface ReadingListProps extends FlashListProps<Line> {
+  data: Line[];
+  group: Group;
+  landing: Landing;
+  lacksUnread: boolean;
+  hasNewer: boolean;
+  onMoved: (place: Place) => void;
+}
+
+/** FlashList's own following is off, since it would go past messages that nobody has seen. */
+const anchored = { startRenderingFromBottom: true };
+const belowContext = { viewOffset: -contextPx };
+/** Further than any row is tall. The list stops at its end. */
+const atVeryEnd = { viewOffset: 100_000 };
+
+/** A list that starts at one landing, follows new messages, and marks as read those that it has shown. */
+export function ReadingList({ group, landing, lacksUnread, hasNewer, onMoved, ...props }: ReadingListProps) {
+  const { chat, userId } = useAccount();
+  const focused = useIsFocused();
+  const visible = useAppVisible();
+  const list = useRef<FlashListRef<Line>>(null);
+  const { data: lines } = props;
+  const { readSeq } = group;
+
+  const rows: Rows = {
+    count: lines.length,
+    seqAt: (index) => seqAt(lines, index),
+    firstUnreadAfter: (seq) => lines.findIndex(({ entry }) => !entry.unsent && isUnread(entry, seq, userId)),
+    readSeq,
+    lacksUnread,
+    hasNewer,
+    focused,
+    visible,
+  };
+
+  const [readAtLanding] = useState(readSeq);
+  const targetIndex =
+    landing.at === "message"
+      ? lines.findIndex(({ entry }) => !entry.unsent && entry.seq === landing.seq)
+      : rows.firstUnreadAfter(landing.at === "unread" ? readAtLanding : Infinity);
+  const startIndex = targetIndex >= 0 ? targetIndex : lines.length - 1;
+
+  const [place] = useState(() =>
+    createReadingPlace({
+      rows,
+      startIndex,
+      following: landing.at !== "message",
+      onSeen: (seq) => chat.markRead(group.id, seq),
+      onMoved,
+    }),
+  );
+  useLayoutEffect(() => place.update(rows));
+  useEffect(() => place.glance(), [place, focused, visible, readSeq]);
+  useEffect(() => place.stop, [place]);
+
+  return (
+    <FlashList
+      {...props}
+      ref={list}
+      CellRendererComponent={ListCell}
+      initialScrollIndex={startIndex}
+      initialScrollIndexParams={targetIndex >= 0 ? belowContext : atVeryEnd}
+      maintainVisibleContentPosition={anchored}
+      onCommitLayoutEffect={() => place.laidOut(list.current)}
+      onScroll={({ nativeEvent }) => place.scrolled(nativeEvent)}
+    />
+  );
+}
+
+/** Unsent messages come last, and have no `seq`. */
+function seqAt(lines: Line[], index: number): number {
+  const entry = lines[index]?.entry;
+  return entry?.unsent ? seqAt(lines, index - 1) : (entry?.seq ?? 0);
+}

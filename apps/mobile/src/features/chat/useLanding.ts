@@ -1,0 +1,84 @@
+import { covers, EMPTY_TIMELINE } from "@pushtalk/client";
+import type { Group } from "@pushtalk/protocol";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useStore } from "zustand";
+import { useAccount, useConnectionStatus } from "@/client";
+import { failureOf, useErrorText } from "@/i18n/useErrorText";
+import { showToast } from "@/ui";
+import { useJumpRequest } from "./jumpRequest";
+
+type Target =
+  /** The end, if nothing is unread. While `seeking`, the first unread has yet to be fetched. */
+  { at: "unread"; seeking: boolean } | { at: "end" } | { at: "message"; seq: number };
+
+/** Where the list starts. Each new `count` starts it afresh. */
+export type Landing = Target & { count: number };
+
+const highlightMs = 2500;
+
+/** Decides where a group's list opens, and takes up its jump requests. */
+export function useLanding({ id: groupId, readSeq }: Group, hasUnread: boolean) {
+  const { excerpts, history } = useAccount().chat;
+  const errorText = useErrorText();
+  const focused = useIsFocused();
+  const online = useConnectionStatus() === "online";
+  const timeline = useStore(history.store, (timelines) => timelines[groupId] ?? EMPTY_TIMELINE);
+  const excerpt = useStore(excerpts.store, ({ excerpt }) => (excerpt?.groupId === groupId ? excerpt : null));
+  const request = useJumpRequest(({ request }) => (request?.groupId === groupId ? request : undefined));
+
+  const firstUnread: Target = {
+    at: "unread",
+    seeking: hasUnread && !request && !covers(excerpt ?? timeline, readSeq + 1),
+  };
+  const [landing, setLanding] = useState<Landing>({ ...firstUnread, count: 0 });
+  const [faded, setFaded] = useState<Landing>();
+  const land = (target: Target) => setLanding(({ count }) => ({ ...target, count: count + 1 }));
+
+  // This is decided while rendering, so that a list is never drawn at a place that has lost its meaning.
+  const now = { focused, loaded: timeline.cursor !== null, fromSeq: timeline.fromSeq };
+  const [before, setBefore] = useState({ ...now, shown: focused });
+  if (before.focused !== now.focused || before.loaded !== now.loaded || before.fromSeq !== now.fromSeq) {
+    const replaced = before.loaded !== now.loaded || (before.fromSeq < now.fromSeq && !excerpt);
+    const opened = focused && !before.focused && !request && (hasUnread || !before.shown);
+    setBefore({ ...now, shown: focused || (before.shown && !replaced) });
+    if (replaced || opened) land(firstUnread);
+  }
+
+  const landOnceRevealed = (seq: number, target: Target) =>
+    excerpts.reveal(groupId, seq).then((revealed) => revealed && land(target));
+  const seekUnread = () => landOnceRevealed(readSeq + 1, { at: "unread", seeking: false });
+  const sayWhy = (error: unknown) => showToast(errorText(failureOf(error)));
+
+  // Until it succeeds, the list shows what the device has, with a button that tries again.
+  const seekQuietly = useEffectEvent(() => void (hasUnread && seekUnread().catch(() => {})));
+  useEffect(() => {
+    if (landing.at === "unread" && landing.seeking && focused && online) seekQuietly();
+  }, [landing, focused, online]);
+
+  useEffect(() => {
+    if (!request || !focused) return;
+    useJumpRequest.setState({ request: undefined });
+    landOnceRevealed(request.seq, { at: "message", seq: request.seq }).catch(sayWhy);
+  });
+
+  useEffect(() => {
+    if (landing.at !== "message") return;
+    const timer = setTimeout(() => setFaded(landing), highlightMs);
+    return () => clearTimeout(timer);
+  }, [landing]);
+
+  useEffect(() => excerpts.close, [excerpts]);
+
+  function landAtEnd() {
+    excerpts.close();
+    land({ at: "end" });
+  }
+
+  return {
+    landing,
+    highlightedSeq: landing.at === "message" && faded !== landing ? landing.seq : undefined,
+    landAtEnd,
+    landOnUnread: () => (hasUnread ? void seekUnread().catch(sayWhy) : landAtEnd()),
+  };
+}

@@ -1,0 +1,12 @@
+import { CHAT_LIMITS, type GroupId, type UserId } from "@pushtalk/protocol";
+import { and, arrayContains, desc, eq, gt } from "drizzle-orm";
+import type { Database } from "../db/database";
+import { readMessages } from "./queries";
+import { messages } from "./tables";
+
+/** For a device that is too far behind to fetch every change. It goes by `rev`, since an edit can add a mention. */
+export async function mentionsSince(db: Database, groupId: GroupId, userId: UserId, rev: number) {
+  const where = and(eq(messages.groupId, groupId), gt(messages.rev, rev), arrayContains(messages.mentions, [userId]));
+  const newest = await readMessages(db, { where, orderBy: desc(messages.rev), limit: CHAT_LIMITS.largestPageSize });
+  return newest.reverse();
+}
