@@ -26,6 +26,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const glyphs = { Groups: Users, Map, Talk: Mic, Chat: MessageCircle, Profile: CircleUserRound };
 const barHeight = 56;
+/** A badge is otherwise no wider than its icon, which cuts "99+" short. */
+const badgeMaxWidth = 48;
 
 export function Tabs() {
   const { t } = useTranslation();
@@ -70,7 +72,7 @@ export function Tabs() {
         tabBarIcon: ({ focused }) => <Icon glyph={glyphs[name]} color={focused ? "link" : "muted"} size={24} />,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: { ...typography.small, fontFamily: "System", fontWeight: "600" },
-        tabBarBadgeStyle: { ...typography.tag, fontFamily: "System", lineHeight: 18 },
+        tabBarBadgeStyle: { ...typography.tag, fontFamily: "System", lineHeight: 18, maxWidth: badgeMaxWidth },
         tabBarStyle: { height: barHeight + bottom },
       })}
     >

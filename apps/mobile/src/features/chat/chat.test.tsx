@@ -160,12 +160,15 @@ test("a search that failed can be tried again", async () => {
 });
 
 test("an export is downloaded with the login, and offered to the share sheet", async () => {
-  const download = jest.spyOn(File, "downloadFileAsync").mockResolvedValue({ uri: "file:///history.csv" });
+  const download = jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_url, file) => file);
   await openChat([]);
   await press("Search messages");
   await press("Export history as CSV");
   expect(download.mock.calls).toMatchObject([
     [`${serverUrl}/groups/${nightShift.id}/export`, {}, { headers: { Authorization: "Bearer token" } }],
   ]);
-  expect(shareAsync).toHaveBeenCalledWith("file:///history.csv", expect.objectContaining({ mimeType: "text/csv" }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    download.mock.calls[0][1].uri,
+    expect.objectContaining({ mimeType: "text/csv" }),
+  );
 });
