@@ -22,7 +22,7 @@ const skippedExitCode = 77;
 
 /** The slowest come first, so that the quick ones fill the gaps. */
 export const suites: Suite[] = [
-  { name: "server", run: () => bunTests("apps/server/src", ["--path-ignore-patterns=**/cluster/**"]) },
+  { name: "server", run: () => bunTests("apps/server/src", ["--path-ignore-patterns=**/tests/cluster/**"]) },
   { name: "services", needs: [postgres, redis], run: serverTestsOnServices },
   { name: "unit", run: unitTests },
   { name: "bundles", run: phoneBundles },

@@ -1,4 +1,4 @@
-export type { Api } from "./http/app";
+export type { Api } from "./app";
 export { type RunningServer, startServer } from "./server";
-export { readSettings, type Settings } from "./settings";
+export { readSettings, type Settings } from "./foundation/settings";
 export { exitWithReason } from "./start-failure";

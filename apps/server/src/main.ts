@@ -1,6 +1,6 @@
 import { sep } from "node:path";
+import { readSettings } from "./foundation/settings";
 import { startServer } from "./server";
-import { readSettings } from "./settings";
 import { exitWithReason } from "./start-failure";
 
 try {

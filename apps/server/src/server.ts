@@ -1,74 +1,31 @@
-import { type Clock, stoppableClock, systemClock } from "@pushtalk/protocol";
-import { keepReminding } from "./announcements/reminders";
-import { openBackupDoor } from "./backup/door";
-import { createExports } from "./chat/export";
-import { createPeers } from "./cluster/peers";
-import { createRecovery } from "./cluster/recovery";
-import { connectRedis } from "./cluster/redis";
-import { createRedisStore } from "./cluster/redis-store";
-import { joinSharedTime, keepSharingTime } from "./cluster/shared-time";
-import type { Context, Core } from "./context";
-import { openDatabase } from "./db/database";
-import { createApp } from "./http/app";
-import { clientAddressOf } from "./http/client-address";
-import { createFixWriter } from "./location/fix-writer";
-import { createLog } from "./log";
-import { createMailQueue } from "./mail/queue";
-import { createAccessKeeper } from "./realtime/access";
-import { acceptSockets } from "./realtime/connections";
-import { fanOutNatively } from "./realtime/fan-out";
-import { createMemoryStore } from "./realtime/live-store";
-import { createPresence } from "./realtime/presence";
-import { createSocketServer, SOCKET_PATH } from "./realtime/socket-server";
-import type { Settings } from "./settings";
-import { createFloors } from "./talk/floors";
-import { createHearings } from "./talk/hearings";
-import { createHeldAudio } from "./talk/held-audio";
-import { keepSavingClockReadings, resumeSteadyClock, saveClockReading } from "./time/readings";
-import { createSteadyClock } from "./time/steady-clock";
-import { answeredWithin } from "./timers";
+import { type Clock, systemClock } from "@pushtalk/protocol";
+import { createApp } from "./app";
+import { openBackupControlPort } from "./backup/control-port";
+import { startFeatures } from "./features";
+import { clientAddressOf } from "./foundation/http/client-address";
+import { openFoundation } from "./foundation/open";
+import { createBroadcaster } from "./foundation/realtime/broadcaster";
+import { createSocketServer, SOCKET_PATH } from "./foundation/realtime/socket-server";
+import type { Settings } from "./foundation/settings";
+import { saveClockReading } from "./foundation/time/readings";
+import { withTimeout } from "./foundation/timers";
 
 const IDLE_CONNECTION_SEC = 60;
 const DRAIN_MS = 5_000;
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
-function createContext(core: Core, publicUrl: string): Context {
-  const heldAudio = createHeldAudio(core);
-  return {
-    ...core,
-    access: createAccessKeeper(core),
-    presence: createPresence(core),
-    floors: createFloors(core, heldAudio),
-    heldAudio,
-    hearings: createHearings(core),
-    fixWriter: createFixWriter(core),
-    exports: createExports(core),
-    mail: createMailQueue(core, publicUrl),
-    publishedHere: new Set(),
-  };
-}
-
 export async function startServer(settings: Settings, baseClock: Clock = systemClock) {
-  // Closed in reverse order: on a failed start here, and otherwise by `stop`.
+  // The parts close in reverse order: here if the start fails, and otherwise in `stop`.
   await using parts = new AsyncDisposableStack();
-  const log = createLog(settings.logLevel);
-  const { db } = parts.adopt(await openDatabase(settings.database), (database) => database.close());
-  if (settings.database.kind === "embedded") parts.defer(await openBackupDoor(db, settings.dataDir));
-  const redis = settings.redisUrl
-    ? parts.adopt(await connectRedis(settings.redisUrl, log), ({ close }) => close())
-    : undefined;
-  const clock = parts.adopt(stoppableClock(baseClock), ({ stop }) => stop());
+  const { context, channels } = await openFoundation(settings, baseClock, parts);
+  if (settings.database.kind === "embedded") parts.defer(await openBackupControlPort(context.db, settings.dataDir));
 
-  const { io, engine, websocket } = createSocketServer(redis?.adapter);
-  const steady = createSteadyClock(clock);
-  let onLateAnswer = () => {};
-  const store = redis
-    ? createRedisStore(redis.commands, steady, () => onLateAnswer())
-    : createMemoryStore({ clock, log });
-  if (!redis || !(await joinSharedTime({ store }))) await resumeSteadyClock({ db, clock, steady });
-  if (redis) await keepSharingTime({ clock, log, steady, store });
-  const app = createApp(settings.webDir);
+  const { io, engine, websocket } = createSocketServer();
+  const broadcaster = await createBroadcaster(io, (topic, text) => listener.publish(topic, text), channels);
+  const publicUrl = (): string => settings.publicUrl ?? `${listener.url.protocol}//localhost:${listener.port}`;
+  const features = await startFeatures(context, io, broadcaster, publicUrl);
+  const app = createApp(context, features);
 
   const listener = Bun.serve({
     hostname: settings.host,
@@ -86,36 +43,25 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
       });
     },
   });
-  fanOutNatively(io, listener);
-  const port = Number(listener.port);
-  const url = settings.publicUrl ?? `${listener.url.protocol}//localhost:${port}`;
 
-  const context = createContext(
-    { settings, db, clock, steady, log, io, store, peers: createPeers(io, redis !== undefined) },
-    url,
-  );
-  acceptSockets(context);
-  keepReminding(context);
-  keepSavingClockReadings(context);
-  const recovery = createRecovery(context);
-  onLateAnswer = recovery.fromLateAnswer;
-  redis?.onReturn(recovery.fromOutage);
-
-  parts.defer(context.mail.close);
   // Sockets close first, so that their clients move to another node while requests under way here finish.
   parts.defer(async () => {
     const drained = listener.stop();
     engine.close();
-    const leaving = Promise.allSettled([
-      drained,
-      context.presence.withdraw(),
-      context.floors.handOver(),
-      saveClockReading(context),
-    ]);
-    await answeredWithin(DRAIN_MS, leaving).catch(() => {});
+    const leaving = Promise.allSettled([drained, features.handOver(), saveClockReading(context)]);
+    await withTimeout(DRAIN_MS, leaving).catch(() => {});
     await listener.stop(true);
   });
 
   const running = parts.move();
-  return { url, port, context, stop: () => running.disposeAsync() };
+  return {
+    url: publicUrl(),
+    port: Number(listener.port),
+    context,
+    features,
+    io,
+    broadcaster,
+    channels,
+    stop: () => running.disposeAsync(),
+  };
 }

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { newPostgresDatabase, startTestServer } from "@pushtalk/testing/server";
 import { connectedCrew, say } from "@pushtalk/testing/sockets";
 import postgres from "postgres";
-import { openDatabase } from "./db/database";
+import { openDatabase } from "./foundation/db/database";
 
 setDefaultTimeout(120_000);
 

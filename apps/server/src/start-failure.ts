@@ -1,4 +1,4 @@
-import { reasonOf } from "./db/errors";
+import { reasonOf } from "./foundation/db/errors";
 
 /** What the operator can do about an address that cannot be listened on. */
 const LISTEN_ADVICE: Record<string, string> = {

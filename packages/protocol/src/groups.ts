@@ -61,6 +61,11 @@ export const groupSchema = z
   })
   .meta({ id: "Group" });
 
+export const groupListSchema = z.object({
+  groups: z.array(groupSchema),
+  historyEpoch: z.string().describe("It changes when a backup is restored. Then drop all cached history and cursors"),
+});
+
 export const memberSchema = z
   .object({
     groupId: groupIdSchema,

@@ -11,6 +11,7 @@ export * from "./limits";
 export * from "./location";
 export * from "./mentions";
 export * from "./search";
+export * from "./server-info";
 export * from "./talk";
 export * from "./text";
 export * from "./turns";

@@ -48,6 +48,9 @@ export async function startTestServer({ durable, env = {} }: Options = {}) {
     url: `http://127.0.0.1:${port}`,
     dataDir,
     clock,
+    get running() {
+      return running;
+    },
     get context() {
       return running.context;
     },

@@ -1,8 +1,8 @@
 import { Refusal } from "@pushtalk/protocol";
 import { createMiddleware } from "hono/factory";
-import { notSignedIn } from "../errors";
-import type { HttpEnv } from "../http/router";
-import { spend } from "../rate-limit";
+import { notSignedIn } from "../foundation/errors";
+import type { HttpEnv } from "../foundation/http/router";
+import { enforceRateLimit } from "../foundation/rate-limit";
 import { findLogin } from "./service";
 import type { UserRow } from "./tables";
 
@@ -14,7 +14,7 @@ export const signedIn = createMiddleware<SignedInEnv>(async (c, next) => {
   const token = /^Bearer +(\S+)$/i.exec(c.req.header("Authorization") ?? "")?.[1];
   const login = token && (await findLogin(c.env.context.db, token));
   if (!login) throw notSignedIn();
-  await spend(c.env.context, "requestsPerUser", login.user.id);
+  await enforceRateLimit(c.env.context, "requestsPerUser", login.user.id);
   c.set("user", login.user);
   c.set("loginId", login.loginId);
   c.header("Cache-Control", "no-store");

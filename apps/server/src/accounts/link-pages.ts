@@ -1,7 +1,7 @@
 import type { Language } from "@pushtalk/protocol";
 import { html } from "hono/html";
-import { page } from "../http/page";
-import { type UserRow } from "./tables";
+import { page } from "../foundation/http/page";
+import type { UserRow } from "./tables";
 
 const en = {
   open: "Open Push Talk",

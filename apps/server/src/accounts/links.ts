@@ -1,7 +1,7 @@
 import { ACCOUNT_LIMITS, type UserId } from "@pushtalk/protocol";
 import { and, eq, gt } from "drizzle-orm";
-import type { Context, Core } from "../context";
-import { rooms } from "../realtime/rooms";
+import type { Context } from "../foundation/context";
+import { profileChanged } from "./events";
 import { type LinkPurpose, mailedLinks, users } from "./tables";
 import { hashToken, newToken } from "./tokens";
 
@@ -11,7 +11,7 @@ const LINKS = {
 };
 
 /** The path and query of a new link. */
-export async function issueLink({ db, steady }: Core, userId: UserId, purpose: LinkPurpose) {
+export async function issueLink({ db, steady }: Context<"db" | "steady">, userId: UserId, purpose: LinkPurpose) {
   const { path, lifeMs } = LINKS[purpose];
   const { token, tokenHash } = newToken();
   await db.insert(mailedLinks).values({ tokenHash, userId, purpose, expiresAt: new Date(steady.now() + lifeMs) });
@@ -19,7 +19,7 @@ export async function issueLink({ db, steady }: Core, userId: UserId, purpose: L
 }
 
 /** Whose link it is, while it works. */
-export async function findLinkOwner({ db, steady }: Core, token: string, purpose: LinkPurpose) {
+export async function findLinkOwner({ db, steady }: Context<"db" | "steady">, token: string, purpose: LinkPurpose) {
   const [link] = await db
     .select({ user: users })
     .from(mailedLinks)
@@ -39,7 +39,7 @@ export async function verifyEmail(context: Context, token: string) {
   const user = await findLinkOwner(context, token, "verify");
   if (user && !user.emailVerified) {
     await context.db.update(users).set({ emailVerified: true }).where(eq(users.id, user.id));
-    context.io.to(rooms.user(user.id)).emit("me.changed");
+    await context.events.publish(profileChanged, { userId: user.id });
   }
   return user;
 }

@@ -3,8 +3,8 @@ import { mailedLink, mailsTo } from "@pushtalk/testing/mailbox";
 import { call, PASSWORD, registerPerson } from "@pushtalk/testing/people";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { until } from "@pushtalk/testing/wait";
-import { mailJobs } from "../mail/tables";
-import { RATES } from "../rate-limit";
+import { queuedJobs } from "../foundation/jobs/tables";
+import { RATES } from "../foundation/rate-limit";
 
 const server = serverForFile();
 const post = (path, json) => call(server.url, "POST", path, json);
@@ -22,7 +22,7 @@ test("any address gets the same answer, however often, and an inbox cannot be fl
   const emails = [...Array(6).fill(ani.email), "nobody@example.com"];
   for (const email of emails)
     expect(await post("/auth/password/forgot", { email })).toMatchObject({ status: 200, body: { ok: true } });
-  await until(async () => (await server.context.db.$count(mailJobs)) === 0);
+  await until(async () => (await server.context.db.$count(queuedJobs)) === 0);
   expect([(await mailsTo(server, ani.email)).length, await mailsTo(server, "nobody@example.com")]).toEqual([4, []]);
 });
 

@@ -1,26 +1,26 @@
 import { Refusal } from "@pushtalk/protocol";
 import { and, eq } from "drizzle-orm";
-import type { Context } from "../context";
-import { lockUser } from "../groups/change";
-import { queueMail } from "../mail/queue";
-import { spend } from "../rate-limit";
+import type { Context } from "../foundation/context";
+import { enforceRateLimit } from "../foundation/rate-limit";
+import { loginsEnded } from "./events";
+import { linkMailJob } from "./link-mail";
 import { findLinkOwner } from "./links";
+import { lockUser } from "./locks";
 import { hashPassword } from "./passwords";
-import { loginsEnded } from "./service";
 import { logins, mailedLinks, users } from "./tables";
 import { hashToken } from "./tokens";
 
-/** Does the same work for any address: only the mail queue looks for an account. */
+/** Does the same work for any address: only the mail's job looks for an account. */
 export async function mailResetLink(context: Context, email: string) {
   try {
-    await spend(context, "resetMailsPerEmail", hashToken(email));
+    await enforceRateLimit(context, "resetMailsPerEmail", hashToken(email));
   } catch (error) {
     // Its owner has several fresh links by now, and the answer must stay the same.
     if (error instanceof Refusal && error.code === "rate_limited") return;
     throw error;
   }
-  await queueMail(context.db, "reset", email, context.steady.now());
-  context.mail.sendSoon();
+  await context.jobs.add(context.db, linkMailJob, { purpose: "reset", email });
+  context.jobs.checkSoon(linkMailJob);
 }
 
 /** Uses up the link, and ends every login. False if the link does not work. */
@@ -37,6 +37,6 @@ export async function resetPassword(context: Context, token: string, password: s
     await tx.delete(logins).where(eq(logins.userId, user.id));
     return true;
   });
-  if (done) await loginsEnded(context, user.id);
+  if (done) await context.events.publish(loginsEnded, { userId: user.id });
   return done;
 }

@@ -4,18 +4,15 @@ import {
   Refusal,
   type Registration,
   type SignedIn,
-  type UserId,
   userSchema,
 } from "@pushtalk/protocol";
 import { eq } from "drizzle-orm";
-import type { Context } from "../context";
-import { theRow } from "../db/columns";
-import type { Database } from "../db/database";
-import { groupIdsOf } from "../groups/queries";
-import { reportingEnded } from "../location/reporter";
-import { queueMail } from "../mail/queue";
-import { forgive, spend } from "../rate-limit";
-import { rooms } from "../realtime/rooms";
+import type { Context } from "../foundation/context";
+import { onlyRow } from "../foundation/db/columns";
+import type { Database } from "../foundation/db/database";
+import { enforceRateLimit, resetRateLimit } from "../foundation/rate-limit";
+import { loginsEnded, profileChanged, userRenamed } from "./events";
+import { linkMailJob } from "./link-mail";
 import { hashPassword, passwordMatches } from "./passwords";
 import { logins, type UserRow, users } from "./tables";
 import { hashToken, newToken } from "./tokens";
@@ -48,10 +45,10 @@ export async function register(context: Context, { password, ...profile }: Regis
       .onConflictDoNothing()
       .returning();
     if (!user) throw new Refusal("email_taken", "An account with this email address exists already.");
-    await queueMail(tx, "verify", user.email, context.steady.now());
+    await context.jobs.add(tx, linkMailJob, { purpose: "verify", email: user.email });
     return openLogin(tx, user, now);
   });
-  context.mail.sendSoon();
+  context.jobs.checkSoon(linkMailJob);
   return signedIn;
 }
 
@@ -60,9 +57,9 @@ export async function checkCredentials(context: Context, { email, password }: Cr
   const [user] = await context.db.select().from(users).where(eq(users.email, email));
   // Guesses count against the password that they were aimed at, so a new one starts afresh at every address.
   const guesser = `${hashToken(`${email} ${user?.passwordHash ?? ""}`)}:${address}`;
-  await spend(context, "passwordGuesses", guesser);
+  await enforceRateLimit(context, "passwordGuesses", guesser);
   if (!(await passwordMatches(password, user?.passwordHash))) return undefined;
-  await forgive(context, "passwordGuesses", guesser);
+  await resetRateLimit(context, "passwordGuesses", guesser);
   return user;
 }
 
@@ -78,38 +75,24 @@ export async function logIn(context: Context, credentials: Credentials, address:
   });
 }
 
-/** Call after the commit that ended one login, or all. Their sockets close, and their marker and talk go. */
-export async function loginsEnded(context: Context, userId: UserId, loginId?: string) {
-  const { db, access, floors } = context;
-  await access.changed({ userId });
-  await reportingEnded(context, userId);
-  const marks = loginId ? { loginId } : { speakerId: userId };
-  await Promise.all((await groupIdsOf(db, userId)).map((groupId) => floors.evict(groupId, "removed", marks)));
-}
-
 export async function logOut(context: Context, loginId: string, user: UserRow) {
   const { db } = context;
   await db.delete(logins).where(eq(logins.id, loginId));
   if (user.pushToken) await db.update(users).set({ pushToken: null }).where(eq(users.id, user.id));
-  await loginsEnded(context, user.id, loginId);
+  await context.events.publish(loginsEnded, { userId: user.id, loginId });
 }
 
 export async function resendVerification(context: Context, user: UserRow) {
   if (user.emailVerified) return;
-  await spend(context, "verificationResends", user.id);
-  await queueMail(context.db, "verify", user.email, context.steady.now());
-  context.mail.sendSoon();
+  await enforceRateLimit(context, "verificationResends", user.id);
+  await context.jobs.add(context.db, linkMailJob, { purpose: "verify", email: user.email });
+  context.jobs.checkSoon(linkMailJob);
 }
 
-export async function changeProfile({ db, io, access }: Context, user: UserRow, change: ProfileChange) {
+export async function changeProfile({ db, events }: Context<"db" | "events">, user: UserRow, change: ProfileChange) {
   if (Object.keys(change).length === 0) return toUser(user);
-  const changed = theRow(await db.update(users).set(change).where(eq(users.id, user.id)).returning());
-  if (changed.displayName !== user.displayName) {
-    await access.changed({ userId: user.id });
-    for (const groupId of await groupIdsOf(db, user.id)) {
-      io.to(rooms.channel(groupId)).emit("members.changed", { groupId });
-    }
-  }
-  io.to(rooms.user(user.id)).emit("me.changed");
+  const changed = onlyRow(await db.update(users).set(change).where(eq(users.id, user.id)).returning());
+  if (changed.displayName !== user.displayName) await events.publish(userRenamed, { userId: user.id });
+  await events.publish(profileChanged, { userId: user.id });
   return toUser(changed);
 }

@@ -1,6 +1,6 @@
 import type { Language, UserId } from "@pushtalk/protocol";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { time } from "../db/columns";
+import { time } from "../foundation/db/columns";
 
 export const users = pgTable("users", {
   id: uuid().$type<UserId>().primaryKey().defaultRandom(),

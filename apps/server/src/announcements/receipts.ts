@@ -10,14 +10,14 @@ import {
   type UserId,
 } from "@pushtalk/protocol";
 import { and, desc, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
-import { readMessage, readMessages } from "../chat/queries";
-import { messages } from "../chat/tables";
-import type { Core } from "../context";
-import { isAnyOf, isoOrNull, isoText, theRow } from "../db/columns";
-import type { Database } from "../db/database";
-import { queryRows } from "../db/rows";
-import { notFound } from "../errors";
-import { rooms } from "../realtime/rooms";
+import type { Context } from "../foundation/context";
+import { isAnyOf, isoOrNull, isoText, onlyRow } from "../foundation/db/columns";
+import type { Database } from "../foundation/db/database";
+import { queryRows } from "../foundation/db/rows";
+import { notFound } from "../foundation/errors";
+import { readMessage, readMessages } from "../messages/queries";
+import { messages } from "../messages/tables";
+import { receiptChanged } from "./events";
 import { recipientIsMember } from "./recipients";
 import { receipts } from "./tables";
 
@@ -29,9 +29,9 @@ const toReceipt = ({ userId, deliveredAt, acknowledgedAt }: typeof receipts.$inf
   acknowledgedAt: isoOrNull(acknowledgedAt),
 });
 
-function publishReceipt({ io }: Core, groupId: GroupId, row: typeof receipts.$inferSelect) {
+async function publishReceipt({ events }: Context<"events">, groupId: GroupId, row: typeof receipts.$inferSelect) {
   const receipt = toReceipt(row);
-  io.to([rooms.admins(groupId), rooms.user(row.userId)]).emit("receipt", { messageId: row.messageId, receipt });
+  await events.publish(receiptChanged, { groupId, messageId: row.messageId, receipt });
   return receipt;
 }
 
@@ -41,10 +41,10 @@ export async function readAnnouncement(db: Database, groupId: GroupId, messageId
   return message;
 }
 
-export async function markDelivered(core: Core, userId: UserId, messageIds: MessageId[]) {
-  const now = new Date(core.clock.now());
+export async function markDelivered(context: Context, userId: UserId, messageIds: MessageId[]) {
+  const now = new Date(context.clock.now());
   const settledAt = sql`case when ${messages.needsAck} then ${receipts.settledAt} else ${now.toISOString()}::timestamptz end`;
-  const delivered = await core.db
+  const delivered = await context.db
     .update(receipts)
     .set({ deliveredAt: now, settledAt })
     .from(messages)
@@ -58,14 +58,15 @@ export async function markDelivered(core: Core, userId: UserId, messageIds: Mess
       ),
     )
     .returning({ groupId: messages.groupId, row: receipts });
-  for (const { groupId, row } of delivered) publishReceipt(core, groupId, row);
+  for (const { groupId, row } of delivered) await publishReceipt(context, groupId, row);
 }
 
 /** A repeat keeps the first time. */
-export async function acknowledge(core: Core, groupId: GroupId, messageId: MessageId, userId: UserId) {
-  if ((await readAnnouncement(core.db, groupId, messageId)).deletedAt) throw notFound("announcement: it was withdrawn");
-  const now = sql`${new Date(core.clock.now()).toISOString()}::timestamptz`;
-  const [row] = await core.db
+export async function acknowledge(context: Context, groupId: GroupId, messageId: MessageId, userId: UserId) {
+  if ((await readAnnouncement(context.db, groupId, messageId)).deletedAt)
+    throw notFound("announcement: it was withdrawn");
+  const now = sql`${new Date(context.clock.now()).toISOString()}::timestamptz`;
+  const [row] = await context.db
     .update(receipts)
     .set({
       deliveredAt: sql`coalesce(${receipts.deliveredAt}, ${now})`,
@@ -75,7 +76,7 @@ export async function acknowledge(core: Core, groupId: GroupId, messageId: Messa
     .where(and(eq(receipts.messageId, messageId), eq(receipts.userId, userId)))
     .returning();
   if (!row) throw new Refusal("forbidden", "This announcement was not sent to you.");
-  return publishReceipt(core, groupId, row);
+  return publishReceipt(context, groupId, row);
 }
 
 /** A subquery: the receipts of the announcement that this names, as a JSON array of `NamedReceipt` in order of name. */
@@ -93,7 +94,7 @@ export const namedReceiptsOf = (messageId: SQL, language: Language) => sql`(
 
 export async function readReceipts(db: Database, messageId: MessageId, language: Language) {
   const statement = sql`select ${namedReceiptsOf(sql`${messageId}`, language)} as named`;
-  return theRow(await queryRows<{ named: NamedReceipt[] }>(db, statement)).named;
+  return onlyRow(await queryRows<{ named: NamedReceipt[] }>(db, statement)).named;
 }
 
 export async function readInbox(db: Database, userId: UserId): Promise<Inbox> {

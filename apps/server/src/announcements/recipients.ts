@@ -1,15 +1,19 @@
 import { CHAT_LIMITS, type MessageId } from "@pushtalk/protocol";
 import { and, eq, isNull, sql } from "drizzle-orm";
-import type { MessageRow } from "../chat/tables";
-import type { Database } from "../db/database";
-import { memberships } from "../groups/tables";
-import { receipts, reminders } from "./tables";
+import type { Context } from "../foundation/context";
+import type { Database } from "../foundation/db/database";
+import { defineJob } from "../foundation/jobs/queue";
+import { memberships } from "../memberships/tables";
+import type { MessageRow } from "../messages/tables";
+import { receipts } from "./tables";
+
+export const reminderJob = defineJob<{ messageId: MessageId }>("reminder");
 
 /** Call in the transaction that writes the announcement. */
 export async function addressToMembers(
+  { jobs }: Context<"jobs">,
   tx: Database,
   { id: messageId, groupId, senderId, needsAck }: MessageRow,
-  steadyNow: number,
 ) {
   const members = await tx
     .select({ userId: memberships.userId })
@@ -18,16 +22,11 @@ export async function addressToMembers(
   const recipients = members.filter(({ userId }) => userId !== senderId);
   if (recipients.length === 0) return;
   await tx.insert(receipts).values(recipients.map(({ userId }) => ({ messageId, userId })));
-  if (!needsAck) return;
-  const afterIntervals = (count: number) => new Date(steadyNow + count * CHAT_LIMITS.reminderIntervalMs);
-  await tx
-    .insert(reminders)
-    .values({ messageId, dueAt: afterIntervals(1), lastDueAt: afterIntervals(CHAT_LIMITS.reminderCount) });
+  if (needsAck) await jobs.add(tx, reminderJob, { messageId }, CHAT_LIMITS.reminderIntervalMs);
 }
 
 /** The receipts stay, as the record of who had seen it. */
 export async function releaseRecipients(tx: Database, messageId: MessageId, now: Date) {
-  await tx.delete(reminders).where(eq(reminders.messageId, messageId));
   await tx
     .update(receipts)
     .set({ settledAt: now })

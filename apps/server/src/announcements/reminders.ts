@@ -1,19 +1,18 @@
 import { CHAT_LIMITS, type GroupId, type MessageId, Refusal } from "@pushtalk/protocol";
-import { and, eq, isNull, lte } from "drizzle-orm";
-import { readMessages } from "../chat/queries";
-import { messages } from "../chat/tables";
-import type { Core } from "../context";
-import { spend } from "../rate-limit";
-import { rooms } from "../realtime/rooms";
-import { repeat } from "../timers";
+import { and, eq, isNull } from "drizzle-orm";
+import type { Context } from "../foundation/context";
+import { enforceRateLimit } from "../foundation/rate-limit";
+import { readMessages } from "../messages/queries";
+import { messages } from "../messages/tables";
+import { recipientsReminded } from "./events";
 import { readAnnouncement } from "./receipts";
-import { recipientIsMember } from "./recipients";
-import { receipts, reminders } from "./tables";
+import { recipientIsMember, reminderJob } from "./recipients";
+import { receipts } from "./tables";
 
-const CHECK_PAUSE_MS = 5_000;
+const REMINDERS_AT_ONCE = 4;
 
 /** The time is stored too, so that a device that is offline now is reminded when it returns. */
-async function remind({ db, io, clock }: Core, messageId: MessageId) {
+async function remind({ db, events, clock }: Context<"db" | "events" | "clock">, messageId: MessageId) {
   const remindedAt = new Date(clock.now());
   const owing = await db
     .update(receipts)
@@ -21,41 +20,32 @@ async function remind({ db, io, clock }: Core, messageId: MessageId) {
     .where(and(eq(receipts.messageId, messageId), isNull(receipts.settledAt), recipientIsMember))
     .returning({ userId: receipts.userId });
   const [message] = await readMessages(db, { where: eq(messages.id, messageId) });
-  // With no room named, Socket.IO would send it to everyone.
-  if (message && owing.length > 0) {
-    io.to(owing.map(({ userId }) => rooms.user(userId))).emit("reminder", {
-      message,
-      remindedAt: remindedAt.toISOString(),
-    });
+  if (message) {
+    const announcement = { message, remindedAt: remindedAt.toISOString() };
+    await events.publish(recipientsReminded, { userIds: owing.map(({ userId }) => userId), announcement });
   }
   return owing.length;
 }
 
 /** Gives how many people were reminded. */
-export async function remindNow(core: Core, groupId: GroupId, messageId: MessageId) {
-  const { needsAck } = await readAnnouncement(core.db, groupId, messageId);
+export async function remindNow(context: Context, groupId: GroupId, messageId: MessageId) {
+  const { needsAck } = await readAnnouncement(context.db, groupId, messageId);
   if (!needsAck) throw new Refusal("invalid", "This announcement does not ask for acknowledgement.");
-  await spend(core, "remindersPerAnnouncement", messageId);
-  return remind(core, messageId);
+  await enforceRateLimit(context, "remindersPerAnnouncement", messageId);
+  return remind(context, messageId);
 }
 
-async function sendDueReminders(core: Core) {
-  const now = core.steady.now();
-  for (const { messageId, dueAt, lastDueAt } of await core.db
-    .select()
-    .from(reminders)
-    .where(lte(reminders.dueAt, new Date(now)))) {
-    // Those that fell due while the server was down go out as one.
-    const intervals = Math.floor((now - dueAt.getTime()) / CHAT_LIMITS.reminderIntervalMs) + 1;
-    const nextAt = new Date(dueAt.getTime() + intervals * CHAT_LIMITS.reminderIntervalMs);
-    // Of several nodes, only one finds the row as it was.
-    const unchanged = and(eq(reminders.messageId, messageId), eq(reminders.dueAt, dueAt));
-    const claimed = await (nextAt > lastDueAt
-      ? core.db.delete(reminders).where(unchanged).returning()
-      : core.db.update(reminders).set({ dueAt: nextAt }).where(unchanged).returning());
-    if (claimed.length > 0) await remind(core, messageId);
-  }
+/** Reminds those who have not acknowledged, at each interval after the announcement, until the reminders run out. */
+export function keepReminding(context: Context) {
+  const { reminderIntervalMs, reminderCount } = CHAT_LIMITS;
+  context.jobs.handle(reminderJob, {
+    concurrency: REMINDERS_AT_ONCE,
+    async run({ payload, queuedAt }) {
+      // Reminders that fell due while the server was down go out as one.
+      const intervalsPassed = Math.floor((context.steady.now() - queuedAt) / reminderIntervalMs);
+      await remind(context, payload.messageId);
+      if (intervalsPassed >= reminderCount) return "finished";
+      return { repeatAt: queuedAt + (intervalsPassed + 1) * reminderIntervalMs };
+    },
+  });
 }
-
-export const keepReminding = (core: Core) =>
-  repeat(core, "send reminders", CHECK_PAUSE_MS, () => sendDueReminders(core));

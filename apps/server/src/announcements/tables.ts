@@ -1,8 +1,8 @@
 import type { MessageId, UserId } from "@pushtalk/protocol";
 import { sql } from "drizzle-orm";
 import { index, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
-import { messages } from "../chat/tables";
-import { time } from "../db/columns";
+import { time } from "../foundation/db/columns";
+import { messages } from "../messages/tables";
 
 const announcement = () =>
   uuid()
@@ -31,10 +31,3 @@ export const receipts = pgTable(
       .where(sql`${table.settledAt} is null`),
   ],
 );
-
-/** Its times are on the steady clock. */
-export const reminders = pgTable("reminders", {
-  messageId: announcement().primaryKey(),
-  dueAt: time().notNull(),
-  lastDueAt: time().notNull(),
-});

@@ -1,11 +1,11 @@
 import { existsSync } from "node:fs";
 import { dirname, join } from "node:path";
-import { type DatabaseLocation, openDatabase } from "../db/database";
-import { DataDirInUse } from "../db/embedded/lock";
-import { reasonOf } from "../db/errors";
-import { resolveTypedPath } from "../paths";
-import { readDatabaseLocation } from "../settings";
-import { askServerForBackup } from "./door";
+import { type DatabaseLocation, openDatabase } from "../foundation/db/database";
+import { DataDirInUse } from "../foundation/db/embedded/lock";
+import { reasonOf } from "../foundation/db/errors";
+import { resolveTypedPath } from "../foundation/paths";
+import { readDatabaseLocation } from "../foundation/settings";
+import { askServerForBackup } from "./control-port";
 import { restoreBackup } from "./restore";
 import { writeBackup } from "./write";
 

@@ -1,11 +1,10 @@
-import { randomInt } from "node:crypto";
 import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
-import { type Database, type DatabaseLocation, openDatabase } from "../db/database";
-import { formatOf, MIGRATIONS_FOLDER, readJournal, refuseIfNewer } from "../db/format";
-import { queryRows } from "../db/rows";
+import { type Database, type DatabaseLocation, openDatabase } from "../foundation/db/database";
+import { formatOf, MIGRATIONS_FOLDER, readJournal, refuseIfNewer } from "../foundation/db/format";
+import { queryRows } from "../foundation/db/rows";
 import { readBackupFormat, readBackupRows } from "./file";
 
 /** Opens the database with the migrations up to the backup's format. The rest are applied at the server's next start. */
@@ -43,8 +42,6 @@ async function load(tx: Database, path: string) {
       sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${json}::text::json -> 'rows')`,
     );
   }
-  // Devices may hold history from after the backup. A leap in the counter makes each of them load it afresh.
-  await tx.execute(sql`update groups set rev = rev + ${randomInt(1_000_000, 10_000_000)}`);
 }
 
 /** All or nothing, and only into a database that holds nobody. */

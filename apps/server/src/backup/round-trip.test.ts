@@ -7,11 +7,11 @@ import { gunzipSync, gzipSync } from "node:zlib";
 import { newPostgresDatabase } from "@pushtalk/testing/server";
 import { sql } from "drizzle-orm";
 import * as fc from "fast-check";
-import { openDatabase } from "../db/database";
-import { MIGRATIONS_FOLDER } from "../db/format";
-import { queryRows } from "../db/rows";
 import { filesOf } from "../fixtures/layout";
-import { readDatabaseLocation } from "../settings";
+import { openDatabase } from "../foundation/db/database";
+import { MIGRATIONS_FOLDER } from "../foundation/db/format";
+import { queryRows } from "../foundation/db/rows";
+import { readDatabaseLocation } from "../foundation/settings";
 import { restoreBackup } from "./restore";
 import { writeBackup } from "./write";
 
@@ -90,11 +90,9 @@ async function fill(db, table, columns, ids) {
   await db.execute(sql`insert into ${sql.identifier(table)} values ${sql.join(rows, sql`, `)}`);
 }
 
-/** In PostgreSQL's own spelling, which shares nothing with the backup's JSON. A restore moves `groups.rev` on. */
+/** In PostgreSQL's own spelling, which shares nothing with the backup's JSON. */
 async function contentOf(db, table, columns) {
-  const kept = columns
-    .filter(({ name }) => `${table}.${name}` !== "groups.rev")
-    .map(({ name }) => sql.identifier(name));
+  const kept = columns.map(({ name }) => sql.identifier(name));
   const rows = await queryRows(
     db,
     sql`select row${kept}::text collate "C" as row from ${sql.identifier(table)} order by 1`,

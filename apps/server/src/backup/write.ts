@@ -4,10 +4,10 @@ import { dirname } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { sql } from "drizzle-orm";
-import type { Database } from "../db/database";
-import { formatOf } from "../db/format";
-import { queryRows } from "../db/rows";
-import { syncPath } from "../paths";
+import type { Database } from "../foundation/db/database";
+import { formatOf } from "../foundation/db/format";
+import { queryRows } from "../foundation/db/rows";
+import { syncPath } from "../foundation/paths";
 import { type BackupLine, readBackupRows } from "./file";
 
 const ROWS_PER_LINE = 2_000;
@@ -19,7 +19,8 @@ async function tablesInOrder(tx: Database) {
     sql`
       with recursive placed(id, depth) as (
         select oid, 0 from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace
-        union select conrelid, depth + 1 from pg_constraint join placed on confrelid = id where contype = 'f' and conrelid <> id
+        union select conrelid, depth + 1 from pg_constraint join placed on confrelid = id 
+          where contype = 'f' and conrelid <> id and connamespace = 'public'::regnamespace
       )
       select relname::text as name from placed join pg_class on oid = id group by relname order by max(depth), relname`,
   );

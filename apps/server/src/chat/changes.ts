@@ -1,44 +1,14 @@
-import { type GroupId, type Message, type MessageId, Refusal } from "@pushtalk/protocol";
+import { type MessageId, Refusal } from "@pushtalk/protocol";
 import { releaseRecipients } from "../announcements/recipients";
-import type { Context } from "../context";
-import type { Database } from "../db/database";
-import { notFound } from "../errors";
-import { lockGroupRow } from "../groups/change";
-import type { MembershipRow } from "../groups/tables";
-import { spend } from "../rate-limit";
+import type { Context } from "../foundation/context";
+import { notFound } from "../foundation/errors";
+import { enforceRateLimit } from "../foundation/rate-limit";
+import type { MembershipRow } from "../memberships/tables";
+import { changeMessage } from "../messages/change";
 import { contentOf } from "./content";
-import { nextRev } from "./counter";
-import { publishMessage } from "./publish";
-import { isMessage, readMessage } from "./queries";
-import { messages } from "./tables";
-
-type Edit = Partial<typeof messages.$inferInsert>;
-
-/** Applies what `decide` returns under the group's next number. If it returns nothing, the message stays as it is. */
-async function changeMessage(
-  context: Context,
-  groupId: GroupId,
-  id: MessageId,
-  decide: (message: Message, tx: Database, now: Date) => Promise<Edit | undefined>,
-) {
-  const { message, changed } = await context.db.transaction(async (tx) => {
-    await lockGroupRow(tx, groupId);
-    const before = await readMessage(tx, groupId, id);
-    const edit = await decide(before, tx, new Date(context.clock.now()));
-    if (!edit) return { message: before, changed: false };
-    const { counting, rev } = nextRev(tx, groupId);
-    await counting
-      .update(messages)
-      .set({ ...edit, rev })
-      .where(isMessage(groupId, id));
-    return { message: await readMessage(tx, groupId, id), changed: true };
-  });
-  if (changed) publishMessage(context, message);
-  return message;
-}
 
 export async function editMessage(context: Context, { groupId, userId }: MembershipRow, id: MessageId, body: string) {
-  await spend(context, "messagesPerUser", userId);
+  await enforceRateLimit(context, "messagesPerUser", userId);
   return changeMessage(context, groupId, id, async (message, tx, now) => {
     if (message.deletedAt) throw notFound("message");
     if (message.kind === "announcement")
@@ -59,6 +29,3 @@ export const deleteMessage = (context: Context, { groupId, userId, role }: Membe
     if (kind === "announcement") await releaseRecipients(tx, id, now);
     return { body: "", words: null, mentions: [], replyToId: null, pinned: false, deletedAt: now };
   });
-
-export const unpinMessage = (context: Context, groupId: GroupId, id: MessageId) =>
-  changeMessage(context, groupId, id, async ({ pinned }) => (pinned ? { pinned: false } : undefined));

@@ -1,9 +1,9 @@
 import { expect, test } from "bun:test";
 import { formCrew } from "@pushtalk/testing/people";
+import { connectedCrew, say } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
-import { say, connectedCrew } from "@pushtalk/testing/sockets";
 import { eq } from "drizzle-orm";
-import { groups } from "../groups/tables";
+import { groups } from "../memberships/tables";
 
 const server = serverForFile();
 const bodiesOf = ({ messages }) => messages.map(({ body }) => body);

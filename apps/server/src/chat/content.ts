@@ -1,6 +1,6 @@
 import { findMentions, type GroupId } from "@pushtalk/protocol";
-import type { Database } from "../db/database";
-import { readMemberRows } from "../groups/queries";
+import type { Database } from "../foundation/db/database";
+import { readMemberRows } from "../memberships/queries";
 import { wordsToIndex } from "./search";
 
 /** A body with the columns that follow from it. */

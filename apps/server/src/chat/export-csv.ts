@@ -2,8 +2,8 @@ import { DELETED_USER_NAME, type GroupId, type Language, type Message, type Name
 import { stringify } from "csv-stringify/sync";
 import { sql } from "drizzle-orm";
 import { namedReceiptsOf } from "../announcements/receipts";
-import { isoText } from "../db/columns";
-import { messages } from "./tables";
+import { isoText } from "../foundation/db/columns";
+import { messages } from "../messages/tables";
 
 // A spreadsheet set to Indonesian writes decimals with a comma, and so expects semicolons.
 // prettier-ignore

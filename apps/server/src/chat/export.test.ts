@@ -8,7 +8,7 @@ import { serverForFile } from "@pushtalk/testing/suite";
 import { until } from "@pushtalk/testing/wait";
 import { parse } from "csv-parse/sync";
 import { sql } from "drizzle-orm";
-import { queryRows } from "../db/rows";
+import { queryRows } from "../foundation/db/rows";
 
 const server = serverForFile();
 
@@ -152,7 +152,7 @@ test.each([
 
 test("only so many exports run at once, and each gives up its place when it is finished, dropped or never read", async () => {
   const { group, ani } = await connectedCrew(server);
-  const { db, exports } = server.context;
+  const { db, exports } = server.running.features.chat;
   const [{ id: loginId }] = await queryRows(db, sql`select id from logins where user_id = ${ani.id}`);
   const open = () => exports.open({ groupId: group.id, loginId, language: "en" });
   const streams = await Promise.all(Array.from({ length: 30 }, open));

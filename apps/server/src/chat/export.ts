@@ -1,12 +1,12 @@
 import { createAlarm, type GroupId, type Language, Refusal } from "@pushtalk/protocol";
 import { and, eq } from "drizzle-orm";
 import { logins } from "../accounts/tables";
-import type { Core } from "../context";
-import type { Database } from "../db/database";
-import { openSnapshot } from "../db/snapshot";
-import { adminsOnly, toRefusal } from "../errors";
-import { memberships } from "../groups/tables";
-import { inBackground } from "../timers";
+import type { Context } from "../foundation/context";
+import type { Database } from "../foundation/db/database";
+import { openSnapshot } from "../foundation/db/snapshot";
+import { adminsOnly, toRefusal } from "../foundation/errors";
+import { inBackground } from "../foundation/timers";
+import { memberships } from "../memberships/tables";
 import { csvHeader, csvLines, type ExportRow, selectExportRows } from "./export-csv";
 
 /** Small enough that chat and voice get their turns between pages. */
@@ -34,8 +34,8 @@ async function refuseUnlessStillAdmin(db: Database, { groupId, loginId }: Export
 
 export type Exports = ReturnType<typeof createExports>;
 
-export function createExports(core: Core) {
-  const { db, settings, clock, log } = core;
+export function createExports(context: Context) {
+  const { db, settings, clock, log } = context;
   const running = new Set<ExportRequest>();
 
   /**
@@ -56,7 +56,7 @@ export function createExports(core: Core) {
 
     function release() {
       unread.clear();
-      if (running.delete(request)) void inBackground(core, "close an export", snapshot.close());
+      if (running.delete(request)) void inBackground(context, "close an export", snapshot.close());
     }
 
     function breakOff(stream: ReadableStreamDefaultController) {

@@ -1,11 +1,10 @@
-import type { GroupId, MessagePage } from "@pushtalk/protocol";
-import { and, asc, desc, eq, gt, isNull, lt, lte, or, type SQL, sql } from "drizzle-orm";
-import { type Core } from "../context";
-import { toPage } from "../db/columns";
-import type { Database } from "../db/database";
-import type { GroupRow } from "../groups/tables";
-import { readMessages } from "./queries";
-import { messages } from "./tables";
+import type { MessagePage } from "@pushtalk/protocol";
+import { and, asc, desc, eq, gt, lt, lte, type SQL } from "drizzle-orm";
+import { toPage } from "../foundation/db/columns";
+import type { Database } from "../foundation/db/database";
+import type { GroupRow } from "../memberships/tables";
+import { readMessages } from "../messages/queries";
+import { messages } from "../messages/tables";
 
 /** The group is read before its messages, so a page is never older than the `rev` that it carries. */
 export type GroupAtRev = Pick<GroupRow, "id" | "rev">;
@@ -33,12 +32,3 @@ export const pageAfter = (db: Database, group: GroupAtRev, limit: number, seq: n
 
 export const changesSince = (db: Database, group: GroupAtRev, limit: number, rev: number) =>
   readPage(db, group, limit, asc(messages.rev), gt(messages.rev, rev), lte(messages.rev, group.rev));
-
-const MOST_PINS = 1_000;
-
-export function readPins({ db, clock }: Core, groupId: GroupId) {
-  const unexpired = or(isNull(messages.expiresAt), gt(messages.expiresAt, new Date(clock.now())));
-  const where = and(eq(messages.groupId, groupId), sql`${messages.pinned}`, unexpired);
-  // Not by `seq`, whose index the planner would walk through the whole history.
-  return readMessages(db, { where, orderBy: desc(messages.createdAt), limit: MOST_PINS });
-}

@@ -1,8 +1,8 @@
 import { CHAT_LIMITS, type GroupId, type UserId } from "@pushtalk/protocol";
 import { and, arrayContains, desc, eq, gt } from "drizzle-orm";
-import type { Database } from "../db/database";
-import { readMessages } from "./queries";
-import { messages } from "./tables";
+import type { Database } from "../foundation/db/database";
+import { readMessages } from "../messages/queries";
+import { messages } from "../messages/tables";
 
 /** For a device that is too far behind to fetch every change. It goes by `rev`, since an edit can add a mention. */
 export async function mentionsSince(db: Database, groupId: GroupId, userId: UserId, rev: number) {

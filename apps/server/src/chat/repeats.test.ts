@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { formCrew } from "@pushtalk/testing/people";
 import { connectedCrew, say } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
-import { appendMessage } from "./counter";
+import { appendMessage } from "../messages/counter";
 
 const server = serverForFile();
 

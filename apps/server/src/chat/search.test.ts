@@ -2,9 +2,9 @@ import { expect, test } from "bun:test";
 import { connectedCrew, say } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { eq } from "drizzle-orm";
-import { groups } from "../groups/tables";
+import { groups } from "../memberships/tables";
+import { messages } from "../messages/tables";
 import { wordsToIndex } from "./search";
-import { messages } from "./tables";
 
 const server = serverForFile();
 const searcher =

@@ -1,10 +1,10 @@
 import { type GroupId, type MessagePage, searchWordsOf } from "@pushtalk/protocol";
 import { and, desc, eq, gte, lt, sql } from "drizzle-orm";
-import { toPage } from "../db/columns";
-import type { Database } from "../db/database";
+import { toPage } from "../foundation/db/columns";
+import type { Database } from "../foundation/db/database";
+import { readMessages } from "../messages/queries";
+import { messages } from "../messages/tables";
 import type { GroupAtRev } from "./history";
-import { readMessages } from "./queries";
-import { messages } from "./tables";
 
 /** A word that is common enough to be slow in the index fills its page within this many messages. */
 const RECENT_MESSAGES = 5_000;

@@ -1,18 +1,23 @@
 import { type GroupId, type MessageId, type NewMessage, Refusal, type Role, type UserId } from "@pushtalk/protocol";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { addressToMembers } from "../announcements/recipients";
-import type { Context } from "../context";
-import { isDatabaseOutage, isUniqueViolation } from "../db/errors";
-import { adminsOnly, notFound } from "../errors";
-import { findMembership, isMembership } from "../groups/queries";
-import { groups, memberships } from "../groups/tables";
-import { spend } from "../rate-limit";
-import { rooms } from "../realtime/rooms";
+import type { Context } from "../foundation/context";
+import { isDatabaseOutage, isUniqueViolation } from "../foundation/db/errors";
+import { adminsOnly, notFound } from "../foundation/errors";
+import { enforceRateLimit } from "../foundation/rate-limit";
+import { findMembership } from "../memberships/queries";
+import { appendMessage } from "../messages/counter";
+import { historyChanged, messageWritten } from "../messages/events";
+import { readMessage, readMessages, toMessage } from "../messages/queries";
+import { messages } from "../messages/tables";
 import { contentOf } from "./content";
-import { appendMessage } from "./counter";
-import { publishMessage } from "./publish";
-import { readMessage, readMessages, toMessage } from "./queries";
-import { messages } from "./tables";
+import type { Exports } from "./export";
+
+export interface ChatContext extends Context {
+  exports: Exports;
+  /** The last messages that this node has sent out. */
+  publishedHere: Set<MessageId>;
+}
 
 export interface Sender {
   groupId: GroupId;
@@ -21,11 +26,8 @@ export interface Sender {
   role: Role;
 }
 
-async function write(
-  { db, clock, steady }: Context,
-  { groupId, userId, role, displayName }: Sender,
-  draft: NewMessage,
-) {
+async function write(context: Context, { groupId, userId, role, displayName }: Sender, draft: NewMessage) {
+  const { db, clock } = context;
   const { clientId, kind, replyToId, needsAck, pinForSec } = draft;
   if (kind === "announcement" && role !== "admin") throw adminsOnly();
   if (kind !== "announcement" && (needsAck || pinForSec))
@@ -43,7 +45,7 @@ async function write(
       : await db.transaction(async (tx) => {
           const expiresAt = pinForSec ? new Date(now + pinForSec * 1000) : null;
           const announcement = await appendMessage(tx, { ...values, needsAck, pinned: true, expiresAt });
-          await addressToMembers(tx, announcement, steady.now());
+          await addressToMembers(context, tx, announcement);
           return announcement;
         });
   // A quote is read after the commit: an edit just before it would otherwise never reach this message.
@@ -54,17 +56,17 @@ async function write(
 
 const REMEMBERED_MESSAGES = 20_000;
 
-function notePublished({ publishedHere }: Context, id: MessageId) {
+function notePublished({ publishedHere }: ChatContext, id: MessageId) {
   if (publishedHere.size >= REMEMBERED_MESSAGES) publishedHere.clear();
   publishedHere.add(id);
 }
 
 /** A repeat of a sender's `clientId` gets the message that is already stored, even if it would be refused by now. */
-export async function sendMessage(context: Context, sender: Sender, draft: NewMessage) {
-  await spend(context, "messagesPerUser", sender.userId);
+export async function sendMessage(context: ChatContext, sender: Sender, draft: NewMessage) {
+  await enforceRateLimit(context, "messagesPerUser", sender.userId);
   try {
     const message = await write(context, sender, draft);
-    publishMessage(context, message);
+    await context.events.publish(messageWritten, message);
     notePublished(context, message.id);
     return message;
   } catch (error) {
@@ -78,19 +80,9 @@ export async function sendMessage(context: Context, sender: Sender, draft: NewMe
     if (!stored) throw error;
     if (stored.groupId !== sender.groupId) throw new Refusal("invalid", "That clientId was used in another group.");
     // Whoever committed it may have died, or lost the database's answer, before telling the group.
-    if (!context.publishedHere.has(stored.id)) context.io.to(rooms.group(stored.groupId)).emit("resync");
+    if (!context.publishedHere.has(stored.id))
+      await context.events.publish(historyChanged, { groupId: stored.groupId });
     notePublished(context, stored.id);
     return stored;
   }
-}
-
-/** The position only moves forward, and never past what has been written. */
-export async function markRead({ db, io }: Context, groupId: GroupId, userId: UserId, seq: number) {
-  const written = sql`(select ${groups.rev} from ${groups} where ${groups.id} = ${groupId})`;
-  const [position] = await db
-    .update(memberships)
-    .set({ readSeq: sql`greatest(${memberships.readSeq}, least(${seq}, ${written}))` })
-    .where(isMembership(groupId, userId))
-    .returning({ groupId: memberships.groupId, readSeq: memberships.readSeq });
-  if (position) io.to(rooms.user(userId)).emit("msg.read", position);
 }

@@ -1,8 +1,8 @@
 import { randomInt } from "node:crypto";
 import { CODE_ALPHABET, GROUP_LIMITS, type GroupId } from "@pushtalk/protocol";
 import { eq } from "drizzle-orm";
-import type { Database } from "../db/database";
-import { groups } from "./tables";
+import type { Database } from "../foundation/db/database";
+import { groups } from "../memberships/tables";
 
 export async function unusedCode(db: Database): Promise<string> {
   const code = Array.from(

@@ -3,8 +3,8 @@ import { formCrew, registerPerson } from "@pushtalk/testing/people";
 import { say } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { users } from "../accounts/tables";
-import { startTalk } from "../http/scene.fixture";
-import { memberships } from "./tables";
+import { memberships } from "../memberships/tables";
+import { startTalk } from "../tests/scene.fixture";
 
 const server = serverForFile({ durable: true });
 const settings = { name: "Night Shift", gpsIntervalSec: 10, audioQuality: "low" };
@@ -117,7 +117,7 @@ test("an admin who is made a member loses their broadcast, but not a talk", asyn
     await setRole("admin");
     await startTalk(device, event);
     await setRole("member");
-    return (await server.context.floors.current(group.id))?.mode;
+    return (await server.running.features.talk.floors.current(group.id))?.mode;
   };
   expect(await demotedDuring("broadcast.start")).toBeUndefined();
   expect((await device.got("talk.state", ({ ended }) => ended)).ended.reason).toBe("cut_off");
@@ -128,7 +128,7 @@ test("someone who is removed during their socket's handshake gets nothing on it"
   const { group, people } = await formCrew(server, ["Ani", "Budi"]);
   const [ani, budi] = people;
   const anis = await ani.connect(group.id);
-  const { access } = server.context;
+  const { access } = server.running.features;
   const { forToken } = access;
   spyOn(access, "forToken").mockImplementationOnce(async (token) => {
     const rights = await forToken(token);
@@ -137,7 +137,7 @@ test("someone who is removed during their socket's handshake gets nothing on it"
   });
   const budis = await budi.connect(group.id);
   // Rights are renewed in turn, so this waits for any renewal that is under way.
-  await access.changed({ userId: ani.id });
+  await access.renew({ userId: ani.id });
   await say(anis, "secret");
   await budis.drained();
   expect(budis.all("msg").map(({ body }) => body)).not.toContain("secret");

@@ -1,11 +1,14 @@
 import { GROUP_LIMITS, Refusal, type UserId } from "@pushtalk/protocol";
 import { and, desc, eq, lt } from "drizzle-orm";
-import type { Context } from "../context";
-import type { Database } from "../db/database";
-import { notFound } from "../errors";
-import { type Change, commitChange, lockUser, membershipChanged } from "./change";
-import { findMembership, readGroup } from "./queries";
-import { type GroupRow, groups, memberships, removals, wrongCodes } from "./tables";
+import { lockUser } from "../accounts/locks";
+import type { Context } from "../foundation/context";
+import type { Database } from "../foundation/db/database";
+import { notFound } from "../foundation/errors";
+import { membershipChanged } from "../memberships/events";
+import { findMembership } from "../memberships/queries";
+import { type GroupRow, groups, memberships, removals, wrongCodes } from "../memberships/tables";
+import { type Change, commitChange } from "./change";
+import { type GroupsContext, readGroup } from "./queries";
 
 const { groupsPerUser, membersPerGroup, wrongCodeBlockMs, wrongCodeWindowMs } = GROUP_LIMITS;
 
@@ -34,7 +37,12 @@ async function noteWrongCode(tx: Database, userId: UserId, now: number) {
   await tx.insert(wrongCodes).values({ userId, triedAt: new Date(now) });
 }
 
-async function admit({ tx, note }: Change, { id: groupId, rev }: GroupRow, userId: UserId, { clock, steady }: Context) {
+async function admit(
+  { tx, addSystemLine }: Change,
+  { id: groupId, rev }: GroupRow,
+  userId: UserId,
+  { clock, steady }: Context<"clock" | "steady">,
+) {
   if (await findMembership(tx, groupId, userId)) return;
   if ((await tx.$count(removals, and(eq(removals.groupId, groupId), eq(removals.userId, userId)))) > 0) {
     throw new Refusal(
@@ -54,10 +62,10 @@ async function admit({ tx, note }: Change, { id: groupId, rev }: GroupRow, userI
     joinedAt: new Date(clock.now()),
     steadyJoinedAt: steady.now(),
   });
-  await note(groupId, { key: "joined", actorId: userId });
+  await addSystemLine(groupId, { key: "joined", actorId: userId });
 }
 
-export async function joinGroup(context: Context, userId: UserId, code: string) {
+export async function joinGroup(context: GroupsContext, userId: UserId, code: string) {
   const groupId = await commitChange(
     context,
     async (change) => {
@@ -69,7 +77,7 @@ export async function joinGroup(context: Context, userId: UserId, code: string) 
       await (group ? admit(change, group, userId, context) : noteWrongCode(tx, userId, context.steady.now()));
       return group?.id;
     },
-    async (joinedId) => joinedId && membershipChanged(context, joinedId, userId),
+    async (joinedId) => joinedId && context.events.publish(membershipChanged, { groupId: joinedId, userId }),
   );
   if (!groupId) throw notFound("code");
   return readGroup(context, userId, groupId);

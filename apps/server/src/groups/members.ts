@@ -1,14 +1,15 @@
 import { type GroupId, type MemberChange, Refusal, type UserId } from "@pushtalk/protocol";
 import { and, eq, ne } from "drizzle-orm";
-import type { Context } from "../context";
-import type { Database } from "../db/database";
-import { notFound } from "../errors";
-import { deleteFix, hideMarker } from "../location/service";
-import { rooms } from "../realtime/rooms";
-import { commitChange, lockGroup, membershipChanged } from "./change";
+import type { Context } from "../foundation/context";
+import type { Database } from "../foundation/db/database";
+import { notFound } from "../foundation/errors";
+import { deleteFix } from "../location/service";
+import { membershipChanged, membershipEnded } from "../memberships/events";
+import { lockGroup } from "../memberships/locks";
+import { findMembership, isMembership } from "../memberships/queries";
+import { type MembershipRow, memberships, removals } from "../memberships/tables";
+import { commitChange } from "./change";
 import { replaceCode } from "./code";
-import { findMembership, isMembership } from "./queries";
-import { type MembershipRow, memberships, removals } from "./tables";
 
 async function findMember(tx: Database, groupId: GroupId, userId: UserId) {
   const found = await findMembership(tx, groupId, userId);
@@ -40,7 +41,7 @@ export async function changeMember(
   }
   await commitChange(
     context,
-    async ({ tx, note }) => {
+    async ({ tx, addSystemLine }) => {
       await lockGroup(tx, groupId, actorId, role ? "admin" : "member");
       const member = await findMember(tx, groupId, userId);
       if (role === "member") await refuseIfLastAdmin(tx, member);
@@ -52,25 +53,11 @@ export async function changeMember(
         .where(isMembership(groupId, userId));
       if (change.sharingLocation === false) await deleteFix(tx, groupId, userId);
       if (role && role !== member.role) {
-        await note(groupId, { key: role === "admin" ? "promoted" : "demoted", actorId, subjectId: userId });
+        await addSystemLine(groupId, { key: role === "admin" ? "promoted" : "demoted", actorId, subjectId: userId });
       }
     },
-    async () => {
-      await membershipChanged(context, groupId, userId);
-      if (change.sharingLocation === false) hideMarker(context, groupId, userId);
-      if (role === "member") await context.floors.evict(groupId, "cut_off", { speakerId: userId, mode: "broadcast" });
-    },
+    () => context.events.publish(membershipChanged, { groupId, userId, change }),
   );
-}
-
-/** Call after the commit that ended a membership. */
-export async function memberGone(context: Context, groupId: GroupId, userId: UserId) {
-  const evict = () => context.floors.evict(groupId, "removed", { speakerId: userId });
-  // First while they can still be told why, and again in case they pressed in between.
-  await evict();
-  await membershipChanged(context, groupId, userId);
-  hideMarker(context, groupId, userId);
-  await evict();
 }
 
 /**
@@ -88,17 +75,14 @@ export function endMembership(
   const replacesCode = !leaving && !keepCode;
   return commitChange(
     context,
-    async ({ tx, note }) => {
+    async ({ tx, addSystemLine }) => {
       await lockGroup(tx, groupId, actorId, leaving ? "member" : "admin");
       await refuseIfLastAdmin(tx, await findMember(tx, groupId, userId));
       await tx.delete(memberships).where(isMembership(groupId, userId));
       if (!leaving) await tx.insert(removals).values({ groupId, userId });
       if (replacesCode) await replaceCode(tx, groupId);
-      await note(groupId, leaving ? { key: "left", actorId } : { key: "removed", actorId, subjectId: userId });
+      await addSystemLine(groupId, leaving ? { key: "left", actorId } : { key: "removed", actorId, subjectId: userId });
     },
-    async () => {
-      await memberGone(context, groupId, userId);
-      if (replacesCode) context.io.to(rooms.admins(groupId)).emit("group.changed", { groupId });
-    },
+    () => context.events.publish(membershipEnded, { groupId, userId, codeReplaced: replacesCode }),
   );
 }

@@ -1,31 +1,13 @@
 import { CHAT_LIMITS, type Group, type GroupId, type Member, type UserId } from "@pushtalk/protocol";
-import { and, asc, eq, sql } from "drizzle-orm";
-import { users } from "../accounts/tables";
-import { readMessages } from "../chat/queries";
-import { messages } from "../chat/tables";
-import type { Context } from "../context";
-import { isAnyOf } from "../db/columns";
-import type { Database } from "../db/database";
-import { notFound } from "../errors";
-import { groups, memberships } from "./tables";
-
-export const isMembership = (groupId: GroupId, userId: UserId) =>
-  and(eq(memberships.groupId, groupId), eq(memberships.userId, userId));
-
-export async function findMembership(db: Database, groupId: GroupId, userId: UserId) {
-  const [found] = await db
-    .select({ group: groups, membership: memberships })
-    .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(isMembership(groupId, userId));
-  return found;
-}
-
-/** In the order in which several groups are locked. */
-export async function groupIdsOf(db: Database, userId: UserId) {
-  const joined = await db.select().from(memberships).where(eq(memberships.userId, userId)).orderBy(memberships.groupId);
-  return joined.map(({ groupId }) => groupId);
-}
+import { asc, eq, sql } from "drizzle-orm";
+import type { Context } from "../foundation/context";
+import { isAnyOf } from "../foundation/db/columns";
+import { notFound } from "../foundation/errors";
+import { isMembership, readMemberRows } from "../memberships/queries";
+import { groups, memberships } from "../memberships/tables";
+import { readMessages } from "../messages/queries";
+import { messages } from "../messages/tables";
+import type { Presence } from "../presence/presence";
 
 /** For a select from `memberships`. */
 const unreadCount = sql<number>`(
@@ -44,7 +26,12 @@ const lastMessageId = sql<string | null>`(
   order by ${messages.seq} desc limit 1
 )`;
 
-export async function listGroups({ db, presence }: Context, userId: UserId, only?: GroupId): Promise<Group[]> {
+export interface GroupsContext extends Context {
+  presence: Presence;
+  historyEpoch: string;
+}
+
+export async function listGroups({ db, presence }: GroupsContext, userId: UserId, only?: GroupId): Promise<Group[]> {
   const rows = await db
     .select({ group: groups, membership: memberships, unreadCount, lastMessageId })
     .from(memberships)
@@ -74,22 +61,13 @@ export async function listGroups({ db, presence }: Context, userId: UserId, only
   );
 }
 
-export async function readGroup(context: Context, userId: UserId, groupId: GroupId) {
+export async function readGroup(context: GroupsContext, userId: UserId, groupId: GroupId) {
   const [group] = await listGroups(context, userId, groupId);
   if (!group) throw notFound("group");
   return group;
 }
 
-export function readMemberRows(db: Database, groupId: GroupId) {
-  return db
-    .select({ membership: memberships, displayName: users.displayName })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(memberships.groupId, groupId))
-    .orderBy(asc(memberships.joinedAt), asc(users.id));
-}
-
-export async function listMembers({ db, presence }: Context, groupId: GroupId): Promise<Member[]> {
+export async function listMembers({ db, presence }: GroupsContext, groupId: GroupId): Promise<Member[]> {
   const [rows, online] = await Promise.all([readMemberRows(db, groupId), presence.onlineIn(groupId)]);
   return rows.map(({ membership: { readSeq: _, sharingSince: _since, joinedAt, ...membership }, displayName }) => ({
     ...membership,

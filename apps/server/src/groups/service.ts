@@ -1,17 +1,20 @@
 import type { GroupChange, GroupCreation, GroupId, UserId } from "@pushtalk/protocol";
 import { and, eq } from "drizzle-orm";
-import type { SystemLine } from "../chat/counter";
-import type { Context } from "../context";
-import { theRow } from "../db/columns";
-import { rooms } from "../realtime/rooms";
-import { commitChange, lockGroup, lockUser, membershipChanged } from "./change";
+import { lockUser } from "../accounts/locks";
+import type { Context } from "../foundation/context";
+import { onlyRow } from "../foundation/db/columns";
+import { groupChanged, groupDeleted, membershipChanged } from "../memberships/events";
+import { lockGroup } from "../memberships/locks";
+import { readMemberRows } from "../memberships/queries";
+import { type GroupRow, groups, memberships, removals } from "../memberships/tables";
+import type { SystemLine } from "../messages/counter";
+import { commitChange } from "./change";
 import { replaceCode, unusedCode } from "./code";
 import { refuseIfInTooMany } from "./joining";
-import { readGroup, readMemberRows } from "./queries";
-import { type GroupRow, groups, memberships, removals } from "./tables";
+import { type GroupsContext, readGroup } from "./queries";
 
 /** A repeat of the user's `clientId` gets the group that it made, even if another would be refused by now. */
-export async function createGroup(context: Context, userId: UserId, creation: GroupCreation) {
+export async function createGroup(context: GroupsContext, userId: UserId, creation: GroupCreation) {
   const now = new Date(context.clock.now());
   const groupId = await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
@@ -24,19 +27,14 @@ export async function createGroup(context: Context, userId: UserId, creation: Gr
     if (made) return made.id;
     await refuseIfInTooMany(tx, userId);
     const values = { ...creation, code: await unusedCode(tx), createdBy: userId, createdAt: now };
-    const { id } = theRow(await tx.insert(groups).values(values).returning());
+    const { id } = onlyRow(await tx.insert(groups).values(values).returning());
     await tx
       .insert(memberships)
       .values({ groupId: id, userId, role: "admin", joinedAt: now, steadyJoinedAt: context.steady.now() });
     return id;
   });
-  await membershipChanged(context, groupId, userId);
+  await context.events.publish(membershipChanged, { groupId, userId });
   return readGroup(context, userId, groupId);
-}
-
-async function settingsChanged({ access, io }: Context, groupId: GroupId) {
-  await access.changed({ groupId });
-  io.to(rooms.group(groupId)).emit("group.changed", { groupId });
 }
 
 function* linesFor(before: GroupRow, after: GroupRow): Generator<Omit<SystemLine, "actorId">> {
@@ -48,28 +46,28 @@ function* linesFor(before: GroupRow, after: GroupRow): Generator<Omit<SystemLine
     yield { key: after.allowEmergency ? "emergency_allowed" : "emergency_disallowed" };
 }
 
-export async function changeSettings(context: Context, actorId: UserId, groupId: GroupId, change: GroupChange) {
+export async function changeSettings(context: GroupsContext, actorId: UserId, groupId: GroupId, change: GroupChange) {
   await commitChange(
     context,
-    async ({ tx, note }) => {
+    async ({ tx, addSystemLine }) => {
       const { group: before } = await lockGroup(tx, groupId, actorId, "admin");
       if (Object.keys(change).length === 0) return;
-      const after = theRow(await tx.update(groups).set(change).where(eq(groups.id, groupId)).returning());
-      for (const line of linesFor(before, after)) await note(groupId, { ...line, actorId });
+      const after = onlyRow(await tx.update(groups).set(change).where(eq(groups.id, groupId)).returning());
+      for (const line of linesFor(before, after)) await addSystemLine(groupId, { ...line, actorId });
     },
-    () => settingsChanged(context, groupId),
+    () => context.events.publish(groupChanged, { groupId }),
   );
   return readGroup(context, actorId, groupId);
 }
 
 /** Unlike the new code that comes with a removal, this one lets removed people back in. */
-export async function regenerateCode(context: Context, actorId: UserId, groupId: GroupId) {
+export async function regenerateCode(context: GroupsContext, actorId: UserId, groupId: GroupId) {
   await context.db.transaction(async (tx) => {
     await lockGroup(tx, groupId, actorId, "admin");
     await replaceCode(tx, groupId);
     await tx.delete(removals).where(eq(removals.groupId, groupId));
   });
-  await settingsChanged(context, groupId);
+  await context.events.publish(groupChanged, { groupId });
   return readGroup(context, actorId, groupId);
 }
 
@@ -80,7 +78,6 @@ export async function deleteGroup(context: Context, actorId: UserId, groupId: Gr
     await tx.delete(groups).where(eq(groups.id, groupId));
     return members;
   });
-  await context.floors.evict(groupId, "removed", {});
-  await context.access.changed({ groupId });
-  context.io.to(members.map(({ membership }) => rooms.user(membership.userId))).emit("group.changed", { groupId });
+  const memberIds = members.map(({ membership }) => membership.userId);
+  await context.events.publish(groupDeleted, { groupId, memberIds });
 }

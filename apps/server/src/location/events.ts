@@ -1,13 +1,7 @@
-import { type EventHandlers, groupOf } from "../realtime/events";
-import { placeInRooms } from "../realtime/rooms";
+import type { Fix, GroupId, UserId } from "@pushtalk/protocol";
+import { defineEvent } from "../foundation/events";
 
-export const locationEvents = {
-  fix: ({ fixWriter }, socket, { sentAt, ...fix }) =>
-    fixWriter.report(socket.data, groupOf(socket, fix.groupId).groupId, fix, sentAt),
-
-  "map.watch"(_context, socket, { on, groupId }) {
-    socket.data.mapGroupId = on && groupId ? groupOf(socket, groupId).groupId : undefined;
-    socket.data.watchesMap = on;
-    placeInRooms(socket);
-  },
-} satisfies Partial<EventHandlers>;
+export const fixStored = defineEvent<Fix>("fixStored");
+export const markerHidden = defineEvent<{ groupId: GroupId; userId: UserId; hiddenAt: string }>("markerHidden");
+/** Another of the user's devices, or none, may now be the one that reports their position. */
+export const reporterChanged = defineEvent<{ userId: UserId; hasReporter: boolean }>("reporterChanged");

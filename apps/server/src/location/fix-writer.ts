@@ -1,16 +1,16 @@
-import type { GroupId, NewFix, UserId } from "@pushtalk/protocol";
+import { type GroupId, type NewFix, newFixSchema, type UserId } from "@pushtalk/protocol";
 import { and, eq, sql } from "drizzle-orm";
 import { logins, users } from "../accounts/tables";
-import { createBatches } from "../batches";
-import type { Core } from "../context";
-import { isAnyOf } from "../db/columns";
-import type { Database } from "../db/database";
-import { memberships } from "../groups/tables";
-import { rooms } from "../realtime/rooms";
-import { announceReporter, saveReporters } from "./reporter";
+import { createBatches } from "../foundation/batches";
+import type { Context } from "../foundation/context";
+import { isAnyOf } from "../foundation/db/columns";
+import type { Database } from "../foundation/db/database";
+import { memberships } from "../memberships/tables";
+import { fixStored, reporterChanged } from "./events";
+import { saveReporters } from "./reporter";
 import { predates, type Report, reporterAfter, supersedes, timesOf } from "./rules";
 import { type Sender, toFix } from "./service";
-import { type FixRow, fixes, reporters } from "./tables";
+import { fixes, type FixRow, reporters } from "./tables";
 
 const GATHER_MS = 500;
 
@@ -65,8 +65,8 @@ async function saveFixes(tx: Database, rows: FixRow[]) {
 export type FixWriter = ReturnType<typeof createFixWriter>;
 
 /** Stores and relays fixes. They are written together, since a commit for each would cost more than all of voice. */
-export function createFixWriter(core: Core) {
-  const { db, io, clock } = core;
+export function createFixWriter(context: Context) {
+  const { db, events, clock } = context;
 
   async function store(tx: Database, reports: Report[]) {
     const { signedIn, sharing, reporting: before } = await lockSenders(tx, reports);
@@ -91,8 +91,8 @@ export function createFixWriter(core: Core) {
 
   const add = createBatches<Report>(clock, GATHER_MS, async (reports) => {
     const { latest, newReporters } = await db.transaction((tx) => store(tx, reports));
-    for (const fix of latest.values()) io.to(rooms.map(fix.groupId)).emit("fix", toFix(fix));
-    for (const { userId } of newReporters) announceReporter(core, userId, true);
+    for (const fix of latest.values()) await events.publish(fixStored, toFix(fix));
+    for (const { userId } of newReporters) await events.publish(reporterChanged, { userId, hasReporter: true });
   });
 
   return {
@@ -100,4 +100,16 @@ export function createFixWriter(core: Core) {
     report: ({ userId, loginId }: Sender, groupId: GroupId, fix: NewFix, sentAt?: string) =>
       add({ ...fix, ...timesOf(fix, sentAt, clock.now()), userId, loginId, groupId, device: fix.device ?? "phone" }),
   };
+}
+
+/** Takes a device's queue, oldest first. A bad fix is counted, and blocks nothing behind it. */
+export async function uploadFixes(fixWriter: FixWriter, sender: Sender, queue: unknown[], sentAt?: string) {
+  const good = queue.flatMap((item) => {
+    const fix = newFixSchema.safeParse(item).data;
+    return fix?.groupId ? [[fix.groupId, fix] as const] : [];
+  });
+  // By place in the queue, not by time: the device's clock may have been changed in between.
+  const latest = new Map(good);
+  await Promise.all([...latest].map(([groupId, fix]) => fixWriter.report(sender, groupId, fix, sentAt)));
+  return { refusedCount: queue.length - good.length };
 }

@@ -135,8 +135,12 @@ test.each([3_600_000, 30_000])("no fix is dropped after the server's clock has g
   const datedBefore = ago(0);
   server.clock.stepDate(-stepMs);
   try {
-    await server.context.fixWriter.report(await senderOf(budi), group.id, fixAt(2, { recordedAt: datedBefore }));
-    await server.context.fixWriter.report(await senderOf(budi), group.id, fixAt(3));
+    await server.running.features.location.fixWriter.report(
+      await senderOf(budi),
+      group.id,
+      fixAt(2, { recordedAt: datedBefore }),
+    );
+    await server.running.features.location.fixWriter.report(await senderOf(budi), group.id, fixAt(3));
   } finally {
     server.clock.stepDate(stepMs);
   }
@@ -165,7 +169,7 @@ test.each([...ENDINGS, ["a password reset", resetPassword]])(
     const [sender, late] = [await senderOf(budi), fixAt(2)];
     await end(budi);
     expect(await ani.got("fix.hidden")).toMatchObject({ userId: budi.id, groupId: group.id });
-    await server.context.fixWriter.report(sender, group.id, late);
+    await server.running.features.location.fixWriter.report(sender, group.id, late);
     expect([await lats(ani, group), await latsSeenBy(ani)]).toEqual([[], [1]]);
   },
 );

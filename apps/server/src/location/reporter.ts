@@ -1,11 +1,11 @@
 import type { Reporter, UserId } from "@pushtalk/protocol";
 import { and, eq, isNull, sql } from "drizzle-orm";
+import { lockUser } from "../accounts/locks";
 import { logins } from "../accounts/tables";
-import type { Core } from "../context";
-import type { Database } from "../db/database";
-import { lockUser } from "../groups/change";
-import { memberships } from "../groups/tables";
-import { rooms } from "../realtime/rooms";
+import type { Context } from "../foundation/context";
+import type { Database } from "../foundation/db/database";
+import { memberships } from "../memberships/tables";
+import { reporterChanged } from "./events";
 import { hideMarker, type Sender } from "./service";
 import { fixes, type ReporterRow, reporters } from "./tables";
 
@@ -25,36 +25,32 @@ export async function saveReporters(tx: Database, rows: ReporterRow[]) {
       login_id = excluded.login_id, claim = excluded.claim, heard_at = excluded.heard_at`);
 }
 
-export function announceReporter({ io }: Core, userId: UserId, hasReporter: boolean) {
-  io.to(rooms.user(userId)).emit("reporter.changed", { hasReporter });
-}
-
-export async function takeOver(core: Core, sender: Sender): Promise<Reporter> {
-  await core.db.transaction(async (tx) => {
+export async function takeOver(context: Context, sender: Sender): Promise<Reporter> {
+  await context.db.transaction(async (tx) => {
     await lockUser(tx, sender.userId);
-    await saveReporters(tx, [{ ...sender, claim: "chosen", heardAt: new Date(core.clock.now()) }]);
+    await saveReporters(tx, [{ ...sender, claim: "chosen", heardAt: new Date(context.clock.now()) }]);
   });
-  announceReporter(core, sender.userId, true);
+  await context.events.publish(reporterChanged, { userId: sender.userId, hasReporter: true });
   return "this";
 }
 
-export async function stopReporting(core: Core, { userId, loginId }: Sender): Promise<Reporter> {
-  await core.db.transaction(async (tx) => {
+export async function stopReporting(context: Context, { userId, loginId }: Sender): Promise<Reporter> {
+  await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    const reportingStoppedAt = new Date(core.clock.now());
+    const reportingStoppedAt = new Date(context.clock.now());
     await tx.update(logins).set({ reportingStoppedAt }).where(eq(logins.id, loginId));
     await tx.delete(reporters).where(eq(reporters.loginId, loginId));
     await tx.delete(fixes).where(eq(fixes.loginId, loginId));
   });
-  return (await reportingEnded(core, userId)) ? "other" : "none";
+  return (await reportingEnded(context, userId)) ? "other" : "none";
 }
 
 /**
  * Call after the commit in which a login ended or stopped reporting, and its own fixes went. It takes those off the
  * maps, and any others if no device reports for the person now. It says whether one does.
  */
-export async function reportingEnded(core: Core, userId: UserId) {
-  const { hasReporter, unplaced } = await core.db.transaction(async (tx) => {
+export async function reportingEnded(context: Context<"db" | "clock" | "events">, userId: UserId) {
+  const { hasReporter, unplaced } = await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
     const hasReporter = (await tx.$count(reporters, eq(reporters.userId, userId))) > 0;
     if (!hasReporter) await tx.delete(fixes).where(eq(fixes.userId, userId));
@@ -65,7 +61,7 @@ export async function reportingEnded(core: Core, userId: UserId) {
       .where(and(eq(memberships.userId, userId), eq(memberships.sharingLocation, true), isNull(fixes.userId)));
     return { hasReporter, unplaced };
   });
-  for (const { groupId } of unplaced) hideMarker(core, groupId, userId);
-  announceReporter(core, userId, hasReporter);
+  for (const { groupId } of unplaced) await hideMarker(context, groupId, userId);
+  await context.events.publish(reporterChanged, { userId, hasReporter });
   return hasReporter;
 }

@@ -1,8 +1,8 @@
 import type { DeviceKind, GroupId, UserId } from "@pushtalk/protocol";
 import { doublePrecision, foreignKey, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { logins, owner } from "../accounts/tables";
-import { time } from "../db/columns";
-import { memberships } from "../groups/tables";
+import { time } from "../foundation/db/columns";
+import { memberships } from "../memberships/tables";
 
 const parentLogin = () => uuid().references(() => logins.id, { onDelete: "cascade" });
 

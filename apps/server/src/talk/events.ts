@@ -1,87 +1,11 @@
-import { type EventPayload, Refusal, type TalkMode, unpackFrames } from "@pushtalk/protocol";
-import type { Context } from "../context";
-import { adminsOnly } from "../errors";
-import { type EventHandlers, groupOf } from "../realtime/events";
-import { rooms } from "../realtime/rooms";
-import type { DeviceSocket } from "../realtime/types";
+import type { GroupId, RelayedPacket, SessionId, Talk, UserId } from "@pushtalk/protocol";
+import { defineEvent } from "../foundation/events";
+import type { EndedTalk, LiveTalk } from "./floor";
 
-const notYours = () => new Refusal("forbidden", "That talk is someone else's.");
-
-async function start(
-  { floors, steady }: Context,
-  socket: DeviceSocket,
-  mode: TalkMode,
-  request: EventPayload<"ptt.start">,
-) {
-  const { groupId, role, audioQuality: quality, allowEmergency } = groupOf(socket, request.groupId);
-  const { sessionId, emergency, fromSeq } = request;
-  if (mode === "broadcast" && role !== "admin") throw adminsOnly();
-  // A speaker repeats the start to confirm, and an emergency that is under way may finish.
-  if (emergency && !allowEmergency && (await floors.current(groupId))?.sessionId !== sessionId) {
-    throw new Refusal("forbidden", "This group has not switched on emergency talk.");
-  }
-
-  const { loginId, userId: speakerId, displayName: speakerName } = socket.data;
-  const answer = await floors.apply(groupId, {
-    type: "start",
-    sessionId,
-    fromSeq,
-    loginId,
-    speakerId,
-    speakerName,
-    mode,
-    emergency,
-    quality,
-    wallOffsetMs: steady.wallOffsetMs(),
-  });
-  switch (answer.type) {
-    case "granted":
-      return { nextSeq: answer.nextSeq };
-    case "busy": {
-      const { holder } = answer;
-      socket.emit("ptt.busy", { speakerId: holder.speakerId, speakerName: holder.speakerName, mode: holder.mode });
-      throw new Refusal("busy", "Channel busy.");
-    }
-    case "ended":
-      throw new Refusal("ended", "That talk is over.", { reason: answer.reason, nextSeq: answer.nextSeq });
-    case "wait":
-      throw Refusal.rateLimited(answer.waitMs);
-    default:
-      throw notYours();
-  }
-}
-
-async function stop({ floors }: Context, socket: DeviceSocket, request: EventPayload<"ptt.stop">) {
-  const { groupId, role } = groupOf(socket, request.groupId);
-  const { sessionId } = request;
-  const answer = await floors.apply(groupId, {
-    type: "stop",
-    sessionId,
-    loginId: socket.data.loginId,
-    byAdmin: role === "admin",
-  });
-  if (answer.type === "not_yours") throw notYours();
-}
-
-export const talkEvents = {
-  "ptt.start": (context, socket, request) => start(context, socket, "ptt", request),
-  "broadcast.start": (context, socket, request) =>
-    start(context, socket, "broadcast", { ...request, emergency: false }),
-  "ptt.stop": stop,
-  "broadcast.stop": stop,
-
-  async "ptt.frame"({ floors }, socket, { sessionId, seq, payload, groupId }) {
-    const frames = unpackFrames(payload);
-    if (!frames) throw new Refusal("invalid", "The payload is oversized or badly framed.");
-    const audio = { type: "audio", sessionId, loginId: socket.data.loginId, seq, frameCount: frames.length } as const;
-    await floors.apply(groupOf(socket, groupId).groupId, audio, { seq, payload });
-  },
-
-  async "broadcast.listen"(_context, socket, { on }) {
-    const room = rooms.listeners(groupOf(socket).groupId);
-    await (on ? socket.join(room) : socket.leave(room));
-  },
-
-  "talk.heard": ({ hearings }, socket, { sessionId, groupId }) =>
-    hearings.report(groupOf(socket, groupId).groupId, sessionId, socket.data.userId),
-} satisfies Partial<EventHandlers>;
+/** `session` is the talk that now has the floor. It is also published when listeners may have missed a change. */
+export const floorChanged = defineEvent<{ groupId: GroupId; session: Talk | null; ended?: EndedTalk }>("floorChanged");
+export const packetAccepted = defineEvent<{ groupId: GroupId; talk: LiveTalk; packet: RelayedPacket }>(
+  "packetAccepted",
+);
+export const emergencyRaised = defineEvent<{ speakerId: UserId; talk: Talk }>("emergencyRaised");
+export const talkHeard = defineEvent<{ speakerId: UserId; sessionId: SessionId; heardBy: UserId[] }>("talkHeard");

@@ -41,14 +41,14 @@ export interface Floor {
   emergencies: { speakerId: UserId; at: number }[];
 }
 
-export type TalkMarks = Partial<Pick<LiveTalk, "speakerId" | "loginId" | "mode">>;
+export type TalkFilter = Partial<Pick<LiveTalk, "speakerId" | "loginId" | "mode">>;
 
 export type FloorEvent =
   | ({ type: "start"; fromSeq: number } & FloorRequest)
   | { type: "audio"; sessionId: SessionId; loginId: string; seq: number; frameCount: number }
   | { type: "stop"; sessionId: SessionId; loginId: string; byAdmin: boolean }
   /** Ends the talk if it has all of the given marks. */
-  | { type: "evict"; reason: TalkEndReason; only: TalkMarks }
+  | { type: "evict"; reason: TalkEndReason; only: TalkFilter }
   | { type: "tick" };
 
 type FloorAnswer =
@@ -165,7 +165,7 @@ export function stepFloor(floor: Floor, event: FloorEvent, now: number): FloorSt
       if (talk.loginId === event.loginId) return end(step, "released", now);
       return event.byAdmin ? end(step, "cut_off", now) : { ...step, answer: { type: "not_yours" } };
     case "evict": {
-      const marks = Object.keys(event.only) as (keyof TalkMarks)[];
+      const marks = Object.keys(event.only) as (keyof TalkFilter)[];
       return marks.every((mark) => talk?.[mark] === event.only[mark]) ? end(step, event.reason, now) : step;
     }
     case "tick":

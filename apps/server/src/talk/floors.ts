@@ -4,15 +4,15 @@ import {
   createAlarm,
   createTurns,
   type GroupId,
-  type TalkEnding,
+  type Talk,
   type TalkEndReason,
 } from "@pushtalk/protocol";
-import { appendSystemLine } from "../chat/counter";
-import { publishMessage } from "../chat/publish";
-import type { Core } from "../context";
-import { activeGroupsHere, rooms } from "../realtime/rooms";
-import type { DeviceSocket } from "../realtime/types";
-import { inBackground, repeat } from "../timers";
+import type { Devices } from "../devices/devices";
+import { deviceConnected } from "../devices/events";
+import { redisAnsweredLate, redisReturned } from "../foundation/cluster/recovery";
+import type { Context } from "../foundation/context";
+import { inBackground, repeat } from "../foundation/timers";
+import { emergencyRaised, floorChanged, packetAccepted } from "./events";
 import {
   deadlineOf,
   type Floor,
@@ -21,7 +21,7 @@ import {
   FREE_FLOOR,
   type LiveTalk,
   stepFloor,
-  type TalkMarks,
+  type TalkFilter,
 } from "./floor";
 import type { HeldAudio } from "./held-audio";
 import { describeLiveTalk, recordTalk } from "./talk-log";
@@ -35,49 +35,30 @@ const ORPHAN_CHECK_PAUSE_MS = 3_000;
 export type Floors = ReturnType<typeof createFloors>;
 
 /** Applies the floor's rules through the shared store, and carries out their effects. Nothing here waits on the database. */
-export function createFloors(core: Core, heldAudio: HeldAudio) {
-  const { io, store, clock, steady } = core;
+export function createFloors(context: Context, devices: Devices, heldAudio: HeldAudio) {
+  const { store, clock, steady, events } = context;
   // Audio may follow a start at once, and must not overtake it.
   const inTurn = createTurns<GroupId>();
   const alarms = new Map<GroupId, Alarm>();
 
-  function relay(groupId: GroupId, talk: LiveTalk, packet: AudioPacket) {
-    const audience = talk.mode === "broadcast" ? rooms.listeners(groupId) : rooms.channel(groupId);
-    io.to(audience)
-      .except(rooms.user(talk.speakerId))
-      .emit("ptt.frame", { sessionId: talk.sessionId, ...packet, at: steady.now() + talk.wallOffsetMs });
-    if (talk.mode === "ptt") heldAudio.hold(groupId, talk.sessionId, packet);
+  function relay(groupId: GroupId, talk: LiveTalk, audio: AudioPacket) {
+    const packet = { sessionId: talk.sessionId, ...audio, at: steady.now() + talk.wallOffsetMs };
+    void events.publish(packetAccepted, { groupId, talk, packet });
+    if (talk.mode === "ptt") heldAudio.hold(groupId, talk.sessionId, audio);
   }
 
-  function raiseAlarm(groupId: GroupId, talk: LiveTalk) {
-    io.to(rooms.group(groupId)).except(rooms.user(talk.speakerId)).emit("emergency", describeLiveTalk(groupId, talk));
-    const written = appendSystemLine(core, groupId, { key: "emergency", actorId: talk.speakerId });
-    void inBackground(
-      core,
-      "note emergency",
-      written.then((line) => publishMessage(core, line)),
-    );
-  }
-
-  function announce(groupId: GroupId, floor: Floor, effects: FloorEffect[]) {
-    let ended: TalkEnding | undefined;
-    let changed = false;
-    for (const effect of effects) {
-      if (effect.type === "relay") continue;
-      changed = true;
-      recordTalk(core, groupId, effect.talk);
-      if (effect.type === "started" && effect.talk.emergency) raiseAlarm(groupId, effect.talk);
-      if (effect.type === "ended") {
-        const { sessionId, reason, durationMs, mode } = effect.talk;
-        ended = { sessionId, reason, durationMs };
-        // Listeners stay through an emergency, for when the broadcast goes on.
-        if (mode === "broadcast" && reason !== "preempted") io.socketsLeave(rooms.listeners(groupId));
-      }
+  function publishChanges(groupId: GroupId, floor: Floor, effects: FloorEffect[]) {
+    const changes = effects.filter((effect) => effect.type !== "relay");
+    if (changes.length === 0) return;
+    for (const { type, talk } of changes) {
+      recordTalk(context, groupId, talk);
+      if (type === "started" && talk.emergency)
+        void events.publish(emergencyRaised, { speakerId: talk.speakerId, talk: describeLiveTalk(groupId, talk) });
     }
-    if (!changed) return;
-    io.to(rooms.channel(groupId)).emit("talk.state", {
+    void events.publish(floorChanged, {
+      groupId,
       session: floor.talk && describeLiveTalk(groupId, floor.talk),
-      ended,
+      ended: changes.findLast((change) => change.type === "ended")?.talk,
     });
   }
 
@@ -91,7 +72,7 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
       alarms.set(groupId, alarm);
       alarm.set(
         deadlineOf(talk).at - steady.now(),
-        () => void inBackground(core, "free floor", apply(groupId, { type: "tick" })),
+        () => void inBackground(context, "free floor", apply(groupId, { type: "tick" })),
       );
     }
   }
@@ -101,7 +82,7 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
       stepFloor(floor, event, steady.now()),
     );
     for (const effect of outcome.effects) if (effect.type === "relay" && packet) relay(groupId, effect.talk, packet);
-    announce(groupId, outcome.state, outcome.effects);
+    publishChanges(groupId, outcome.state, outcome.effects);
     watch(groupId, outcome.state, event.type === "start");
     return outcome;
   }
@@ -122,39 +103,42 @@ export function createFloors(core: Core, heldAudio: HeldAudio) {
     });
   }
 
-  const tellState = (groupId: GroupId, audience: Pick<DeviceSocket, "emit">) =>
+  /** It calls back in turn, so that what is told cannot overtake a later change. */
+  const withLiveTalk = (groupId: GroupId, tell: (session: Talk | null) => unknown) =>
     inTurn(groupId, async () => {
       const { talk } = (await step(groupId, { type: "tick" })).state;
-      audience.emit("talk.state", { session: talk && describeLiveTalk(groupId, talk) });
+      tell(talk && describeLiveTalk(groupId, talk));
     });
 
   const current = async (groupId: GroupId) => (await store.read<Floor>(`floor:${groupId}`))?.talk ?? null;
 
   // The node that watches a talk may die, or its alarm may find the store away. Listeners must still be told of the end.
-  repeat(core, "end orphaned talks", ORPHAN_CHECK_PAUSE_MS, async () => {
-    for (const groupId of activeGroupsHere(io)) {
+  repeat(context, "end orphaned talks", ORPHAN_CHECK_PAUSE_MS, async () => {
+    for (const groupId of devices.activeGroupIds()) {
       const talk = alarms.get(groupId)?.pending ? null : await current(groupId);
       if (talk && deadlineOf(talk).at <= steady.now()) await apply(groupId, { type: "tick" });
     }
   });
+
+  events.subscribe(deviceConnected, (socket) => {
+    const groupId = socket.data.activeGroupId;
+    const tell = (session: Talk | null) => socket.emit("talk.state", { session });
+    return groupId ? withLiveTalk(groupId, tell) : tell(null);
+  });
+
+  // After trouble with Redis, a floor may have changed with nobody told.
+  const restate = (groupId: GroupId) =>
+    withLiveTalk(groupId, (session) => events.publish(floorChanged, { groupId, session }));
+  for (const event of [redisReturned, redisAnsweredLate])
+    events.subscribe(event, () => Promise.all([...devices.activeGroupIds()].map(restate)));
 
   return {
     apply,
     current,
 
     /** Ends the group's talk if it has all the given marks. Should that fail, silence ends it soon after. */
-    evict: (groupId: GroupId, reason: TalkEndReason, only: TalkMarks) =>
-      inBackground(core, "evict speaker", apply(groupId, { type: "evict", reason, only })),
-
-    /** Tells the group's sockets on every node who is talking, in case they missed a change. */
-    restate: (groupId: GroupId) => tellState(groupId, io.to(rooms.channel(groupId))),
-
-    /** Tells a new socket who is talking. */
-    async greet(socket: DeviceSocket) {
-      const groupId = socket.data.activeGroupId;
-      if (!groupId) return void socket.emit("talk.state", { session: null });
-      await tellState(groupId, socket);
-    },
+    evict: (groupId: GroupId, reason: TalkEndReason, only: TalkFilter) =>
+      inBackground(context, "evict speaker", apply(groupId, { type: "evict", reason, only })),
 
     /** After the sockets have closed: relays what is still queued, and leaves the held audio with the other nodes. */
     async handOver() {

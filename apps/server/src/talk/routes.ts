@@ -1,8 +1,9 @@
 import { createRoute } from "@hono/zod-openapi";
 import { audioPacketSchema, counterParameter, sessionIdSchema, talkSchema, timeSchema } from "@pushtalk/protocol";
 import { z } from "zod";
-import { forMembers, groupParams } from "../groups/guard";
-import { createRouter, replies } from "../http/router";
+import { createRouter, replies } from "../foundation/http/router";
+import { forMembers, groupParams } from "../memberships/guard";
+import type { TalkContext } from "./start";
 import { listTalks, readHeldAudio } from "./talk-log";
 
 const tags = ["Talk"];
@@ -15,40 +16,41 @@ const storableTimeSchema = timeSchema.refine((time) => {
   return year >= 1 && year <= 9999;
 }, "must be in the years 1 to 9999");
 
-export const talkRoutes = createRouter()
-  .openapi(
-    createRoute({
-      ...forMembers,
-      method: "get",
-      path: "/groups/{id}/talks",
-      tags,
-      summary: "List talks and broadcasts, with who heard them",
-      request: {
-        params: groupParams,
-        query: z.object({
-          before: storableTimeSchema.optional().describe("The `startedAt` of the last talk of the previous page"),
-          limit: counterParameter(z.int32().min(1).max(LARGEST_PAGE_SIZE)).optional(),
-        }),
+export const talkRoutes = (context: TalkContext) =>
+  createRouter()
+    .openapi(
+      createRoute({
+        ...forMembers,
+        method: "get",
+        path: "/groups/{id}/talks",
+        tags,
+        summary: "List talks and broadcasts, with who heard them",
+        request: {
+          params: groupParams,
+          query: z.object({
+            before: storableTimeSchema.optional().describe("The `startedAt` of the last talk of the previous page"),
+            limit: counterParameter(z.int32().min(1).max(LARGEST_PAGE_SIZE)).optional(),
+          }),
+        },
+        responses: replies("Newest first", z.object({ talks: z.array(talkSchema), hasMore: z.boolean() })),
+      }),
+      async (c) => {
+        const { before, limit = PAGE_SIZE } = c.req.valid("query");
+        return c.json(await listTalks(context, c.var.group.id, limit, before), 200);
       },
-      responses: replies("Newest first", z.object({ talks: z.array(talkSchema), hasMore: z.boolean() })),
-    }),
-    async (c) => {
-      const { before, limit = PAGE_SIZE } = c.req.valid("query");
-      return c.json(await listTalks(c.env.context, c.var.group.id, limit, before), 200);
-    },
-  )
-  .openapi(
-    createRoute({
-      ...forMembers,
-      method: "get",
-      path: "/groups/{id}/talks/{sessionId}/audio",
-      tags,
-      summary: "Fetch a talk's audio, for 10 minutes, if you were a member when it was spoken",
-      request: { params: groupParams.extend({ sessionId: sessionIdSchema }) },
-      responses: replies("Its packets in order", z.object({ packets: z.array(audioPacketSchema) })),
-    }),
-    async (c) => {
-      const packets = await readHeldAudio(c.env.context, c.var.membership, c.req.valid("param").sessionId);
-      return c.json({ packets }, 200);
-    },
-  );
+    )
+    .openapi(
+      createRoute({
+        ...forMembers,
+        method: "get",
+        path: "/groups/{id}/talks/{sessionId}/audio",
+        tags,
+        summary: "Fetch a talk's audio, for 10 minutes, if you were a member when it was spoken",
+        request: { params: groupParams.extend({ sessionId: sessionIdSchema }) },
+        responses: replies("Its packets in order", z.object({ packets: z.array(audioPacketSchema) })),
+      }),
+      async (c) => {
+        const packets = await readHeldAudio(context, c.var.membership, c.req.valid("param").sessionId);
+        return c.json({ packets }, 200);
+      },
+    );

@@ -1,8 +1,8 @@
 import type { AudioQuality, SessionId, TalkMode, UserId } from "@pushtalk/protocol";
 import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { author } from "../accounts/tables";
-import { steadyTime, time } from "../db/columns";
-import { parentGroup } from "../groups/tables";
+import { steadyTime, time } from "../foundation/db/columns";
+import { parentGroup } from "../memberships/tables";
 
 /** Who spoke when, and who heard. The audio is never stored. */
 export const talks = pgTable(

@@ -1,13 +1,14 @@
 import { createTurns, type GroupId, SAMPLE_RATE, type SessionId, type Talk } from "@pushtalk/protocol";
 import { and, desc, eq, isNotNull, isNull, lt, min, or } from "drizzle-orm";
 import { users } from "../accounts/tables";
-import type { Context, Core } from "../context";
-import { isoOrNull, toPage } from "../db/columns";
-import type { Database } from "../db/database";
-import { isDatabaseOutage, isForeignKeyViolation } from "../db/errors";
-import { notFound } from "../errors";
-import type { MembershipRow } from "../groups/tables";
+import type { Context } from "../foundation/context";
+import { isoOrNull, toPage } from "../foundation/db/columns";
+import type { Database } from "../foundation/db/database";
+import { isDatabaseOutage, isForeignKeyViolation } from "../foundation/db/errors";
+import { notFound } from "../foundation/errors";
+import type { MembershipRow } from "../memberships/tables";
 import type { EndedTalk, LiveTalk } from "./floor";
+import type { HeldAudio } from "./held-audio";
 import { talks } from "./tables";
 
 const RETRY_PAUSE_MS = 5_000;
@@ -51,10 +52,10 @@ function toTalk(row: TalkRow, speakerName: string | null): Talk {
 export const describeLiveTalk = (groupId: GroupId, talk: LiveTalk) => toTalk(toRow(groupId, talk), talk.speakerName);
 
 /** Notes a talk's start or end without anyone waiting for it, and keeps trying while the database is away. */
-export function recordTalk(core: Core, groupId: GroupId, talk: LiveTalk | EndedTalk, retriesLeft = RETRIES) {
+export function recordTalk(context: Context, groupId: GroupId, talk: LiveTalk | EndedTalk, retriesLeft = RETRIES) {
   const row = toRow(groupId, talk);
   inTalksTurn(row.id, async () => {
-    await core.db
+    await context.db
       .insert(talks)
       .values(row)
       .onConflictDoUpdate({
@@ -65,8 +66,8 @@ export function recordTalk(core: Core, groupId: GroupId, talk: LiveTalk | EndedT
   }).catch((error: unknown) => {
     // Its group or its speaker was deleted meanwhile.
     if (isForeignKeyViolation(error)) return;
-    if (!isDatabaseOutage(error) || retriesLeft === 0) return core.log.warn({ error }, "talk not recorded");
-    core.clock.after(RETRY_PAUSE_MS, () => recordTalk(core, groupId, talk, retriesLeft - 1));
+    if (!isDatabaseOutage(error) || retriesLeft === 0) return context.log.warn({ error }, "talk not recorded");
+    context.clock.after(RETRY_PAUSE_MS, () => recordTalk(context, groupId, talk, retriesLeft - 1));
   });
 }
 
@@ -79,7 +80,12 @@ async function spokenBefore(db: Database, groupId: GroupId, wallTime: Date) {
   return named?.steadyStartedAt ? lt(talks.steadyStartedAt, named.steadyStartedAt) : lt(talks.startedAt, wallTime);
 }
 
-export async function listTalks({ db, floors }: Context, groupId: GroupId, limit: number, before?: string) {
+export async function listTalks(
+  { db, floors }: Context<"db"> & { floors: { current(groupId: GroupId): Promise<LiveTalk | null> } },
+  groupId: GroupId,
+  limit: number,
+  before?: string,
+) {
   // A row that never ended and is not on the air was cut short by a crash, and its audio is gone.
   const live = await floors.current(groupId);
   const endedOrLive = or(isNotNull(talks.endedAt), live ? eq(talks.id, live.sessionId) : undefined);
@@ -96,7 +102,11 @@ export async function listTalks({ db, floors }: Context, groupId: GroupId, limit
 }
 
 /** Only for those who were members when it was spoken. */
-export async function readHeldAudio({ db, heldAudio }: Context, member: MembershipRow, id: SessionId) {
+export async function readHeldAudio(
+  { db, heldAudio }: Context<"db"> & { heldAudio: HeldAudio },
+  member: MembershipRow,
+  id: SessionId,
+) {
   const { groupId, steadyJoinedAt } = member;
   const [talk] = await inTalksTurn(id, async () =>
     db

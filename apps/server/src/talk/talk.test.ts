@@ -184,7 +184,7 @@ test("a broadcaster who logs out frees the floor at once, and logging out elsewh
   const { token } = await ani.must("POST", "/auth/login", { email: ani.email, password: PASSWORD });
   const { sessionId } = await speak(ani, 1, { mode: "broadcast" });
   await fetch(`${server.url}/auth/logout`, { method: "POST", headers: { Authorization: `Bearer ${token}` } });
-  expect(await server.context.floors.current(group.id)).toMatchObject({ sessionId });
+  expect(await server.running.features.talk.floors.current(group.id)).toMatchObject({ sessionId });
   await ani.must("POST", "/auth/logout");
   expect((await speak(budi, 0)).answer.ok).toBe(true);
 });

@@ -164,7 +164,7 @@ describe("nothing clipped, nothing stuck", () => {
     await raw.ask("ptt.start", { sessionId });
     await raw.ask("ptt.frame", { sessionId, seq: 0, payload: packFrames(Array(5).fill(Uint8Array.of(248))) });
     // The floor drops a speaker's own repeats, so this one is made behind it.
-    server.context.io.emit("ptt.frame", await witness.got("ptt.frame"));
+    server.running.io.emit("ptt.frame", await witness.got("ptt.frame"));
     await raw.ask("ptt.stop", { sessionId });
     await logged(budi);
     expect(entriesOf(budi)).toMatchObject([{ playedMs: 100, storedMs: 100 }]);
@@ -439,7 +439,7 @@ test("a speaker that fails at the go-ahead tone leaves neither the microphone no
   ani.ports.failures.length = 0;
   expect(microphone.isOpen).toBe(false);
   await ani.account.connection.request("time", null);
-  await until(async () => (await server.context.floors.current(group.id)) === null);
+  await until(async () => (await server.running.features.talk.floors.current(group.id)) === null);
 });
 
 describe("a refusal that arrives after the next press", () => {
@@ -472,7 +472,7 @@ describe("a refusal that arrives after the next press", () => {
 test("a talk of which the server dropped a part is not reported as sent", async () => {
   const { ani, budi } = await crew();
   const finish = await begin(ani, wordsUpTo(6));
-  const { floors } = server.context;
+  const { floors } = server.running.features.talk;
   const { apply } = floors;
   floors.apply = (groupId, event, packet) =>
     event.seq === 8 ? Promise.reject(new Refusal("unavailable", "away")) : apply(groupId, event, packet);

@@ -1,0 +1,73 @@
+import { type GroupId, Refusal, type UserId } from "@pushtalk/protocol";
+import { eq, sql } from "drizzle-orm";
+import { accountDeleted } from "../accounts/events";
+import { lockUser } from "../accounts/locks";
+import { checkCredentials } from "../accounts/service";
+import { type UserRow, users } from "../accounts/tables";
+import type { Context } from "../foundation/context";
+import type { Database } from "../foundation/db/database";
+import { queryRows } from "../foundation/db/rows";
+import { refuseIfLastAdmin } from "../groups/members";
+import { membershipEnded } from "../memberships/events";
+import { lockGroupRow } from "../memberships/locks";
+import { findMembership, groupIdsOf } from "../memberships/queries";
+import { groups, memberships } from "../memberships/tables";
+import { appendSystemLine } from "../messages/counter";
+import { historyChanged } from "../messages/events";
+
+/** Takes the user out of every message under new numbers, so that caches drop the name too. Gives the groups touched. */
+async function anonymiseMessages(tx: Database, userId: UserId) {
+  const touched = await queryRows<{ id: GroupId }>(
+    tx,
+    sql`
+      with named as (
+        select id, group_id, row_number() over (partition by group_id order by seq) as place
+        from messages where sender_id = ${userId} or subject_id = ${userId}
+      ), counted as (
+        update groups set rev = rev + places
+        from (select group_id, max(place) as places from named group by group_id) as needed
+        where id = group_id returning id, rev - places as old_rev
+      ), changed as (
+        update messages set rev = old_rev + place, sender_id = nullif(sender_id, ${userId}), subject_id = nullif(subject_id, ${userId})
+        from named join counted on counted.id = named.group_id where messages.id = named.id
+      )
+      select id from counted`,
+  );
+  return touched.map(({ id }) => id);
+}
+
+/** A group with nobody else goes with the account. Any other must keep an admin. */
+async function leaveForGood(context: Context, tx: Database, groupId: GroupId, userId: UserId) {
+  await lockGroupRow(tx, groupId);
+  const found = await findMembership(tx, groupId, userId);
+  if (!found) return;
+  if ((await tx.$count(memberships, eq(memberships.groupId, groupId))) === 1) {
+    await tx.delete(groups).where(eq(groups.id, groupId));
+  } else {
+    await refuseIfLastAdmin(tx, found.membership);
+    await appendSystemLine({ ...context, db: tx }, groupId, { key: "left", actorId: userId });
+  }
+}
+
+export async function deleteAccount(
+  context: Context,
+  { id: userId, email }: UserRow,
+  password: string,
+  address: string,
+) {
+  // Not `unauthorized`, which would log the device out.
+  if (!(await checkCredentials(context, { email, password }, address)))
+    throw new Refusal("forbidden", "Wrong password.");
+  const { joined, touched } = await context.db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    const joined = await groupIdsOf(tx, userId);
+    for (const groupId of joined) await leaveForGood(context, tx, groupId, userId);
+    const touched = await anonymiseMessages(tx, userId);
+    await tx.delete(users).where(eq(users.id, userId));
+    return { joined, touched };
+  });
+  const { events } = context;
+  await events.publish(accountDeleted, { userId });
+  for (const groupId of joined) await events.publish(membershipEnded, { groupId, userId, codeReplaced: false });
+  for (const groupId of touched) await events.publish(historyChanged, { groupId });
+}

@@ -1,0 +1,43 @@
+import { accountDeletionRoutes } from "./account-deletion/routes";
+import { linkRoutes } from "./accounts/link-routes";
+import { accountRoutes } from "./accounts/routes";
+import { announcementRoutes } from "./announcements/routes";
+import { chatRoutes } from "./chat/routes";
+import type { Features } from "./features";
+import type { Context } from "./foundation/context";
+import { createBaseApp } from "./foundation/http/base-app";
+import { queueReads } from "./foundation/http/read-queue";
+import { serveReference } from "./foundation/http/reference";
+import { createRouter } from "./foundation/http/router";
+import { serveWebApp } from "./foundation/http/web-app";
+import { memberRoutes } from "./groups/member-routes";
+import { groupRoutes } from "./groups/routes";
+import { locationRoutes } from "./location/routes";
+import { serverInfoRoutes } from "./server-info/routes";
+import { talkRoutes } from "./talk/routes";
+
+const createApi = (context: Context, { chat, talk, location, groups }: Features) =>
+  createRouter()
+    .route("/", serverInfoRoutes(context))
+    .route("/", accountRoutes(context))
+    .route("/", linkRoutes(context))
+    .route("/", accountDeletionRoutes(context))
+    .route("/", groupRoutes(groups))
+    .route("/", memberRoutes(groups))
+    .route("/", chatRoutes(chat))
+    .route("/", announcementRoutes(context))
+    .route("/", talkRoutes(talk))
+    .route("/", locationRoutes(location));
+
+/** Hono's typed client is built from this. */
+export type Api = ReturnType<typeof createApi>;
+
+export function createApp(context: Context, features: Features) {
+  const app = createBaseApp();
+  const reads = queueReads();
+  for (const path of ["/me/*", "/groups/*"]) app.use(path, reads);
+  app.route("/", createApi(context, features));
+  serveReference(app);
+  app.get("*", serveWebApp(context.settings.webDir));
+  return app;
+}

@@ -1,0 +1,31 @@
+import { createTurns } from "@pushtalk/protocol";
+import { groupOf, type SocketHandlers } from "../devices/socket-handlers";
+import type { DeviceSocket } from "../devices/state";
+import { memberTyped } from "./events";
+import { markRead } from "./reading";
+import { type ChatContext, sendMessage } from "./service";
+
+// A sender need not wait for one acknowledgement before the next message, and the order still holds.
+const inTurn = createTurns<DeviceSocket>();
+
+export const chatSocketHandlers = (context: ChatContext) =>
+  ({
+    "msg.send": (socket, draft) =>
+      inTurn(socket, async () => {
+        const { userId, displayName } = socket.data;
+        const { groupId, role } = groupOf(socket, draft.groupId);
+        return { message: await sendMessage(context, { groupId, userId, displayName, role }, draft) };
+      }),
+
+    "msg.read": (socket, { groupId, seq }) =>
+      markRead(context, groupOf(socket, groupId).groupId, socket.data.userId, seq),
+
+    "msg.typing"(socket, named) {
+      const { userId, displayName } = socket.data;
+      return context.events.publish(memberTyped, {
+        groupId: groupOf(socket, named?.groupId).groupId,
+        userId,
+        displayName,
+      });
+    },
+  }) satisfies Partial<SocketHandlers>;

@@ -1,0 +1,82 @@
+import type { GroupId, UserId } from "@pushtalk/protocol";
+import { profileChanged, userRenamed } from "../accounts/events";
+import { receiptChanged, recipientsReminded } from "../announcements/events";
+import { memberTyped, messagesRead } from "../chat/events";
+import { rooms } from "../devices/rooms";
+import { redisReturned } from "../foundation/cluster/recovery";
+import type { Context } from "../foundation/context";
+import type { Broadcaster } from "../foundation/realtime/broadcaster";
+import { fixStored, markerHidden, reporterChanged } from "../location/events";
+import { groupChanged, groupDeleted, membershipChanged, membershipEnded } from "../memberships/events";
+import { groupIdsOf } from "../memberships/queries";
+import { historyChanged, messageWritten } from "../messages/events";
+import { presenceCounted } from "../presence/events";
+import { emergencyRaised, floorChanged, packetAccepted, talkHeard } from "../talk/events";
+
+/** Tells devices what has happened. This is the one place that decides who gets which event. */
+export function deliverToDevices({ db, events }: Context<"db" | "events">, { emit, emitToAll, publish }: Broadcaster) {
+  const tellMembersChanged = (groupId: GroupId) =>
+    emit([rooms.channel(groupId), rooms.screens(groupId)], ["members.changed", { groupId }]);
+
+  function tellMembershipChanged({ groupId, userId }: { groupId: GroupId; userId: UserId }) {
+    emit([rooms.user(userId)], ["group.changed", { groupId }]);
+    tellMembersChanged(groupId);
+  }
+
+  events.subscribe(redisReturned, () => emitToAll(["resync"]));
+
+  events.subscribe(profileChanged, ({ userId }) => emit([rooms.user(userId)], ["me.changed"]));
+  events.subscribe(userRenamed, async ({ userId }) => (await groupIdsOf(db, userId)).forEach(tellMembersChanged));
+
+  events.subscribe(membershipChanged, tellMembershipChanged);
+  events.subscribe(membershipEnded, ({ groupId, userId, codeReplaced }) => {
+    tellMembershipChanged({ groupId, userId });
+    if (codeReplaced) emit([rooms.admins(groupId)], ["group.changed", { groupId }]);
+  });
+  events.subscribe(groupChanged, ({ groupId }) => emit([rooms.group(groupId)], ["group.changed", { groupId }]));
+  events.subscribe(groupDeleted, ({ groupId, memberIds }) =>
+    emit(memberIds.map(rooms.user), ["group.changed", { groupId }]),
+  );
+
+  events.subscribe(presenceCounted, ({ groupId, listenerCount, onlineCount }) => {
+    publish(rooms.channelScreens(groupId), ["presence", { listenerCount, onlineCount }]);
+    publish(rooms.screens(groupId), ["group.online", { groupId, onlineCount }]);
+  });
+
+  events.subscribe(messageWritten, (message) => publish(rooms.group(message.groupId), ["msg", message]));
+  events.subscribe(historyChanged, ({ groupId }) => emit([rooms.group(groupId)], ["resync"]));
+  events.subscribe(messagesRead, ({ userId, ...position }) => emit([rooms.user(userId)], ["msg.read", position]));
+  events.subscribe(memberTyped, (typist) =>
+    publish(rooms.channelScreens(typist.groupId), ["msg.typing", typist], rooms.user(typist.userId)),
+  );
+
+  events.subscribe(receiptChanged, ({ groupId, ...change }) =>
+    emit([rooms.admins(groupId), rooms.user(change.receipt.userId)], ["receipt", change]),
+  );
+  events.subscribe(recipientsReminded, ({ userIds, announcement }) =>
+    emit(userIds.map(rooms.user), ["reminder", announcement]),
+  );
+
+  events.subscribe(packetAccepted, ({ groupId, talk, packet }) => {
+    const listeners = talk.mode === "broadcast" ? rooms.broadcastListeners(groupId) : rooms.channel(groupId);
+    publish(listeners, ["ptt.frame", packet], rooms.user(talk.speakerId));
+  });
+  events.subscribe(floorChanged, ({ groupId, session, ended: talk }) => {
+    const ended = talk && { sessionId: talk.sessionId, reason: talk.reason, durationMs: talk.durationMs };
+    publish(rooms.channel(groupId), ["talk.state", { session, ended }]);
+    // A speaker who was removed is out of the channel already, and must still learn why their talk ended.
+    if (talk?.reason === "removed")
+      emit([rooms.userWithoutChannel(talk.speakerId)], ["talk.state", { session, ended }]);
+  });
+  events.subscribe(emergencyRaised, ({ speakerId, talk }) =>
+    emit([rooms.group(talk.groupId)], ["emergency", talk], rooms.user(speakerId)),
+  );
+  events.subscribe(talkHeard, ({ speakerId, ...report }) => emit([rooms.user(speakerId)], ["talk.heard", report]));
+
+  events.subscribe(fixStored, (fix) => publish(rooms.map(fix.groupId), ["fix", fix]));
+  // Devices with no map on screen get it too, so that none keeps the position cached.
+  events.subscribe(markerHidden, (marker) => publish(rooms.group(marker.groupId), ["fix.hidden", marker]));
+  events.subscribe(reporterChanged, ({ userId, hasReporter }) =>
+    emit([rooms.user(userId)], ["reporter.changed", { hasReporter }]),
+  );
+}

@@ -1,0 +1,64 @@
+import { handshakeSchema, Refusal } from "@pushtalk/protocol";
+import type { Server as SocketServer } from "socket.io";
+import type { Context } from "../foundation/context";
+import { notFound, notSignedIn, toRefusal } from "../foundation/errors";
+import type { AccessKeeper } from "./access";
+import type { Devices } from "./devices";
+import { deviceConnected } from "./events";
+import { rooms } from "./rooms";
+import { answerEvents, type SocketHandlers } from "./socket-handlers";
+import type { DeviceSocket, DeviceState } from "./state";
+
+/** On each node. A device on a bad network leaves dead ones behind, until their heartbeat fails. */
+const SOCKETS_PER_USER = 30;
+
+interface HandshakeContext extends Context {
+  devices: Devices;
+  access: AccessKeeper;
+}
+
+async function identify(context: HandshakeContext, socket: DeviceSocket): Promise<DeviceState> {
+  const handshake = handshakeSchema.safeParse(socket.handshake.auth);
+  if (!handshake.success) {
+    throw handshake.error.issues.some(({ path }) => path[0] === "token")
+      ? notSignedIn()
+      : Refusal.invalid(handshake.error);
+  }
+  const { token, groupId } = handshake.data;
+  const access = await context.access.forToken(token);
+  if (!access) throw notSignedIn();
+  if (context.devices.inRoom(rooms.user(access.userId)).length >= SOCKETS_PER_USER) {
+    throw new Refusal("rate_limited", `At most ${SOCKETS_PER_USER} sockets may be open for one person.`, {
+      retryAfterSec: 10,
+    });
+  }
+  if (groupId && !access.groups.has(groupId)) throw notFound("group");
+  return {
+    ...access,
+    activeGroupId: groupId ?? null,
+    watchesPresence: true,
+    watchesMap: true,
+    listensToBroadcast: false,
+  };
+}
+
+export function acceptSockets(context: HandshakeContext, io: SocketServer, handlers: SocketHandlers) {
+  io.use((socket, next) => {
+    identify(context, socket).then(
+      (state) => {
+        socket.data = state;
+        next();
+      },
+      (error: unknown) => {
+        const { detail } = toRefusal(error, context.log);
+        next(Object.assign(new Error(detail.code), { data: detail }));
+      },
+    );
+  });
+
+  io.on("connection", (socket) => {
+    context.access.admit(socket);
+    answerEvents(context, socket, handlers);
+    void context.events.publish(deviceConnected, socket);
+  });
+}

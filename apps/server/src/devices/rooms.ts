@@ -1,0 +1,37 @@
+import type { GroupId, UserId } from "@pushtalk/protocol";
+import type { DeviceState } from "./state";
+
+export const rooms = {
+  /** Every device of one person. */
+  user: (id: UserId) => `user:${id}`,
+  /** The devices of one person that have no active group. */
+  userWithoutChannel: (id: UserId) => `no-channel:${id}`,
+  /** Every device of every member. */
+  group: (id: GroupId) => `group:${id}`,
+  /** Members' devices with a screen on, whichever group is active, and off duty too. */
+  screens: (id: GroupId) => `screens:${id}`,
+  admins: (id: GroupId) => `admins:${id}`,
+  /** Devices whose active group it is. */
+  channel: (id: GroupId) => `channel:${id}`,
+  /** Devices whose active group it is, with a screen on. */
+  channelScreens: (id: GroupId) => `channel-screens:${id}`,
+  map: (id: GroupId) => `map:${id}`,
+  broadcastListeners: (id: GroupId) => `listeners:${id}`,
+};
+
+/** The rooms that a socket belongs in follow from its state alone. */
+export function roomsFor(state: DeviceState) {
+  const { userId, groups, activeGroupId, watchesPresence, watchesMap, mapGroupId = activeGroupId } = state;
+  const wanted = [rooms.user(userId)];
+  for (const [groupId, { role }] of groups) {
+    if (role === "admin") wanted.push(rooms.admins(groupId));
+    wanted.push(rooms.group(groupId));
+    if (watchesPresence) wanted.push(rooms.screens(groupId));
+    if (watchesMap && groupId === mapGroupId) wanted.push(rooms.map(groupId));
+  }
+  if (!activeGroupId) return [...wanted, rooms.userWithoutChannel(userId)];
+  wanted.push(rooms.channel(activeGroupId));
+  if (watchesPresence) wanted.push(rooms.channelScreens(activeGroupId));
+  if (state.listensToBroadcast) wanted.push(rooms.broadcastListeners(activeGroupId));
+  return wanted;
+}

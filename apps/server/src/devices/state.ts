@@ -1,0 +1,32 @@
+import type { AudioQuality, ClientEvent, GroupId, Role, ServerEvents, UserId } from "@pushtalk/protocol";
+import type { DefaultEventsMap, Socket } from "socket.io";
+
+export interface GroupAccess {
+  role: Role;
+  audioQuality: AudioQuality;
+  allowEmergency: boolean;
+}
+
+/** Who a socket is and what it may do. It is kept beside the socket, so that voice needs no database. */
+export interface Access {
+  loginId: string;
+  userId: UserId;
+  displayName: string;
+  groups: Map<GroupId, GroupAccess>;
+}
+
+export interface DeviceState extends Access {
+  /** The group whose voice, presence and fixes it gets. */
+  activeGroupId: GroupId | null;
+  watchesPresence: boolean;
+  watchesMap: boolean;
+  listensToBroadcast: boolean;
+  /** The group whose fixes it has asked for, in place of the active group's. */
+  mapGroupId?: GroupId;
+  /** How many changes of access this node had seen when the socket's own was read. */
+  accessRound: number;
+}
+
+type UnparsedEvents = Record<ClientEvent, (...args: unknown[]) => void>;
+
+export type DeviceSocket = Socket<UnparsedEvents, ServerEvents, DefaultEventsMap, DeviceState>;

@@ -1,0 +1,67 @@
+import type { MessageId } from "@pushtalk/protocol";
+import type { Server as SocketServer } from "socket.io";
+import { keepMailingLinks } from "./accounts/link-mail";
+import { keepReminding } from "./announcements/reminders";
+import { announcementSocketHandlers } from "./announcements/socket-handlers";
+import { createExports } from "./chat/export";
+import { chatSocketHandlers } from "./chat/socket-handlers";
+import { deliverToDevices } from "./delivery/delivery";
+import { createAccessKeeper } from "./devices/access";
+import { createDevices } from "./devices/devices";
+import { acceptSockets } from "./devices/handshake";
+import { connectionSocketHandlers } from "./devices/socket-handlers";
+import type { Context } from "./foundation/context";
+import type { Broadcaster } from "./foundation/realtime/broadcaster";
+import { createFixWriter } from "./location/fix-writer";
+import { hideMarkersWhenDue } from "./location/hiding";
+import { locationSocketHandlers } from "./location/socket-handlers";
+import { readHistoryEpoch } from "./messages/history-epoch";
+import { createPresence } from "./presence/presence";
+import { talkSocketHandlers } from "./talk/socket-handlers";
+import { startTalk } from "./talk/start";
+
+export type Features = Awaited<ReturnType<typeof startFeatures>>;
+
+/**
+ * Starts each feature, and hands it the parts of earlier ones that it needs. Subscribers to an event run in this order,
+ * so a socket's rights are renewed before anything else reacts, and devices are told last.
+ */
+export async function startFeatures(
+  context: Context,
+  io: SocketServer,
+  broadcaster: Broadcaster,
+  publicUrl: () => string,
+) {
+  const epoch = await readHistoryEpoch(context.db);
+
+  keepMailingLinks(context, publicUrl);
+  const devices = createDevices(context, io);
+  const access = createAccessKeeper(context, devices);
+  const presence = createPresence(context, devices);
+  keepReminding(context);
+  const chat = { ...context, exports: createExports(context), publishedHere: new Set<MessageId>() };
+  const talk = startTalk(context, devices);
+  const location = { ...context, devices, fixWriter: createFixWriter(context) };
+  hideMarkersWhenDue(context);
+  const groups = { ...context, presence, historyEpoch: epoch };
+  deliverToDevices(context, broadcaster);
+
+  acceptSockets({ ...context, devices, access }, io, {
+    ...connectionSocketHandlers(context, devices),
+    ...announcementSocketHandlers(context),
+    ...chatSocketHandlers(chat),
+    ...talkSocketHandlers(talk),
+    ...locationSocketHandlers(location),
+  });
+
+  return {
+    devices,
+    access,
+    chat,
+    talk,
+    location,
+    groups,
+    /** Call it once the sockets have closed, so that the other nodes go on without this one at once. */
+    handOver: () => Promise.allSettled([presence.withdraw(), talk.floors.handOver()]),
+  };
+}

@@ -1,0 +1,46 @@
+import { drizzle } from "drizzle-orm/postgres-js";
+import { migrate } from "drizzle-orm/postgres-js/migrator";
+import postgres from "postgres";
+import type { OpenedDatabase } from "./database";
+import { refuseIfUnfit } from "./fitness";
+import { formatOf, refuseIfNewer } from "./format";
+import { casing, idleTransactionLimitMs } from "./settings";
+
+const connectLimitSeconds = 3;
+const queryLimitSeconds = 15;
+const retryDelaySeconds = 0.25;
+const closeLimitSeconds = 5;
+
+const connectionOptions = { connect_timeout: connectLimitSeconds, backoff: retryDelaySeconds, onnotice: () => {} };
+
+export async function openPostgres(url: string, migrationsFolder: string | null): Promise<OpenedDatabase> {
+  if (migrationsFolder) await migrateInTurn(url, migrationsFolder);
+  return connect(url);
+}
+
+/** One connection of its own, for state that lasts longer than a transaction. */
+export const openPostgresConnection = (url: string) => connect(url, { max: 1, max_lifetime: null });
+
+function connect(url: string, poolOptions?: { max: number; max_lifetime: null }): OpenedDatabase {
+  const pool = postgres(url, {
+    ...connectionOptions,
+    ...poolOptions,
+    query_timeout: queryLimitSeconds,
+    connection: { TimeZone: "UTC", idle_in_transaction_session_timeout: idleTransactionLimitMs },
+  });
+  return { db: drizzle({ client: pool, casing }), close: () => pool.end({ timeout: closeLimitSeconds }) };
+}
+
+/** Nodes that start together take turns. The lock ends with its connection. */
+async function migrateInTurn(url: string, migrationsFolder: string) {
+  const session = postgres(url, { ...connectionOptions, max: 1, max_lifetime: null });
+  try {
+    await session`select pg_advisory_lock(hashtext('push-talk migrations'))`;
+    const db = drizzle({ client: session, casing });
+    await refuseIfUnfit(db);
+    refuseIfNewer(await formatOf(db), migrationsFolder);
+    await migrate(db, { migrationsFolder });
+  } finally {
+    await session.end();
+  }
+}

@@ -1,0 +1,32 @@
+import { ERROR_STATUS } from "@pushtalk/protocol";
+import { bodyLimit } from "hono/body-limit";
+import { compress } from "hono/compress";
+import { notFound, tooLarge, toRefusal } from "../errors";
+import { logRequests } from "./request-log";
+import { createRouter } from "./router";
+import { securityHeaders } from "./security-headers";
+
+const LARGEST_BODY_BYTES = 256 * 1024;
+
+/** An app with what every request goes through: errors as JSON, logging, security headers, a size limit and compression. */
+export function createBaseApp() {
+  const app = createRouter();
+  app.onError((error, c) => {
+    const { detail } = toRefusal(error, c.env.context.log);
+    if (detail.retryAfterSec) c.header("Retry-After", String(detail.retryAfterSec));
+    return c.json({ error: detail }, ERROR_STATUS[detail.code]);
+  });
+  app.notFound((c) => c.json({ error: notFound("page or call").detail }, 404));
+
+  app.use(logRequests, securityHeaders);
+  app.use(
+    bodyLimit({
+      maxSize: LARGEST_BODY_BYTES,
+      onError() {
+        throw tooLarge();
+      },
+    }),
+  );
+  app.use(compress());
+  return app;
+}

@@ -1,0 +1,36 @@
+import { groupIdSchema, parseOrRefuse } from "@pushtalk/protocol";
+import { createMiddleware } from "hono/factory";
+import { z } from "zod";
+import { signedIn, type SignedInEnv, verified } from "../accounts/guard";
+import { adminsOnly, notFound } from "../foundation/errors";
+import { BEARER } from "../foundation/http/router";
+import { findMembership } from "./queries";
+import type { GroupRow, MembershipRow } from "./tables";
+
+interface MemberEnv extends SignedInEnv {
+  Variables: SignedInEnv["Variables"] & { group: GroupRow; membership: MembershipRow };
+}
+
+export const groupParams = z.object({ id: groupIdSchema });
+
+/** A stranger is told that the group does not exist. */
+const member = createMiddleware<MemberEnv>(async (c, next) => {
+  const { id } = parseOrRefuse(groupParams, c.req.param());
+  const found = await findMembership(c.env.context.db, id, c.var.user.id);
+  if (!found) throw notFound("group");
+  c.set("group", found.group);
+  c.set("membership", found.membership);
+  await next();
+});
+
+const admin = createMiddleware<MemberEnv>(async (c, next) => {
+  if (c.var.membership.role !== "admin") throw adminsOnly();
+  await next();
+});
+
+const allowing = <Guards extends unknown[]>(...middleware: Guards) => ({ security: BEARER, middleware });
+
+/** Spread one of these into a route to say who may call it. */
+export const forVerified = allowing(signedIn, verified);
+export const forMembers = allowing(signedIn, verified, member);
+export const forAdmins = allowing(signedIn, verified, member, admin);

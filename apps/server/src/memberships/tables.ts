@@ -1,0 +1,61 @@
+import type { AudioQuality, ClientId, GpsIntervalSec, GroupId, Role } from "@pushtalk/protocol";
+import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { author, owner } from "../accounts/tables";
+import { steadyTime, time } from "../foundation/db/columns";
+
+export const groups = pgTable(
+  "groups",
+  {
+    id: uuid().$type<GroupId>().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    code: text().notNull().unique(),
+    gpsIntervalSec: integer().$type<GpsIntervalSec>().notNull(),
+    audioQuality: text().$type<AudioQuality>().notNull(),
+    allowEmergency: boolean().notNull().default(false),
+    /** The change counter: each new or changed message takes the next number. */
+    rev: integer().notNull().default(0),
+    createdBy: author(),
+    /** From the creator's request, so that a repeat of it makes no second group. */
+    clientId: uuid().$type<ClientId>(),
+    createdAt: time().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.createdBy, table.clientId)],
+);
+
+/** The group that a row belongs to, and goes with. */
+export const parentGroup = () =>
+  uuid()
+    .$type<GroupId>()
+    .notNull()
+    .references(() => groups.id, { onDelete: "cascade" });
+
+export const memberships = pgTable(
+  "memberships",
+  {
+    groupId: parentGroup(),
+    userId: owner(),
+    role: text().$type<Role>().notNull(),
+    sharingLocation: boolean().notNull().default(true),
+    /** When sharing was last switched back on. A fix from before then stays hidden. */
+    sharingSince: time(),
+    notifyChat: boolean().notNull().default(true),
+    notifyAnnouncements: boolean().notNull().default(true),
+    readSeq: integer().notNull().default(0),
+    joinedAt: time().notNull(),
+    steadyJoinedAt: steadyTime().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
+export type GroupRow = typeof groups.$inferSelect;
+export type MembershipRow = typeof memberships.$inferSelect;
+
+/** People whom no code lets back in, until an admin regenerates it by hand. */
+export const removals = pgTable("removals", { groupId: parentGroup(), userId: owner() }, (table) => [
+  primaryKey({ columns: [table.groupId, table.userId] }),
+]);
+
+/** `triedAt` is on the steady clock. */
+export const wrongCodes = pgTable("wrong_codes", { userId: owner(), triedAt: time().notNull() }, (table) => [
+  index().on(table.userId),
+]);

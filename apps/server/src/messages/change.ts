@@ -1,0 +1,33 @@
+import type { GroupId, Message, MessageId } from "@pushtalk/protocol";
+import type { Context } from "../foundation/context";
+import type { Database } from "../foundation/db/database";
+import { lockGroupRow } from "../memberships/locks";
+import { nextRev } from "./counter";
+import { messageWritten } from "./events";
+import { isMessage, readMessage } from "./queries";
+import { messages } from "./tables";
+
+type Edit = Partial<typeof messages.$inferInsert>;
+
+/** Applies what `decide` returns under the group's next number. If it returns nothing, the message stays as it is. */
+export async function changeMessage(
+  context: Context,
+  groupId: GroupId,
+  id: MessageId,
+  decide: (message: Message, tx: Database, now: Date) => Promise<Edit | undefined>,
+) {
+  const { message, changed } = await context.db.transaction(async (tx) => {
+    await lockGroupRow(tx, groupId);
+    const before = await readMessage(tx, groupId, id);
+    const edit = await decide(before, tx, new Date(context.clock.now()));
+    if (!edit) return { message: before, changed: false };
+    const { counting, rev } = nextRev(tx, groupId);
+    await counting
+      .update(messages)
+      .set({ ...edit, rev })
+      .where(isMessage(groupId, id));
+    return { message: await readMessage(tx, groupId, id), changed: true };
+  });
+  if (changed) await context.events.publish(messageWritten, message);
+  return message;
+}

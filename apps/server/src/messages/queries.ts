@@ -1,0 +1,57 @@
+import { type GroupId, type Message, type MessageId, type Quote, quoteOf, type SystemKey } from "@pushtalk/protocol";
+import { and, eq, type SQL, sql } from "drizzle-orm";
+import { isoOrNull } from "../foundation/db/columns";
+import type { Database } from "../foundation/db/database";
+import { notFound } from "../foundation/errors";
+import { messageColumns, type MessageRow, messages } from "./tables";
+
+interface Related {
+  senderName: string | null;
+  subjectName: string | null;
+  quoted: Quote | null;
+}
+
+// Subqueries run only for the rows that are returned, where joins could tempt the planner into a scan.
+const related = {
+  senderName: sql<string | null>`(select display_name from users where users.id = messages.sender_id)`,
+  subjectName: sql<string | null>`(select display_name from users where users.id = messages.subject_id)`,
+  quoted: sql<Quote | null>`(
+    select json_build_object(
+      'id', original.id, 'seq', original.seq, 'rev', original.rev, 'body', original.body, 'senderId', original.sender_id,
+      'senderName', (select display_name from users where users.id = original.sender_id)
+    ) from messages as original where original.id = messages.reply_to_id
+  )`,
+};
+
+export function toMessage(row: MessageRow, { senderName, subjectName, quoted }: Related): Message {
+  const { systemValue, subjectId, expiresAt, createdAt, editedAt, deletedAt, ...plain } = row;
+  return {
+    ...plain,
+    senderName,
+    system: row.kind === "system" ? { key: row.body as SystemKey, value: systemValue, subjectId, subjectName } : null,
+    replyTo: quoted && quoteOf(quoted),
+    expiresAt: isoOrNull(expiresAt),
+    createdAt: createdAt.toISOString(),
+    editedAt: isoOrNull(editedAt),
+    deletedAt: isoOrNull(deletedAt),
+  };
+}
+
+export async function readMessages(db: Database, query: { where: SQL | undefined; orderBy?: SQL; limit?: number }) {
+  const select = db
+    .select({ row: messageColumns, ...related })
+    .from(messages)
+    .where(query.where)
+    .$dynamic();
+  if (query.orderBy) select.orderBy(query.orderBy);
+  if (query.limit) select.limit(query.limit);
+  return (await select).map(({ row, ...rest }) => toMessage(row, rest));
+}
+
+export const isMessage = (groupId: GroupId, id: MessageId) => and(eq(messages.groupId, groupId), eq(messages.id, id));
+
+export async function readMessage(db: Database, groupId: GroupId, id: MessageId) {
+  const [message] = await readMessages(db, { where: isMessage(groupId, id) });
+  if (!message) throw notFound("message");
+  return message;
+}

@@ -1,0 +1,59 @@
+import type { ClientId, Message, MessageId, UserId } from "@pushtalk/protocol";
+import { getTableColumns, sql } from "drizzle-orm";
+import { boolean, customType, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { author } from "../accounts/tables";
+import { time } from "../foundation/db/columns";
+import { notBackedUp } from "../foundation/db/tables";
+import { parentGroup } from "../memberships/tables";
+
+const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
+
+export const messages = pgTable(
+  "messages",
+  {
+    id: uuid().$type<MessageId>().primaryKey(),
+    groupId: parentGroup(),
+    seq: integer().notNull(),
+    rev: integer().notNull(),
+    senderId: author(),
+    clientId: uuid().$type<ClientId>().notNull(),
+    kind: text().$type<Message["kind"]>().notNull(),
+    /** A system line keeps its key here. */
+    body: text().notNull(),
+    /** For search. */
+    words: tsvector(),
+    systemValue: text(),
+    subjectId: author(),
+    replyToId: uuid().$type<MessageId>(),
+    mentions: uuid().array().$type<UserId[]>().notNull().default([]),
+    needsAck: boolean().notNull().default(false),
+    pinned: boolean().notNull().default(false),
+    expiresAt: time(),
+    createdAt: time().notNull(),
+    editedAt: time(),
+    deletedAt: time(),
+  },
+  (table) => [
+    uniqueIndex().on(table.groupId, table.seq),
+    uniqueIndex().on(table.groupId, table.rev),
+    uniqueIndex().on(table.senderId, table.clientId),
+    // A short pending list keeps searches quick, and its merges too short to hold up a send.
+    index().using("gin", table.words).with({ gin_pending_list_limit: 128 }),
+    index()
+      .on(table.groupId)
+      .where(sql`${table.pinned}`),
+    index()
+      .on(table.subjectId)
+      .where(sql`${table.subjectId} is not null`),
+  ],
+);
+
+const { words: _words, ...readColumns } = getTableColumns(messages);
+
+/** All but the search words, which are never read back. */
+export const messageColumns = readColumns;
+
+export type MessageRow = Omit<typeof messages.$inferSelect, "words">;
+
+/** It has one row. No backup holds it, so a restored database has an epoch of its own. */
+export const historyEpoch = notBackedUp.table("history_epoch", { id: uuid().primaryKey().defaultRandom() });

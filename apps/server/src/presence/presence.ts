@@ -1,0 +1,113 @@
+import type { GroupId, UserId } from "@pushtalk/protocol";
+import type { Devices } from "../devices/devices";
+import { deviceChanged } from "../devices/events";
+import { rooms } from "../devices/rooms";
+import { redisReturned } from "../foundation/cluster/recovery";
+import type { Context } from "../foundation/context";
+import { inBackground, repeat } from "../foundation/timers";
+import { presenceCounted } from "./events";
+
+const ANNOUNCE_PAUSE_MS = 1_000;
+const GATHER_MS = 50;
+const RENEW_PAUSE_MS = 10_000;
+/** A node that has not renewed its share for this long is taken for dead. */
+const SHARE_LIFE_MS = 25_000;
+
+interface NodeShare {
+  online: UserId[];
+  listening: UserId[];
+  expiresAt: number;
+}
+
+interface GroupPresence {
+  shares: Record<string, NodeShare>;
+  announcedAt: number;
+  announcedCounts: string;
+}
+
+const keyOf = (groupId: GroupId) => `presence:${groupId}`;
+
+export type Presence = ReturnType<typeof createPresence>;
+
+/** Who has a group active, and who listens to its broadcast. It counts people, not devices. */
+export function createPresence(context: Context, devices: Devices) {
+  const { store, clock, steady, events } = context;
+  const nodeId = crypto.randomUUID();
+  const occupied = new Set<GroupId>();
+  /** Groups due for a publish, and whether a newcomer waits for the counts even if they stay the same. */
+  const due = new Map<GroupId, boolean>();
+
+  const peopleIn = (room: string) => [...new Set(devices.inRoom(room).map((socket) => socket.data.userId))];
+
+  const shareOfThisNode = (groupId: GroupId): NodeShare => ({
+    online: peopleIn(rooms.channel(groupId)),
+    listening: peopleIn(rooms.broadcastListeners(groupId)),
+    expiresAt: steady.now() + SHARE_LIFE_MS,
+  });
+
+  function combine(stored: GroupPresence | undefined, own: NodeShare) {
+    const alive = Object.entries({ ...stored?.shares, [nodeId]: own }).filter(
+      ([, share]) => share.expiresAt > steady.now() && share.online.length > 0,
+    );
+    return {
+      shares: Object.fromEntries(alive),
+      online: new Set(alive.flatMap(([, share]) => share.online)),
+      listening: new Set(alive.flatMap(([, share]) => share.listening)),
+    };
+  }
+
+  async function publish(groupId: GroupId, forNewcomer: boolean) {
+    const own = shareOfThisNode(groupId);
+    if (own.online.length > 0) occupied.add(groupId);
+    else occupied.delete(groupId);
+
+    const { counts, wanted, waitMs } = await store.update(keyOf(groupId), SHARE_LIFE_MS, (stored?: GroupPresence) => {
+      const { shares, online, listening } = combine(stored, own);
+      const counts = { listenerCount: listening.size, onlineCount: online.size };
+      const announcedCounts = JSON.stringify(counts);
+      const before = { announcedAt: 0, announcedCounts: "", ...stored, shares };
+      const wanted = forNewcomer || announcedCounts !== before.announcedCounts;
+      const waitMs = before.announcedAt + ANNOUNCE_PAUSE_MS - steady.now();
+      const state = wanted && waitMs <= 0 ? { shares, announcedCounts, announcedAt: steady.now() } : before;
+      return { state, counts, wanted, waitMs };
+    });
+    if (!wanted) return;
+    if (waitMs > 0) return publishSoon(groupId, forNewcomer, waitMs);
+    await events.publish(presenceCounted, { groupId, ...counts });
+  }
+
+  function publishSoon(groupId: GroupId, forNewcomer: boolean, delayMs = GATHER_MS) {
+    if (!due.has(groupId)) {
+      clock.after(delayMs, () => {
+        const newcomerWaits = due.get(groupId) ?? false;
+        due.delete(groupId);
+        void inBackground(context, "publish presence", publish(groupId, newcomerWaits));
+      });
+    }
+    due.set(groupId, forNewcomer || (due.get(groupId) ?? false));
+  }
+
+  events.subscribe(deviceChanged, ({ before, after }) => {
+    const moved = before?.activeGroupId !== after?.activeGroupId;
+    if (moved && before?.activeGroupId) publishSoon(before.activeGroupId, false);
+    if (!after?.activeGroupId) return;
+    const isNewcomer = after.watchesPresence && (moved || !before?.watchesPresence);
+    if (moved || isNewcomer || after.listensToBroadcast !== before?.listensToBroadcast)
+      publishSoon(after.activeGroupId, isNewcomer);
+  });
+
+  async function renew() {
+    for (const groupId of occupied) publishSoon(groupId, false);
+  }
+  repeat(context, "renew presence", RENEW_PAUSE_MS, renew);
+  events.subscribe(redisReturned, renew);
+
+  return {
+    /** After the sockets have closed, so that other nodes do not count them until the share expires. */
+    withdraw: () => Promise.all([...occupied].map((groupId) => publish(groupId, false))),
+
+    async onlineIn(groupId: GroupId): Promise<Set<UserId>> {
+      return combine(await store.read<GroupPresence>(keyOf(groupId)), shareOfThisNode(groupId)).online;
+    },
+  };
+}

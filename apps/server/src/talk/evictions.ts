@@ -1,0 +1,20 @@
+import { loginsEnded } from "../accounts/events";
+import type { Context } from "../foundation/context";
+import { groupDeleted, membershipChanged, membershipEnded } from "../memberships/events";
+import { groupIdsOf } from "../memberships/queries";
+import type { Floors } from "./floors";
+
+/** Ends the talk of anyone who has lost the right to it. Their sockets' rights are renewed first, so they cannot press again. */
+export function evictSpeakersWhenDue({ db, events }: Context<"db" | "events">, floors: Floors) {
+  events.subscribe(membershipEnded, ({ groupId, userId }) => floors.evict(groupId, "removed", { speakerId: userId }));
+  events.subscribe(groupDeleted, ({ groupId }) => floors.evict(groupId, "removed", {}));
+  events.subscribe(
+    membershipChanged,
+    ({ groupId, userId, change }) =>
+      change?.role === "member" && floors.evict(groupId, "cut_off", { speakerId: userId, mode: "broadcast" }),
+  );
+  events.subscribe(loginsEnded, async ({ userId, loginId }) => {
+    const only = loginId ? { loginId } : { speakerId: userId };
+    await Promise.all((await groupIdsOf(db, userId)).map((groupId) => floors.evict(groupId, "removed", only)));
+  });
+}

@@ -1,0 +1,242 @@
+import type { ErrorCode } from "@pushtalk/protocol";
+import { connectSocket, PASSWORD } from "@pushtalk/testing/people";
+import { AUDIO, type Role, type Scene, startTalk } from "./scene.fixture";
+
+type Outcomes = Record<Role, ErrorCode | "ok">;
+
+const anyone: Outcomes = { nobody: "ok", stranger: "ok", unverified: "ok", removed: "ok", member: "ok", admin: "ok" };
+const signedIn: Outcomes = { ...anyone, nobody: "unauthorized" };
+const verified: Outcomes = { ...signedIn, unverified: "unverified" };
+const members: Outcomes = { ...verified, stranger: "not_found", removed: "not_found" };
+const admins: Outcomes = { ...members, member: "forbidden" };
+/** A socket knows only its groups, and an unverified account has none. */
+const onSocket = (outcomes: Outcomes): Outcomes => ({ ...outcomes, unverified: "not_found" });
+
+/** An event's payload is its `body`. */
+export interface Request {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+  isForm?: boolean;
+}
+
+export interface Call {
+  /** A route as the OpenAPI document has it, or an event. */
+  name: string;
+  variant?: string;
+  outcomes: Outcomes;
+  /** A valid one. */
+  request: (scene: Scene, role: Role) => Request | Promise<Request>;
+  /** It ends a login, or uses up a link or a place in a group, so the same people cannot go on to the next test. */
+  spendsCast?: boolean;
+}
+
+const row = (title: string, outcomes: Outcomes, request: Call["request"] = () => ({})): Call => {
+  const [name = title, variant] = title.split(": ");
+  return { name, variant, outcomes, request };
+};
+const spending = (call: Call): Call => ({ ...call, spendsCast: true });
+
+const personOf = ({ people }: Scene, role: Role) => people[role === "nobody" ? "bystander" : role];
+const ownText = ({ texts }: Scene, role: Role) => ({
+  messageId: texts[role === "admin" || role === "removed" ? role : "member"].id,
+});
+const othersText = ({ texts }: Scene) => ({ messageId: texts.bystander.id });
+const onAnnouncement = ({ announcement }: Scene) => ({ params: { messageId: announcement.id } });
+const self = (scene: Scene, role: Role) => ({ userId: personOf(scene, role).id });
+const other = ({ people }: Scene) => ({ userId: people.bystander.id });
+
+const newPassword = "another password 7";
+const settings = { name: "Day Shift", gpsIntervalSec: 30, audioQuality: "low" };
+const edit = { body: "Changed" };
+const now = () => new Date().toISOString();
+const fixIn = ({ group }: Scene) => ({
+  groupId: group.id,
+  lat: -6.2,
+  lng: 106.8,
+  accuracyM: 5,
+  headingDeg: 90,
+  speedMps: 1,
+  batteryPct: 50,
+  recordedAt: now(),
+});
+
+/** A path's `id` is the scene's group. */
+export const ROUTES = [
+  row("GET /health", anyone),
+  row("GET /server-info", anyone),
+  row("POST /auth/register", anyone, () => ({
+    body: { displayName: "Dewi", email: `${crypto.randomUUID()}@example.com`, password: PASSWORD },
+  })),
+  row("POST /auth/login", anyone, (scene, role) => ({
+    body: { email: personOf(scene, role).email, password: PASSWORD },
+  })),
+  spending(row("POST /auth/logout", signedIn)),
+  row("GET /auth/verify", anyone, ({ verifyToken }) => ({ query: { token: verifyToken } })),
+  spending(row("POST /auth/verify/resend", signedIn)),
+  row("POST /auth/password/forgot", anyone, ({ people }) => ({ body: { email: people.member.email } })),
+  row("GET /auth/password/reset", anyone, ({ resetToken }) => ({ query: { token: resetToken } })),
+  spending(
+    row("POST /auth/password/reset", anyone, ({ resetToken }) => ({
+      body: { token: resetToken, password: newPassword },
+    })),
+  ),
+  spending(
+    row("POST /auth/password/reset-form", anyone, ({ resetToken }) => ({
+      body: { token: resetToken, password: newPassword, repeated: newPassword },
+      isForm: true,
+    })),
+  ),
+
+  row("GET /me", signedIn),
+  row("PATCH /me", signedIn, () => ({ body: { batterySaver: true } })),
+  spending(row("DELETE /me", { ...signedIn, admin: "last_admin" }, () => ({ body: { password: PASSWORD } }))),
+  row("GET /me/announcements", signedIn),
+  row("POST /me/fixes", verified, (scene) => ({ body: { fixes: [fixIn(scene)], sentAt: now() } })),
+  row("GET /me/reporter", verified),
+  row("PUT /me/reporter", verified),
+  row("DELETE /me/reporter", verified),
+
+  row("GET /groups", signedIn),
+  spending(row("POST /groups", verified, () => ({ body: { ...settings, clientId: crypto.randomUUID() } }))),
+  spending(
+    row("POST /groups/join", { ...verified, removed: "forbidden" }, ({ group }) => ({ body: { code: group.code } })),
+  ),
+  row("PATCH /groups/{id}", admins, () => ({ body: settings })),
+  row("DELETE /groups/{id}", admins),
+  row("POST /groups/{id}/code", admins),
+
+  row("GET /groups/{id}/members", members),
+  row("PATCH /groups/{id}/members/{userId}: one's own switches", members, (scene, role) => ({
+    params: self(scene, role),
+    body: { sharingLocation: false },
+  })),
+  row("PATCH /groups/{id}/members/{userId}: another's switches", { ...admins, admin: "forbidden" }, (scene) => ({
+    params: other(scene),
+    body: { sharingLocation: false },
+  })),
+  row("PATCH /groups/{id}/members/{userId}: promoting oneself", admins, (scene, role) => ({
+    params: self(scene, role),
+    body: { role: "admin" },
+  })),
+  row("PATCH /groups/{id}/members/{userId}: promoting another", admins, (scene) => ({
+    params: other(scene),
+    body: { role: "admin" },
+  })),
+  row("DELETE /groups/{id}/members/{userId}: leaving", { ...members, admin: "last_admin" }, (scene, role) => ({
+    params: self(scene, role),
+  })),
+  row("DELETE /groups/{id}/members/{userId}: removing", admins, (scene) => ({
+    params: other(scene),
+    query: { keepCode: "false" },
+  })),
+
+  row("POST /groups/{id}/messages", members, () => ({ body: { clientId: crypto.randomUUID(), body: "Hello" } })),
+  row("POST /groups/{id}/messages: an announcement", admins, () => ({
+    body: { clientId: crypto.randomUUID(), body: "Hello", kind: "announcement" },
+  })),
+  row("GET /groups/{id}/messages", members),
+  row("GET /groups/{id}/messages: search", members, () => ({ query: { q: "gate" } })),
+  row("GET /groups/{id}/mentions", members, () => ({ query: { since: 1 } })),
+  row("PATCH /groups/{id}/messages/{messageId}: one's own", members, (scene, role) => ({
+    params: ownText(scene, role),
+    body: edit,
+  })),
+  row("PATCH /groups/{id}/messages/{messageId}: another's", { ...admins, admin: "forbidden" }, (scene) => ({
+    params: othersText(scene),
+    body: edit,
+  })),
+  row("DELETE /groups/{id}/messages/{messageId}: one's own", members, (scene, role) => ({
+    params: ownText(scene, role),
+  })),
+  row("DELETE /groups/{id}/messages/{messageId}: another's", admins, (scene) => ({ params: othersText(scene) })),
+  row("DELETE /groups/{id}/messages/{messageId}: an announcement", admins, onAnnouncement),
+  row("GET /groups/{id}/export", admins),
+
+  row("GET /groups/{id}/pins", members),
+  row("DELETE /groups/{id}/messages/{messageId}/pin", admins, onAnnouncement),
+  // The admin wrote it, and so is not among its recipients.
+  row("POST /groups/{id}/messages/{messageId}/ack", { ...members, admin: "forbidden" }, onAnnouncement),
+  row("GET /groups/{id}/messages/{messageId}/receipts", admins, onAnnouncement),
+  row("POST /groups/{id}/messages/{messageId}/remind", admins, onAnnouncement),
+
+  row("GET /groups/{id}/talks", members),
+  row("GET /groups/{id}/talks/{sessionId}/audio", members, ({ talkId }) => ({ params: { sessionId: talkId } })),
+  row("GET /groups/{id}/fixes", members),
+];
+
+/** Its payload names the scene's group. */
+const inGroup = (title: string, outcomes: Outcomes, payload: (scene: Scene, role: Role) => object | Promise<object>) =>
+  row(title, onSocket(outcomes), async (scene, role) => ({
+    body: { groupId: scene.group.id, ...(await payload(scene, role)) },
+  }));
+const on = () => ({ body: { on: true } });
+const newTalk = () => ({ sessionId: crypto.randomUUID() });
+const newMessage = (kind: string) => () => ({ clientId: crypto.randomUUID(), body: "Hello", kind });
+/** Those who cannot talk name the bystander's talk instead. */
+const ownTalk = async ({ actors }: Scene, role: Role) => ({
+  sessionId: await startTalk(role === "member" || role === "admin" ? actors[role] : actors.bystander),
+});
+
+export const EVENTS = [
+  row("time", signedIn),
+  row("presence.watch", signedIn, on),
+  row("map.watch", signedIn, on),
+  row("broadcast.listen", onSocket(members), on),
+  row("msg.delivered", signedIn, ({ announcement }) => ({ body: { messageIds: [announcement.id] } })),
+  inGroup("msg.send", members, newMessage("text")),
+  inGroup("msg.send: an announcement", admins, newMessage("announcement")),
+  inGroup("msg.read", members, () => ({ seq: 1 })),
+  inGroup("msg.typing", members, () => ({})),
+  inGroup("ptt.start", members, newTalk),
+  inGroup("ptt.start: an emergency", members, () => ({ ...newTalk(), emergency: true })),
+  inGroup("ptt.frame", members, async (scene, role) => ({ ...(await ownTalk(scene, role)), seq: 1, payload: AUDIO })),
+  inGroup("ptt.stop: one's own", members, ownTalk),
+  inGroup("ptt.stop: another's", admins, async ({ actors }) => ({ sessionId: await startTalk(actors.bystander) })),
+  inGroup("broadcast.start", admins, newTalk),
+  inGroup("broadcast.stop", admins, async ({ actors }) => ({
+    sessionId: await startTalk(actors.admin, "broadcast.start"),
+  })),
+  inGroup("talk.heard", members, ({ talkId }) => ({ sessionId: talkId })),
+  inGroup("fix", members, fixIn),
+  inGroup("map.watch: a named group", members, () => ({ on: true })),
+];
+
+const asText = (value: unknown) => (typeof value === "string" ? value.toWellFormed() : String(JSON.stringify(value)));
+const asQuery = (fields: unknown) =>
+  new URLSearchParams(Object.entries(fields ?? {}).map(([name, value]): [string, string] => [name, asText(value)]));
+
+async function sendRequest(url: string, route: string, { params, query, body, isForm }: Request, token?: string) {
+  const [method, pattern = ""] = route.split(" ");
+  const path = pattern.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(asText(params?.[name])));
+  const response = await fetch(`${url}${path}?${asQuery(query).toString()}`, {
+    method,
+    headers: {
+      ...(!isForm && { "Content-Type": "application/json" }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: isForm ? asQuery(body) : JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (response.ok) return "ok";
+  const isJson = response.headers.get("Content-Type")?.includes("json");
+  return isJson ? (JSON.parse(text) as { error: { code: string } }).error.code : `page ${response.status}`;
+}
+
+/** Gives "ok", or the code of the refusal. Without a login there is no socket to send an event on. */
+export async function send(url: string, scene: Scene, role: Role, { name }: Call, request: Request): Promise<string> {
+  const actor = role === "nobody" ? undefined : scene.actors[role];
+  if (name.includes(" ")) {
+    return sendRequest(url, name, { ...request, params: { id: scene.group.id, ...request.params } }, actor?.token);
+  }
+  if (!actor) {
+    return connectSocket(url, { groupId: scene.group.id }).then(
+      () => "ok",
+      (error: { data: { code: string } }) => error.data.code,
+    );
+  }
+  const reply = await actor.ask(name, request.body);
+  return reply.ok ? "ok" : reply.error.code;
+}
+
+export const titleOf = ({ name, variant }: Call) => (variant ? `${name}, ${variant}` : name);
