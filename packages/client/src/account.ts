@@ -15,9 +15,9 @@ import { createTracker } from "./location/tracker";
 import { notifyOfFailedMessages } from "./notifications/failed-messages";
 import { openNotifications } from "./notifications/notifications";
 import type { Ports } from "./ports";
-import { clearAccount, type LoginEnd } from "./session/after-logout";
-import { openProfile } from "./session/profile";
-import type { SavedLogin } from "./session/saved-login";
+import { clearAccount, type LoginEnd } from "./auth/after-logout";
+import { openProfile } from "./auth/profile";
+import type { SavedLogin } from "./auth/saved-login";
 import { storageOfAccount } from "./storage/account-storage";
 import { migrateStorage } from "./storage/migrations";
 import { openTalk } from "./talk/talk";
@@ -37,13 +37,13 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const { serverUrl, token, user } = login;
   const clock = stoppableClock(ports.clock);
   const storage = storageOfAccount(ports, serverUrl, user.id);
-  const { cache: shelf, userData, recordings } = storage;
+  const { cache, userData, recordings } = storage;
   await migrateStorage(storage).catch((error: unknown) => ports.reportFailure("storage", error));
   const connection = createConnection(clock, serverUrl, token);
   const api = createApi(serverUrl, ports.clock, { token, onRevoked });
   const duty = await openDuty(userData);
   const actions = await openActionQueue({ ports, clock, connection, userData });
-  const core: Core = { ports, userId: user.id, clock, api, connection, shelf, userData, actions, app, duty };
+  const core: Core = { ports, userId: user.id, clock, api, connection, cache, userData, actions, app, duty };
 
   const profile = await openProfile(core, user, justRegistered);
   const groups = await openGroups(core);

@@ -13,11 +13,11 @@ import { type Account, openAccount } from "./account";
 import { isUsersOwn } from "./actions/kinds";
 import { bodyOf, createApi } from "./connection/api";
 import type { Ports } from "./ports";
-import { type LoginEnd, sendAfterLogout } from "./session/after-logout";
-import { createLoginKeeper, type SavedLogin } from "./session/saved-login";
+import { type LoginEnd, sendAfterLogout } from "./auth/after-logout";
+import { createLoginKeeper, type SavedLogin } from "./auth/saved-login";
 import { storageOfAccount } from "./storage/account-storage";
 
-export type Session =
+export type AuthState =
   | { phase: "starting" }
   | { phase: "signedOut"; revoked: false }
   /** The server ended the login, not the user. What they had not sent waits for their next one. */
@@ -34,16 +34,16 @@ export type Client = ReturnType<typeof createClient>;
 
 /** The whole app without its screens. Actions that need the server throw a `Refusal` when they fail. */
 export function createClient(ports: Ports) {
-  const session = createStore<Session>(() => ({ phase: "starting" }));
+  const auth = createStore<AuthState>(() => ({ phase: "starting" }));
   const app = createStore(() => ({ visible: true }));
   const clock = stoppableClock(ports.clock);
   const keeper = createLoginKeeper(ports.secrets, clock, (serverUrl, caller) =>
     sendAfterLogout(ports, storageOfAccount(ports, serverUrl, caller.userId), caller),
   );
-  const inTurn = createTurns<"session">();
+  const inTurn = createTurns<"auth">();
 
   function currentAccount() {
-    const current = session.getState();
+    const current = auth.getState();
     return current.phase === "signedIn" ? current.account : undefined;
   }
 
@@ -53,10 +53,10 @@ export function createClient(ports: Ports) {
   async function enter(login: SavedLogin, justRegistered = false) {
     let deleting = false;
     const leave = (end: LoginEnd) =>
-      inTurn("session", async () => {
+      inTurn("auth", async () => {
         if (currentAccount() !== account) return;
         const hasUnsent = account.actions.store.getState().actions.some(isUsersOwn);
-        session.setState(
+        auth.setState(
           end === "revoked" ? { phase: "signedOut", revoked: true, hasUnsent } : { phase: "signedOut", revoked: false },
           true,
         );
@@ -80,14 +80,14 @@ export function createClient(ports: Ports) {
       await leave("deleted");
     }
 
-    session.setState(
+    auth.setState(
       { phase: "signedIn", account, serverUrl: login.serverUrl, logOut: () => leave("logout"), deleteAccount },
       true,
     );
   }
 
   const signIn = (serverUrl: string, signedIn: SignedIn, justRegistered = false) =>
-    inTurn("session", async () => {
+    inTurn("auth", async () => {
       const login = { serverUrl, ...signedIn };
       await keeper.save(login);
       currentAccount()?.close();
@@ -95,15 +95,15 @@ export function createClient(ports: Ports) {
     });
 
   return {
-    session,
+    auth,
 
     /** Opens the saved login, if there is one. */
     start: () =>
-      inTurn("session", async () => {
+      inTurn("auth", async () => {
         endPastLogins();
         const login = await keeper.read().catch((error: unknown) => ports.reportFailure("storage", error));
         if (login) await enter(login);
-        else session.setState({ phase: "signedOut", revoked: false }, true);
+        else auth.setState({ phase: "signedOut", revoked: false }, true);
       }),
 
     async register(serverUrl: string, form: Registration) {

@@ -5,7 +5,7 @@ import type { Api } from "./connection/api";
 import type { Connection } from "./connection/connection";
 import { type Duty } from "./duty";
 import type { Ports } from "./ports";
-import type { Shelf } from "./shelf";
+import type { JsonStorage } from "./storage/json-storage";
 
 export type AppStore = StoreApi<{ visible: boolean }>;
 
@@ -17,8 +17,8 @@ export interface Core {
   clock: Clock;
   api: Api;
   connection: Connection;
-  shelf: Shelf;
-  userData: Shelf;
+  cache: JsonStorage;
+  userData: JsonStorage;
   actions: ActionQueue;
   app: AppStore;
   duty: Duty;

@@ -2,18 +2,18 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "./core";
 import type { Groups } from "./groups/groups";
-import type { Shelf } from "./shelf";
+import type { JsonStorage } from "./storage/json-storage";
 
 export type Duty = Awaited<ReturnType<typeof openDuty>>;
 
 /** The one switch for voice, presence, location and work in the background. */
-export async function openDuty(shelf: Shelf) {
-  let chosen = await shelf.read("duty", z.boolean());
+export async function openDuty(userData: JsonStorage) {
+  let chosen = await userData.read("duty", z.boolean());
   const store = createStore(() => ({ onDuty: chosen ?? false }));
 
   function set(onDuty: boolean) {
     chosen = onDuty;
-    shelf.cache("duty", onDuty);
+    userData.writeInBackground("duty", onDuty);
     store.setState({ onDuty });
   }
 

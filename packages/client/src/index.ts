@@ -2,7 +2,7 @@ export type { Account } from "./account";
 export type { Action } from "./actions/kinds";
 export { StorageFullError } from "./actions/stored-actions";
 export type { OutboxEntry } from "./chat/outbox";
-export { outlastsLogout } from "./session/after-logout";
+export { outlastsLogout } from "./auth/after-logout";
 export {
   covers,
   EMPTY_TIMELINE,
@@ -12,7 +12,7 @@ export {
   type Timeline,
   unreadCountOf,
 } from "./chat/timeline";
-export { type Client, createClient, type Session } from "./client";
+export { type Client, createClient, type AuthState } from "./client";
 export { activeGroupOf } from "./groups/groups";
 export type * from "./ports";
 export type { TalkNotice } from "./talk/notice";

@@ -11,8 +11,8 @@ export async function openDevice(serverUrl: string, { email }: { email: string }
   await client.start();
   await client.logIn(serverUrl, { email, password: PASSWORD });
 
-  function session() {
-    const current = client.session.getState();
+  function auth() {
+    const current = client.auth.getState();
     if (current.phase !== "signedIn") throw new Error("The device is signed out");
     return current;
   }
@@ -23,9 +23,9 @@ export async function openDevice(serverUrl: string, { email }: { email: string }
       return client;
     },
     get account() {
-      return session().account;
+      return auth().account;
     },
-    logOut: () => session().logOut(),
+    logOut: () => auth().logOut(),
     close: () => client.close(),
 
     /** Closes the app and opens it again from the device's storage. */

@@ -1,12 +1,12 @@
-import { activeGroupOf, lastMessageOf, unreadCountOf, type Client, type Session } from "@pushtalk/client";
+import { activeGroupOf, lastMessageOf, unreadCountOf, type Client, type AuthState } from "@pushtalk/client";
 import type { Group } from "@pushtalk/protocol";
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 
-export type SignedInSession = Extract<Session, { phase: "signedIn" }>;
+export type SignedInState = Extract<AuthState, { phase: "signedIn" }>;
 
 export const ClientContext = createContext<Client | null>(null);
-export const SignedInContext = createContext<SignedInSession | null>(null);
+export const SignedInContext = createContext<SignedInState | null>(null);
 
 export function useClient() {
   const client = use(ClientContext);
@@ -14,14 +14,14 @@ export function useClient() {
   return client;
 }
 
-export function useSession() {
-  return useStore(useClient().session);
+export function useAuth() {
+  return useStore(useClient().auth);
 }
 
 export function useSignedIn() {
-  const session = use(SignedInContext);
-  if (!session) throw new Error("This component works only while someone is signed in.");
-  return session;
+  const auth = use(SignedInContext);
+  if (!auth) throw new Error("This component works only while someone is signed in.");
+  return auth;
 }
 
 /** Each feature's store and actions. Read a store with zustand's `useStore`. */

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { SignedInContext, useSession, useUser } from "@/client";
+import { SignedInContext, useAuth, useUser } from "@/client";
 import { ForgotPasswordScreen } from "@/features/accounts/ForgotPasswordScreen";
 import { LoginScreen } from "@/features/accounts/LoginScreen";
 import { RegisterScreen } from "@/features/accounts/RegisterScreen";
@@ -34,19 +34,19 @@ const screenOptions = { headerShown: false };
 export function Navigation() {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
-  const session = useSession();
+  const auth = useAuth();
 
-  if (session.phase === "starting") return <Loading />;
+  if (auth.phase === "starting") return <Loading />;
   return (
     // The key drops one user's screens, and all that they hold, when that user leaves.
     <NavigationContainer
-      key={session.phase === "signedIn" ? session.account.userId : session.phase}
+      key={auth.phase === "signedIn" ? auth.account.userId : auth.phase}
       theme={theme}
       linking={browserHistory}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
-      {session.phase === "signedIn" ? (
-        <SignedInContext value={session}>
+      {auth.phase === "signedIn" ? (
+        <SignedInContext value={auth}>
           <SignedInScreens />
         </SignedInContext>
       ) : (

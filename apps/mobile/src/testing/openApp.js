@@ -35,7 +35,7 @@ export async function openApp({ user, groups = [], messages = [], members, repli
   connectNotifier(client);
   await client.start();
 
-  const { account } = client.session.getState();
+  const { account } = client.auth.getState();
   account?.groups.store.setState({ list: groups, activeId: groups[0]?.id, loaded: true });
   account?.members.store.setState({ [nightShift.id]: members });
   account?.chat.history.store.setState({ [nightShift.id]: { ...EMPTY_TIMELINE, messages, cursor: messages.length } });

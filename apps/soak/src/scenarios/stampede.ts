@@ -18,9 +18,9 @@ async function openSeat(cleanup: AsyncDisposableStack, serverUrl: string, { toke
   await ports.secrets.set("login", JSON.stringify({ serverUrl, token, user }));
   const client = cleanup.adopt(createClient(ports), ({ close }) => close());
   await client.start();
-  const session = client.session.getState();
-  if (session.phase !== "signedIn") throw new Error("The saved login was not taken");
-  const { connection, chat } = session.account;
+  const auth = client.auth.getState();
+  if (auth.phase !== "signedIn") throw new Error("The saved login was not taken");
+  const { connection, chat } = auth.account;
   return {
     connection,
     say: () => chat.outbox.send(groupId, { body: BODY }),

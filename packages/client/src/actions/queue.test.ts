@@ -52,7 +52,7 @@ async function openTab({ ports: { storage, secrets, locator } }) {
   const client = createClient(ports);
   onTestFinished(() => client.close());
   await client.start();
-  return { client, account: client.session.getState().account };
+  return { client, account: client.auth.getState().account };
 }
 
 describe("a switch", () => {
@@ -132,8 +132,8 @@ test("after a password reset elsewhere, a message and a draft wait for that acco
   const token = new URL(await mailedLink(server, people[1].email, "/auth/password/reset")).searchParams.get("token");
   await call(server.url, "POST", "/auth/password/reset", { token, password: PASSWORD });
   comeBack(budi);
-  await until(() => budi.client.session.getState().revoked);
-  expect(budi.client.session.getState().hasUnsent).toBe(true);
+  await until(() => budi.client.auth.getState().revoked);
+  expect(budi.client.auth.getState().hasUnsent).toBe(true);
 
   await logIn(budi, people[0]);
   await budi.ready();

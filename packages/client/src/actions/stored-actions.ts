@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import type { Ports } from "../ports";
-import type { Shelf } from "../shelf";
+import type { JsonStorage } from "../storage/json-storage";
 import { type Action, ACTION_RULES, type ActionKind, actionSchema, laneOf, type Payload } from "./kinds";
 
 export const ACTIONS_FOLDER = "actions/";
@@ -28,7 +28,7 @@ export type StoredActions = Awaited<ReturnType<typeof openStoredActions>>;
  * storage, cannot overwrite each other's.
  */
 export async function openStoredActions(
-  storage: Shelf,
+  storage: JsonStorage,
   { clock, newUuid, reportFailure }: Pick<Ports, "clock" | "newUuid" | "reportFailure">,
 ) {
   const store = createStore<{ actions: Action[] }>(() => ({ actions: [] }));

@@ -27,8 +27,8 @@ export type AnnouncementInbox = Awaited<ReturnType<typeof openInbox>>;
 
 /** The user's side of announcements: reports their delivery, and knows which wait for a tap. */
 export async function openInbox(core: Core, groups: Groups, history: History) {
-  const { api, connection, shelf, userId } = core;
-  const saved = await shelf.read("inbox", savedSchema);
+  const { api, connection, cache, userId } = core;
+  const saved = await cache.read("inbox", savedSchema);
   /** No entry means that the user was not asked. */
   const store = createStore<Partial<Record<MessageId, AckStanding>>>(() =>
     Object.fromEntries(Object.entries(saved?.standings ?? {}).map(([id, standing]) => [id, beforeTap(standing)])),
@@ -50,7 +50,7 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
   // Ids are in time order, so the oldest are forgotten.
   const save = () => {
     const newest = Object.entries(store.getState()).sort(([a], [b]) => (a < b ? 1 : -1));
-    shelf.cache("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED)) });
+    cache.writeInBackground("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED)) });
   };
 
   function take(announcements: Message[]) {

@@ -20,7 +20,7 @@ export const EMPTY_DRAFT: Draft = { text: "", replyTo: null, announcement: null 
 
 /** What the user has begun to write in each group, with its kind, options and reply. It outlives a restart. */
 export async function openDrafts(core: Core, groups: Groups, history: History) {
-  const drafts = await openPerGroup({ ...core, shelf: core.userData }, groups, {
+  const drafts = await openPerGroup({ ...core, cache: core.userData }, groups, {
     folder: "draft/",
     savedSchema: draftSchema,
     toSaved: (draft: Draft) => draft,

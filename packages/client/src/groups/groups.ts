@@ -34,8 +34,8 @@ export const activeGroupOf = ({ list, activeId }: GroupsState) => list.find((gro
 export type Groups = Awaited<ReturnType<typeof openGroups>>;
 
 export async function openGroups(core: Core) {
-  const { api, shelf, connection, duty } = core;
-  const saved = await shelf.read("groups", savedSchema);
+  const { api, cache, connection, duty } = core;
+  const saved = await cache.read("groups", savedSchema);
   const unsentSwitches = queueSwitches(core);
   const withUnsentSwitches = (group: Group) => ({ ...group, ...unsentSwitches.of(group.id) });
   const store = createStore<GroupsState>(() => ({
@@ -54,7 +54,7 @@ export async function openGroups(core: Core) {
     const before = store.getState().list;
     const activeId = (list.find((group) => group.id === wantedId) ?? list[0])?.id;
     store.setState({ list, activeId, loaded: true });
-    shelf.cache("groups", { list, activeId });
+    cache.writeInBackground("groups", { list, activeId });
     for (const { id } of before) if (!find(id)) gone.fire(id);
   }
 

@@ -16,11 +16,11 @@ interface Keeping<Value, Saved> {
 
 /** A store with a value for each of the user's groups. It is cached on the device, and a value goes with its group. */
 export async function openPerGroup<Value, Saved extends object>(
-  { shelf, clock }: Core,
+  { cache, clock }: Core,
   groups: Groups,
   { folder, savedSchema, toSaved, fromSaved, savePauseMs }: Keeping<Value, Saved>,
 ) {
-  const saved = await shelf.readFolder(folder, z.object({ groupId: groupIdSchema }).and(savedSchema));
+  const saved = await cache.readFolder(folder, z.object({ groupId: groupIdSchema }).and(savedSchema));
   const store = createStore<Partial<Record<GroupId, Value>>>(() =>
     Object.fromEntries(saved.map(({ groupId, ...rest }) => [groupId, fromSaved(rest as Saved)])),
   );
@@ -32,14 +32,14 @@ export async function openPerGroup<Value, Saved extends object>(
     saving.clear();
     for (const groupId of unsaved) {
       const value = get(groupId);
-      if (value) shelf.cache(folder + groupId, { groupId, ...toSaved(value) });
+      if (value) cache.writeInBackground(folder + groupId, { groupId, ...toSaved(value) });
     }
     unsaved.clear();
   }
 
   function forget(groupId: GroupId) {
     store.setState({ [groupId]: undefined });
-    void shelf.remove(folder + groupId);
+    void cache.remove(folder + groupId);
   }
 
   groups.onGone(forget);

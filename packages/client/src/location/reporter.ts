@@ -18,15 +18,15 @@ export type ReporterRole = Awaited<ReturnType<typeof openReporterRole>>;
 
 /** Which of the user's devices places their marker. The server decides, from the fixes that each sends. */
 export async function openReporterRole(core: Core, groups: Groups) {
-  const { api, actions, connection, shelf } = core;
+  const { api, actions, connection, cache } = core;
   const fixWanted = createSignal();
   const stops = actions.register("reportingStop", () => api.me.reporter.$delete().then(() => fixWanted.fire()));
   const store = createStore<ReporterState>(() => ({ reporter: null, isStopUnsent: stops.list().length > 0 }));
   let watchers = 0;
 
   // Stored, since a phone may end the app when the permission is withdrawn. If it is missing, any but a new login may have.
-  let mayHaveMarker = (await shelf.read("mayHaveMarker", z.boolean())) ?? groups.store.getState().loaded;
-  const noteMarker = (may: boolean) => shelf.cache("mayHaveMarker", (mayHaveMarker = may));
+  let mayHaveMarker = (await cache.read("mayHaveMarker", z.boolean())) ?? groups.store.getState().loaded;
+  const noteMarker = (may: boolean) => cache.writeInBackground("mayHaveMarker", (mayHaveMarker = may));
   noteMarker(mayHaveMarker);
 
   const refresh = syncJob(core, async () => {

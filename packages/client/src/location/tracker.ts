@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import type { LocationPermission, Position, TrackingPlan } from "../ports";
-import type { Profile } from "../session/profile";
+import type { Profile } from "../auth/profile";
 import { isDue, type Place, reportIntervalMs } from "./due";
 import { queueFixes } from "./fix-queue";
 import type { ReporterRole } from "./reporter";

@@ -5,7 +5,7 @@ import type { History } from "../chat/history";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
 import type { Alert } from "../ports";
-import type { Profile } from "../session/profile";
+import type { Profile } from "../auth/profile";
 
 /** How the app hears of things worth a notification. A push vendor could stand behind it; ours is the open socket. */
 export interface PushGateway {
@@ -31,10 +31,10 @@ interface Sources {
 
 /** Turns what arrives over the socket, live or on catching up, into alerts. Each is raised once on a device. */
 export async function openSocketGateway(
-  { shelf, connection, userId, app, clock }: Core,
+  { cache, connection, userId, app, clock }: Core,
   { profile, groups, history, inbox }: Sources,
 ): Promise<PushGateway> {
-  const seen = (await shelf.read("alerts", savedSchema)) ?? { raised: [], chatSeqs: {} };
+  const seen = (await cache.read("alerts", savedSchema)) ?? { raised: [], chatSeqs: {} };
   let handlers: ((alert: Alert) => void)[] = [];
 
   function raise(
@@ -51,7 +51,7 @@ export async function openSocketGateway(
   function isNew(key: string) {
     if (seen.raised.includes(key)) return false;
     seen.raised = [...seen.raised.slice(1 - REMEMBERED), key];
-    shelf.cache("alerts", seen);
+    cache.writeInBackground("alerts", seen);
     return true;
   }
 
@@ -90,7 +90,7 @@ export async function openSocketGateway(
     // A group has one chat notification, which each new message replaces.
     if (!lastChat || lastChat.seq <= (seen.chatSeqs[groupId] ?? 0) || !group.notifyChat || isWatched(groupId)) return;
     seen.chatSeqs[groupId] = lastChat.seq;
-    shelf.cache("alerts", seen);
+    cache.writeInBackground("alerts", seen);
     raise("chat", chatAlertId(groupId), lastChat, lastChat);
   });
   // Its numbers may begin again, as after a restore.

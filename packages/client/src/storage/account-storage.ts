@@ -1,6 +1,6 @@
 import type { UserId } from "@pushtalk/protocol";
 import type { Ports } from "../ports";
-import { createShelf } from "../shelf";
+import { createJsonStorage } from "./json-storage";
 
 export type AccountStorage = ReturnType<typeof storageOfAccount>;
 
@@ -9,9 +9,9 @@ export function storageOfAccount({ storage, audio, reportFailure }: Ports, serve
   const account = `${serverUrl}|${userId}|`;
   return {
     /** What the user did or chose. It cannot be fetched again, so it is migrated and never dropped. */
-    userData: createShelf(storage, `user|${account}`, reportFailure),
+    userData: createJsonStorage(storage, `user|${account}`, reportFailure),
     /** Copies of what the server has. An item that cannot be read is fetched again. */
-    cache: createShelf(storage, `v1|${account}`, reportFailure),
-    recordings: createShelf(audio.recordings, `v1|${account}`, reportFailure),
+    cache: createJsonStorage(storage, `v1|${account}`, reportFailure),
+    recordings: createJsonStorage(audio.recordings, `v1|${account}`, reportFailure),
   };
 }

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import type { Shelf } from "../shelf";
+import type { JsonStorage } from "./json-storage";
 
 interface AccountStorage {
-  cache: Shelf;
-  userData: Shelf;
+  cache: JsonStorage;
+  userData: JsonStorage;
 }
 
 export const VERSION_NAME = "version";

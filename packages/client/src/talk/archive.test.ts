@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { packFrames } from "@pushtalk/protocol";
 import { createMemoryStorage } from "@pushtalk/testing/ports";
 import { until } from "@pushtalk/testing/wait";
-import { createShelf } from "../shelf";
+import { createJsonStorage } from "../storage/json-storage";
 import { openArchive } from "./archive";
 
 const now = Date.parse("2026-03-09T08:00:00.000Z");
@@ -33,7 +33,7 @@ function spoken(minutesAgo) {
 
 test("past the byte cap the oldest talks lose their audio and stay listed, also after a restart", async () => {
   const storage = createMemoryStorage();
-  const reopen = (capBytes) => openArchive(core, createShelf(storage, "", console.error), capBytes);
+  const reopen = (capBytes) => openArchive(core, createJsonStorage(storage, "", console.error), capBytes);
   const storedBytesIn = (archive) => archive.store.getState().entries.map(({ storedBytes }) => storedBytes);
   const [newest, middle, oldest] = [1, 2, 3].map(spoken);
 

@@ -9,7 +9,7 @@ import {
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
-import type { Shelf } from "../shelf";
+import type { JsonStorage } from "../storage/json-storage";
 import { steadyStartOf, type TalkEntry, talkEntrySchema } from "./log-entry";
 
 const KEPT_BYTES = 40 * 1024 * 1024;
@@ -18,7 +18,7 @@ const KEPT_TALKS = 2_000;
 export type Archive = Awaited<ReturnType<typeof openArchive>>;
 
 /** The last day's talks on the device, newest first, with their audio while it fits under the cap. */
-export async function openArchive({ connection }: Core, recordings: Shelf, capBytes = KEPT_BYTES) {
+export async function openArchive({ connection }: Core, recordings: JsonStorage, capBytes = KEPT_BYTES) {
   const store = createStore<{ entries: TalkEntry[] }>(() => ({ entries: [] }));
   const entries = () => store.getState().entries;
 
@@ -35,7 +35,7 @@ export async function openArchive({ connection }: Core, recordings: Shelf, capBy
       bytes += entry.storedBytes;
       if (bytes > capBytes && entry.storedBytes > 0) {
         entry = { ...entry, storedMs: 0, storedBytes: 0 };
-        void recordings.remove(`audio/${id}`).then(() => recordings.cache(`talk/${id}`, entry));
+        void recordings.remove(`audio/${id}`).then(() => recordings.writeInBackground(`talk/${id}`, entry));
       }
       kept.push(entry);
     }
@@ -47,8 +47,8 @@ export async function openArchive({ connection }: Core, recordings: Shelf, capBy
     const storedMs = packets.reduce((sum, { payload }) => sum + (unpackFrames(payload)?.length ?? 0) * FRAME_MS, 0);
     const storedBytes = packets.reduce((sum, { payload }) => sum + payload.length, 0);
     const entry = storedMs > given.storedMs ? { ...given, storedMs, storedBytes } : given;
-    recordings.cache(`talk/${id}`, entry);
-    if (entry !== given) recordings.cache(`audio/${id}`, packets);
+    recordings.writeInBackground(`talk/${id}`, entry);
+    if (entry !== given) recordings.writeInBackground(`audio/${id}`, packets);
     return entry;
   }
 

@@ -38,7 +38,7 @@ export function createBroadcastListening({ connection, clock }: Core, groups: Gr
     listen: () => setListening(true),
     stopListening() {
       setListening(false);
-      receiver.hush();
+      receiver.stopPlaying();
     },
   };
 }

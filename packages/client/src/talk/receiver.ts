@@ -72,7 +72,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
 
   const clearAudible = (talk: Talk) => store.getState().audible?.id === talk.id && set("audible", null);
 
-  function hush() {
+  function stopPlaying() {
     current?.playout?.stop();
     if (current) current.playout = undefined;
     output.flush();
@@ -116,7 +116,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
       closeCurrent(ending);
       if (talk) current = { talk, packets: [], receivedMs: 0, playedMs: 0, nextSeq: 0 };
       if (talk?.emergency && talk.speakerId !== userId) {
-        hush();
+        stopPlaying();
         output.cue("emergency");
       }
     }
@@ -156,7 +156,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
   });
   core.duty.store.subscribe(({ onDuty }) => {
     if (onDuty) return;
-    hush();
+    stopPlaying();
     follow(null);
   });
   connection.on("ptt.frame", hear);
@@ -164,10 +164,10 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     if (status === "online") return;
     // The reception stays open, to go on if the talk is still live when the link is back.
     set("live", null);
-    if (status === "closed") hush();
+    if (status === "closed") stopPlaying();
   });
   groups.onActiveChanged(() => {
-    hush();
+    stopPlaying();
     follow(null);
   });
 
@@ -175,7 +175,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     store,
     counts,
     stopReplay,
-    hush,
+    stopPlaying,
     /** Once a talk is over and its tail has played. */
     onReceived: received.listen,
 
@@ -187,14 +187,14 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
 
     setBlocked(blocked: boolean) {
       set("blocked", blocked);
-      if (blocked) hush();
+      if (blocked) stopPlaying();
     },
 
     /** Muted talk is still kept, and shows as missed. An emergency sounds anyway. */
     setMuted(muted: boolean) {
       set("muted", muted);
       const { audible, live, replayingId } = store.getState();
-      if (muted && !replayingId && !(audible ?? live)?.emergency) hush();
+      if (muted && !replayingId && !(audible ?? live)?.emergency) stopPlaying();
     },
 
     /** Resolves with whether it played to its end. Live talk comes first: it prevents a replay, or stops it. */
@@ -204,7 +204,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
       const { live, audible, blocked } = store.getState();
       if (audible || blocked || (live && current?.playout)) return false;
       // A talk that broke off with the link gives up the decoder, and starts afresh if it comes back.
-      if (current?.playout) hush();
+      if (current?.playout) stopPlaying();
       set("replayingId", sessionId);
       return new Promise<boolean>((resolve) =>
         startReplay(output, decoder, packets, (played) => {

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../core";
 import type { Groups } from "../groups/groups";
-import type { Shelf } from "../shelf";
+import type { JsonStorage } from "../storage/json-storage";
 import { openArchive } from "./archive";
 import { createBroadcastListening } from "./broadcast-listening";
 import { createCodec } from "./codec";
@@ -19,7 +19,7 @@ const preferencesSchema = z.object({
   headsetButton: z.boolean().default(false),
 });
 
-export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
+export async function openTalk(core: Core, groups: Groups, recordings: JsonStorage) {
   const { connection, userData, ports } = core;
   const codec = createCodec(core);
   const [archive, savedPreferences] = await Promise.all([
@@ -27,7 +27,7 @@ export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
     userData.read("talk", preferencesSchema),
   ]);
   const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
-  preferences.subscribe((chosen) => userData.cache("talk", chosen));
+  preferences.subscribe((chosen) => userData.writeInBackground("talk", chosen));
 
   const output = createOutput(core.clock, ports.audio);
   const receiver = createReceiver(core, groups, output, codec);
@@ -66,7 +66,7 @@ export async function openTalk(core: Core, groups: Groups, recordings: Shelf) {
     close() {
       stopWatchingSpeaker();
       button.close();
-      receiver.hush();
+      receiver.stopPlaying();
     },
   };
 }

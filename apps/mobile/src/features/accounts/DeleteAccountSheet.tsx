@@ -11,12 +11,12 @@ const schema = credentialsSchema.pick({ password: true });
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const session = useSignedIn();
+  const auth = useSignedIn();
   const { control, submit, busy, error } = useSchemaForm({
     schema,
     defaults: { password: "" },
     onSubmit: async ({ password }) => {
-      await session.deleteAccount(password);
+      await auth.deleteAccount(password);
       showToast(t("accounts.deleted"));
     },
     refusals: {

@@ -6,8 +6,8 @@ import { ConfirmSheet } from "@/ui";
 
 export function LogOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const session = useSignedIn();
-  const { run, busy, error } = useAction(() => session.logOut());
+  const auth = useSignedIn();
+  const { run, busy, error } = useAction(() => auth.logOut());
   return (
     <ConfirmSheet
       visible

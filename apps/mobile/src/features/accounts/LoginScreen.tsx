@@ -2,7 +2,7 @@ import { credentialsSchema } from "@pushtalk/protocol";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
-import { useClient, useSession } from "@/client";
+import { useClient, useAuth } from "@/client";
 import { Form } from "@/forms/Form";
 import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
@@ -18,7 +18,7 @@ export function LoginScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const client = useClient();
-  const session = useSession();
+  const auth = useAuth();
   const { control, focus, typed, submit, busy, error } = useSchemaForm({
     schema,
     defaults: { server: knownServerAddress(), email: "", password: "" },
@@ -35,10 +35,10 @@ export function LoginScreen() {
           {t("accounts.tagline")}
         </Text>
       </View>
-      {session.phase === "signedOut" && session.revoked && (
+      {auth.phase === "signedOut" && auth.revoked && (
         <Notice
           tone="warning"
-          message={[t("errors.unauthorized"), ...(session.hasUnsent ? [t("unsent.keptForNextLogin")] : [])].join(" ")}
+          message={[t("errors.unauthorized"), ...(auth.hasUnsent ? [t("unsent.keptForNextLogin")] : [])].join(" ")}
         />
       )}
       <Form>

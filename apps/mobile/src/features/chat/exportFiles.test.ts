@@ -12,22 +12,22 @@ const cached = () => Paths.cache.list().map(({ name }) => name);
 /** The download writes to its file, as Android does, and then does `finish`. */
 function start(finish = async () => {}) {
   shareAsync.mockClear();
-  const session = createStore(() => ({ phase: "starting" }));
-  eraseExportsAtLogout({ session });
-  session.setState({ phase: "signedIn" });
+  const auth = createStore(() => ({ phase: "starting" }));
+  eraseExportsAtLogout({ auth });
+  auth.setState({ phase: "signedIn" });
   File.downloadFileAsync.mockImplementation(async (_url, file) => {
     await file.write("No.,Time");
-    await finish(session, file);
+    await finish(auth, file);
   });
-  return session;
+  return auth;
 }
 
 test("an exported file is shared, and goes when the login ends", async () => {
-  const session = start();
+  const auth = start();
   await downloadHistory(account);
   expect(shareAsync).toHaveBeenCalledTimes(1);
   expect(cached()).toEqual([expect.stringMatching(/^push-talk-history-.*csv$/)]);
-  session.setState({ phase: "signedOut" });
+  auth.setState({ phase: "signedOut" });
   expect(cached()).toEqual([]);
 });
 
@@ -43,8 +43,8 @@ test.each([
   ["breaks off", () => Promise.reject(new Error("unexpected end of stream"))],
   [
     "finishes just after logout",
-    (session, file) => {
-      session.setState({ phase: "signedOut" });
+    (auth, file) => {
+      auth.setState({ phase: "signedOut" });
       return file.write("All of it");
     },
   ],

@@ -26,5 +26,5 @@ export function eraseExportsAtLogout(client: Client) {
   }
 
   erase();
-  client.session.subscribe(({ phase }) => phase !== "signedIn" && erase());
+  client.auth.subscribe(({ phase }) => phase !== "signedIn" && erase());
 }

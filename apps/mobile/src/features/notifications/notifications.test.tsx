@@ -75,7 +75,7 @@ test("a dismissal does not overtake its notification, and logging out clears the
   await shown(chat);
   expect([...phone.tray.keys()]).toEqual([chat.id]);
 
-  await act(() => client.session.getState().logOut());
+  await act(() => client.auth.getState().logOut());
   await waitFor(() => expect(phone.tray.size).toBe(0));
 });
 

@@ -3,7 +3,7 @@ import { FRAME_SAMPLES, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { AudioRecorder } from "react-native-audio-api";
 import { unlessStuck, waitForTail } from "./captureTiming";
-import { giveAudioBack, takeAudio, watchInterruptions } from "./session";
+import { giveAudioBack, takeAudio, watchInterruptions } from "./audioFocus";
 
 /** Buffers reach JavaScript by another road than the answer to `stop`, so the last one can arrive after it. */
 const lastBufferMs = 30;

@@ -2,7 +2,7 @@ import type { Speaker } from "@pushtalk/client";
 import { createAlarm, systemClock } from "@pushtalk/protocol";
 import type { AudioBuffer, AudioNode } from "react-native-audio-api";
 import { createScheduler } from "./scheduler";
-import { getPhoneContext, giveAudioBack, interrupt, takeAudio, watchInterruptions } from "./session";
+import { getPhoneContext, giveAudioBack, interrupt, takeAudio, watchInterruptions } from "./audioFocus";
 
 /** Long enough that music does not swell between a question and its answer. */
 const restAfterMs = 3_000;

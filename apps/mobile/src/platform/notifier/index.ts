@@ -29,8 +29,8 @@ export const notifier: Notifier = {
 };
 
 /** Addresses notifications to whoever is signed in, and listens for taps. Call it before the client starts. */
-export function connectNotifier({ session }: Client) {
-  session.subscribe((now) => (readerId = now.phase === "signedIn" ? now.account.userId : undefined));
+export function connectNotifier({ auth }: Client) {
+  auth.subscribe((now) => (readerId = now.phase === "signedIn" ? now.account.userId : undefined));
   tray.watchTaps((action, data) => {
     const { data: target } = targetSchema.safeParse(data);
     if (target) useTap.setState({ tap: { ...target, acknowledges: action === ACKNOWLEDGE } });

@@ -1,5 +1,5 @@
 import { PlaybackNotificationManager as Player } from "react-native-audio-api";
-import { keepSession } from "../audio/session";
+import { keepSession } from "../audio/audioFocus";
 
 /** A headset's button goes to the phone's current media player, so the app poses as a paused one. */
 export async function takeHeadsetButton(title: string, artist: string) {

@@ -3,7 +3,7 @@ import { createTurns } from "@pushtalk/protocol";
 import { AppRegistry, AppState } from "react-native";
 import { i18n } from "@/i18n";
 import { microphone } from "../audio/microphone";
-import { untilResting } from "../audio/session";
+import { untilResting } from "../audio/audioFocus";
 import { dutyService } from "./dutyService";
 import { releaseHeadsetButton, takeHeadsetButton, watchHeadsetButton } from "./headset";
 
@@ -80,9 +80,9 @@ export function connectPocket(client: Client) {
     if (JSON.stringify(shift) !== JSON.stringify(before)) apply();
   }
 
-  client.session.subscribe((session) => {
+  client.auth.subscribe((auth) => {
     subscriptions.forEach((stop) => stop());
-    account = session.phase === "signedIn" ? session.account : undefined;
+    account = auth.phase === "signedIn" ? auth.account : undefined;
     const inputs = account && [
       account.duty.store,
       account.groups.store,

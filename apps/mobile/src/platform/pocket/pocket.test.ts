@@ -35,14 +35,14 @@ async function start(state = "active") {
   client = createClient(ports);
   connectPocket(client);
   await client.start();
-  const { account } = client.session.getState();
+  const { account } = client.auth.getState();
   account.groups.store.setState({ list: [nightShift], activeId: nightShift.id, loaded: true });
   await settle();
   return account;
 }
 
 afterEach(async () => {
-  await client.session.getState().logOut();
+  await client.auth.getState().logOut();
   await settle();
   expect([android.service, android.refusals, phone.player, phone.ducksMusic()]).toEqual([
     undefined,
@@ -68,7 +68,7 @@ test("the headset button toggles talk only once it is chosen, and only on duty",
 });
 
 if (Platform.OS === "ios") {
-  test("after a call the session mixes again, so that talk can play from the background", async () => {
+  test("after a call the audio mixes with other apps again, so that talk can play from the background", async () => {
     const { talk } = await start();
     talk.preferences.setState({ headsetButton: true });
     await settle();

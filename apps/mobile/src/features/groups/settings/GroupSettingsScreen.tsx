@@ -11,7 +11,7 @@ import { EditableSettings } from "./EditableSettings";
 import { HistorySection } from "./HistorySection";
 import { MembersSection } from "./MembersSection";
 import { ReadOnlySettings } from "./ReadOnlySettings";
-import { WaysOut } from "./WaysOut";
+import { LeaveOrDeleteSection } from "./LeaveOrDeleteSection";
 
 export function GroupSettingsScreen({ route }: { route: { params: { groupId: GroupId } } }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ function Sections({ group }: { group: Group }) {
         <ReadOnlySettings group={group} />
       )}
       <MembersSection group={group} />
-      <WaysOut group={group} />
+      <LeaveOrDeleteSection group={group} />
     </ScrollView>
   );
 }

@@ -7,7 +7,7 @@ import { sleep, until } from "@pushtalk/testing/wait";
 const server = serverForFile();
 const open = devicesForTests(server);
 const everythingOn = ({ ports }) => [...ports.storage.items, ...ports.audio.recordings.items].join();
-const deleting = (device, password) => device.client.session.getState().deleteAccount(password);
+const deleting = (device, password) => device.client.auth.getState().deleteAccount(password);
 
 test("a deleted account's name goes from messages, quotes, system lines and talks, on devices that were offline too", async () => {
   const { group, people } = await formCrew(server, ["Ani", "Zulkifli", "Citra"]);
@@ -27,7 +27,7 @@ test("a deleted account's name goes from messages, quotes, system lines and talk
 
   expect((await deleting(zulkifli, "wrong 12345").catch((error) => error)).code).toBe("forbidden");
   await deleting(zulkifli, PASSWORD);
-  expect([zulkifli.client.session.getState(), everythingOn(zulkifli)]).toEqual([
+  expect([zulkifli.client.auth.getState(), everythingOn(zulkifli)]).toEqual([
     { phase: "signedOut", revoked: false },
     "",
   ]);
@@ -64,9 +64,9 @@ test("a network error logs nobody out, and an ended login does", async () => {
   const ani = await open(people[0]);
   ani.link.cut();
   expect((await ani.account.profile.reload().catch((error) => error)).code).toBe("unavailable");
-  expect(ani.client.session.getState().phase).toBe("signedIn");
+  expect(ani.client.auth.getState().phase).toBe("signedIn");
   const { token } = JSON.parse(ani.ports.secrets.items.get("login"));
   await fetch(`${server.url}/auth/logout`, { method: "POST", headers: { Authorization: `Bearer ${token}` } });
   ani.link.restore();
-  await until(() => ani.client.session.getState().revoked);
+  await until(() => ani.client.auth.getState().revoked);
 });

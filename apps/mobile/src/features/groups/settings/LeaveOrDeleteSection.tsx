@@ -11,7 +11,7 @@ import { ConfirmAction } from "./ConfirmAction";
 const glyphs = { leave: LogOut, delete: Trash };
 type Way = keyof typeof glyphs;
 
-export function WaysOut({ group }: { group: Group }) {
+export function LeaveOrDeleteSection({ group }: { group: Group }) {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Way>();
   const ways: Way[] = group.role === "admin" ? ["leave", "delete"] : ["leave"];

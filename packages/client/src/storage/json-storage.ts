@@ -1,11 +1,11 @@
 import { createTurns } from "@pushtalk/protocol";
 import type { z } from "zod";
-import type { Ports, Storage } from "./ports";
+import type { Ports, Storage } from "../ports";
 
-export type Shelf = ReturnType<typeof createShelf>;
+export type JsonStorage = ReturnType<typeof createJsonStorage>;
 
 /** One account's part of a storage, as JSON. Writes to a key keep their order. */
-export function createShelf(storage: Storage, prefix: string, reportFailure: Ports["reportFailure"]) {
+export function createJsonStorage(storage: Storage, prefix: string, reportFailure: Ports["reportFailure"]) {
   const inTurn = createTurns<string>();
   const touched = new Set<string>();
   let wiped = false;
@@ -51,8 +51,8 @@ export function createShelf(storage: Storage, prefix: string, reportFailure: Por
       return values.filter((value) => value !== undefined) as z.output<Schema>[];
     },
 
-    /** For what can be fetched again: a failure is only reported. */
-    cache: (name: string, value: unknown) => void write(name, value).catch(report),
+    /** Nobody waits for it, so a failure is only reported. */
+    writeInBackground: (name: string, value: unknown) => void write(name, value).catch(report),
 
     /** Nothing is written afterwards. */
     async wipe(isKept: (name: string) => boolean = () => false) {

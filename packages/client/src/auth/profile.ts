@@ -27,8 +27,8 @@ export type Profile = Awaited<ReturnType<typeof openProfile>>;
 
 /** The user's own account. A change shows at once, and reaches the server when it can. */
 export async function openProfile(core: Core, known: User, justMailed: boolean) {
-  const { api, actions, shelf, connection, clock } = core;
-  const saved = await shelf.read("profile", savedSchema);
+  const { api, actions, cache, connection, clock } = core;
+  const saved = await cache.read("profile", savedSchema);
   const queue = actions.register("profile", (change) => sendProfileChange(core, change));
   const withUnsent = (user: User) => queue.list().reduce((all, { payload }) => ({ ...all, ...payload }), user);
   const store = createStore<ProfileState>(() => ({
@@ -40,7 +40,7 @@ export async function openProfile(core: Core, known: User, justMailed: boolean) 
 
   function show(user: User) {
     store.setState({ user: withUnsent(user) });
-    shelf.cache("profile", { user: store.getState().user });
+    cache.writeInBackground("profile", { user: store.getState().user });
   }
 
   async function reload(): Promise<User> {
