@@ -47,9 +47,9 @@ export async function simulateMember(serverUrl: string, person: Person, groupId:
     ({ live }, before) => live?.mode === "broadcast" && !before.live && talk.broadcast.listen(),
   );
   // One after another, so that the count can be watched going up.
-  announcements.inbox.store.subscribe((standings, before) => {
+  announcements.inbox.store.subscribe((ackStatuses, before) => {
     for (const { id } of chat.history.timelineOf(groupId).messages) {
-      if (standings[id] !== "awaiting" || before[id]) continue;
+      if (ackStatuses[id] !== "awaiting" || before[id]) continue;
       ports.clock.after(3_000 * (route + 1), () => void announcements.inbox.acknowledge({ groupId, id }));
     }
   });

@@ -5,7 +5,7 @@ import { createReceipts } from "./announcements/receipts";
 import { openChat } from "./chat/chat";
 import { createApi } from "./connection/api";
 import { createConnection } from "./connection/connection";
-import type { AppStore, Core } from "./core";
+import type { AppStore, AccountContext } from "./context";
 import { connectAsNeeded, openDuty } from "./duty";
 import { openGroups } from "./groups/groups";
 import { openMembers } from "./groups/members";
@@ -43,25 +43,36 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const api = createApi(serverUrl, ports.clock, { token, onRevoked });
   const duty = await openDuty(userData);
   const actions = await openActionQueue({ ports, clock, connection, userData });
-  const core: Core = { ports, userId: user.id, clock, api, connection, cache, userData, actions, app, duty };
+  const context: AccountContext = {
+    ports,
+    userId: user.id,
+    clock,
+    api,
+    connection,
+    cache,
+    userData,
+    actions,
+    app,
+    duty,
+  };
 
-  const profile = await openProfile(core, user, justRegistered);
-  const groups = await openGroups(core);
-  const members = await openMembers(core, groups);
-  const chat = await openChat(core, groups, members);
-  const inbox = await openInbox(core, groups, chat.history);
-  const notifications = await openNotifications(core, { profile, groups, inbox, history: chat.history });
-  notifyOfFailedMessages(core, groups, chat.history);
-  const reporter = await openReporterRole(core, groups);
-  const tracker = createTracker(core, groups, profile, reporter);
-  const [talk, positions] = await Promise.all([openTalk(core, groups, recordings), openPositions(core, groups)]);
+  const profile = await openProfile(context, user, justRegistered);
+  const groups = await openGroups(context);
+  const members = await openMembers(context, groups);
+  const chat = await openChat(context, groups, members);
+  const inbox = await openInbox(context, groups, chat.history);
+  const notifications = await openNotifications(context, { profile, groups, inbox, history: chat.history });
+  notifyOfFailedMessages(context, groups, chat.history);
+  const reporter = await openReporterRole(context, groups);
+  const tracker = createTracker(context, groups, profile, reporter);
+  const [talk, positions] = await Promise.all([openTalk(context, groups, recordings), openPositions(context, groups)]);
   // A message without a sender means a deleted account, whose name may stand on kept talks too.
   chat.history.onChanged(
     (groupId, messages) => messages.some(({ senderId }) => !senderId) && talk.log.listAgain(groupId),
   );
 
   connection.onRefused((refusal) => refusal.code === "unauthorized" && onRevoked());
-  const stopConnecting = connectAsNeeded(core, groups);
+  const stopConnecting = connectAsNeeded(context, groups);
 
   function close() {
     stopConnecting();
@@ -85,7 +96,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     groups,
     members,
     chat,
-    announcements: { inbox, receipts: createReceipts(core) },
+    announcements: { inbox, receipts: createReceipts(context) },
 
     /** For admins. The device downloads it itself, since it may be far larger than memory. */
     exportRequest: (groupId: GroupId) => ({

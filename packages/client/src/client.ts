@@ -1,5 +1,4 @@
 import {
-  createTurns,
   type Credentials,
   credentialsSchema,
   parseOrRefuse,
@@ -8,13 +7,14 @@ import {
   type SignedIn,
   stoppableClock,
 } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { type Account, openAccount } from "./account";
 import { isUsersOwn } from "./actions/kinds";
 import { bodyOf, createApi } from "./connection/api";
 import type { Ports } from "./ports";
 import { type LoginEnd, sendAfterLogout } from "./auth/after-logout";
-import { createLoginKeeper, type SavedLogin } from "./auth/saved-login";
+import { createLoginStore, type SavedLogin } from "./auth/saved-login";
 import { storageOfAccount } from "./storage/account-storage";
 
 export type AuthState =
@@ -37,31 +37,31 @@ export function createClient(ports: Ports) {
   const auth = createStore<AuthState>(() => ({ phase: "starting" }));
   const app = createStore(() => ({ visible: true }));
   const clock = stoppableClock(ports.clock);
-  const keeper = createLoginKeeper(ports.secrets, clock, (serverUrl, caller) =>
+  const loginStore = createLoginStore(ports.secrets, clock, (serverUrl, caller) =>
     sendAfterLogout(ports, storageOfAccount(ports, serverUrl, caller.userId), caller),
   );
-  const inTurn = createTurns<"auth">();
+  const oneAtATime = pLimit(1);
 
   function currentAccount() {
     const current = auth.getState();
     return current.phase === "signedIn" ? current.account : undefined;
   }
 
-  const endPastLogins = () =>
-    void keeper.endOnServer().catch((error: unknown) => ports.reportFailure("storage", error));
+  const retryLogouts = () =>
+    void loginStore.sendPendingLogouts().catch((error: unknown) => ports.reportFailure("storage", error));
 
   async function enter(login: SavedLogin, justRegistered = false) {
     let deleting = false;
     const leave = (end: LoginEnd) =>
-      inTurn("auth", async () => {
+      oneAtATime(async () => {
         if (currentAccount() !== account) return;
         const hasUnsent = account.actions.store.getState().actions.some(isUsersOwn);
         auth.setState(
           end === "revoked" ? { phase: "signedOut", revoked: true, hasUnsent } : { phase: "signedOut", revoked: false },
           true,
         );
-        await Promise.all([account.erase(end), keeper.end(login)]);
-        endPastLogins();
+        await Promise.all([account.erase(end), loginStore.end(login)]);
+        retryLogouts();
       });
     const account: Account = await openAccount({
       ports,
@@ -87,9 +87,9 @@ export function createClient(ports: Ports) {
   }
 
   const signIn = (serverUrl: string, signedIn: SignedIn, justRegistered = false) =>
-    inTurn("auth", async () => {
+    oneAtATime(async () => {
       const login = { serverUrl, ...signedIn };
-      await keeper.save(login);
+      await loginStore.save(login);
       currentAccount()?.close();
       await enter(login, justRegistered);
     });
@@ -99,9 +99,9 @@ export function createClient(ports: Ports) {
 
     /** Opens the saved login, if there is one. */
     start: () =>
-      inTurn("auth", async () => {
-        endPastLogins();
-        const login = await keeper.read().catch((error: unknown) => ports.reportFailure("storage", error));
+      oneAtATime(async () => {
+        retryLogouts();
+        const login = await loginStore.read().catch((error: unknown) => ports.reportFailure("storage", error));
         if (login) await enter(login);
         else auth.setState({ phase: "signedOut", revoked: false }, true);
       }),
@@ -128,7 +128,7 @@ export function createClient(ports: Ports) {
 
     networkChanged() {
       currentAccount()?.connection.check();
-      endPastLogins();
+      retryLogouts();
     },
 
     /** Stops all work, and keeps what is stored. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "./core";
+import type { AccountContext } from "./context";
 import type { Groups } from "./groups/groups";
 import type { JsonStorage } from "./storage/json-storage";
 
@@ -31,7 +31,7 @@ export async function openDuty(userData: JsonStorage) {
  * and it is open only while the app is on screen, for chat, or while something waits to be sent.
  * Returns the function that stops following.
  */
-export function connectAsNeeded({ connection, actions, app, duty }: Core, groups: Groups) {
+export function connectAsNeeded({ connection, actions, app, duty }: AccountContext, groups: Groups) {
   function follow() {
     const { activeId } = groups.store.getState();
     if (activeId) duty.startWithFirstGroup();

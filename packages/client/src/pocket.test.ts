@@ -9,12 +9,12 @@ import { lengthMsOf, readWav, resampled, SPEECH_WAV } from "@pushtalk/testing/so
 import { devicesForTests } from "@pushtalk/testing/suite";
 import { sleep, until } from "@pushtalk/testing/wait";
 
-const PATIENCE_MS = 60_000;
+const TIMEOUT_MS = 60_000;
 const speech = resampled(readWav(SPEECH_WAV), SAMPLE_RATE);
 const server = {};
 const open = devicesForTests(server);
 
-beforeAll(async () => Object.assign(server, await startServerProcess()), PATIENCE_MS);
+beforeAll(async () => Object.assign(server, await startServerProcess()), TIMEOUT_MS);
 afterEach(() => mock.restore());
 afterAll(() => server.stop());
 
@@ -38,7 +38,7 @@ function drive(clocks) {
 }
 
 /** In steps, so that the sockets get their turn between the timers. */
-async function hurry(clock, spanMs) {
+async function retryQuickly(clock, spanMs) {
   for (let passedMs = 0; passedMs < spanMs; passedMs += 250, await sleep(1)) clock.advance(250);
 }
 
@@ -62,10 +62,10 @@ test.each(Object.keys(outages))(
 
     budi.client.setVisible(false);
     await connection.request("time", null);
-    await hurry(clock, 25_000);
+    await retryQuickly(clock, 25_000);
     outages[outage](budi.link);
     await announce("Gate two is shut");
-    await hurry(clock, 35_000);
+    await retryQuickly(clock, 35_000);
     expect(connection.isOnline()).toBe(false);
     expect(notifier.history).toEqual([]);
 
@@ -93,5 +93,5 @@ test.each(Object.keys(outages))(
     // Socket.IO's own watch for the heartbeat was among the frozen.
     expect(frozenTimeout).toHaveBeenCalledWith(expect.any(Function), HEARTBEAT.intervalMs + HEARTBEAT.timeoutMs);
   },
-  PATIENCE_MS,
+  TIMEOUT_MS,
 );

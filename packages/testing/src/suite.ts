@@ -3,11 +3,11 @@ import { openDevice } from "./device";
 import { startProxy } from "./proxy";
 import { startTestServer, type TestServer } from "./server";
 
-const TEST_PATIENCE_MS = 60_000;
+const TEST_TIMEOUT_MS = 60_000;
 
 /** One server for all the tests of a file. Each test makes its own people. */
 export function serverForFile(options?: Parameters<typeof startTestServer>[0]) {
-  setDefaultTimeout(TEST_PATIENCE_MS);
+  setDefaultTimeout(TEST_TIMEOUT_MS);
   const server = {} as TestServer;
   beforeAll(async () =>
     Object.defineProperties(server, Object.getOwnPropertyDescriptors(await startTestServer(options))),

@@ -3,11 +3,11 @@ import { setTimeout as sleep } from "node:timers/promises";
 export { sleep };
 
 /** Long enough for a busy machine: only a failing test waits it out. */
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 /** Polls until `check` gives something truthy, and returns that. */
-export async function until<Value>(check: () => Value | Promise<Value>, patienceMs = PATIENCE_MS) {
-  for (const deadline = performance.now() + patienceMs; performance.now() < deadline; await sleep(5)) {
+export async function until<Value>(check: () => Value | Promise<Value>, timeoutMs = TIMEOUT_MS) {
+  for (const deadline = performance.now() + timeoutMs; performance.now() < deadline; await sleep(5)) {
     const value = await check();
     if (value) return value;
   }

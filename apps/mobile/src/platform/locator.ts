@@ -1,8 +1,9 @@
 import type { LocationPermission, Locator, Position, TrackingPlan } from "@pushtalk/client";
-import { createAlarm, createTurns, systemClock } from "@pushtalk/protocol";
+import { createAlarm, systemClock } from "@pushtalk/protocol";
 import { getBatteryLevelAsync } from "expo-battery";
 import * as Location from "expo-location";
 import { defineTask, getTaskOptionsAsync } from "expo-task-manager";
+import pLimit from "p-limit";
 import { AppState, Platform } from "react-native";
 import { i18n } from "@/i18n";
 import { palettes } from "@/ui/tokens";
@@ -15,7 +16,7 @@ const OVERDUE_MS = 3_000;
 let wanted: { plan: TrackingPlan; onPosition: (position: Position) => Promise<void> } | undefined;
 let watcher: Location.LocationSubscription | undefined;
 const silence = createAlarm(systemClock);
-const inTurn = createTurns<"updates">();
+const oneAtATime = pLimit(1);
 
 const optionsOf = ({ accuracy, intervalMs }: TrackingPlan) => ({
   accuracy: accuracy === "high" ? Location.Accuracy.High : Location.Accuracy.Balanced,
@@ -79,7 +80,7 @@ async function startTask(plan: TrackingPlan) {
 }
 
 const followPlan = () =>
-  inTurn("updates", async () => {
+  oneAtATime(async () => {
     const plan = wanted?.plan;
     watcher?.remove();
     watcher = undefined;

@@ -1,4 +1,4 @@
-import { createTurns } from "@pushtalk/protocol";
+import { createKeyedMutex } from "@pushtalk/protocol";
 import { groupOf, type SocketHandlers } from "../devices/socket-handlers";
 import type { DeviceSocket } from "../devices/state";
 import { memberTyped } from "./events";
@@ -6,12 +6,12 @@ import { markRead } from "./reading";
 import { type ChatContext, sendMessage } from "./service";
 
 // A sender need not wait for one acknowledgement before the next message, and the order still holds.
-const inTurn = createTurns<DeviceSocket>();
+const withLock = createKeyedMutex<DeviceSocket>();
 
 export const chatSocketHandlers = (context: ChatContext) =>
   ({
     "msg.send": (socket, draft) =>
-      inTurn(socket, async () => {
+      withLock(socket, async () => {
         const { userId, displayName } = socket.data;
         const { groupId, role } = groupOf(socket, draft.groupId);
         return { message: await sendMessage(context, { groupId, userId, displayName, role }, draft) };

@@ -2,7 +2,7 @@ import {
   type Alarm,
   type AudioPacket,
   createAlarm,
-  createTurns,
+  createKeyedMutex,
   type GroupId,
   type Talk,
   type TalkEndReason,
@@ -38,7 +38,7 @@ export type Floors = ReturnType<typeof createFloors>;
 export function createFloors(context: Context, devices: Devices, heldAudio: HeldAudio) {
   const { store, clock, steady, events } = context;
   // Audio may follow a start at once, and must not overtake it.
-  const inTurn = createTurns<GroupId>();
+  const withLock = createKeyedMutex<GroupId>();
   const alarms = new Map<GroupId, Alarm>();
 
   function relay(groupId: GroupId, talk: LiveTalk, audio: AudioPacket) {
@@ -97,7 +97,7 @@ export function createFloors(context: Context, devices: Devices, heldAudio: Held
   }
 
   function apply(groupId: GroupId, event: FloorEvent, packet?: AudioPacket) {
-    return inTurn(groupId, async () => {
+    return withLock(groupId, async () => {
       if (event.type === "start" && !(await claim(groupId, event))) return { type: "not_yours" } as const;
       return (await step(groupId, event, packet)).answer;
     });
@@ -105,7 +105,7 @@ export function createFloors(context: Context, devices: Devices, heldAudio: Held
 
   /** It calls back in turn, so that what is told cannot overtake a later change. */
   const withLiveTalk = (groupId: GroupId, tell: (session: Talk | null) => unknown) =>
-    inTurn(groupId, async () => {
+    withLock(groupId, async () => {
       const { talk } = (await step(groupId, { type: "tick" })).state;
       tell(talk && describeLiveTalk(groupId, talk));
     });

@@ -6,7 +6,7 @@ import { uuidArray } from "../foundation/db/columns";
 import { notFound } from "../foundation/errors";
 import { talkHeard } from "./events";
 import { talks } from "./tables";
-import { inTalksTurn } from "./talk-log";
+import { withTalkLock } from "./talk-log";
 
 const GATHER_MS = 100;
 
@@ -39,7 +39,7 @@ export function createHeardByWriter({ db, events, clock }: Context<"db" | "event
   }
 
   const add = createBatches<Report>(clock, GATHER_MS, (reports) =>
-    inTalksTurn(reports[0].sessionId, () => write(reports)),
+    withTalkLock(reports[0].sessionId, () => write(reports)),
   );
 
   return {

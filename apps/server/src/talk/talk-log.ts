@@ -1,4 +1,4 @@
-import { createTurns, type GroupId, SAMPLE_RATE, type SessionId, type Talk } from "@pushtalk/protocol";
+import { createKeyedMutex, type GroupId, SAMPLE_RATE, type SessionId, type Talk } from "@pushtalk/protocol";
 import { and, desc, eq, isNotNull, isNull, lt, min, or } from "drizzle-orm";
 import { users } from "../accounts/tables";
 import type { Context } from "../foundation/context";
@@ -17,7 +17,7 @@ const RETRIES = 120;
 type TalkRow = typeof talks.$inferSelect;
 
 /** Writes to one talk's row keep their order. */
-export const inTalksTurn = createTurns<SessionId>();
+export const withTalkLock = createKeyedMutex<SessionId>();
 
 function toRow(groupId: GroupId, talk: LiveTalk | EndedTalk): TalkRow {
   const { sessionId: id, speakerId, mode, emergency, quality, durationMs, wallOffsetMs } = talk;
@@ -54,7 +54,7 @@ export const describeLiveTalk = (groupId: GroupId, talk: LiveTalk) => toTalk(toR
 /** Notes a talk's start or end without anyone waiting for it, and keeps trying while the database is away. */
 export function recordTalk(context: Context, groupId: GroupId, talk: LiveTalk | EndedTalk, retriesLeft = RETRIES) {
   const row = toRow(groupId, talk);
-  inTalksTurn(row.id, async () => {
+  withTalkLock(row.id, async () => {
     await context.db
       .insert(talks)
       .values(row)
@@ -108,7 +108,7 @@ export async function readHeldAudio(
   id: SessionId,
 ) {
   const { groupId, steadyJoinedAt } = member;
-  const [talk] = await inTalksTurn(id, async () =>
+  const [talk] = await withTalkLock(id, async () =>
     db
       .select()
       .from(talks)

@@ -1,7 +1,7 @@
 import { createAlarm, Refusal } from "@pushtalk/protocol";
 import { shallow } from "zustand/vanilla/shallow";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import { type Action, ACTION_RULES, type ActionKind, type Deliver, laneOf, type Payload } from "./kinds";
 import { openStoredActions } from "./stored-actions";
 
@@ -15,9 +15,9 @@ export type ActionQueue = Awaited<ReturnType<typeof openActionQueue>>;
  * The one queue for all that the server has yet to get. An action is stored before it shows, and is retried until the
  * server takes it. If the server refuses it for good, it stays as failed until the user retries or discards it.
  */
-export async function openActionQueue(core: Pick<Core, "ports" | "clock" | "connection" | "userData">) {
-  const { clock, connection } = core;
-  const stored = await openStoredActions(core.userData, core.ports);
+export async function openActionQueue(context: Pick<AccountContext, "ports" | "clock" | "connection" | "userData">) {
+  const { clock, connection } = context;
+  const stored = await openStoredActions(context.userData, context.ports);
   const deliverers: { [Kind in ActionKind]?: Deliver<Kind> } = {};
   const laneJobs = new Map<string, () => Promise<boolean>>();
   const expiry = createAlarm(clock);
@@ -70,7 +70,7 @@ export async function openActionQueue(core: Pick<Core, "ports" | "clock" | "conn
   function send(actions: Action[]) {
     watchExpiry();
     const runs = [...new Set(actions.map(laneOf))].map((lane) => {
-      const job = laneJobs.get(lane) ?? syncJob(core, () => drain(lane));
+      const job = laneJobs.get(lane) ?? syncJob(context, () => drain(lane));
       laneJobs.set(lane, job);
       return job();
     });

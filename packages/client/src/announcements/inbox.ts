@@ -1,50 +1,54 @@
 import { type Message, type MessageId, messageIdSchema, type WaitingAnnouncement } from "@pushtalk/protocol";
+import { createNanoEvents } from "nanoevents";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { type MessageKey, paramOf } from "../chat/chat";
 import type { History } from "../chat/history";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Caller, Core } from "../core";
+import type { Caller, AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
-import { createSignal } from "../signal";
 
 /** `acknowledging` is a tap that the server has yet to get. */
-const standingSchema = z.enum(["awaiting", "acknowledging", "acknowledged"]);
-const savedSchema = z.object({ standings: z.record(messageIdSchema, standingSchema) });
+const ackStatusSchema = z.enum(["awaiting", "acknowledging", "acknowledged"]);
+const savedSchema = z.object({ standings: z.record(messageIdSchema, ackStatusSchema) });
 
-type AckStanding = z.infer<typeof standingSchema>;
+type AckStatus = z.infer<typeof ackStatusSchema>;
 
 const REMEMBERED = 600;
 
 /** Only the queue knows whether a tap is still on its way. */
-const beforeTap = (standing: AckStanding) => (standing === "acknowledging" ? "awaiting" : standing);
+const beforeTap = (status: AckStatus) => (status === "acknowledging" ? "awaiting" : status);
 
 export const sendAcknowledgement = ({ api }: Caller, key: MessageKey) =>
   api.groups[":id"].messages[":messageId"].ack.$post(paramOf(key));
 
+interface InboxEvents {
+  waiting(announcement: WaitingAnnouncement): void;
+  settled(messageId: MessageId): void;
+}
+
 export type AnnouncementInbox = Awaited<ReturnType<typeof openInbox>>;
 
 /** The user's side of announcements: reports their delivery, and knows which wait for a tap. */
-export async function openInbox(core: Core, groups: Groups, history: History) {
-  const { api, connection, cache, userId } = core;
+export async function openInbox(context: AccountContext, groups: Groups, history: History) {
+  const { api, connection, cache, userId } = context;
   const saved = await cache.read("inbox", savedSchema);
   /** No entry means that the user was not asked. */
-  const store = createStore<Partial<Record<MessageId, AckStanding>>>(() =>
-    Object.fromEntries(Object.entries(saved?.standings ?? {}).map(([id, standing]) => [id, beforeTap(standing)])),
+  const store = createStore<Partial<Record<MessageId, AckStatus>>>(() =>
+    Object.fromEntries(Object.entries(saved?.standings ?? {}).map(([id, status]) => [id, beforeTap(status)])),
   );
-  const waiting = createSignal<[WaitingAnnouncement]>();
-  const settled = createSignal<[MessageId]>();
+  const events = createNanoEvents<InboxEvents>();
 
-  /** A standing only moves forward, so stale news cannot ask for a second tap. */
-  function advance(ids: MessageId[], standing: AckStanding) {
-    const rank = (other: AckStanding | undefined) => (other ? standingSchema.options.indexOf(other) : -1);
-    const moved = ids.filter((id) => rank(store.getState()[id]) < rank(standing));
+  /** A status only moves forward, so stale news cannot ask for a second tap. */
+  function advance(ids: MessageId[], status: AckStatus) {
+    const rank = (other: AckStatus | undefined) => (other ? ackStatusSchema.options.indexOf(other) : -1);
+    const moved = ids.filter((id) => rank(store.getState()[id]) < rank(status));
     if (moved.length === 0) return;
     const wereAwaited = moved.filter((id) => store.getState()[id] === "awaiting");
-    store.setState(Object.fromEntries(moved.map((id) => [id, standing])));
+    store.setState(Object.fromEntries(moved.map((id) => [id, status])));
     save();
-    for (const id of wereAwaited) settled.fire(id);
+    for (const id of wereAwaited) events.emit("settled", id);
   }
 
   // Ids are in time order, so the oldest are forgotten.
@@ -62,8 +66,8 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
     connection.send("msg.delivered", { messageIds: announcements.map(({ id }) => id) });
   }
 
-  const queue = core.actions.register("acknowledgement", async (key) => {
-    await sendAcknowledgement(core, key);
+  const queue = context.actions.register("acknowledgement", async (key) => {
+    await sendAcknowledgement(context, key);
     advance([key.id], "acknowledged");
   });
 
@@ -79,19 +83,19 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
   queue.onChanged(followQueue);
   followQueue();
 
-  const refresh = syncJob(core, async () => {
+  const refresh = syncJob(context, async () => {
     const inbox = await bodyOf(api.me.announcements.$get());
     advance(inbox.acknowledged, "acknowledged");
     take(inbox.waiting.map(({ message }) => message));
     // A notification needs the group's name and switches.
     if (inbox.waiting.some(({ message }) => !groups.find(message.groupId))) await groups.refresh();
-    for (const announcement of inbox.waiting) waiting.fire(announcement);
+    for (const announcement of inbox.waiting) events.emit("waiting", announcement);
   });
 
   history.onChanged((_groupId, _changes, unread) => take(unread.filter(({ kind }) => kind === "announcement")));
   connection.on("reminder", (announcement) => {
     take([announcement.message]);
-    waiting.fire(announcement);
+    events.emit("waiting", announcement);
   });
   connection.on(
     "receipt",
@@ -103,9 +107,9 @@ export async function openInbox(core: Core, groups: Groups, history: History) {
   return {
     store,
     /** The server says that this one waits for the user, or reminds them of it. */
-    onWaiting: waiting.listen,
+    onWaiting: (listener: InboxEvents["waiting"]) => events.on("waiting", listener),
     /** It was acknowledged, here or on another device. */
-    onSettled: settled.listen,
+    onSettled: (listener: InboxEvents["settled"]) => events.on("settled", listener),
 
     /** Works offline. The promise says whether the server has it yet. */
     acknowledge: async ({ groupId, id }: MessageKey) =>

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { type MessageKey, paramOf } from "../chat/chat";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 
 /** A receipt's times are only ever filled in, so news can be merged in any order. */
 const merge = (receipt: NamedReceipt, news: Receipt | undefined): NamedReceipt => ({
@@ -13,9 +13,9 @@ const merge = (receipt: NamedReceipt, news: Receipt | undefined): NamedReceipt =
 });
 
 /** For admins: who has got and acknowledged the announcements that are on screen, live. */
-export function createReceipts(core: Core) {
-  const { connection } = core;
-  const calls = core.api.groups[":id"].messages[":messageId"];
+export function createReceipts(context: AccountContext) {
+  const { connection } = context;
+  const calls = context.api.groups[":id"].messages[":messageId"];
   const store = createStore<Partial<Record<MessageId, NamedReceipt[]>>>(() => ({}));
   const watched = new Map<MessageId, { watchers: number; news: Receipt[]; refresh(): Promise<boolean> }>();
 
@@ -42,7 +42,7 @@ export function createReceipts(core: Core) {
       const news: Receipt[] = [];
       const fetchReceipts = async () =>
         show(message.id, (await bodyOf(calls.receipts.$get(paramOf(message)))).receipts, news);
-      const watch = watched.get(message.id) ?? { watchers: 0, news, refresh: syncJob(core, fetchReceipts) };
+      const watch = watched.get(message.id) ?? { watchers: 0, news, refresh: syncJob(context, fetchReceipts) };
       watched.set(message.id, watch);
       if (watch.watchers++ === 0) void watch.refresh();
       return () => {

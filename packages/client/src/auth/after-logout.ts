@@ -2,7 +2,7 @@ import { type Action, type ActionKind, actionSchema, isUsersOwn, type Payload } 
 import { ACTIONS_FOLDER, openStoredActions, storageNameOf } from "../actions/stored-actions";
 import { sendAcknowledgement } from "../announcements/inbox";
 import { isRefusal } from "../connection/api";
-import type { Caller } from "../core";
+import type { Caller } from "../context";
 import { sendSwitch } from "../groups/switches";
 import type { Ports } from "../ports";
 import type { AccountStorage } from "../storage/account-storage";

@@ -11,7 +11,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Caller, Core } from "../core";
+import type { Caller, AccountContext } from "../context";
 
 const savedSchema = z.object({ user: userSchema });
 
@@ -26,10 +26,10 @@ export const sendProfileChange = ({ api }: Caller, json: ProfileChange) => api.m
 export type Profile = Awaited<ReturnType<typeof openProfile>>;
 
 /** The user's own account. A change shows at once, and reaches the server when it can. */
-export async function openProfile(core: Core, known: User, justMailed: boolean) {
-  const { api, actions, cache, connection, clock } = core;
+export async function openProfile(context: AccountContext, known: User, justMailed: boolean) {
+  const { api, actions, cache, connection, clock } = context;
   const saved = await cache.read("profile", savedSchema);
-  const queue = actions.register("profile", (change) => sendProfileChange(core, change));
+  const queue = actions.register("profile", (change) => sendProfileChange(context, change));
   const withUnsent = (user: User) => queue.list().reduce((all, { payload }) => ({ ...all, ...payload }), user);
   const store = createStore<ProfileState>(() => ({
     user: withUnsent(saved?.user ?? known),
@@ -51,7 +51,7 @@ export async function openProfile(core: Core, known: User, justMailed: boolean) 
     return store.getState().user;
   }
 
-  const refresh = syncJob(core, reload);
+  const refresh = syncJob(context, reload);
   connection.onCatchUp(() => void refresh());
   connection.on("me.changed", () => void refresh());
   queue.onChanged((_unsent, before) => {

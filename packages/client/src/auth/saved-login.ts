@@ -1,37 +1,43 @@
-import { type Clock, createAlarm, createTurns, userIdSchema, userSchema } from "@pushtalk/protocol";
+import { type Clock, createAlarm, userIdSchema, userSchema } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 import { z } from "zod";
 import { createApi, isWorthRetrying } from "../connection/api";
 import { backoffMs } from "../connection/backoff";
-import type { Caller } from "../core";
+import type { Caller } from "../context";
 import type { KeyValueStore } from "../ports";
 
 const loginSchema = z.object({ serverUrl: z.string(), token: z.string(), user: userSchema });
-const unendedSchema = z.array(loginSchema.omit({ user: true }).extend({ userId: userIdSchema.optional() }));
+const pendingLogoutsSchema = z.array(loginSchema.omit({ user: true }).extend({ userId: userIdSchema.optional() }));
 
 export type SavedLogin = z.infer<typeof loginSchema>;
 
+const PENDING_LOGOUTS_KEY = "unended";
 const LONGEST_PAUSE_MS = 5 * 60_000;
 
 /** The device's login, and tokens of past ones that the server has yet to be told about. */
-export function createLoginKeeper(
+export function createLoginStore(
   secrets: KeyValueStore,
   clock: Clock,
   sendLeftovers: (serverUrl: string, caller: Caller) => Promise<void>,
 ) {
-  const inTurn = createTurns<"unended">();
+  const oneAtATime = pLimit(1);
   const retry = createAlarm(clock);
   let failures = 0;
 
   const read = async <Schema extends z.ZodType>(key: string, schema: Schema) =>
     schema.safeParse(JSON.parse((await secrets.get(key)) ?? "null")).data;
 
-  const changeUnended = (change: (logins: z.infer<typeof unendedSchema>) => z.infer<typeof unendedSchema>) =>
-    inTurn("unended", async () => {
-      const logins = change((await read("unended", unendedSchema)) ?? []);
-      await (logins.length > 0 ? secrets.set("unended", JSON.stringify(logins)) : secrets.remove("unended"));
+  const changePendingLogouts = (
+    change: (logins: z.infer<typeof pendingLogoutsSchema>) => z.infer<typeof pendingLogoutsSchema>,
+  ) =>
+    oneAtATime(async () => {
+      const logins = change((await read(PENDING_LOGOUTS_KEY, pendingLogoutsSchema)) ?? []);
+      await (logins.length > 0
+        ? secrets.set(PENDING_LOGOUTS_KEY, JSON.stringify(logins))
+        : secrets.remove(PENDING_LOGOUTS_KEY));
     });
 
-  async function logOut({ serverUrl, token, userId }: z.infer<typeof unendedSchema>[number]) {
+  async function logOut({ serverUrl, token, userId }: z.infer<typeof pendingLogoutsSchema>[number]) {
     const api = createApi(serverUrl, clock, { token, onRevoked() {} });
     // If the user is back, their open account sends what is left.
     if (userId && (await read("login", loginSchema))?.user.id !== userId)
@@ -39,23 +45,23 @@ export function createLoginKeeper(
     await api.auth.logout.$post();
   }
 
-  async function endOnServer() {
-    for (const ended of (await read("unended", unendedSchema)) ?? []) {
+  async function sendPendingLogouts() {
+    for (const ended of (await read(PENDING_LOGOUTS_KEY, pendingLogoutsSchema)) ?? []) {
       const { token } = ended;
       const failed = await logOut(ended).then(() => false, isWorthRetrying);
-      if (failed) retry.set(backoffMs(failures++, LONGEST_PAUSE_MS), () => void endOnServer());
-      else await changeUnended((logins) => logins.filter((login) => login.token !== token));
+      if (failed) retry.set(backoffMs(failures++, LONGEST_PAUSE_MS), () => void sendPendingLogouts());
+      else await changePendingLogouts((logins) => logins.filter((login) => login.token !== token));
     }
   }
 
   return {
     read: () => read("login", loginSchema),
     save: (login: SavedLogin) => secrets.set("login", JSON.stringify(login)),
-    endOnServer,
+    sendPendingLogouts,
 
     /** Works offline: the server is told when it can be reached. */
     async end({ serverUrl, token, user }: SavedLogin) {
-      await changeUnended((logins) => [...logins, { serverUrl, token, userId: user.id }]);
+      await changePendingLogouts((logins) => [...logins, { serverUrl, token, userId: user.id }]);
       if ((await read("login", loginSchema))?.token === token) await secrets.remove("login");
     },
   };

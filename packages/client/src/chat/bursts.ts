@@ -6,7 +6,7 @@ const PAUSE_MS = 50;
  * Hands on a lone item at once, and the rest of a burst together after each pause.
  * Each change to a store draws the screen again, and React gives up after fifty of them without a break.
  */
-export function gatherBursts<Item>(clock: Clock, take: (items: Item[]) => void) {
+export function batchBursts<Item>(clock: Clock, take: (items: Item[]) => void) {
   const pause = createAlarm(clock);
   const waiting: Item[] = [];
 

@@ -1,6 +1,6 @@
 import { CHAT_LIMITS, type GroupId, type Message, messageEditSchema, parseOrRefuse } from "@pushtalk/protocol";
 import { bodyOf } from "../connection/api";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { Members } from "../groups/members";
 import { openDrafts } from "./drafts";
@@ -15,19 +15,19 @@ export type MessageKey = Pick<Message, "groupId" | "id">;
 
 export const paramOf = ({ groupId, id }: MessageKey) => ({ param: { id: groupId, messageId: id } });
 
-export async function openChat(core: Core, groups: Groups, members: Members) {
-  const history = await openHistory(core, groups);
-  const drafts = await openDrafts(core, groups, history);
-  const calls = core.api.groups[":id"].messages[":messageId"];
+export async function openChat(context: AccountContext, groups: Groups, members: Members) {
+  const history = await openHistory(context, groups);
+  const drafts = await openDrafts(context, groups, history);
+  const calls = context.api.groups[":id"].messages[":messageId"];
   members.onFetched(history.renameSenders);
 
   return {
     history,
-    outbox: createOutbox(core, history),
+    outbox: createOutbox(context, history),
     drafts,
-    typing: followTyping(core, history),
-    excerpts: createExcerpts(core, history),
-    markRead: followReading(core, groups, history),
+    typing: followTyping(context, history),
+    excerpts: createExcerpts(context, history),
+    markRead: followReading(context, groups, history),
 
     async edit(message: MessageKey, body: string) {
       history.receive(
@@ -41,7 +41,7 @@ export async function openChat(core: Core, groups: Groups, members: Members) {
 
     /** Newest first. For the next page, pass the `seq` of the last result. */
     search: (groupId: GroupId, query: string, before?: number) =>
-      fetchPage(core, groupId, { q: query.slice(0, CHAT_LIMITS.searchLength), before }),
+      fetchPage(context, groupId, { q: query.slice(0, CHAT_LIMITS.searchLength), before }),
 
     close: history.close,
   };

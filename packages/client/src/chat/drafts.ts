@@ -1,6 +1,6 @@
 import { type GroupId, quoteOf, quoteSchema } from "@pushtalk/protocol";
 import { z } from "zod";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import { openPerGroup } from "../groups/per-group";
 import type { History } from "./history";
@@ -19,8 +19,8 @@ export type Draft = z.infer<typeof draftSchema>;
 export const EMPTY_DRAFT: Draft = { text: "", replyTo: null, announcement: null };
 
 /** What the user has begun to write in each group, with its kind, options and reply. It outlives a restart. */
-export async function openDrafts(core: Core, groups: Groups, history: History) {
-  const drafts = await openPerGroup({ ...core, cache: core.userData }, groups, {
+export async function openDrafts(context: AccountContext, groups: Groups, history: History) {
+  const drafts = await openPerGroup({ ...context, cache: context.userData }, groups, {
     folder: "draft/",
     savedSchema: draftSchema,
     toSaved: (draft: Draft) => draft,
@@ -52,7 +52,7 @@ export async function openDrafts(core: Core, groups: Groups, history: History) {
         replyTo: original ? quoteOf(original) : since.replyTo,
         announcement: kind === "announcement" ? { needsAck, pinForSec } : since.announcement,
       });
-      core.actions.discard(id);
+      context.actions.discard(id);
     },
   };
 }

@@ -1,23 +1,23 @@
 import type { GroupId, MessagePage } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import { fetchPage } from "./group-sync";
 import type { History } from "./history";
-import { absorb, covers, type Stretch, withOlderPage } from "./timeline";
+import { mergeMessages, covers, type MessageRange, withOlderPage } from "./timeline";
 
-interface Excerpt extends Stretch {
+interface Excerpt extends MessageRange {
   groupId: GroupId;
 }
 
 const CONTEXT_MESSAGES = 25;
 
-/** A stretch of old history around one message, such as the first unread or a search result. It follows edits too. */
-export function createExcerpts(core: Core, history: History) {
+/** A range of old history around one message, such as the first unread or a search result. It follows edits too. */
+export function createExcerpts(context: AccountContext, history: History) {
   const store = createStore<{ excerpt: Excerpt | null }>(() => ({ excerpt: null }));
   let jumps = 0;
 
   const withNewerPage = (excerpt: Excerpt, page: MessagePage) =>
-    absorb({ ...excerpt, toSeq: page.hasMore ? (page.messages.at(-1)?.seq ?? null) : null }, page.messages);
+    mergeMessages({ ...excerpt, toSeq: page.hasMore ? (page.messages.at(-1)?.seq ?? null) : null }, page.messages);
 
   function show(excerpt: Excerpt, readAtRev: number) {
     store.setState({ excerpt });
@@ -33,7 +33,7 @@ export function createExcerpts(core: Core, history: History) {
     const before = store.getState().excerpt;
     const seq = before?.[edge];
     if (!before || !seq) return;
-    const page = await fetchPage(core, before.groupId, edge === "fromSeq" ? { before: seq } : { after: seq });
+    const page = await fetchPage(context, before.groupId, edge === "fromSeq" ? { before: seq } : { after: seq });
     const { excerpt } = store.getState();
     if (excerpt?.groupId !== before.groupId || excerpt[edge] !== seq) return;
     show(edge === "fromSeq" ? withOlderPage(excerpt, page) : withNewerPage(excerpt, page), page.rev);
@@ -41,7 +41,7 @@ export function createExcerpts(core: Core, history: History) {
 
   history.onChanged((groupId, messages) => {
     const { excerpt } = store.getState();
-    if (excerpt?.groupId === groupId) store.setState({ excerpt: absorb(excerpt, messages) });
+    if (excerpt?.groupId === groupId) store.setState({ excerpt: mergeMessages(excerpt, messages) });
   });
   history.onDiscarded((groupId) => store.getState().excerpt?.groupId === groupId && close());
 
@@ -66,8 +66,8 @@ export function createExcerpts(core: Core, history: History) {
         return true;
       }
       const [older, newer] = await Promise.all([
-        fetchPage(core, groupId, { before: seq + 1, limit: CONTEXT_MESSAGES }),
-        fetchPage(core, groupId, { after: seq, limit: CONTEXT_MESSAGES }),
+        fetchPage(context, groupId, { before: seq + 1, limit: CONTEXT_MESSAGES }),
+        fetchPage(context, groupId, { after: seq, limit: CONTEXT_MESSAGES }),
       ]);
       if (jump !== jumps) return false;
       const excerpt = withOlderPage({ groupId, messages: [], fromSeq: 0, toSeq: null }, older);

@@ -1,17 +1,17 @@
 import { CHAT_LIMITS, createAlarm, type GroupId, type Message, type MessagePage } from "@pushtalk/protocol";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
-import { absorbChanges, EMPTY_TIMELINE, restartFrom, type Timeline, withOlderPage } from "./timeline";
+import type { AccountContext } from "../context";
+import { applyChanges, EMPTY_TIMELINE, restartFrom, type Timeline, withOlderPage } from "./timeline";
 
 /** Events from two nodes can cross, so a gap gets a moment to close by itself. */
-const GAP_PATIENCE_MS = 250;
+const GAP_WAIT_MS = 250;
 /** Past this many changes, the newest page is cheaper than catching up. */
 const LONGEST_CATCH_UP = 1_000;
 
 type PageQuery = Partial<Record<"before" | "after" | "since" | "limit", number>> & { q?: string };
 
-export function fetchPage({ api }: Core, groupId: GroupId, wanted: PageQuery) {
+export function fetchPage({ api }: AccountContext, groupId: GroupId, wanted: PageQuery) {
   const given = Object.entries(wanted).filter(([, value]) => value !== undefined);
   const query = Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
   return bodyOf(api.groups[":id"].messages.$get({ param: { id: groupId }, query }));
@@ -29,10 +29,10 @@ interface TimelineSlot {
 export type GroupSync = ReturnType<typeof createGroupSync>;
 
 /** Keeps one group's timeline equal to the server's history, by the group's change counter alone. */
-export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot) {
-  const groupCalls = core.api.groups[":id"];
+export function createGroupSync(context: AccountContext, groupId: GroupId, slot: TimelineSlot) {
+  const groupCalls = context.api.groups[":id"];
   const param = { id: groupId };
-  const gap = createAlarm(core.clock);
+  const gap = createAlarm(context.clock);
   /** Numbers that arrived ahead of the cursor. */
   const early = new Set<number>();
   let knownRev = 0;
@@ -57,7 +57,7 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
     return (await bodyOf(groupCalls.mentions.$get({ param, query }))).messages;
   }
 
-  const catchUp = syncJob(core, async () => {
+  const catchUp = syncJob(context, async () => {
     while (isBehind()) {
       const { cursor } = slot.get();
       const wantedRev = knownRev;
@@ -65,7 +65,7 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
       const query = afresh
         ? { limit: CHAT_LIMITS.cachedPerGroup }
         : { since: cursor, limit: CHAT_LIMITS.largestPageSize };
-      const page = await fetchPage(core, groupId, query);
+      const page = await fetchPage(context, groupId, query);
       if (page.rev < wantedRev) startOver();
       knownRev = Math.max(knownRev, page.rev);
       // The cursor may have moved, either way, while the page travelled.
@@ -80,7 +80,7 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
         store(restartFrom(slot.get(), page, pins.messages), [...mentions, ...page.messages]);
       } else if (cursorNow >= cursor) {
         const reached = page.hasMore ? (page.messages.at(-1)?.rev ?? cursor) : page.rev;
-        store({ ...absorbChanges(slot.get(), page.messages), cursor: Math.max(reached, cursorNow) }, page.messages);
+        store({ ...applyChanges(slot.get(), page.messages), cursor: Math.max(reached, cursorNow) }, page.messages);
       }
     }
   });
@@ -103,7 +103,7 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
   async function fetchOlder() {
     const { fromSeq } = slot.get();
     if (fromSeq === 0) return;
-    const page = await fetchPage(core, groupId, { before: fromSeq });
+    const page = await fetchPage(context, groupId, { before: fromSeq });
     if (slot.get().fromSeq !== fromSeq) return;
     store(withOlderPage(slot.get(), page), []);
     rewindTo(page.rev);
@@ -118,8 +118,8 @@ export function createGroupSync(core: Core, groupId: GroupId, slot: TimelineSlot
         early.add(rev);
         knownRev = Math.max(knownRev, rev);
       }
-      store(absorbChanges(slot.get(), messages), messages);
-      if (isBehind() && !gap.pending) gap.set(GAP_PATIENCE_MS, () => void catchUp());
+      store(applyChanges(slot.get(), messages), messages);
+      if (isBehind() && !gap.pending) gap.set(GAP_WAIT_MS, () => void catchUp());
     },
 
     /** With the server's counter. Settles once the timeline has caught up, or has failed to. */

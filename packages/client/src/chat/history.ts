@@ -1,10 +1,10 @@
 import { CHAT_LIMITS, type GroupId, type Member, type Message, messageSchema } from "@pushtalk/protocol";
+import { createNanoEvents } from "nanoevents";
 import { z } from "zod";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import { openPerGroup } from "../groups/per-group";
-import { createSignal } from "../signal";
-import { gatherBursts } from "./bursts";
+import { batchBursts } from "./bursts";
 import { createGroupSync, type GroupSync } from "./group-sync";
 import { EMPTY_TIMELINE, isNewMention, isUnread, keepNewest, latestOf, type Timeline, withNames } from "./timeline";
 
@@ -33,20 +33,24 @@ function cutToFit(whole: Timeline, characters: number) {
   return timeline;
 }
 
+interface HistoryEvents {
+  changed(groupId: GroupId, changes: readonly Message[], unread: readonly Message[]): void;
+  mentioned(message: Message): void;
+  discarded(groupId: GroupId): void;
+}
+
 export type History = Awaited<ReturnType<typeof openHistory>>;
 
 /** The timelines of all the user's groups, kept in step with the server and cached for offline reading. */
-export async function openHistory(core: Core, groups: Groups) {
-  const timelines = await openPerGroup<Timeline, { timeline: Timeline }>(core, groups, {
+export async function openHistory(context: AccountContext, groups: Groups) {
+  const timelines = await openPerGroup<Timeline, { timeline: Timeline }>(context, groups, {
     folder: "messages/",
     savedSchema,
     toSaved: (timeline) => ({ timeline: cutToFit(timeline, CACHE_CHARACTERS / groups.store.getState().list.length) }),
     fromSaved: ({ timeline }) => timeline,
     savePauseMs: SAVE_PAUSE_MS,
   });
-  const changed = createSignal<[groupId: GroupId, changes: readonly Message[], unread: readonly Message[]]>();
-  const mentioned = createSignal<[Message]>();
-  const discarded = createSignal<[GroupId]>();
+  const events = createNanoEvents<HistoryEvents>();
   const syncs = new Map<GroupId, GroupSync>();
   let onScreen: GroupId | undefined;
   /** The group that was last read keeps all the pages that were loaded. */
@@ -59,21 +63,23 @@ export async function openHistory(core: Core, groups: Groups) {
     if (!group) return;
     const changes = latestOf(versions);
     // Before the store changes, since a chat on screen marks them as read at once.
-    const unread = changes.filter((message) => isUnread(message, group.readSeq, core.userId));
-    const mentions = changes.filter((change) => isNewMention(change, timelineOf(groupId), group.readSeq, core.userId));
+    const unread = changes.filter((message) => isUnread(message, group.readSeq, context.userId));
+    const mentions = changes.filter((change) =>
+      isNewMention(change, timelineOf(groupId), group.readSeq, context.userId),
+    );
     timelines.set(groupId, groupId === browsed ? timeline : keepNewest(timeline, IDLE_MESSAGES));
-    for (const message of mentions) mentioned.fire(message);
-    if (changes.length > 0) changed.fire(groupId, changes, unread);
+    for (const message of mentions) events.emit("mentioned", message);
+    if (changes.length > 0) events.emit("changed", groupId, changes, unread);
   }
 
   function syncOf(groupId: GroupId) {
     const slot = {
       get: () => timelineOf(groupId),
       set: set.bind(undefined, groupId),
-      discarded: () => discarded.fire(groupId),
+      discarded: () => events.emit("discarded", groupId),
       readSeq: () => groups.find(groupId)?.readSeq ?? 0,
     };
-    const sync = syncs.get(groupId) ?? createGroupSync(core, groupId, slot);
+    const sync = syncs.get(groupId) ?? createGroupSync(context, groupId, slot);
     syncs.set(groupId, sync);
     return sync;
   }
@@ -86,15 +92,15 @@ export async function openHistory(core: Core, groups: Groups) {
   }
 
   // A hidden app may be ended without another word.
-  const stopWatchingApp = core.app.subscribe(timelines.save);
-  core.connection.on("msg", gatherBursts<Message>(core.clock, receive));
+  const stopWatchingApp = context.app.subscribe(timelines.save);
+  context.connection.on("msg", batchBursts<Message>(context.clock, receive));
   groups.onFetched((fetched) => {
     for (const group of fetched) void syncOf(group.id).compare(group.rev);
   });
   groups.onGone((groupId) => {
     syncs.get(groupId)?.stop();
     syncs.delete(groupId);
-    discarded.fire(groupId);
+    events.emit("discarded", groupId);
   });
 
   return {
@@ -106,10 +112,10 @@ export async function openHistory(core: Core, groups: Groups) {
       timelines.save();
     },
 
-    onChanged: changed.listen,
+    onChanged: (listener: HistoryEvents["changed"]) => events.on("changed", listener),
     /** It may tell of one message more than once. */
-    onMentioned: mentioned.listen,
-    onDiscarded: discarded.listen,
+    onMentioned: (listener: HistoryEvents["mentioned"]) => events.on("mentioned", listener),
+    onDiscarded: (listener: HistoryEvents["discarded"]) => events.on("discarded", listener),
     rewindTo: (groupId: GroupId, rev: number) => syncOf(groupId).rewindTo(rev),
     renameSenders: (groupId: GroupId, members: readonly Member[]) =>
       set(groupId, withNames(timelineOf(groupId), members), []),

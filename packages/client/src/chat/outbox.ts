@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Action } from "../actions/kinds";
 import { isRefusal } from "../connection/api";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { History } from "./history";
 
 export type OutboxEntry = Action<"message">;
@@ -11,7 +11,7 @@ export type OutboxEntry = Action<"message">;
 type Written = Omit<z.input<typeof newMessageSchema>, "clientId" | "groupId">;
 
 /** The user's messages that are on their way. Each leaves the queue only when the server's copy is seen. */
-export function createOutbox({ actions, connection, ports, userId }: Core, history: History) {
+export function createOutbox({ actions, connection, ports, userId }: AccountContext, history: History) {
   const queue = actions.register("message", async (draft) => {
     try {
       history.receive((await connection.request("msg.send", draft)).message);

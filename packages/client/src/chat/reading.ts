@@ -1,10 +1,10 @@
 import type { GroupId } from "@pushtalk/protocol";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { History } from "./history";
 
 /** Keeps the read position the same on all of a user's devices. Returns the action that moves it up to a message. */
-export function followReading({ connection }: Core, groups: Groups, history: History) {
+export function followReading({ connection }: AccountContext, groups: Groups, history: History) {
   connection.on("msg.read", ({ groupId, readSeq }) => groups.advanceReading(groupId, readSeq));
 
   // What was read offline reaches the server here.

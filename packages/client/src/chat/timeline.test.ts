@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import * as fc from "fast-check";
-import { absorb, EMPTY_TIMELINE } from "./timeline";
+import { mergeMessages, EMPTY_TIMELINE } from "./timeline";
 
 const version = (rev, body) => ({ id: "a", seq: 1, rev, body, replyTo: null, replyToId: null });
 const versions = [version(1, "first"), version(2, "edited"), version(3, "edited again")];
@@ -9,9 +9,9 @@ test("the newest revision of a message wins, in whatever order and however often
   const arrivals = fc.shuffledSubarray([...versions, ...versions], { minLength: 6 });
   await fc.assert(
     fc.asyncProperty(arrivals, async (changes) => {
-      const oneByOne = changes.reduce((timeline, change) => absorb(timeline, [change]), EMPTY_TIMELINE);
+      const oneByOne = changes.reduce((timeline, change) => mergeMessages(timeline, [change]), EMPTY_TIMELINE);
       expect(oneByOne.messages).toEqual([versions[2]]);
-      expect(absorb(EMPTY_TIMELINE, changes).messages).toEqual([versions[2]]);
+      expect(mergeMessages(EMPTY_TIMELINE, changes).messages).toEqual([versions[2]]);
     }),
     { seed: 2027 },
   );

@@ -10,15 +10,15 @@ import {
 } from "@pushtalk/protocol";
 
 /** A run of a group's history with no holes in it, oldest first. */
-export interface Stretch {
+export interface MessageRange {
   messages: Message[];
   /** The `seq` range that is complete. From 0 means from the very start, and up to null means up to now. */
   fromSeq: number;
   toSeq: number | null;
 }
 
-/** The stretch that reaches up to now. */
-export interface Timeline extends Stretch {
+/** The range that reaches up to now. */
+export interface Timeline extends MessageRange {
   /** Every change up to this `rev` is in it. Null until the first page has come. */
   cursor: number | null;
   /** The pinned announcements, however old, newest first. Some may have expired. */
@@ -36,35 +36,35 @@ function withQuote(message: Message, news: Quote | null | undefined): Message {
 }
 
 /** Takes in new or changed messages, in any order and any number of times. Those out of range still mend quotes. */
-export function absorb<Target extends Stretch>(stretch: Target, changes: readonly Message[]): Target {
-  const byId = new Map(stretch.messages.map((message) => [message.id, message]));
+export function mergeMessages<Target extends MessageRange>(range: Target, changes: readonly Message[]): Target {
+  const byId = new Map(range.messages.map((message) => [message.id, message]));
   for (const change of changes) {
     const known = byId.get(change.id);
     if (!known || change.rev > known.rev) byId.set(change.id, withQuote(change, known?.replyTo));
     else byId.set(change.id, withQuote(known, change.replyTo));
   }
   const messages = [...byId.values()]
-    .filter(({ seq }) => seq >= stretch.fromSeq && seq <= (stretch.toSeq ?? Infinity))
+    .filter(({ seq }) => seq >= range.fromSeq && seq <= (range.toSeq ?? Infinity))
     .map((message) => (message.replyToId ? withQuote(message, byId.get(message.replyToId)) : message))
     .sort((a, b) => a.seq - b.seq);
-  return { ...stretch, messages };
+  return { ...range, messages };
 }
 
 /** The latest version of each message, oldest message first. */
 export const latestOf = (changes: readonly Message[]) =>
-  absorb<Stretch>({ messages: [], fromSeq: 0, toSeq: null }, changes).messages;
+  mergeMessages<MessageRange>({ messages: [], fromSeq: 0, toSeq: null }, changes).messages;
 
 /** Whether it has the message with this `seq`, or else the first one after it. */
-export const covers = ({ messages, fromSeq }: Stretch, seq: number) =>
+export const covers = ({ messages, fromSeq }: MessageRange, seq: number) =>
   fromSeq <= seq && seq <= (messages.at(-1)?.seq ?? 0);
 
-/** As `absorb`, for a timeline, whose pins follow too. */
-export function absorbChanges(timeline: Timeline, changes: readonly Message[]): Timeline {
-  const absorbed = absorb(timeline, changes);
-  if (timeline.pins.length === 0 && !changes.some(({ pinned }) => pinned)) return absorbed;
+/** As `mergeMessages`, for a timeline, whose pins follow too. */
+export function applyChanges(timeline: Timeline, changes: readonly Message[]): Timeline {
+  const merged = mergeMessages(timeline, changes);
+  if (timeline.pins.length === 0 && !changes.some(({ pinned }) => pinned)) return merged;
   // The timeline's own copies are among the candidates, so that a late repeat cannot pin again what was unpinned.
-  const all = latestOf([...timeline.pins, ...absorbed.messages, ...changes]);
-  return { ...absorbed, pins: all.filter(({ pinned }) => pinned).reverse() };
+  const all = latestOf([...timeline.pins, ...merged.messages, ...changes]);
+  return { ...merged, pins: all.filter(({ pinned }) => pinned).reverse() };
 }
 
 /** A change of name changes no message on the server, so cached ones take it from the member list. */
@@ -87,9 +87,9 @@ export function withNames(timeline: Timeline, members: readonly Member[]): Timel
   return { ...timeline, messages: timeline.messages.map(rename), pins: timeline.pins.map(rename) };
 }
 
-/** Extends a stretch backwards with the page that ends where it begins. */
-export function withOlderPage<Target extends Stretch>(stretch: Target, page: MessagePage): Target {
-  return absorb({ ...stretch, fromSeq: page.hasMore ? (page.messages[0]?.seq ?? 0) : 0 }, page.messages);
+/** Extends a range backwards with the page that ends where it begins. */
+export function withOlderPage<Target extends MessageRange>(range: Target, page: MessagePage): Target {
+  return mergeMessages({ ...range, fromSeq: page.hasMore ? (page.messages[0]?.seq ?? 0) : 0 }, page.messages);
 }
 
 /** Starts again from the newest page, keeping only what has arrived since that was read. */

@@ -1,6 +1,6 @@
 import { CHAT_LIMITS, createAlarm, type GroupId, type UserId } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { History } from "./history";
 
 interface Typist {
@@ -11,7 +11,7 @@ interface Typist {
 }
 
 /** Who is writing in the active group. */
-export function followTyping({ connection, clock }: Core, history: History) {
+export function followTyping({ connection, clock }: AccountContext, history: History) {
   const store = createStore<{ typists: Typist[] }>(() => ({ typists: [] }));
   const expiry = createAlarm(clock);
   let toldAt = -Infinity;

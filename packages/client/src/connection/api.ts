@@ -2,10 +2,10 @@ import { type Clock, createAlarm, errorReplySchema, Refusal } from "@pushtalk/pr
 import type { Api as Routes } from "@pushtalk/server";
 import { type ClientResponse, hc } from "hono/client";
 
-const PATIENCE_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 /** A kept connection may have died with the last network. A read is harmless to repeat, so it does not wait that out. */
 const FIRST_ANSWER_MS = 3_000;
-const HASTY_READS = 2;
+const QUICK_READ_ATTEMPTS = 2;
 
 export const unreachable = () => new Refusal("unavailable", "The server cannot be reached.");
 
@@ -23,16 +23,16 @@ function parseJson(text: string): unknown {
 
 async function exchange(clock: Clock, url: string, init: RequestInit | undefined, answerWithinMs: number) {
   const abort = new AbortController();
-  const patience = createAlarm(clock);
+  const timeout = createAlarm(clock);
   try {
-    patience.set(answerWithinMs, () => abort.abort());
+    timeout.set(answerWithinMs, () => abort.abort());
     const response = await fetch(url, { ...init, signal: abort.signal });
-    patience.set(PATIENCE_MS, () => abort.abort());
+    timeout.set(REQUEST_TIMEOUT_MS, () => abort.abort());
     return { response, text: await response.text() };
   } catch {
     throw unreachable();
   } finally {
-    patience.clear();
+    timeout.clear();
   }
 }
 
@@ -43,8 +43,8 @@ export function createApi(serverUrl: string, clock: Clock, login?: { token: stri
   async function send(url: string | URL | Request, init?: RequestInit) {
     const attempt = (answerWithinMs: number) => exchange(clock, url as string, init, answerWithinMs);
     const attemptRead = (left: number): ReturnType<typeof attempt> =>
-      left === 0 ? attempt(PATIENCE_MS) : attempt(FIRST_ANSWER_MS).catch(() => attemptRead(left - 1));
-    const { response, text } = await attemptRead(init?.method === "GET" ? HASTY_READS : 0);
+      left === 0 ? attempt(REQUEST_TIMEOUT_MS) : attempt(FIRST_ANSWER_MS).catch(() => attemptRead(left - 1));
+    const { response, text } = await attemptRead(init?.method === "GET" ? QUICK_READ_ATTEMPTS : 0);
 
     if (response.ok) return Object.assign(response, { text: async () => text, json: async () => parseJson(text) });
     const reply = errorReplySchema.safeParse(parseJson(text));

@@ -7,18 +7,18 @@ import {
   type Refusal,
   type ServerEvents,
 } from "@pushtalk/protocol";
+import { createNanoEvents } from "nanoevents";
 import { createStore } from "zustand/vanilla";
-import { createSignal } from "../signal";
 import { unreachable } from "./api";
 import { backoffMs } from "./backoff";
-import { type Link, openLink } from "./link";
+import { type SocketAttempt, openSocket } from "./socket";
 import { createServerTime } from "./server-time";
 
 /** `connecting` is a first try, `offline` comes after a failure, and `closed` means that no socket is wanted. */
 type ConnectionStatus = "closed" | "connecting" | "online" | "offline";
 
 const LONGEST_PAUSE_MS = 8_000;
-const HURRIED_PAUSE_MS = 300;
+const QUICK_RETRY_PAUSE_MS = 300;
 const FIRST_OPEN_WITHIN_MS = 2_000;
 const LONGEST_OPEN_WITHIN_MS = 15_000;
 const SIGN_OF_LIFE_MS = 1_200;
@@ -26,6 +26,12 @@ const SIGN_OF_LIFE_MS = 1_200;
 const ANSWERED_AT_ONCE = new Set<ClientEvent>(["time", "ptt.start", "broadcast.start"]);
 const CLOCK_CHECK_MS = 5 * 60_000;
 const CLOCK_RECHECK_MS = 5_000;
+
+interface ConnectionEvents {
+  serverEvent(event: string, payload: unknown): void;
+  opened(): void;
+  refused(refusal: Refusal): void;
+}
 
 export type Connection = ReturnType<typeof createConnection>;
 
@@ -35,23 +41,21 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   const serverTime = createServerTime(clock);
   /** The server's steady clock, which ignores changes of its date. */
   const steadyTime = createServerTime(clock);
-  const events = createSignal<[event: string, payload: unknown]>();
-  const opened = createSignal();
-  const refused = createSignal<[Refusal]>();
+  const events = createNanoEvents<ConnectionEvents>();
   const retry = createAlarm(clock);
   const recheck = createAlarm(clock);
-  const hurrying = new Set<object>();
-  let link: Link | undefined;
+  const quickRetryReasons = new Set<object>();
+  let socket: SocketAttempt | undefined;
   let groupId: GroupId | undefined;
   let failures = 0;
   /** Attempts that ran out of time: the next one gets longer, in case the network is only slow. */
   let timeouts = 0;
 
-  const onlineLink = () => (store.getState().status === "online" ? link : undefined);
+  const onlineSocket = () => (store.getState().status === "online" ? socket : undefined);
 
   function request<Event extends ClientEvent>(event: Event, payload: EventInput<Event>) {
     const silenceLimitMs = ANSWERED_AT_ONCE.has(event) ? SIGN_OF_LIFE_MS + 2 * serverTime.roundTripMs() : undefined;
-    return onlineLink()?.request(event, payload, silenceLimitMs) ?? Promise.reject(unreachable());
+    return onlineSocket()?.request(event, payload, silenceLimitMs) ?? Promise.reject(unreachable());
   }
 
   async function checkClock() {
@@ -63,17 +67,17 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
 
   function attempt() {
     retry.clear();
-    link?.close();
+    socket?.close();
     const openWithinMs = Math.min(
       FIRST_OPEN_WITHIN_MS * 2 ** timeouts + 5 * serverTime.roundTripMs(),
       LONGEST_OPEN_WITHIN_MS,
     );
     const startedAt = clock.elapsed();
-    link = openLink(clock, {
+    socket = openSocket(clock, {
       serverUrl,
       auth: { token, groupId },
       openWithinMs,
-      onEvent: events.fire,
+      onEvent: (event, payload) => events.emit("serverEvent", event, payload),
       onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && void checkClock(),
       onOpen() {
         failures = timeouts = 0;
@@ -81,14 +85,14 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
         serverTime.guessRoundTrip((clock.elapsed() - startedAt) / 2);
         store.setState({ status: "online" });
         void checkClock();
-        opened.fire();
+        events.emit("opened");
       },
       onDead(why) {
-        if (!onlineLink() && clock.elapsed() - startedAt > openWithinMs * 0.9) timeouts++;
-        link = undefined;
-        retry.set(backoffMs(failures++, hurrying.size > 0 ? HURRIED_PAUSE_MS : LONGEST_PAUSE_MS), attempt);
+        if (!onlineSocket() && clock.elapsed() - startedAt > openWithinMs * 0.9) timeouts++;
+        socket = undefined;
+        retry.set(backoffMs(failures++, quickRetryReasons.size > 0 ? QUICK_RETRY_PAUSE_MS : LONGEST_PAUSE_MS), attempt);
         store.setState({ status: "offline" });
-        if (!why.worthRetrying) refused.fire(why);
+        if (!why.worthRetrying) events.emit("refused", why);
       },
     });
   }
@@ -100,29 +104,32 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     request,
     /** Settles once the server's clock has been measured, or could not be. */
     checkClock,
-    isOnline: () => onlineLink() !== undefined,
-    onOpen: opened.listen,
+    isOnline: () => onlineSocket() !== undefined,
+    onOpen: (listener: ConnectionEvents["opened"]) => events.on("opened", listener),
     /** The server turned the handshake down for a reason that trying again will not mend. */
-    onRefused: refused.listen,
+    onRefused: (listener: ConnectionEvents["refused"]) => events.on("refused", listener),
 
     on<Event extends keyof ServerEvents>(wanted: Event, listener: ServerEvents[Event]) {
-      events.listen((event, payload) => event === wanted && (listener as (payload: unknown) => void)(payload));
+      events.on(
+        "serverEvent",
+        (event, payload) => event === wanted && (listener as (payload: unknown) => void)(payload),
+      );
     },
 
     /** Runs whenever events may have been missed. */
     onCatchUp(listener: () => void) {
-      opened.listen(listener);
-      events.listen((event) => event === "resync" && listener());
+      events.on("opened", listener);
+      events.on("serverEvent", (event) => event === "resync" && listener());
     },
 
     /** Dropped while offline. */
-    send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => onlineLink()?.send(event, payload),
+    send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => onlineSocket()?.send(event, payload),
 
     /** After a change of network or a wake-up: tests the socket, or tries for one without waiting. */
     check() {
       if (store.getState().status === "closed") return;
       failures = 0;
-      if (!onlineLink()) return attempt();
+      if (!onlineSocket()) return attempt();
       void checkClock();
     },
 
@@ -132,10 +139,10 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     },
 
     /** Retries quickly until the returned function is called. */
-    hurry() {
+    retryQuickly() {
       const reason = {};
-      hurrying.add(reason);
-      return () => void hurrying.delete(reason);
+      quickRetryReasons.add(reason);
+      return () => void quickRetryReasons.delete(reason);
     },
 
     openFor(activeGroupId: GroupId | undefined) {
@@ -149,8 +156,8 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     close() {
       retry.clear();
       store.setState({ status: "closed" });
-      link?.close();
-      link = undefined;
+      socket?.close();
+      socket = undefined;
     },
   };
 }

@@ -1,12 +1,12 @@
 import { createAlarm, Refusal } from "@pushtalk/protocol";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import { isWorthRetrying } from "./api";
 import { backoffMs } from "./backoff";
 
 const LONGEST_PAUSE_MS = 15_000;
 
 /** A refusal is the server's answer. Anything else is a fault of ours. */
-export function reportUnexpected({ ports }: Pick<Core, "ports">, error: unknown) {
+export function reportUnexpected({ ports }: Pick<AccountContext, "ports">, error: unknown) {
   if (!(error instanceof Refusal) || error.code === "internal") ports.reportFailure("sync", error);
 }
 
@@ -16,10 +16,10 @@ export function reportUnexpected({ ports }: Pick<Core, "ports">, error: unknown)
  * The promise says whether a run that began after the call succeeded.
  */
 export function syncJob(
-  core: Pick<Core, "ports" | "clock" | "connection">,
+  context: Pick<AccountContext, "ports" | "clock" | "connection">,
   work: () => Promise<unknown>,
 ): () => Promise<boolean> {
-  const retry = createAlarm(core.clock);
+  const retry = createAlarm(context.clock);
   let last = Promise.resolve(true);
   let waiting: Promise<boolean> | undefined;
   let failures = 0;
@@ -33,8 +33,8 @@ export function syncJob(
       return true;
     } catch (error) {
       // A server that keeps failing is reported once, not at each retry.
-      if (failures++ === 0 || !(error instanceof Refusal)) reportUnexpected(core, error);
-      if (isWorthRetrying(error) && core.connection.isOnline()) {
+      if (failures++ === 0 || !(error instanceof Refusal)) reportUnexpected(context, error);
+      if (isWorthRetrying(error) && context.connection.isOnline()) {
         const askedMs = (error.detail.retryAfterSec ?? 0) * 1000;
         retry.set(askedMs || backoffMs(failures, LONGEST_PAUSE_MS), () => void run());
       }

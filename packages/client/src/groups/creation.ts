@@ -1,12 +1,12 @@
 import { type Group, type NewGroup, newGroupSchema, parseOrRefuse } from "@pushtalk/protocol";
 import { bodyOf, isRefusal } from "../connection/api";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 
 const keyOf = ({ name, gpsIntervalSec, audioQuality }: NewGroup) =>
   JSON.stringify([name, gpsIntervalSec, audioQuality]);
 
 /** Gives a function that creates a group. A form that is sent again after a lost answer gets the group that it made. */
-export function groupCreator({ api, ports }: Core) {
+export function groupCreator({ api, ports }: AccountContext) {
   /** The `clientId` of each form that has had no group back yet. A changed form is another request. */
   const unanswered = new Map<string, string>();
 

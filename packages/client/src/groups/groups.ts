@@ -1,5 +1,5 @@
 import {
-  createTurns,
+  createKeyedMutex,
   type Group,
   type GroupChange,
   groupChangeSchema,
@@ -10,12 +10,12 @@ import {
   type NewGroup,
   parseOrRefuse,
 } from "@pushtalk/protocol";
+import { createNanoEvents } from "nanoevents";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
-import { createSignal } from "../signal";
+import type { AccountContext } from "../context";
 import { groupCreator } from "./creation";
 import { queueSwitches, type Switches } from "./switches";
 
@@ -31,20 +31,24 @@ interface GroupsState {
 
 export const activeGroupOf = ({ list, activeId }: GroupsState) => list.find((group) => group.id === activeId);
 
+interface GroupsEvents {
+  fetched(groups: Group[]): void;
+  gone(groupId: GroupId): void;
+}
+
 export type Groups = Awaited<ReturnType<typeof openGroups>>;
 
-export async function openGroups(core: Core) {
-  const { api, cache, connection, duty } = core;
+export async function openGroups(context: AccountContext) {
+  const { api, cache, connection, duty } = context;
   const saved = await cache.read("groups", savedSchema);
-  const unsentSwitches = queueSwitches(core);
+  const unsentSwitches = queueSwitches(context);
   const withUnsentSwitches = (group: Group) => ({ ...group, ...unsentSwitches.of(group.id) });
   const store = createStore<GroupsState>(() => ({
     list: saved?.list.map(withUnsentSwitches) ?? [],
     activeId: saved?.activeId,
     loaded: !!saved,
   }));
-  const fetched = createSignal<[Group[]]>();
-  const gone = createSignal<[GroupId]>();
+  const events = createNanoEvents<GroupsEvents>();
   /** Counts this device's own changes, so that a list fetched before one cannot undo it. */
   let ownChanges = 0;
 
@@ -55,33 +59,33 @@ export async function openGroups(core: Core) {
     const activeId = (list.find((group) => group.id === wantedId) ?? list[0])?.id;
     store.setState({ list, activeId, loaded: true });
     cache.writeInBackground("groups", { list, activeId });
-    for (const { id } of before) if (!find(id)) gone.fire(id);
+    for (const { id } of before) if (!find(id)) events.emit("gone", id);
   }
 
   const withChange = (id: GroupId, change: Partial<Group>) =>
     store.getState().list.map((group) => (group.id === id ? { ...group, ...change } : group));
 
   /** The device may know of reading and switches that the server does not yet. */
-  function withOwnNews(group: Group, whenAsked?: Group[]) {
+  function withLocalChanges(group: Group, whenAsked?: Group[]) {
     // Read past the server's counter even before asking: its history has gone back, as after a restore.
     const wentBack = whenAsked?.some(({ id, readSeq }) => id === group.id && readSeq > group.rev);
     const ownReadSeq = wentBack ? 0 : (find(group.id)?.readSeq ?? 0);
     return { ...withUnsentSwitches(group), readSeq: Math.max(group.readSeq, ownReadSeq) };
   }
 
-  const refresh = syncJob(core, async () => {
+  const refresh = syncJob(context, async () => {
     const changesBefore = ownChanges;
     const whenAsked = store.getState().list;
     const { groups } = await bodyOf(api.groups.$get());
     if (ownChanges !== changesBefore) return void refresh();
-    show(groups.map((group) => withOwnNews(group, whenAsked)));
-    fetched.fire(groups);
+    show(groups.map((group) => withLocalChanges(group, whenAsked)));
+    events.emit("fetched", groups);
   });
 
   function adopt(group: Group, activeId?: GroupId) {
     ownChanges++;
-    show(find(group.id) ? withChange(group.id, withOwnNews(group)) : [...store.getState().list, group], activeId);
-    fetched.fire([group]);
+    show(find(group.id) ? withChange(group.id, withLocalChanges(group)) : [...store.getState().list, group], activeId);
+    events.emit("fetched", [group]);
     return group;
   }
 
@@ -94,12 +98,12 @@ export async function openGroups(core: Core) {
     void store.subscribe(({ activeId }, before) => activeId !== before.activeId && listener());
 
   const groupCalls = api.groups[":id"];
-  const createGroup = groupCreator(core);
+  const createGroup = groupCreator(context);
 
   /** Quick changes reach the server in the order that they were made. */
-  const inTurn = createTurns<GroupId>();
+  const withLock = createKeyedMutex<GroupId>();
 
-  gone.listen(unsentSwitches.forgetGroup);
+  events.on("gone", unsentSwitches.forgetGroup);
   unsentSwitches.onChanged((_unsent, before) => {
     ownChanges++;
     if (store.getState().loaded) show(store.getState().list.map(withUnsentSwitches));
@@ -119,9 +123,9 @@ export async function openGroups(core: Core) {
     active: () => activeGroupOf(store.getState()),
     refresh,
     /** With groups just as the server sent them. */
-    onFetched: fetched.listen,
+    onFetched: (listener: GroupsEvents["fetched"]) => events.on("fetched", listener),
     /** The user is no longer in it. */
-    onGone: gone.listen,
+    onGone: (listener: GroupsEvents["gone"]) => events.on("gone", listener),
     onActiveChanged,
 
     /** What the device has of the active group may be out of date. */
@@ -144,7 +148,7 @@ export async function openGroups(core: Core) {
     },
 
     changeSettings: (id: GroupId, change: GroupChange) =>
-      inTurn(id, async () =>
+      withLock(id, async () =>
         adopt(await bodyOf(groupCalls.$patch({ param: { id }, json: parseOrRefuse(groupChangeSchema, change) }))),
       ),
 
@@ -156,7 +160,7 @@ export async function openGroups(core: Core) {
     },
 
     async leave(id: GroupId) {
-      await groupCalls.members[":userId"].$delete({ param: { id, userId: core.userId }, query: {} });
+      await groupCalls.members[":userId"].$delete({ param: { id, userId: context.userId }, query: {} });
       forget(id);
     },
 

@@ -1,25 +1,29 @@
 import { type GroupId, type Member, memberSchema, type Role, type UserId } from "@pushtalk/protocol";
+import { createNanoEvents } from "nanoevents";
 import { z } from "zod";
 import { bodyOf, isRefusal } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
-import { createSignal } from "../signal";
+import type { AccountContext } from "../context";
 import type { Groups } from "./groups";
 import { openPerGroup } from "./per-group";
+
+interface MembersEvents {
+  fetched(groupId: GroupId, members: Member[]): void;
+}
 
 export type Members = Awaited<ReturnType<typeof openMembers>>;
 
 /** The members of each group as last seen. Those of the active group and of watched ones are kept fresh. */
-export async function openMembers(core: Core, groups: Groups) {
-  const { api, connection, app } = core;
-  const lists = await openPerGroup(core, groups, {
+export async function openMembers(context: AccountContext, groups: Groups) {
+  const { api, connection, app } = context;
+  const lists = await openPerGroup(context, groups, {
     folder: "members/",
     savedSchema: z.object({ members: z.array(memberSchema) }),
     toSaved: (members: Member[]) => ({ members }),
     fromSaved: ({ members }) => members,
   });
 
-  const fetched = createSignal<[GroupId, Member[]]>();
+  const events = createNanoEvents<MembersEvents>();
   const watchers = new Set<{ groupId: GroupId }>();
   const isWatched = (id: GroupId) => [...watchers].some(({ groupId }) => groupId === id);
   const isFollowed = (id: GroupId) => id === groups.active()?.id || isWatched(id);
@@ -27,11 +31,11 @@ export async function openMembers(core: Core, groups: Groups) {
   async function fetchMembers(groupId: GroupId) {
     const { members } = await bodyOf(api.groups[":id"].members.$get({ param: { id: groupId } }));
     lists.set(groupId, members);
-    fetched.fire(groupId, members);
+    events.emit("fetched", groupId, members);
     return members;
   }
 
-  const refresh = syncJob(core, async () => {
+  const refresh = syncJob(context, async () => {
     const followed = groups.store.getState().list.filter(({ id }) => isFollowed(id));
     await Promise.all(followed.map(({ id }) => fetchMembers(id)));
   });
@@ -63,7 +67,7 @@ export async function openMembers(core: Core, groups: Groups) {
 
   return {
     store: lists.store,
-    onFetched: fetched.listen,
+    onFetched: (listener: MembersEvents["fetched"]) => events.on("fetched", listener),
     close: stopWatchingApp,
     refresh,
 

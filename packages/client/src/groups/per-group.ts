@@ -1,7 +1,7 @@
 import { createAlarm, type GroupId, groupIdSchema } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "./groups";
 
 interface Keeping<Value, Saved> {
@@ -16,7 +16,7 @@ interface Keeping<Value, Saved> {
 
 /** A store with a value for each of the user's groups. It is cached on the device, and a value goes with its group. */
 export async function openPerGroup<Value, Saved extends object>(
-  { cache, clock }: Core,
+  { cache, clock }: AccountContext,
   groups: Groups,
   { folder, savedSchema, toSaved, fromSaved, savePauseMs }: Keeping<Value, Saved>,
 ) {

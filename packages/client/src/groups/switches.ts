@@ -1,6 +1,6 @@
 import type { GroupId, MemberChange } from "@pushtalk/protocol";
 import type { Payload } from "../actions/kinds";
-import type { Caller, Core } from "../core";
+import type { Caller, AccountContext } from "../context";
 
 export type Switches = Omit<MemberChange, "role">;
 
@@ -8,8 +8,8 @@ export const sendSwitch = ({ api, userId }: Caller, { groupId, name, on }: Paylo
   api.groups[":id"].members[":userId"].$patch({ param: { id: groupId, userId }, json: { [name]: on } });
 
 /** The user's own switches that the server has yet to take. They hold on the device meanwhile, offline too. */
-export function queueSwitches(core: Core) {
-  const queue = core.actions.register("switch", (change) => sendSwitch(core, change));
+export function queueSwitches(context: AccountContext) {
+  const queue = context.actions.register("switch", (change) => sendSwitch(context, change));
 
   return {
     onChanged: queue.onChanged,

@@ -1,12 +1,12 @@
 import { type GroupId, toIsoTime } from "@pushtalk/protocol";
 import { unreachable } from "../connection/api";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 
 /** While fixes flow the radio is awake anyway, so a server whose clock has been set is noticed soon. */
 const CLOCK_CHECK_MS = 60_000;
 
 /** Fixes on their way, oldest first. They wait with the device's own date, and go out with the server's. */
-export function queueFixes({ api, actions, connection, clock }: Core) {
+export function queueFixes({ api, actions, connection, clock }: AccountContext) {
   const { serverTime } = connection;
 
   async function clockErrorMs() {

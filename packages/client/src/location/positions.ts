@@ -2,7 +2,7 @@ import { createAlarm, type Fix, fixSchema, type GroupId, type UserId } from "@pu
 import { z } from "zod";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import { openPerGroup } from "../groups/per-group";
 
@@ -15,9 +15,9 @@ const LIVE_WITHIN_MS = 5_000;
 const keyOf = ({ groupId, userId }: { groupId: GroupId; userId: UserId }) => `${groupId} ${userId}`;
 
 /** Where each group's members were last seen. Fixes flow only while a map is on screen. */
-export async function openPositions(core: Core, groups: Groups) {
-  const { api, connection, clock, app } = core;
-  const positions = await openPerGroup(core, groups, {
+export async function openPositions(context: AccountContext, groups: Groups) {
+  const { api, connection, clock, app } = context;
+  const positions = await openPerGroup(context, groups, {
     folder: "positions/",
     savedSchema: z.object({ fixes: z.array(fixSchema) }),
     toSaved: (fixes: Fix[]) => ({ fixes }),
@@ -43,7 +43,7 @@ export async function openPositions(core: Core, groups: Groups) {
     undrawn.clear();
   }
 
-  const refresh = syncJob(core, async () => {
+  const refresh = syncJob(context, async () => {
     const groupId = groups.active()?.id;
     if (!groupId || !isWatching()) return;
     // Answered before the list is read, so that no fix falls between the list and the live ones.

@@ -1,11 +1,11 @@
 import type { Reporter } from "@pushtalk/protocol";
+import { createNanoEvents } from "nanoevents";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
-import { createSignal } from "../signal";
 
 interface ReporterState {
   /** Null until the server has said. It is kept fresh only while it is watched. */
@@ -14,13 +14,17 @@ interface ReporterState {
   isStopUnsent: boolean;
 }
 
+interface ReporterEvents {
+  fixWanted(): void;
+}
+
 export type ReporterRole = Awaited<ReturnType<typeof openReporterRole>>;
 
 /** Which of the user's devices places their marker. The server decides, from the fixes that each sends. */
-export async function openReporterRole(core: Core, groups: Groups) {
-  const { api, actions, connection, cache } = core;
-  const fixWanted = createSignal();
-  const stops = actions.register("reportingStop", () => api.me.reporter.$delete().then(() => fixWanted.fire()));
+export async function openReporterRole(context: AccountContext, groups: Groups) {
+  const { api, actions, connection, cache } = context;
+  const events = createNanoEvents<ReporterEvents>();
+  const stops = actions.register("reportingStop", () => api.me.reporter.$delete().then(() => events.emit("fixWanted")));
   const store = createStore<ReporterState>(() => ({ reporter: null, isStopUnsent: stops.list().length > 0 }));
   let watchers = 0;
 
@@ -29,21 +33,21 @@ export async function openReporterRole(core: Core, groups: Groups) {
   const noteMarker = (may: boolean) => cache.writeInBackground("mayHaveMarker", (mayHaveMarker = may));
   noteMarker(mayHaveMarker);
 
-  const refresh = syncJob(core, async () => {
+  const refresh = syncJob(context, async () => {
     if (watchers > 0) store.setState(await bodyOf(api.me.reporter.$get()));
   });
 
   stops.onChanged((unsent) => store.setState({ isStopUnsent: unsent.length > 0 }));
   connection.onCatchUp(() => void refresh());
   connection.on("reporter.changed", ({ hasReporter }) => {
-    if (!hasReporter) fixWanted.fire();
+    if (!hasReporter) events.emit("fixWanted");
     void refresh();
   });
 
   return {
     store,
     /** The user may have no marker, or another device's, until this one sends a fix. */
-    onFixWanted: fixWanted.listen,
+    onFixWanted: (listener: ReporterEvents["fixWanted"]) => events.on("fixWanted", listener),
 
     started() {
       noteMarker(true);
@@ -63,7 +67,7 @@ export async function openReporterRole(core: Core, groups: Groups) {
     /** It needs the server, since a take-over that arrived later could displace a device that is by then the right one. */
     async takeOver() {
       store.setState(await bodyOf(api.me.reporter.$put()));
-      fixWanted.fire();
+      events.emit("fixWanted");
     },
 
     /** Keeps the store fresh until the returned function is called. */

@@ -1,6 +1,7 @@
-import { createAlarm, createTurns, type GroupId, newFixSchema, toIsoTime } from "@pushtalk/protocol";
+import { createAlarm, type GroupId, newFixSchema, toIsoTime } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { LocationPermission, Position, TrackingPlan } from "../ports";
 import type { Profile } from "../auth/profile";
@@ -24,12 +25,12 @@ const isAllowed = (permission: LocationPermission | null) => permission === "alw
  * Reports the device's position to each group that the user shares with, at that group's interval. It goes on while
  * another device is the reporter, which is how it takes over from one that has died.
  */
-export function createTracker(core: Core, groups: Groups, profile: Profile, reporter: ReporterRole) {
-  const { ports, clock, app, duty } = core;
-  const queue = queueFixes(core);
+export function createTracker(context: AccountContext, groups: Groups, profile: Profile, reporter: ReporterRole) {
+  const { ports, clock, app, duty } = context;
+  const queue = queueFixes(context);
   const store = createStore<TrackerState>(() => ({ permission: null, here: null }));
   const lastReported = new Map<GroupId, Place & { at: number }>();
-  const inTurn = createTurns<"locator">();
+  const oneAtATime = pLimit(1);
   const silence = createAlarm(clock);
   let followedPlan: string | undefined;
   let closed = false;
@@ -97,12 +98,10 @@ export function createTracker(core: Core, groups: Groups, profile: Profile, repo
     followedPlan = key;
     if (plan) reporter.started();
     watchForSilence();
-    inTurn("locator", () => (plan ? ports.locator.start(plan, report) : ports.locator.stop())).catch(
-      (error: unknown) => {
-        followedPlan = undefined;
-        ports.reportFailure("location", error);
-      },
-    );
+    oneAtATime(() => (plan ? ports.locator.start(plan, report) : ports.locator.stop())).catch((error: unknown) => {
+      followedPlan = undefined;
+      ports.reportFailure("location", error);
+    });
   }
 
   async function learnPermission(asking: Promise<LocationPermission>) {

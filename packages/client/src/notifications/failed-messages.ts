@@ -1,13 +1,13 @@
 import type { Action } from "../actions/kinds";
 import type { History } from "../chat/history";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 
 const failedAmong = (actions: Action[]) =>
   actions.filter((action) => action.kind === "message").filter(({ status }) => status === "failed");
 
 /** Tells the writer of a failed message, unless they are looking at it. The notification goes when the failure does. */
-export function notifyOfFailedMessages({ actions, app, ports }: Core, groups: Groups, history: History) {
+export function notifyOfFailedMessages({ actions, app, ports }: AccountContext, groups: Groups, history: History) {
   actions.store.subscribe((state, stateBefore) => {
     const [failed, before] = [failedAmong(state.actions), failedAmong(stateBefore.actions)];
     for (const { id } of before) if (!failed.some((action) => action.id === id)) ports.notifier.dismiss(id);

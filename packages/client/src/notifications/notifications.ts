@@ -1,12 +1,12 @@
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Alert } from "../ports";
 import { chatAlertId, openSocketGateway } from "./push-gateway";
 
 /** Shows the gateway's alerts on the device, and takes each away once it no longer holds. */
-export async function openNotifications(core: Core, sources: Parameters<typeof openSocketGateway>[1]) {
+export async function openNotifications(context: AccountContext, sources: Parameters<typeof openSocketGateway>[1]) {
   const { profile, groups, history, inbox } = sources;
-  const { notifier, newUuid } = core.ports;
-  const gateway = await openSocketGateway(core, sources);
+  const { notifier, newUuid } = context.ports;
+  const gateway = await openSocketGateway(context, sources);
   const shown = new Map<string, Alert>();
   /** Mentions that an edit put behind the read position, where reading on says nothing of having seen them. */
   const lateMentions = new WeakSet<Alert>();
@@ -30,7 +30,7 @@ export async function openNotifications(core: Core, sources: Parameters<typeof o
   history.onChanged((groupId, messages) => {
     for (const { id, deletedAt, rev, mentions } of messages) {
       const { kind, message } = shown.get(id) ?? {};
-      if (kind === "mention" && rev > (message?.rev ?? 0) && !mentions.includes(core.userId)) dismiss(id);
+      if (kind === "mention" && rev > (message?.rev ?? 0) && !mentions.includes(context.userId)) dismiss(id);
       if (!deletedAt || rev <= (groups.find(groupId)?.readSeq ?? 0)) continue;
       dismiss(id);
       if (shown.get(chatAlertId(groupId))?.message?.id === id) dismiss(chatAlertId(groupId));
@@ -44,7 +44,7 @@ export async function openNotifications(core: Core, sources: Parameters<typeof o
   );
 
   // The account has room for one token, so a device gives its own only while there is none.
-  core.connection.onOpen(
+  context.connection.onOpen(
     () => profile.store.getState().user.pushToken === null && gateway.register(`socket:${newUuid()}`),
   );
 

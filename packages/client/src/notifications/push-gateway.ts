@@ -2,7 +2,7 @@ import type { GroupId, Message } from "@pushtalk/protocol";
 import { z } from "zod";
 import type { AnnouncementInbox } from "../announcements/inbox";
 import type { History } from "../chat/history";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { Alert } from "../ports";
 import type { Profile } from "../auth/profile";
@@ -31,7 +31,7 @@ interface Sources {
 
 /** Turns what arrives over the socket, live or on catching up, into alerts. Each is raised once on a device. */
 export async function openSocketGateway(
-  { cache, connection, userId, app, clock }: Core,
+  { cache, connection, userId, app, clock }: AccountContext,
   { profile, groups, history, inbox }: Sources,
 ): Promise<PushGateway> {
   const seen = (await cache.read("alerts", savedSchema)) ?? { raised: [], chatSeqs: {} };
@@ -57,10 +57,10 @@ export async function openSocketGateway(
 
   function announce(message: Message, remindedAt: string | null = null) {
     const group = groups.find(message.groupId);
-    const standing = inbox.store.getState()[message.id];
+    const status = inbox.store.getState()[message.id];
     if (
       !group ||
-      (message.needsAck ? standing !== "awaiting" : !group.notifyAnnouncements && !message.mentions.includes(userId))
+      (message.needsAck ? status !== "awaiting" : !group.notifyAnnouncements && !message.mentions.includes(userId))
     )
       return;
     const [first, reminded] = [isNew(message.id), remindedAt !== null && isNew(`${message.id} ${remindedAt}`)];

@@ -1,4 +1,4 @@
-import { createTurns } from "@pushtalk/protocol";
+import { createKeyedMutex } from "@pushtalk/protocol";
 import type { z } from "zod";
 import type { Ports, Storage } from "../ports";
 
@@ -6,7 +6,7 @@ export type JsonStorage = ReturnType<typeof createJsonStorage>;
 
 /** One account's part of a storage, as JSON. Writes to a key keep their order. */
 export function createJsonStorage(storage: Storage, prefix: string, reportFailure: Ports["reportFailure"]) {
-  const inTurn = createTurns<string>();
+  const withLock = createKeyedMutex<string>();
   const touched = new Set<string>();
   let wiped = false;
 
@@ -15,7 +15,7 @@ export function createJsonStorage(storage: Storage, prefix: string, reportFailur
   /** Undefined if it is missing or unreadable. */
   async function read<Schema extends z.ZodType>(name: string, schema: Schema): Promise<z.output<Schema> | undefined> {
     try {
-      const text = await inTurn(name, () => storage.get(prefix + name));
+      const text = await withLock(name, () => storage.get(prefix + name));
       return text === null ? undefined : schema.parse(JSON.parse(text));
     } catch (error) {
       report(error);
@@ -32,12 +32,12 @@ export function createJsonStorage(storage: Storage, prefix: string, reportFailur
   async function write(name: string, value: unknown) {
     if (wiped) return;
     touched.add(name);
-    await inTurn(name, () => storage.set(prefix + name, JSON.stringify(value)));
+    await withLock(name, () => storage.set(prefix + name, JSON.stringify(value)));
   }
 
   function remove(name: string) {
     touched.delete(name);
-    return inTurn(name, () => storage.remove(prefix + name)).catch(report);
+    return withLock(name, () => storage.remove(prefix + name)).catch(report);
   }
 
   return {

@@ -6,7 +6,7 @@ import { createJsonStorage } from "../storage/json-storage";
 import { openArchive } from "./archive";
 
 const now = Date.parse("2026-03-09T08:00:00.000Z");
-const core = { connection: { serverTime: { now: () => now } } };
+const context = { connection: { serverTime: { now: () => now } } };
 const packets = [{ seq: 0, payload: packFrames([new Uint8Array(60).fill(7)]) }];
 const talkBytes = packets[0].payload.length;
 
@@ -33,7 +33,7 @@ function spoken(minutesAgo) {
 
 test("past the byte cap the oldest talks lose their audio and stay listed, also after a restart", async () => {
   const storage = createMemoryStorage();
-  const reopen = (capBytes) => openArchive(core, createJsonStorage(storage, "", console.error), capBytes);
+  const reopen = (capBytes) => openArchive(context, createJsonStorage(storage, "", console.error), capBytes);
   const storedBytesIn = (archive) => archive.store.getState().entries.map(({ storedBytes }) => storedBytes);
   const [newest, middle, oldest] = [1, 2, 3].map(spoken);
 

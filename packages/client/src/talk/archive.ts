@@ -8,7 +8,7 @@ import {
 } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { JsonStorage } from "../storage/json-storage";
 import { steadyStartOf, type TalkEntry, talkEntrySchema } from "./log-entry";
 
@@ -18,7 +18,7 @@ const KEPT_TALKS = 2_000;
 export type Archive = Awaited<ReturnType<typeof openArchive>>;
 
 /** The last day's talks on the device, newest first, with their audio while it fits under the cap. */
-export async function openArchive({ connection }: Core, recordings: JsonStorage, capBytes = KEPT_BYTES) {
+export async function openArchive({ connection }: AccountContext, recordings: JsonStorage, capBytes = KEPT_BYTES) {
   const store = createStore<{ entries: TalkEntry[] }>(() => ({ entries: [] }));
   const entries = () => store.getState().entries;
 

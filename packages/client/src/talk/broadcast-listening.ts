@@ -1,6 +1,6 @@
 import { createAlarm, type SessionId } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { Receiver } from "./receiver";
 
@@ -8,7 +8,7 @@ import type { Receiver } from "./receiver";
 const STAY_TUNED_MS = 5 * 60_000;
 
 /** Whether this device listens to the group's broadcast, and how many people do. */
-export function createBroadcastListening({ connection, clock }: Core, groups: Groups, receiver: Receiver) {
+export function createBroadcastListening({ connection, clock }: AccountContext, groups: Groups, receiver: Receiver) {
   const store = createStore(() => ({ listening: false, listenerCount: 0 }));
   const tunedIn = createAlarm(clock);
   let broadcastId: SessionId | undefined;

@@ -1,10 +1,10 @@
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Decoder, Encoder } from "../ports";
 
 export type Codec = ReturnType<typeof createCodec>;
 
 /** Loads the codec beside the first screen, not before it. After a failure it tries again at each connect and press. */
-export function createCodec({ ports, connection }: Core) {
+export function createCodec({ ports, connection }: AccountContext) {
   const { codec } = ports.audio;
   let loading: Promise<{ encoder: Encoder; decoder: Decoder }> | undefined;
   let decoder: Decoder | undefined;

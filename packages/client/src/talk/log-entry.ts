@@ -17,7 +17,7 @@ export function wasPlayed({ talk, playedMs }: TalkEntry) {
   return talk.endedAt !== null && playedMs > 0 && (talk.mode === "broadcast" || playedMs >= talk.durationMs);
 }
 
-export function standingOf(
+export function listeningStatusOf(
   entry: TalkEntry,
   userId: UserId,
 ): "own" | "heard" | "missed" | "partly_missed" | "not_listened" {

@@ -10,10 +10,10 @@ import {
   toIsoTime,
   unpackFrames,
 } from "@pushtalk/protocol";
+import { createNanoEvents } from "nanoevents";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
-import { createSignal } from "../signal";
 import { type Codec } from "./codec";
 import { createJitterMeter } from "./jitter";
 import { wallOffsetOf } from "./log-entry";
@@ -44,11 +44,15 @@ interface Reception {
 const STALE_MS = 800;
 const SILENCE_GRACE_MS = 500;
 
+interface ReceiverEvents {
+  received(reception: Reception): void;
+}
+
 export type Receiver = ReturnType<typeof createReceiver>;
 
 /** The listening side: follows the floor, and plays what is live. */
-export function createReceiver(core: Core, groups: Groups, output: Output, codec: Codec) {
-  const { connection, clock, userId } = core;
+export function createReceiver(context: AccountContext, groups: Groups, output: Output, codec: Codec) {
+  const { connection, clock, userId } = context;
   const store = createStore<ReceiverState>(() => ({
     live: null,
     audible: null,
@@ -58,7 +62,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
   }));
   const counts = { decodedFrames: 0, concealedFrames: 0 };
   const parts = { clock, output, counts, jitter: createJitterMeter(connection.serverTime.roundTripMs) };
-  const received = createSignal<[Reception]>();
+  const events = createNanoEvents<ReceiverEvents>();
   const silence = createAlarm(clock);
   let current: (Reception & { nextSeq: number; playout?: Playout }) | undefined;
   /** Of the live talk, by the server's latest word: a talk that is resumed on another node gets a new one. */
@@ -104,10 +108,10 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
         endedAt: toIsoTime(connection.steadyTime.now() + wallOffsetOf(reception.talk)),
       };
     }
-    if (!reception.playout) return received.fire(reception);
+    if (!reception.playout) return events.emit("received", reception);
     output.afterQueued(() => {
       clearAudible(reception.talk);
-      received.fire(reception);
+      events.emit("received", reception);
     });
   }
 
@@ -154,7 +158,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     const isOvertaken = !session && ended && current && ended.sessionId !== current.talk.id;
     if (!isOvertaken) follow(session, ended);
   });
-  core.duty.store.subscribe(({ onDuty }) => {
+  context.duty.store.subscribe(({ onDuty }) => {
     if (onDuty) return;
     stopPlaying();
     follow(null);
@@ -177,7 +181,7 @@ export function createReceiver(core: Core, groups: Groups, output: Output, codec
     stopReplay,
     stopPlaying,
     /** Once a talk is over and its tail has played. */
-    onReceived: received.listen,
+    onReceived: (listener: ReceiverEvents["received"]) => events.on("received", listener),
 
     /** While off, a broadcast's audio that is still on its way is dropped, and its silence means nothing. */
     setListening(listening: boolean) {

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { Receiver } from "./receiver";
 import type { Transmitter } from "./transmitter";
@@ -11,7 +11,7 @@ const FREE_NOTICE_MS = 6_000;
 
 /** What the talk controls do: who may begin, and what several fingers and keys at once mean. */
 export function createTalkButton(
-  { connection, clock, app, duty }: Core,
+  { connection, clock, app, duty }: AccountContext,
   groups: Groups,
   transmitter: Transmitter,
   receiver: Receiver,

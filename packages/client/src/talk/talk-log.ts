@@ -1,7 +1,7 @@
 import { type AudioPacket, type GroupId, type SessionId, type Talk, TALK_LIMITS } from "@pushtalk/protocol";
 import { bodyOf, isRefusal } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { Archive } from "./archive";
 import { hadJoinedBy, isHeldByServer, steadyStartOf, type TalkEntry, wasPlayed } from "./log-entry";
@@ -25,13 +25,13 @@ export type TalkLog = ReturnType<typeof createTalkLog>;
 
 /** Fills the archive from what the device received and from the server's list, and reports what was heard. */
 export function createTalkLog(
-  core: Core,
+  context: AccountContext,
   groups: Groups,
   archive: Archive,
   receiver: Receiver,
   transmitter: Transmitter,
 ) {
-  const { api, connection, userId } = core;
+  const { api, connection, userId } = context;
   /** Per group, the steady time when the newest talk began that the list is known to be whole up to. */
   const listedUpTo = new Map<GroupId, number>();
 
@@ -75,7 +75,7 @@ export function createTalkLog(
     return { entry, packets: transmitter.spokenPackets(talk.id) ?? packets };
   }
 
-  const refresh = syncJob(core, async () => {
+  const refresh = syncJob(context, async () => {
     const groupId = groups.active()?.id;
     if (!groupId) return;
     const dayAgo = connection.serverTime.now() - TALK_LIMITS.keptOnDeviceMs;

@@ -3,7 +3,7 @@ import { packFrames, Refusal } from "@pushtalk/protocol";
 import { formCrew } from "@pushtalk/testing/people";
 import { devicesForTests, serverForFile } from "@pushtalk/testing/suite";
 import { sleep, until } from "@pushtalk/testing/wait";
-import { audienceOf, standingOf } from "./log-entry";
+import { audienceOf, listeningStatusOf } from "./log-entry";
 
 const server = serverForFile();
 const open = devicesForTests(server);
@@ -40,7 +40,7 @@ function wordsHeardBy(device) {
 const stateOf = (device) => device.account.talk.transmitter.store.getState();
 const noticeOf = (device) => until(() => stateOf(device).notice);
 const entriesOf = (device) => device.account.talk.log.store.getState().entries;
-const standingsOf = (device) => entriesOf(device).map((entry) => standingOf(entry, device.account.userId));
+const standingsOf = (device) => entriesOf(device).map((entry) => listeningStatusOf(entry, device.account.userId));
 const cuesOf = (device) => device.ports.audio.speaker.cues;
 const logged = (device, count = 1) => until(() => entriesOf(device).filter(({ talk }) => talk.endedAt).length >= count);
 const receiving = (device) => until(() => device.account.talk.receiver.store.getState().audible);

@@ -1,7 +1,7 @@
 import type { SessionId, Talk } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { JsonStorage } from "../storage/json-storage";
 import { openArchive } from "./archive";
@@ -19,21 +19,21 @@ const preferencesSchema = z.object({
   headsetButton: z.boolean().default(false),
 });
 
-export async function openTalk(core: Core, groups: Groups, recordings: JsonStorage) {
-  const { connection, userData, ports } = core;
-  const codec = createCodec(core);
+export async function openTalk(context: AccountContext, groups: Groups, recordings: JsonStorage) {
+  const { connection, userData, ports } = context;
+  const codec = createCodec(context);
   const [archive, savedPreferences] = await Promise.all([
-    openArchive(core, recordings),
+    openArchive(context, recordings),
     userData.read("talk", preferencesSchema),
   ]);
   const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
   preferences.subscribe((chosen) => userData.writeInBackground("talk", chosen));
 
-  const output = createOutput(core.clock, ports.audio);
-  const receiver = createReceiver(core, groups, output, codec);
-  const transmitter = createTransmitter(core, output, codec);
-  const button = createTalkButton(core, groups, transmitter, receiver, preferences);
-  const log = createTalkLog(core, groups, archive, receiver, transmitter);
+  const output = createOutput(context.clock, ports.audio);
+  const receiver = createReceiver(context, groups, output, codec);
+  const transmitter = createTransmitter(context, output, codec);
+  const button = createTalkButton(context, groups, transmitter, receiver, preferences);
+  const log = createTalkLog(context, groups, archive, receiver, transmitter);
   const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
 
   /** An emergency in a group other than the active one, until the user goes there, leaves it, or dismisses it. */
@@ -56,8 +56,8 @@ export async function openTalk(core: Core, groups: Groups, recordings: JsonStora
     log,
     preferences,
     emergencyElsewhere,
-    broadcast: createBroadcastListening(core, groups, receiver),
-    unheard: watchForUnheard(core, transmitter, log, output),
+    broadcast: createBroadcastListening(context, groups, receiver),
+    unheard: watchForUnheard(context, transmitter, log, output),
     incomingLevel: output.level,
 
     /** For admins: ends someone else's talk. */

@@ -1,15 +1,15 @@
 import {
   type AudioPacket,
   BITRATE_BPS,
-  createTurns,
   type Group,
   PACKET_MS,
   type SessionId,
   sessionIdSchema,
   TALK_LIMITS,
 } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import { type Codec } from "./codec";
 import { cueOf, isBadNews, noticeOf, type TalkNotice } from "./notice";
 import type { Output } from "./output";
@@ -48,12 +48,12 @@ type Press = ReturnType<typeof createPress>;
 export type Transmitter = ReturnType<typeof createTransmitter>;
 
 /** The speaking side: microphone to uplink. Presses take turns, so one talk's audio never reaches the next. */
-export function createTransmitter(core: Core, output: Output, codec: Codec) {
-  const { connection, clock, ports } = core;
+export function createTransmitter(context: AccountContext, output: Output, codec: Codec) {
+  const { connection, clock, ports } = context;
   const { microphone } = ports.audio;
   const store = createStore<Transmission>(() => ({ phase: "idle", notice: null }));
   const level = createStore(() => ({ level: 0 }));
-  const inTurn = createTurns<"microphone">();
+  const oneAtATime = pLimit(1);
   const uplinks = new Map<SessionId, Uplink>();
   /** The audio of the last talks, until the archive takes it. */
   let spoken: { sessionId: SessionId; packets: AudioPacket[] }[] = [];
@@ -110,7 +110,7 @@ export function createTransmitter(core: Core, output: Output, codec: Codec) {
 
     try {
       if (press.down) {
-        uplink = createUplink(core, { groupId: group.id, sessionId }, kind, (outcome) => {
+        uplink = createUplink(context, { groupId: group.id, sessionId }, kind, (outcome) => {
           uplinks.delete(sessionId);
           conclude(press, noticeOf(outcome, { sessionId, kind, spokenMs }));
         });
@@ -148,7 +148,7 @@ export function createTransmitter(core: Core, output: Output, codec: Codec) {
       latest?.release();
       const press = (latest = createPress(kind));
       show(press, { phase: "opening", kind });
-      inTurn("microphone", () => record(press, group)).catch((error: unknown) => {
+      oneAtATime(() => record(press, group)).catch((error: unknown) => {
         ports.reportFailure("audio", error);
         conclude(press, { type: "microphone_failed" });
         // The server's word that the talk has ended must not turn this into "sent".

@@ -1,15 +1,15 @@
 import { createAlarm, type SessionId } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 import type { Output } from "./output";
 import type { TalkLog } from "./talk-log";
 import type { Transmitter } from "./transmitter";
 
 /** Time for listeners to play the tail and say so. */
-const REPORT_PATIENCE_MS = 2_500;
+const REPORT_TIMEOUT_MS = 2_500;
 
 /** Holds the id of the user's last talk while nobody has heard it, and sounds a warning when that becomes clear. */
-export function watchForUnheard({ clock }: Core, transmitter: Transmitter, log: TalkLog, output: Output) {
+export function watchForUnheard({ clock }: AccountContext, transmitter: Transmitter, log: TalkLog, output: Output) {
   const store = createStore<{ sessionId: SessionId | null }>(() => ({ sessionId: null }));
   const alarm = createAlarm(clock);
 
@@ -30,7 +30,7 @@ export function watchForUnheard({ clock }: Core, transmitter: Transmitter, log: 
     if (store.getState().sessionId) store.setState({ sessionId: null });
     const notice = state.phase === "idle" ? state.notice : null;
     if (notice?.type === "sent" && notice.kind !== "broadcast")
-      alarm.set(REPORT_PATIENCE_MS, () => void judge(notice.sessionId));
+      alarm.set(REPORT_TIMEOUT_MS, () => void judge(notice.sessionId));
   });
   log.store.subscribe(() => {
     const { sessionId } = store.getState();

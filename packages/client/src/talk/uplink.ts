@@ -10,7 +10,7 @@ import {
   type TalkEndReason,
   type TalkEnding,
 } from "@pushtalk/protocol";
-import type { Core } from "../core";
+import type { AccountContext } from "../context";
 
 export type TalkKind = "ptt" | "emergency" | "broadcast";
 
@@ -33,7 +33,7 @@ export type Uplink = ReturnType<typeof createUplink>;
  * confirmed it. Starting is repeatable, so the same request asks for the floor, resumes, and learns how far it got.
  */
 export function createUplink(
-  { connection, clock }: Core,
+  { connection, clock }: AccountContext,
   target: { groupId: GroupId; sessionId: SessionId },
   kind: TalkKind,
   onOutcome: (outcome: UplinkOutcome) => void,
@@ -41,7 +41,7 @@ export function createUplink(
   const mode = kind === "broadcast" ? "broadcast" : "ptt";
   const confirming = createAlarm(clock);
   const givingUp = createAlarm(clock);
-  const stopHurrying = connection.hurry();
+  const stopQuickRetries = connection.retryQuickly();
   let unconfirmed: AudioPacket[] = [];
   let nextSeq = 0;
   let confirmedSeq = 0;
@@ -53,7 +53,7 @@ export function createUplink(
     over = true;
     confirming.clear();
     givingUp.clear();
-    stopHurrying();
+    stopQuickRetries();
     onOutcome(outcome);
   }
 

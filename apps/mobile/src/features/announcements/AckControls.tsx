@@ -26,10 +26,10 @@ export function AckControls({ message }: { message: Message }) {
 function OwnAck({ message }: { message: Message }) {
   const { t } = useTranslation();
   const { inbox } = useAccount().announcements;
-  const standing = useStore(inbox.store, (all) => all[message.id]);
+  const ackStatus = useStore(inbox.store, (all) => all[message.id]);
 
-  if (!standing) return null;
-  if (standing === "awaiting") {
+  if (!ackStatus) return null;
+  if (ackStatus === "awaiting") {
     return (
       <Button
         label={t("announcements.acknowledge")}
@@ -39,7 +39,7 @@ function OwnAck({ message }: { message: Message }) {
       />
     );
   }
-  const arrived = standing === "acknowledged";
+  const arrived = ackStatus === "acknowledged";
   const color = arrived ? "successText" : "muted";
   return (
     <View style={[styles.line, styles.done]}>

@@ -14,10 +14,10 @@ export function PinBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { showSheet } = useConversation();
-  const standings = useStore(useAccount().announcements.inbox.store);
+  const ackStatuses = useStore(useAccount().announcements.inbox.store);
   const pins = usePins();
   const [newest] = pins;
-  const awaiting = pins.filter(({ id }) => standings[id] === "awaiting");
+  const awaiting = pins.filter(({ id }) => ackStatuses[id] === "awaiting");
 
   if (!newest) return null;
   if (pins.length === 1) {

@@ -1,4 +1,4 @@
-import { standingOf, type TalkEntry } from "@pushtalk/client";
+import { listeningStatusOf, type TalkEntry } from "@pushtalk/client";
 import Play from "lucide-react-native/icons/play";
 import Radio from "lucide-react-native/icons/radio";
 import Square from "lucide-react-native/icons/square";
@@ -18,9 +18,9 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
   const { id, mode, emergency, speakerName, startedAt, durationMs } = entry.talk;
   const playing = useStore(talk.receiver.store, ({ replayingId }) => replayingId === id);
   const time = useFormat().time(startedAt);
-  const standing = standingOf(entry, userId);
-  const missed = standing === "missed" || standing === "partly_missed";
-  const name = standing === "own" ? t("talk.you") : (speakerName ?? t("common.deletedUser"));
+  const listeningStatus = listeningStatusOf(entry, userId);
+  const missed = listeningStatus === "missed" || listeningStatus === "partly_missed";
+  const name = listeningStatus === "own" ? t("talk.you") : (speakerName ?? t("common.deletedUser"));
   const isBroadcast = mode === "broadcast";
   const kind = emergency ? t("talk.emergency") : isBroadcast && t("talk.broadcast");
 
@@ -56,10 +56,10 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
           </Text>
         </View>
       </Pressable>
-      {standing === "own" && <HeardBy entry={entry} />}
+      {listeningStatus === "own" && <HeardBy entry={entry} />}
       {missed && (
         <Text variant="tag" color="errorText" style={styles.missed} onPress={() => void replay()}>
-          {t(`talk.${standing}`)}
+          {t(`talk.${listeningStatus}`)}
         </Text>
       )}
     </View>

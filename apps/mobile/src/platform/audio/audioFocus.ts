@@ -1,4 +1,5 @@
-import { createAlarm, createTurns, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
+import { createAlarm, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 import { Platform } from "react-native";
 import { AudioContext, AudioManager, type SessionOptions } from "react-native-audio-api";
 import { createStore } from "zustand/vanilla";
@@ -18,7 +19,7 @@ const iosSessions = {
   kept: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP"] },
 } satisfies Record<string, SessionOptions>;
 
-const inTurn = createTurns<"session">();
+const oneAtATime = pLimit(1);
 const retry = createAlarm(systemClock);
 const interruption = createStore(() => ({ interrupted: false }));
 const users = new Set<AudioUser>();
@@ -56,7 +57,7 @@ export const watchInterruptions = (listener: (interrupted: boolean) => void) =>
 /** Ducks other apps and starts the output's clock. In turns, since the library runs these calls on several threads. */
 export function takeAudio(user: AudioUser) {
   users.add(user);
-  return inTurn("session", async () => {
+  return oneAtATime(async () => {
     try {
       // The library does not say when Android refuses it the audio focus.
       if (dutyService?.isInCall()) throw new Error("The phone is in a call");
@@ -73,7 +74,7 @@ export function takeAudio(user: AudioUser) {
 }
 
 const restIfUnused = () =>
-  inTurn("session", async () => {
+  oneAtATime(async () => {
     if (users.size > 0) return;
     // A running context plays silence, which drains the battery.
     await context?.suspend().catch(console.warn);
@@ -98,5 +99,5 @@ export async function keepSession(keep: boolean) {
   isKept = keep;
   if (!keep) return restIfUnused();
   configure("speaker");
-  await inTurn("session", () => AudioManager.setAudioSessionActivity(true)).catch(interrupt);
+  await oneAtATime(() => AudioManager.setAudioSessionActivity(true)).catch(interrupt);
 }

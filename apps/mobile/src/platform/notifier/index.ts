@@ -1,5 +1,6 @@
 import type { Client, Notifier } from "@pushtalk/client";
-import { createTurns, type UserId } from "@pushtalk/protocol";
+import { type UserId } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 import type { z } from "zod";
 import { create } from "zustand";
 import { ACKNOWLEDGE, cardOf, targetSchema } from "./card";
@@ -12,12 +13,12 @@ type Tap = z.infer<typeof targetSchema> & { acknowledges: boolean };
 /** A tap waits here until the screens are ready for it. */
 export const useTap = create<{ tap?: Tap }>(() => ({}));
 
-const inTurn = createTurns<"tray">();
+const oneAtATime = pLimit(1);
 let readerId: UserId | undefined;
 
 /** In order, so that a dismissal cannot overtake the notification that it is meant for. */
 const queue = (work: () => Promise<unknown>) =>
-  void inTurn("tray", work).catch((error: unknown) => console.warn("A notification failed", error));
+  void oneAtATime(work).catch((error: unknown) => console.warn("A notification failed", error));
 
 export const notifier: Notifier = {
   show(alert) {

@@ -1,5 +1,5 @@
 import { type Account, activeGroupOf, type Client } from "@pushtalk/client";
-import { createTurns } from "@pushtalk/protocol";
+import pLimit from "p-limit";
 import { AppRegistry, AppState } from "react-native";
 import { i18n } from "@/i18n";
 import { microphone } from "../audio/microphone";
@@ -33,7 +33,8 @@ const isOnScreen = () => AppState.currentState === "active";
 
 /** Keeps the phone working with its screen off for as long as the user is on duty. Call it before the client starts. */
 export function connectPocket(client: Client) {
-  const inTurn = createTurns<"service" | "headset">();
+  const serviceMutex = pLimit(1);
+  const headsetMutex = pLimit(1);
   let account: Account | undefined;
   let subscriptions: (() => void)[] = [];
   let shift: Shift = null;
@@ -70,8 +71,8 @@ export function connectPocket(client: Client) {
 
   /** What fails here is tried again the next time that the app is opened. */
   function apply() {
-    inTurn("service", followService).catch(console.warn);
-    inTurn("headset", followHeadset).catch(console.warn);
+    serviceMutex(followService).catch(console.warn);
+    headsetMutex(followHeadset).catch(console.warn);
   }
 
   function follow() {

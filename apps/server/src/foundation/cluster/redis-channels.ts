@@ -1,4 +1,4 @@
-import { createTurns } from "@pushtalk/protocol";
+import { createKeyedMutex } from "@pushtalk/protocol";
 import type { NodeChannels } from "./channels";
 import { RECONNECT_PAUSE_MS, type Redis } from "./redis";
 
@@ -7,11 +7,11 @@ export function createRedisChannels(commands: Redis, subscriber: Redis, url: str
   // Channels, unlike keys, are shared by all of a Redis server's databases.
   const prefix = `pushtalk${new URL(url).pathname}#`;
   const sender = crypto.randomUUID();
-  const inTurn = createTurns<string>();
+  const withLock = createKeyedMutex<string>();
 
   /** Changes to one channel's subscription keep their order, and wait out an outage. */
   const untilDone = (channel: string, command: () => Promise<void>) =>
-    inTurn(channel, async () => {
+    withLock(channel, async () => {
       while (subscriber.isOpen) {
         try {
           if (subscriber.isReady) return await command();

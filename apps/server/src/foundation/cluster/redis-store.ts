@@ -1,4 +1,4 @@
-import { createTurns } from "@pushtalk/protocol";
+import { createKeyedMutex } from "@pushtalk/protocol";
 import { unavailable } from "../errors";
 import type { SteadyClock } from "../time/steady-clock";
 import { withTimeout } from "../timers";
@@ -19,7 +19,7 @@ const SWAP = `
 
 /** The rules run here, not in Redis: a change is worked out on the last value seen, and again if that was stale. */
 export function createRedisStore(redis: Redis, steady: SteadyClock, onLateAnswer: () => void): LiveStore {
-  const inTurn = createTurns<string>();
+  const withLock = createKeyedMutex<string>();
   const lastSeen = new Map<string, string>();
 
   // Each value carries its writer's steady time, so no node finds a time in it that is still to come.
@@ -43,7 +43,7 @@ export function createRedisStore(redis: Redis, steady: SteadyClock, onLateAnswer
     read: async (key) => parse(await ask(redis.get(PREFIX + key))),
 
     update: (key, lifeMs, change) =>
-      inTurn(key, async () => {
+      withLock(key, async () => {
         if (lastSeen.size > REMEMBERED_KEYS) lastSeen.clear();
         for (let expected = lastSeen.get(key) ?? ""; ;) {
           const outcome = change(parse(expected));

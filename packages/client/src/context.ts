@@ -10,7 +10,7 @@ import type { JsonStorage } from "./storage/json-storage";
 export type AppStore = StoreApi<{ visible: boolean }>;
 
 /** What each feature of a signed-in account stands on. */
-export interface Core {
+export interface AccountContext {
   ports: Ports;
   userId: UserId;
   /** Its timers die with the account. */
@@ -25,4 +25,4 @@ export interface Core {
 }
 
 /** Enough to call the server as the user. */
-export type Caller = Pick<Core, "api" | "userId">;
+export type Caller = Pick<AccountContext, "api" | "userId">;

@@ -13,26 +13,26 @@ import {
 import { Manager } from "socket.io-client";
 import { unreachable } from "./api";
 
-interface LinkOptions {
+interface SocketOptions {
   serverUrl: string;
   auth: { token: string; groupId: GroupId | undefined };
   openWithinMs: number;
   onOpen(): void;
   onEvent(event: string, payload: unknown): void;
   onHeartbeat(): void;
-  /** Called once, unless the link is closed from here. */
+  /** Called once, unless the socket is closed from here. */
   onDead(why: Refusal): void;
 }
 
-const ANSWER_PATIENCE_MS = 20_000;
+const ANSWER_TIMEOUT_MS = 20_000;
 
-export type Link = ReturnType<typeof openLink>;
+export type SocketAttempt = ReturnType<typeof openSocket>;
 
 /**
  * One attempt at a socket. It never reconnects and never buffers, and after its end it calls nothing back,
- * so an old link cannot disturb a new one. Its timers are the clock port's, which run with the screen off.
+ * so an old socket cannot disturb a new one. Its timers are the clock port's, which run with the screen off.
  */
-export function openLink(clock: Clock, options: LinkOptions) {
+export function openSocket(clock: Clock, options: SocketOptions) {
   const manager = new Manager(options.serverUrl, {
     transports: ["websocket"],
     reconnection: false,
@@ -59,7 +59,7 @@ export function openLink(clock: Clock, options: LinkOptions) {
     options.onDead(why);
   }
 
-  /** Gives the link up once nothing at all has arrived for this long, until the returned function is called. */
+  /** Gives the socket up once nothing at all has arrived for this long, until the returned function is called. */
   function dieIfSilentFor(limitMs: number) {
     const alarm = createAlarm(clock);
     function judge() {
@@ -100,7 +100,7 @@ export function openLink(clock: Clock, options: LinkOptions) {
     request: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>, silenceLimitMs?: number) =>
       new Promise<EventReply<Event>>((resolve, reject) => {
         const fail = () => settle({ ok: false, error: unreachable().detail });
-        const stopWaiting = clock.after(ANSWER_PATIENCE_MS, fail);
+        const stopWaiting = clock.after(ANSWER_TIMEOUT_MS, fail);
         const stopWatching = silenceLimitMs === undefined ? undefined : dieIfSilentFor(silenceLimitMs);
         function settle(reply: Acknowledgement<object>) {
           stopWaiting();
