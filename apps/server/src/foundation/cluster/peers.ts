@@ -17,8 +17,15 @@ interface Request {
   replyTo: string;
 }
 
+/** A node that is still starting has no function for the call yet. It replies anyway, so that the asker need not wait. */
+interface Reply {
+  id: string;
+  answered: boolean;
+  answer: unknown;
+}
+
 const REQUESTS = "peer requests";
-const PATIENCE_MS = 1_500;
+const TIMEOUT_MS = 1_500;
 
 export type Peers = Awaited<ReturnType<typeof connectPeers>>;
 
@@ -26,13 +33,15 @@ export type Peers = Awaited<ReturnType<typeof connectPeers>>;
 export async function connectPeers(channels: NodeChannels | undefined) {
   const replyTo = `peer replies ${crypto.randomUUID()}`;
   const answerers = new Map<string, (question: never) => unknown>();
-  const waiting = new Map<string, (answer: unknown) => void>();
+  const waiting = new Map<string, (reply: Reply) => void>();
 
   async function reply({ id, name, question, replyTo: asker }: Request) {
-    await channels?.send(asker, { id, answer: await answerers.get(name)?.(question as never) });
+    const answerer = answerers.get(name);
+    const answer = await answerer?.(question as never);
+    await channels?.send(asker, { id, answered: answerer !== undefined, answer } satisfies Reply);
   }
 
-  await channels?.subscribe(replyTo, ({ id, answer }: { id: string; answer: unknown }) => waiting.get(id)?.(answer));
+  await channels?.subscribe(replyTo, (received: Reply) => waiting.get(received.id)?.(received));
   await channels?.subscribe(REQUESTS, (request: Request) => void reply(request));
 
   return {
@@ -43,17 +52,19 @@ export async function connectPeers(channels: NodeChannels | undefined) {
       const id = crypto.randomUUID();
       const { promise: allAnswered, resolve } = Promise.withResolvers<void>();
       let peerCount = Infinity;
-      const settleIfComplete = () => answers.length >= peerCount && resolve();
+      let replyCount = 0;
+      const settleIfComplete = () => replyCount >= peerCount && resolve();
 
-      waiting.set(id, (answer) => {
-        answers.push(answer as Answer);
+      waiting.set(id, ({ answered, answer }) => {
+        replyCount++;
+        if (answered) answers.push(answer as Answer);
         settleIfComplete();
       });
       void channels.send(REQUESTS, { id, name, question, replyTo } satisfies Request).then((nodeCount) => {
         peerCount = nodeCount - 1;
         settleIfComplete();
       });
-      await withTimeout(PATIENCE_MS, allAnswered).catch(() => {});
+      await withTimeout(TIMEOUT_MS, allAnswered).catch(() => {});
       waiting.delete(id);
       return answers;
     },
