@@ -1,7 +1,7 @@
 import type { MessageId } from "@pushtalk/protocol";
 import type { Server as SocketServer } from "socket.io";
-import { keepMailingLinks } from "./accounts/link-mail";
-import { keepReminding } from "./announcements/reminders";
+import { startLinkMailer } from "./accounts/link-mail";
+import { startReminders } from "./announcements/reminders";
 import { announcementSocketHandlers } from "./announcements/socket-handlers";
 import { createExports } from "./chat/export";
 import { chatSocketHandlers } from "./chat/socket-handlers";
@@ -34,11 +34,11 @@ export async function startFeatures(
 ) {
   const epoch = await readHistoryEpoch(context.db);
 
-  keepMailingLinks(context, publicUrl);
+  startLinkMailer(context, publicUrl);
   const devices = createDevices(context, io);
   const access = createAccessKeeper(context, devices);
   const presence = createPresence(context, devices);
-  keepReminding(context);
+  startReminders(context);
   const chat = { ...context, exports: createExports(context), publishedHere: new Set<MessageId>() };
   const talk = startTalk(context, devices);
   const location = { ...context, devices, fixWriter: createFixWriter(context) };

@@ -15,7 +15,10 @@ import { groups, memberships } from "../memberships/tables";
 import { appendSystemLine } from "../messages/counter";
 import { historyChanged } from "../messages/events";
 
-/** Takes the user out of every message under new numbers, so that caches drop the name too. Gives the groups touched. */
+/**
+ * Removes the user from every message, each under a new `rev` so that caches drop the name too. Returns the groups
+ * changed.
+ */
 async function anonymiseMessages(tx: Database, userId: UserId) {
   const touched = await queryRows<{ id: GroupId }>(
     tx,
@@ -36,8 +39,8 @@ async function anonymiseMessages(tx: Database, userId: UserId) {
   return touched.map(({ id }) => id);
 }
 
-/** A group with nobody else goes with the account. Any other must keep an admin. */
-async function leaveForGood(context: Context, tx: Database, groupId: GroupId, userId: UserId) {
+/** A group with no other member is deleted with the account. Any other group must keep an admin. */
+async function leaveOrDeleteGroup(context: Context, tx: Database, groupId: GroupId, userId: UserId) {
   await lockGroupRow(tx, groupId);
   const found = await findMembership(tx, groupId, userId);
   if (!found) return;
@@ -55,13 +58,13 @@ export async function deleteAccount(
   password: string,
   address: string,
 ) {
-  // Not `unauthorized`, which would log the device out.
+  // The code is not `unauthorized`, because that would log the device out.
   if (!(await checkCredentials(context, { email, password }, address)))
     throw new Refusal("forbidden", "Wrong password.");
   const { joined, touched } = await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
     const joined = await groupIdsOf(tx, userId);
-    for (const groupId of joined) await leaveForGood(context, tx, groupId, userId);
+    for (const groupId of joined) await leaveOrDeleteGroup(context, tx, groupId, userId);
     const touched = await anonymiseMessages(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
     return { joined, touched };

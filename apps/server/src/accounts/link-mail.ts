@@ -16,7 +16,7 @@ const MAILS_AT_ONCE = 10;
 const LINK_SWEEP_PAUSE_MS = 60 * 60_000;
 
 /** Sends the verification and reset mails that are queued, and deletes links that have expired. */
-export function keepMailingLinks(
+export function startLinkMailer(
   context: Context<"settings" | "db" | "clock" | "steady" | "log" | "jobs">,
   publicUrl: () => string,
 ) {

@@ -14,7 +14,7 @@ const tags = ["Accounts"];
 const linkQuery = z.object({ token: z.string().trim().default("") });
 const resetForm = linkQuery.extend({ password: z.string().default(""), repeated: z.string().default("") });
 
-/** A dead link has no owner whose language could be used. */
+/** An expired or unknown link has no owner, so the page takes the browser's language. */
 function deadLinkPage(c: RequestContext) {
   const wanted = accepts(c, { header: "Accept-Language", supports: languageSchema.options, default: "en" });
   return c.html(noticePage(languageSchema.parse(wanted), "dead"), 400);

@@ -10,7 +10,7 @@ const LINKS = {
   reset: { path: "/auth/password/reset", lifeMs: ACCOUNT_LIMITS.resetLinkLifeMs },
 };
 
-/** The path and query of a new link. */
+/** Stores a new link, and returns its path and query. */
 export async function issueLink({ db, steady }: Context<"db" | "steady">, userId: UserId, purpose: LinkPurpose) {
   const { path, lifeMs } = LINKS[purpose];
   const { token, tokenHash } = newToken();
@@ -18,7 +18,7 @@ export async function issueLink({ db, steady }: Context<"db" | "steady">, userId
   return `${path}?token=${token}`;
 }
 
-/** Whose link it is, while it works. */
+/** Returns the link's user, or nothing if the link is unknown or has expired. */
 export async function findLinkOwner({ db, steady }: Context<"db" | "steady">, token: string, purpose: LinkPurpose) {
   const [link] = await db
     .select({ user: users })
@@ -34,7 +34,7 @@ export async function findLinkOwner({ db, steady }: Context<"db" | "steady">, to
   return link?.user;
 }
 
-/** The link stays good, since mail scanners open it before its owner does. */
+/** The link is not used up, since mail scanners open it before its owner does. */
 export async function verifyEmail(context: Context, token: string) {
   const user = await findLinkOwner(context, token, "verify");
   if (user && !user.emailVerified) {

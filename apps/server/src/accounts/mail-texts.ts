@@ -30,7 +30,7 @@ const TEXTS: Record<Language, Record<LinkPurpose, { subject: string; lead: strin
   },
 };
 
-/** Plain text without the user's name: anyone can register any address, and must not get to write to it. */
+/** The mail leaves out the user's name, or anyone could send their own text to any address by registering it. */
 export function mailTextOf(language: Language, purpose: LinkPurpose, link: string) {
   const { subject, lead, close } = TEXTS[language][purpose];
   return { subject, text: `${lead}\n\n${link}\n\n${close}\n` };

@@ -10,12 +10,12 @@ import { hashPassword } from "./passwords";
 import { logins, mailedLinks, users } from "./tables";
 import { hashToken } from "./tokens";
 
-/** Does the same work for any address: only the mail's job looks for an account. */
+/** It does the same work for any address, so that its timing does not reveal who has an account. */
 export async function mailResetLink(context: Context, email: string) {
   try {
     await enforceRateLimit(context, "resetMailsPerEmail", hashToken(email));
   } catch (error) {
-    // Its owner has several fresh links by now, and the answer must stay the same.
+    // The owner already has several fresh links, and the answer must be the same for every address.
     if (error instanceof Refusal && error.code === "rate_limited") return;
     throw error;
   }
@@ -23,7 +23,7 @@ export async function mailResetLink(context: Context, email: string) {
   context.jobs.checkSoon(linkMailJob);
 }
 
-/** Uses up the link, and ends every login. False if the link does not work. */
+/** Uses up the link, and ends every login. Returns false if the link does not work. */
 export async function resetPassword(context: Context, token: string, password: string) {
   const user = await findLinkOwner(context, token, "reset");
   if (!user) return false;

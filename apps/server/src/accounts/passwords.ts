@@ -16,7 +16,7 @@ async function queued<Result>(work: () => Promise<Result>) {
 
 export const hashPassword = (password: string) => queued(() => Bun.password.hash(password, COST));
 
-/** Without a hash it does the same work, so that the time does not tell who has an account. */
+/** It hashes even when there is no account, so that its timing does not reveal who has one. */
 export async function passwordMatches(password: string, passwordHash: string | undefined) {
   if (passwordHash) return queued(() => Bun.password.verify(password, passwordHash));
   await hashPassword(password);

@@ -52,14 +52,14 @@ export async function register(context: Context, { password, ...profile }: Regis
   return signedIn;
 }
 
-/** The user with these credentials, if any. Wrong guesses are limited per account and address. */
+/** Returns the user with these credentials, if any. Wrong guesses are limited per account and address. */
 export async function checkCredentials(context: Context, { email, password }: Credentials, address: string) {
   const [user] = await context.db.select().from(users).where(eq(users.email, email));
-  // Guesses count against the password that they were aimed at, so a new one starts afresh at every address.
-  const guesser = `${hashToken(`${email} ${user?.passwordHash ?? ""}`)}:${address}`;
-  await enforceRateLimit(context, "passwordGuesses", guesser);
+  // The key includes the current password's hash, so a new password starts with no wrong guesses counted.
+  const rateLimitKey = `${hashToken(`${email} ${user?.passwordHash ?? ""}`)}:${address}`;
+  await enforceRateLimit(context, "passwordGuesses", rateLimitKey);
   if (!(await passwordMatches(password, user?.passwordHash))) return undefined;
-  await resetRateLimit(context, "passwordGuesses", guesser);
+  await resetRateLimit(context, "passwordGuesses", rateLimitKey);
   return user;
 }
 

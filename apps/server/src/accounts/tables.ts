@@ -14,20 +14,20 @@ export const users = pgTable("users", {
   createdAt: time().notNull(),
 });
 
-/** A user whose deletion takes the row with it. */
+/** A reference to a user. The row is deleted with the user. */
 export const owner = () =>
   uuid()
     .$type<UserId>()
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
 
-/** A user whose deletion leaves the row, without them. */
+/** A reference to a user. It becomes null when the user is deleted. */
 export const author = () =>
   uuid()
     .$type<UserId>()
     .references(() => users.id, { onDelete: "set null" });
 
-/** One for each signed-in device. Deleting the row revokes its token. */
+/** There is one row for each signed-in device. Deleting the row revokes its token. */
 export const logins = pgTable(
   "logins",
   {
@@ -35,7 +35,7 @@ export const logins = pgTable(
     userId: owner(),
     tokenHash: text().notNull().unique(),
     createdAt: time().notNull(),
-    /** When the device last stopped reporting its position. A fix of its own from before then stays hidden. */
+    /** When the device last stopped reporting its position. Its fixes from before then are dropped. */
     reportingStoppedAt: time(),
   },
   (table) => [index().on(table.userId)],

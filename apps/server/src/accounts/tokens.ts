@@ -1,6 +1,6 @@
 import { hash, randomBytes } from "node:crypto";
 
-/** Only this is stored, so a copy of the database opens no account. */
+/** Only a token's hash is stored, so a copy of the database opens no account. */
 export const hashToken = (token: string) => hash("sha256", token, "base64url");
 
 export function newToken() {

@@ -61,7 +61,7 @@ export async function markDelivered(context: Context, userId: UserId, messageIds
   for (const { groupId, row } of delivered) await publishReceipt(context, groupId, row);
 }
 
-/** A repeat keeps the first time. */
+/** Acknowledging again keeps the time of the first acknowledgement. */
 export async function acknowledge(context: Context, groupId: GroupId, messageId: MessageId, userId: UserId) {
   if ((await readAnnouncement(context.db, groupId, messageId)).deletedAt)
     throw notFound("announcement: it was withdrawn");
@@ -79,7 +79,7 @@ export async function acknowledge(context: Context, groupId: GroupId, messageId:
   return publishReceipt(context, groupId, row);
 }
 
-/** A subquery: the receipts of the announcement that this names, as a JSON array of `NamedReceipt` in order of name. */
+/** This subquery gives an announcement's receipts as a JSON array of `NamedReceipt`, in order of name. */
 export const namedReceiptsOf = (messageId: SQL, language: Language) => sql`(
   select coalesce(json_agg(json_build_object(
     'userId', receipts.user_id,
@@ -99,15 +99,15 @@ export async function readReceipts(db: Database, messageId: MessageId, language:
 
 export async function readInbox(db: Database, userId: UserId): Promise<Inbox> {
   const own = eq(receipts.userId, userId);
-  const owed = await db
+  const pending = await db
     .select()
     .from(receipts)
     .where(and(own, isNull(receipts.settledAt), recipientIsMember))
     .orderBy(desc(receipts.messageId))
     .limit(INBOX_SIZE);
-  const remindedAt = new Map(owed.map((row) => [row.messageId, isoOrNull(row.remindedAt)]));
+  const remindedAt = new Map(pending.map((row) => [row.messageId, isoOrNull(row.remindedAt)]));
   const waiting =
-    owed.length === 0
+    pending.length === 0
       ? []
       : await readMessages(db, { where: isAnyOf(messages.id, [...remindedAt.keys()]), orderBy: sql`${messages.id}` });
   const acknowledged = await db

@@ -25,7 +25,7 @@ export async function addressToMembers(
   if (needsAck) await jobs.add(tx, reminderJob, { messageId }, CHAT_LIMITS.reminderIntervalMs);
 }
 
-/** The receipts stay, as the record of who had seen it. */
+/** Stops waiting for the recipients. Their receipts stay, as the record of who had seen the announcement. */
 export async function releaseRecipients(tx: Database, messageId: MessageId, now: Date) {
   await tx
     .update(receipts)
@@ -33,7 +33,7 @@ export async function releaseRecipients(tx: Database, messageId: MessageId, now:
     .where(and(eq(receipts.messageId, messageId), isNull(receipts.settledAt)));
 }
 
-/** For a statement on `receipts`. Someone who has left is sent nothing and changes nothing, unless they come back. */
+/** Use this condition on `receipts`, so that someone who has left gets no reminders and changes no receipt. */
 export const recipientIsMember = sql<boolean>`exists (
   select 1 from messages as announcement join memberships using (group_id)
   where announcement.id = receipts.message_id and memberships.user_id = receipts.user_id

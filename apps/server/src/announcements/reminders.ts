@@ -14,7 +14,7 @@ const REMINDERS_AT_ONCE = 4;
 /** The time is stored too, so that a device that is offline now is reminded when it returns. */
 async function remind({ db, events, clock }: Context<"db" | "events" | "clock">, messageId: MessageId) {
   const remindedAt = new Date(clock.now());
-  const owing = await db
+  const reminded = await db
     .update(receipts)
     .set({ remindedAt })
     .where(and(eq(receipts.messageId, messageId), isNull(receipts.settledAt), recipientIsMember))
@@ -22,12 +22,12 @@ async function remind({ db, events, clock }: Context<"db" | "events" | "clock">,
   const [message] = await readMessages(db, { where: eq(messages.id, messageId) });
   if (message) {
     const announcement = { message, remindedAt: remindedAt.toISOString() };
-    await events.publish(recipientsReminded, { userIds: owing.map(({ userId }) => userId), announcement });
+    await events.publish(recipientsReminded, { userIds: reminded.map(({ userId }) => userId), announcement });
   }
-  return owing.length;
+  return reminded.length;
 }
 
-/** Gives how many people were reminded. */
+/** Returns how many people were reminded. */
 export async function remindNow(context: Context, groupId: GroupId, messageId: MessageId) {
   const { needsAck } = await readAnnouncement(context.db, groupId, messageId);
   if (!needsAck) throw new Refusal("invalid", "This announcement does not ask for acknowledgement.");
@@ -36,7 +36,7 @@ export async function remindNow(context: Context, groupId: GroupId, messageId: M
 }
 
 /** Reminds those who have not acknowledged, at each interval after the announcement, until the reminders run out. */
-export function keepReminding(context: Context) {
+export function startReminders(context: Context) {
   const { reminderIntervalMs, reminderCount } = CHAT_LIMITS;
   context.jobs.handle(reminderJob, {
     concurrency: REMINDERS_AT_ONCE,

@@ -10,17 +10,17 @@ const announcement = () =>
     .notNull()
     .references(() => messages.id, { onDelete: "cascade" });
 
-/** One for each person who was a member when the announcement was sent. It stays when they go, so no tally changes. */
+/** Each person who was a member at sending has one. It stays when they leave, so that the tally does not change. */
 export const receipts = pgTable(
   "receipts",
   {
     messageId: announcement(),
-    /** Not a foreign key, since the receipt outlives the account. */
+    /** It is not a foreign key, since the receipt outlives the account. */
     userId: uuid().$type<UserId>().notNull(),
     deliveredAt: time(),
     acknowledgedAt: time(),
     remindedAt: time(),
-    /** When nothing more was owed: at delivery, or at the acknowledgement if one was asked for, or at withdrawal. */
+    /** When the server stopped waiting: at delivery, at the acknowledgement if one was asked for, or at withdrawal. */
     settledAt: time(),
   },
   (table) => [

@@ -16,7 +16,7 @@ async function backUp(location: DatabaseLocation, path: string) {
     throw new Error(`There is no Push Talk data in ${location.dataDir}. Check DATA_DIR and DATABASE_URL.`);
   }
   try {
-    // Without migrating: a backup is what one takes before an upgrade.
+    // The database is not migrated, because a backup is what one takes before an upgrade.
     const { db, close } = await openDatabase(location, null);
     await writeBackup(db, path).finally(close);
   } catch (error) {

@@ -3,7 +3,7 @@ import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
 import { z } from "zod";
 
-/** A backup is gzipped JSON, one of these to a line: the head, the rows, and an end that shows it is whole. */
+/** A backup is gzipped JSON Lines: a header, the rows, and an end marker that shows that the file is whole. */
 const headSchema = z.object({ pushTalkBackup: z.literal(1), format: z.number() });
 const bodySchema = z.union([
   z.object({ table: z.string(), rows: z.array(z.unknown()) }),
@@ -32,7 +32,7 @@ async function* linesIn(path: string) {
   }
 }
 
-/** A file that the system cannot read may be a sound backup, so that error stays as it is. */
+/** A file that the system cannot read may still be a good backup, so that error is passed on unchanged. */
 const explain = (error: unknown) => (error instanceof Error && "syscall" in error ? error : new DamagedBackup(error));
 
 export async function readBackupFormat(path: string) {

@@ -44,7 +44,7 @@ async function load(tx: Database, path: string) {
   }
 }
 
-/** All or nothing, and only into a database that holds nobody. */
+/** Restores all of the backup or none of it, and only into a database that has no accounts. */
 export async function restoreBackup(location: DatabaseLocation, path: string) {
   const format = await readBackupFormat(path);
   refuseIfNewer(format);

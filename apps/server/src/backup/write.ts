@@ -12,7 +12,7 @@ import { type BackupLine, readBackupRows } from "./file";
 
 const ROWS_PER_LINE = 2_000;
 
-/** From the catalogue, so that it suits any format. Each table comes after those that it refers to. */
+/** The tables come from PostgreSQL's catalogue, so that this suits any format. Each follows those that it refers to. */
 async function tablesInOrder(tx: Database) {
   const rows = await queryRows<{ name: string }>(
     tx,
@@ -49,7 +49,7 @@ async function* linesOf(tx: Database, written: { rowCount: number }) {
   yield `${JSON.stringify({ end: true } satisfies BackupLine)}\n`;
 }
 
-/** With the reader that a restore uses. */
+/** Checks the new file with the same reader that a restore uses. */
 async function readBack(path: string, writtenRowCount: number) {
   try {
     let rowCount = 0;
@@ -60,7 +60,10 @@ async function readBack(path: string, writtenRowCount: number) {
   }
 }
 
-/** A rename replaces what is in its way, so the name is first taken with an empty file. Not every disk has hard links. */
+/**
+ * A rename would overwrite a file, so an empty file reserves the name first. Some disks have no hard links to do it
+ * with.
+ */
 async function moveToFreeName(from: string, to: string) {
   await writeFile(to, "", { flag: "wx", mode: 0o600 });
   try {
@@ -72,7 +75,7 @@ async function moveToFreeName(from: string, to: string) {
   syncPath(dirname(to));
 }
 
-/** One consistent snapshot. It gets its name only once it is on disk and reads back whole, and never replaces a file. */
+/** Writes one consistent snapshot. The file gets its name only after it has been synced and read back whole. */
 export async function writeBackup(db: Database, path: string) {
   const unfinished = `${path}.${crypto.randomUUID()}.part`;
   const written = { rowCount: 0 };

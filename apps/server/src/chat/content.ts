@@ -3,7 +3,7 @@ import type { Database } from "../foundation/db/database";
 import { readMemberRows } from "../memberships/queries";
 import { wordsToIndex } from "./search";
 
-/** A body with the columns that follow from it. */
+/** Returns the body with the columns that are derived from it. */
 export async function contentOf(db: Database, groupId: GroupId, body: string) {
   const members = body.includes("@") ? await readMemberRows(db, groupId) : [];
   const named = members.map(({ membership: { userId }, displayName }) => ({ userId, displayName }));

@@ -32,7 +32,7 @@ export interface ExportRow extends Pick<
   receipts: NamedReceipt[] | null;
 }
 
-/** One statement, so that messages, names and receipts are all of the same moment. */
+/** It is one statement, so that messages, names and receipts all come from the same moment. */
 export const selectExportRows = (groupId: GroupId, language: Language) => sql`
   select seq, kind, body, sender.display_name as "senderName", coalesce(subject.display_name, system_value) as subject,
     ${isoText(messages.createdAt)} as "createdAt",

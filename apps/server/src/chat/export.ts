@@ -9,12 +9,14 @@ import { inBackground } from "../foundation/timers";
 import { memberships } from "../memberships/tables";
 import { csvHeader, csvLines, type ExportRow, selectExportRows } from "./export-csv";
 
-/** Small enough that chat and voice get their turns between pages. */
+/** Pages are small, so that chat and voice get their turns between them. */
 const PAGE_SIZE = 200;
-/** On each node. Each holds a copy of a history on the database's disk, and on PostgreSQL a connection. */
+/**
+ * This limit is per node. Each export holds a copy of a history on the database's disk, and on PostgreSQL a connection.
+ */
 const EXPORTS_AT_ONCE = 30;
 const BUSY_RETRY_MS = 30_000;
-/** A body that nobody reads, such as that of a HEAD request, is never cancelled either. */
+/** A body that nobody reads, such as that of a HEAD request, is never cancelled, so it needs a time limit. */
 const UNREAD_LIMIT_MS = 5 * 60_000;
 
 interface ExportRequest {
@@ -59,14 +61,14 @@ export function createExports(context: Context) {
       if (running.delete(request)) void inBackground(context, "close an export", snapshot.close());
     }
 
-    function breakOff(stream: ReadableStreamDefaultController) {
+    function abortExport(stream: ReadableStreamDefaultController) {
       release();
-      // With no reason, since Bun would print it outside the log.
+      // No reason is passed, since Bun would print it outside the log.
       stream.error();
     }
 
     function send(stream: ReadableStreamDefaultController, text: string) {
-      unread.set(UNREAD_LIMIT_MS, () => breakOff(stream));
+      unread.set(UNREAD_LIMIT_MS, () => abortExport(stream));
       stream.enqueue(Buffer.from(text));
     }
 
@@ -83,7 +85,7 @@ export function createExports(context: Context) {
           stream.close();
         } catch (error) {
           log.info({ code: toRefusal(error, log).code }, "export broken off");
-          breakOff(stream);
+          abortExport(stream);
         }
       },
       cancel: release,

@@ -4,7 +4,9 @@ import type { Database } from "../foundation/db/database";
 import { readMessages } from "../messages/queries";
 import { messages } from "../messages/tables";
 
-/** For a device that is too far behind to fetch every change. It goes by `rev`, since an edit can add a mention. */
+/**
+ * This serves a device that is too far behind to fetch every change. It goes by `rev`, since an edit can add a mention.
+ */
 export async function mentionsSince(db: Database, groupId: GroupId, userId: UserId, rev: number) {
   const where = and(eq(messages.groupId, groupId), gt(messages.rev, rev), arrayContains(messages.mentions, [userId]));
   const newest = await readMessages(db, { where, orderBy: desc(messages.rev), limit: CHAT_LIMITS.largestPageSize });

@@ -6,16 +6,18 @@ import { readMessages } from "../messages/queries";
 import { messages } from "../messages/tables";
 import type { GroupAtRev } from "./history";
 
-/** A word that is common enough to be slow in the index fills its page within this many messages. */
+/**
+ * The newest messages are scanned first, since a word common enough to be slow in the index fills a page among them.
+ */
 const RECENT_MESSAGES = 5_000;
 
 /** The start of the group's id goes before each word, so that the index keeps groups apart. */
 const lexemesOf = (groupId: GroupId, text: string) => searchWordsOf(text).map((word) => groupId.slice(0, 4) + word);
 
-/** For the `words` column. */
+/** Returns the value of the `words` column. */
 export const wordsToIndex = (groupId: GroupId, body: string) => lexemesOf(groupId, body).join(" ");
 
-/** Messages with a word that begins with each of the query's, newest first. */
+/** Finds the messages that have a word beginning with each word of the query, newest first. */
 export async function searchMessages(
   db: Database,
   group: GroupAtRev,
@@ -30,7 +32,7 @@ export async function searchMessages(
   const orderBy = desc(messages.seq);
   const recentFrom = Math.min(before, group.rev + 1) - RECENT_MESSAGES;
 
-  // Each step is written so that the planner has one way to run it: a function cannot use the index, and a fenced subquery must.
+  // Each step leaves the planner one plan: `ts_match_vq` cannot use the index, and the materialised subquery must.
   const recent = and(
     inGroup,
     gte(messages.seq, recentFrom),

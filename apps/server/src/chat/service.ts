@@ -15,7 +15,7 @@ import type { Exports } from "./export";
 
 export interface ChatContext extends Context {
   exports: Exports;
-  /** The last messages that this node has sent out. */
+  /** It holds the latest messages that this node has published, so that a repeated send causes no resync. */
   publishedHere: Set<MessageId>;
 }
 
@@ -79,7 +79,7 @@ export async function sendMessage(context: ChatContext, sender: Sender, draft: N
     const [stored] = await readMessages(context.db, { where });
     if (!stored) throw error;
     if (stored.groupId !== sender.groupId) throw new Refusal("invalid", "That clientId was used in another group.");
-    // Whoever committed it may have died, or lost the database's answer, before telling the group.
+    // The node that committed it may have died, or lost the database's answer, before telling the group.
     if (!context.publishedHere.has(stored.id))
       await context.events.publish(historyChanged, { groupId: stored.groupId });
     notePublished(context, stored.id);

@@ -5,7 +5,7 @@ import { memberTyped } from "./events";
 import { markRead } from "./reading";
 import { type ChatContext, sendMessage } from "./service";
 
-// A sender need not wait for one acknowledgement before the next message, and the order still holds.
+// One socket's sends run in order, so a sender need not wait for each acknowledgement.
 const withLock = createKeyedMutex<DeviceSocket>();
 
 export const chatSocketHandlers = (context: ChatContext) =>

@@ -39,14 +39,14 @@ async function readAccess(db: Database, whichLogins: SQL) {
   return byLogin;
 }
 
-/** Whose access may have changed. */
+/** Says whose access may have changed. */
 type AccessChange = { userId: UserId } | { groupId: GroupId } | { everyone: true };
 
 const renewAccess = definePeerCall<AccessChange>("renewAccess");
 
 export type AccessKeeper = ReturnType<typeof createAccessKeeper>;
 
-/** Keeps each socket's copy of its rights true to the database. */
+/** Keeps each socket's copy of its rights in step with the database. */
 export function createAccessKeeper(
   { db, log, peers, events }: Context<"db" | "log" | "peers" | "events">,
   devices: Devices,
@@ -62,7 +62,7 @@ export function createAccessKeeper(
     devices.update(socket, { ...access, activeGroupId: isStillMember ? activeGroupId : null });
   }
 
-  // One at a time, so that an older reading never replaces a newer one.
+  // Refreshes run one at a time, so that older rights never replace newer ones.
   const refresh = (sockets: DeviceSocket[]) =>
     oneAtATime(async () => {
       if (sockets.length === 0) return;

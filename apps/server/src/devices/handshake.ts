@@ -9,7 +9,9 @@ import { rooms } from "./rooms";
 import { answerEvents, type SocketHandlers } from "./socket-handlers";
 import type { DeviceSocket, DeviceState } from "./state";
 
-/** On each node. A device on a bad network leaves dead ones behind, until their heartbeat fails. */
+/**
+ * This limit is per node. It is high because a device on a bad network leaves dead sockets until their heartbeat fails.
+ */
 const SOCKETS_PER_USER = 30;
 
 interface HandshakeContext extends Context {

@@ -20,7 +20,7 @@ type Handler<Event extends ClientEvent> = (
 
 export type SocketHandlers = { [Event in ClientEvent]: Handler<Event> };
 
-/** The group that an event is for, with the sender's rights in it. */
+/** Returns the group that an event is for, with the sender's rights in it. */
 export function groupOf(socket: DeviceSocket, named?: GroupId) {
   const groupId = named ?? socket.data.activeGroupId;
   const access = groupId && socket.data.groups.get(groupId);

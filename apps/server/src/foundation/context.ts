@@ -22,5 +22,5 @@ interface Foundation {
   jobs: JobQueue;
 }
 
-/** What every feature stands on, or the named parts of it. It holds nothing of any feature. */
+/** The shared services that features use, or only the named ones. It holds nothing of any feature. */
 export type Context<Part extends keyof Foundation = keyof Foundation> = Pick<Foundation, Part>;

@@ -3,7 +3,7 @@ import type { Log } from "./log";
 /** A kind of thing that happens. Only a folder that may import it can publish it or subscribe to it. */
 export interface DomainEvent<Payload> {
   name: string;
-  /** Never set. It only carries the type. */
+  /** It is never set, and only carries the type. */
   payload?: Payload;
 }
 

@@ -2,7 +2,7 @@ import { type Logger, pino } from "pino";
 
 export type Log = Logger;
 
-/** Keeps where and what kind, but no message: those of queries and mail servers repeat what users wrote. */
+/** Keeps an error's type and stack but not its message, since queries and mail servers repeat what users wrote. */
 function withoutUsersText(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const frames = error.stack?.replace(error.message, "").split("\n").slice(1, 7);

@@ -5,14 +5,14 @@ import { publishOnceSettled, redisAnsweredLate, redisReturned } from "./cluster/
 import { connectRedis } from "./cluster/redis";
 import { createRedisChannels } from "./cluster/redis-channels";
 import { createRedisStore } from "./cluster/redis-store";
-import { joinSharedTime, keepSharingTime } from "./cluster/shared-time";
+import { joinSharedTime, startSharingTime } from "./cluster/shared-time";
 import type { Context } from "./context";
 import { openDatabase } from "./db/database";
 import { createEventBus } from "./events";
 import { createJobQueue } from "./jobs/queue";
 import { createLog } from "./log";
 import type { Settings } from "./settings";
-import { keepSavingClockReadings, resumeSteadyClock } from "./time/readings";
+import { startSavingClockReadings, resumeSteadyClock } from "./time/readings";
 import { createSteadyClock } from "./time/steady-clock";
 
 /** Connects to the database and to Redis. Each part is added to `parts`, which closes them in reverse order. */
@@ -33,8 +33,8 @@ export async function openFoundation(settings: Settings, baseClock: Clock, parts
   const channels = redis && createRedisChannels(redis.commands, redis.subscriber, redis.url);
 
   if (!redis || !(await joinSharedTime(store))) await resumeSteadyClock({ db, clock, steady });
-  if (redis) await keepSharingTime({ clock, log, steady, store });
-  keepSavingClockReadings({ db, clock, steady, log });
+  if (redis) await startSharingTime({ clock, log, steady, store });
+  startSavingClockReadings({ db, clock, steady, log });
 
   const jobs = parts.adopt(createJobQueue({ db, clock, steady, log }), ({ close }) => close());
   const peers = await connectPeers(channels);

@@ -13,7 +13,7 @@ export function resolveTypedPath(typed: string, from = "") {
   throw new Error(`Only ~/ stands for a home folder. Write ${typed} as a full path, or begin it with ./`);
 }
 
-/** Puts a file's content, or a folder's list of names, on the disk. */
+/** Flushes a file's content, or a folder's entries, to the disk. */
 export function syncPath(path: string) {
   const descriptor = openSync(path, "r");
   try {

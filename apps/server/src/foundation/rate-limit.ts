@@ -12,7 +12,7 @@ export interface Rate {
 export const RATES = {
   registrationsPerAddress: { count: 500, perMs: 10 * MINUTE_MS },
   loginsPerAddress: { count: 1_000, perMs: 10 * MINUTE_MS },
-  /** Per account and address, so that guessing from elsewhere locks nobody out. */
+  /** These count per account and address, so that guessing from elsewhere locks nobody out. */
   passwordGuesses: { count: 10, perMs: 10 * MINUTE_MS },
   mailRequestsPerAddress: { count: 500, perMs: 10 * MINUTE_MS },
   resetMailsPerEmail: { count: 3, perMs: 10 * MINUTE_MS },

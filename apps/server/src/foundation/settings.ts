@@ -61,7 +61,7 @@ type Variables = z.infer<typeof variablesSchema>;
 
 export const isLoopback = (host: string) => /^(localhost|127\.\d+\.\d+\.\d+|\[?::1\]?)$/i.test(host);
 
-/** Settings that are each valid, but unsafe or senseless together. */
+/** Finds settings that are each valid, but unsafe or senseless together. */
 function* conflictsIn({
   HOST,
   PUBLIC_URL,
@@ -103,7 +103,7 @@ function parse<Schema extends z.ZodType>(schema: Schema, environment: Environmen
 
 type Environment = Record<string, string | undefined>;
 
-/** All that backup and restore need. */
+/** Reads only the settings that backup and restore need. */
 export function readDatabaseLocation(environment: Environment): DatabaseLocation {
   const { DATA_DIR, DATABASE_URL } = parse(variablesSchema.pick({ DATA_DIR: true, DATABASE_URL: true }), environment);
   return DATABASE_URL ? { kind: "postgres", url: DATABASE_URL } : { kind: "embedded", dataDir: DATA_DIR };

@@ -2,7 +2,7 @@ import type { Clock } from "@pushtalk/protocol";
 import { unavailable } from "./errors";
 import type { Log } from "./log";
 
-/** For work that nobody waits for: a failure is logged instead of thrown. */
+/** Use it for work that nobody waits for. A failure is logged instead of thrown. */
 export function inBackground({ log }: { log: Log }, job: string, work: Promise<unknown>) {
   return work.then(
     () => {},
@@ -11,16 +11,16 @@ export function inBackground({ log }: { log: Log }, job: string, work: Promise<u
 }
 
 /** Runs the job again and again, with a pause before each run. */
-export function repeat(needs: { clock: Clock; log: Log }, job: string, pauseMs: number, work: () => Promise<unknown>) {
-  needs.clock.after(pauseMs, () => {
-    void inBackground(needs, job, work()).then(() => repeat(needs, job, pauseMs, work));
+export function repeat(deps: { clock: Clock; log: Log }, job: string, pauseMs: number, work: () => Promise<unknown>) {
+  deps.clock.after(pauseMs, () => {
+    void inBackground(deps, job, work()).then(() => repeat(deps, job, pauseMs, work));
   });
 }
 
-/** For a service that may hang without closing its connection. */
-export function withTimeout<Result>(patienceMs: number, work: Promise<Result>) {
+/** Use it for a service that may hang without closing its connection. */
+export function withTimeout<Result>(timeoutMs: number, work: Promise<Result>) {
   return new Promise<Result>((resolve, reject) => {
-    const timer = setTimeout(() => reject(unavailable()), patienceMs);
+    const timer = setTimeout(() => reject(unavailable()), timeoutMs);
     void work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

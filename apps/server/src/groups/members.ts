@@ -61,8 +61,8 @@ export async function changeMember(
 }
 
 /**
- * Leaving if the actor is the member, and otherwise a removal. A removal replaces the code, with which the person could
- * come back under another account.
+ * The member leaves if they are the actor, and is otherwise removed. A removal replaces the code, since with the old
+ * one the person could come back under another account.
  */
 export function endMembership(
   context: Context,

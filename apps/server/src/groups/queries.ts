@@ -9,7 +9,7 @@ import { readMessages } from "../messages/queries";
 import { messages } from "../messages/tables";
 import type { Presence } from "../presence/presence";
 
-/** For a select from `memberships`. */
+/** This subquery belongs in a select from `memberships`. */
 const unreadCount = sql<number>`(
   select count(*)::int from (
     select 1 from ${messages}

@@ -16,7 +16,7 @@ const GATHER_MS = 500;
 
 const keyOf = ({ groupId, userId }: { groupId: GroupId; userId: UserId }) => `${groupId} ${userId}`;
 
-/** The locks keep a fix from slipping in behind a logout, a stop, a take-over or "sharing off". */
+/** The locks stop a fix from being stored just after a logout, a stop, a take-over or "sharing off". */
 async function lockSenders(tx: Database, reports: Report[]) {
   const userIds = reports.map(({ userId }) => userId);
   const loginIds = reports.map(({ loginId }) => loginId);
@@ -108,7 +108,7 @@ export async function uploadFixes(fixWriter: FixWriter, sender: Sender, queue: u
     const fix = newFixSchema.safeParse(item).data;
     return fix?.groupId ? [[fix.groupId, fix] as const] : [];
   });
-  // By place in the queue, not by time: the device's clock may have been changed in between.
+  // The last in the queue wins whatever its time, since the device's clock may have been changed in between.
   const latest = new Map(good);
   await Promise.all([...latest].map(([groupId, fix]) => fixWriter.report(sender, groupId, fix, sentAt)));
   return { refusedCount: queue.length - good.length };

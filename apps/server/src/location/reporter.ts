@@ -46,22 +46,22 @@ export async function stopReporting(context: Context, { userId, loginId }: Sende
 }
 
 /**
- * Call after the commit in which a login ended or stopped reporting, and its own fixes went. It takes those off the
- * maps, and any others if no device reports for the person now. It says whether one does.
+ * Call it after the commit that ended a login or its reporting, and deleted its fixes. It hides those markers, and all
+ * of the person's markers if none of their devices reports now. Returns whether one still does.
  */
 export async function reportingEnded(context: Context<"db" | "clock" | "events">, userId: UserId) {
-  const { hasReporter, unplaced } = await context.db.transaction(async (tx) => {
+  const { hasReporter, groupsWithoutFix } = await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
     const hasReporter = (await tx.$count(reporters, eq(reporters.userId, userId))) > 0;
     if (!hasReporter) await tx.delete(fixes).where(eq(fixes.userId, userId));
-    const unplaced = await tx
+    const groupsWithoutFix = await tx
       .select({ groupId: memberships.groupId })
       .from(memberships)
       .leftJoin(fixes, and(eq(fixes.groupId, memberships.groupId), eq(fixes.userId, userId)))
       .where(and(eq(memberships.userId, userId), eq(memberships.sharingLocation, true), isNull(fixes.userId)));
-    return { hasReporter, unplaced };
+    return { hasReporter, groupsWithoutFix };
   });
-  for (const { groupId } of unplaced) await hideMarker(context, groupId, userId);
+  for (const { groupId } of groupsWithoutFix) await hideMarker(context, groupId, userId);
   await context.events.publish(reporterChanged, { userId, hasReporter });
   return hasReporter;
 }

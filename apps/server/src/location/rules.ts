@@ -1,9 +1,9 @@
 import { type DeviceKind, LOCATION_LIMITS, type NewFix } from "@pushtalk/protocol";
 import type { FixRow, ReporterRow } from "./tables";
 
-/** No request is under way for longer. A device whose clock seems further behind has had it set back. */
+/** No request takes longer than this to arrive, so a device whose clock seems further behind has had it set back. */
 const LONGEST_TRANSIT_MS = 60_000;
-/** A reporter's row is written this seldom, and not for each fix. */
+/** A reporter's `heardAt` is updated at most this often, to save a write for each fix. */
 const HEARD_STEP_MS = 60_000;
 const STRENGTH = { browser: 0, phone: 1, chosen: 2 };
 
@@ -14,7 +14,9 @@ export interface Report extends FixRow {
   sentAtMs: number | null;
 }
 
-/** Dates a fix by the server's clock, and never in the future. With `sentAt`, time in transit passes for clock error. */
+/**
+ * Dates a fix by the server's clock, never in the future. With `sentAt`, time in transit is mistaken for clock error.
+ */
 export function timesOf({ recordedAt }: NewFix, sentAt: string | undefined, now: number) {
   const givenMs = Date.parse(recordedAt);
   const sentAtMs = sentAt ? Date.parse(sentAt) : null;
@@ -26,7 +28,7 @@ export function timesOf({ recordedAt }: NewFix, sentAt: string | undefined, now:
   };
 }
 
-/** A stored moment that lies in the future shows that the server's clock has gone back, and holds up no fix. */
+/** A stored time in the future means that the server's clock was set back, so it blocks no fix. */
 export const predates = ({ recordedAt }: Report, moment: Date | null, now: number) =>
   moment !== null && recordedAt < moment && moment.getTime() <= now;
 
@@ -40,7 +42,7 @@ export function supersedes(report: Report, shown: FixRow | null, now: number) {
   return report.recordedAt >= shown.recordedAt;
 }
 
-/** Who reports for a person once this fix has come. It is the same object if there is nothing to store. */
+/** Returns the person's reporter after this fix. It returns `present` itself if there is nothing to store. */
 export function reporterAfter({ userId, loginId, device }: Report, present: ReporterRow | undefined, now: number) {
   const heardAt = new Date(now);
   const sender: ReporterRow = { userId, loginId, claim: device, heardAt };

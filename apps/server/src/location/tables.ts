@@ -16,7 +16,7 @@ export const reporters = pgTable("reporters", {
 
 export type ReporterRow = typeof reporters.$inferSelect;
 
-/** Only the latest of each member. Nothing that changes is indexed, so updates leave little to vacuum. */
+/** It keeps only each member's latest fix. No column that changes is indexed, so updates leave little to vacuum. */
 export const fixes = pgTable(
   "fixes",
   {
@@ -31,7 +31,7 @@ export const fixes = pgTable(
     recordedAt: time().notNull(),
     /** For a fix that the server had to date, when it was recorded by the device's own clock, in ms since 1970. */
     deviceTimeMs: doublePrecision(),
-    /** Null only for a fix that the first release stored. */
+    /** It is null only for a fix that the first release stored. */
     loginId: parentLogin(),
   },
   (table) => [

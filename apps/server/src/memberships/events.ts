@@ -6,10 +6,10 @@ interface Membership {
   userId: UserId;
 }
 
-/** They joined or founded the group, or else `change` says what was set. */
+/** The user joined or created the group. If `change` is given, they were a member already, and it says what was set. */
 export const membershipChanged = defineEvent<Membership & { change?: MemberChange }>("membershipChanged");
 /** They left, were removed, or deleted their account. */
 export const membershipEnded = defineEvent<Membership & { codeReplaced: boolean }>("membershipEnded");
-/** Its settings or its code changed. */
+/** The group's settings or its code changed. */
 export const groupChanged = defineEvent<{ groupId: GroupId }>("groupChanged");
 export const groupDeleted = defineEvent<{ groupId: GroupId; memberIds: UserId[] }>("groupDeleted");

@@ -5,12 +5,12 @@ import { adminsOnly, notFound } from "../foundation/errors";
 import { findMembership } from "./queries";
 import { groups } from "./tables";
 
-/** Makes a group's changes take turns. */
+/** Serialises one group's changes. */
 export async function lockGroupRow(tx: Database, groupId: GroupId) {
   await tx.select({ id: groups.id }).from(groups).where(eq(groups.id, groupId)).for("no key update");
 }
 
-/** Locks the group, and checks the actor's rights again, since the change before may have taken them. */
+/** Locks the group, and checks the actor's rights again, since the previous change may have taken them away. */
 export async function lockGroup(tx: Database, groupId: GroupId, actorId: UserId, needs: "member" | "admin") {
   await lockGroupRow(tx, groupId);
   const found = await findMembership(tx, groupId, actorId);

@@ -16,7 +16,7 @@ export async function findMembership(db: Database, groupId: GroupId, userId: Use
   return found;
 }
 
-/** In the order in which several groups are locked. */
+/** The ids are sorted, so that everyone locks several groups in the same order and none deadlocks. */
 export async function groupIdsOf(db: Database, userId: UserId) {
   const joined = await db.select().from(memberships).where(eq(memberships.userId, userId)).orderBy(memberships.groupId);
   return joined.map(({ groupId }) => groupId);

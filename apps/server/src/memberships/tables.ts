@@ -15,14 +15,14 @@ export const groups = pgTable(
     /** The change counter: each new or changed message takes the next number. */
     rev: integer().notNull().default(0),
     createdBy: author(),
-    /** From the creator's request, so that a repeat of it makes no second group. */
+    /** It comes from the creator's request, so that a repeat of that request makes no second group. */
     clientId: uuid().$type<ClientId>(),
     createdAt: time().notNull(),
   },
   (table) => [uniqueIndex().on(table.createdBy, table.clientId)],
 );
 
-/** The group that a row belongs to, and goes with. */
+/** A reference to a group. The row is deleted with the group. */
 export const parentGroup = () =>
   uuid()
     .$type<GroupId>()
@@ -50,7 +50,7 @@ export const memberships = pgTable(
 export type GroupRow = typeof groups.$inferSelect;
 export type MembershipRow = typeof memberships.$inferSelect;
 
-/** People whom no code lets back in, until an admin regenerates it by hand. */
+/** Removed people cannot join with any code until an admin regenerates it by hand. */
 export const removals = pgTable("removals", { groupId: parentGroup(), userId: owner() }, (table) => [
   primaryKey({ columns: [table.groupId, table.userId] }),
 ]);

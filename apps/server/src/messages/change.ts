@@ -9,7 +9,7 @@ import { messages } from "./tables";
 
 type Edit = Partial<typeof messages.$inferInsert>;
 
-/** Applies what `decide` returns under the group's next number. If it returns nothing, the message stays as it is. */
+/** Applies what `decide` returns, under the group's next `rev`. If it returns nothing, the message stays as it is. */
 export async function changeMessage(
   context: Context,
   groupId: GroupId,

@@ -50,7 +50,7 @@ export const messages = pgTable(
 
 const { words: _words, ...readColumns } = getTableColumns(messages);
 
-/** All but the search words, which are never read back. */
+/** These are all the columns but the search words, which are never read back. */
 export const messageColumns = readColumns;
 
 export type MessageRow = Omit<typeof messages.$inferSelect, "words">;

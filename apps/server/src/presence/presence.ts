@@ -10,7 +10,7 @@ import { presenceCounted } from "./events";
 const ANNOUNCE_PAUSE_MS = 1_000;
 const GATHER_MS = 50;
 const RENEW_PAUSE_MS = 10_000;
-/** A node that has not renewed its share for this long is taken for dead. */
+/** A node's share is the people connected to it. If it is not renewed for this long, the node counts as dead. */
 const SHARE_LIFE_MS = 25_000;
 
 interface NodeShare {
@@ -29,12 +29,15 @@ const keyOf = (groupId: GroupId) => `presence:${groupId}`;
 
 export type Presence = ReturnType<typeof createPresence>;
 
-/** Who has a group active, and who listens to its broadcast. It counts people, not devices. */
+/** Tracks who has a group active, and who listens to its broadcast. It counts people, not devices. */
 export function createPresence(context: Context, devices: Devices) {
   const { store, clock, steady, events } = context;
   const nodeId = crypto.randomUUID();
   const occupied = new Set<GroupId>();
-  /** Groups due for a publish, and whether a newcomer waits for the counts even if they stay the same. */
+  /**
+   * Holds the groups with a publish scheduled. True means that a new socket needs the counts even if they are
+   * unchanged.
+   */
   const due = new Map<GroupId, boolean>();
 
   const peopleIn = (room: string) => [...new Set(devices.inRoom(room).map((socket) => socket.data.userId))];
@@ -103,7 +106,7 @@ export function createPresence(context: Context, devices: Devices) {
   events.subscribe(redisReturned, renew);
 
   return {
-    /** After the sockets have closed, so that other nodes do not count them until the share expires. */
+    /** Call it after the sockets have closed, or other nodes would go on counting them until the share expires. */
     withdraw: () => Promise.all([...occupied].map((groupId) => publish(groupId, false))),
 
     async onlineIn(groupId: GroupId): Promise<Set<UserId>> {

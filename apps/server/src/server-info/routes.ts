@@ -7,12 +7,12 @@ import type { Context } from "../foundation/context";
 import { createRouter, replies } from "../foundation/http/router";
 import { withTimeout } from "../foundation/timers";
 
-const PATIENCE_MS = 1_000;
+const TIMEOUT_MS = 1_000;
 
 const healthSchema = z.object({ status: z.enum(["ok", "degraded"]), database: z.boolean(), liveStore: z.boolean() });
 
 const works = (probe: Promise<unknown>) =>
-  withTimeout(PATIENCE_MS, probe).then(
+  withTimeout(TIMEOUT_MS, probe).then(
     () => true,
     () => false,
   );

@@ -48,7 +48,7 @@ export async function fillDisk(size: { mounted: boolean; fullMs: number }): Prom
   return [{ measure: `${disk.kind}: writing again once there is room`, value: recoverySeconds, unit: "s" }];
 }
 
-/** Long enough for the database's upkeep to meet the full disk too. */
+/** Long enough for the database's maintenance to meet the full disk too. */
 const fullMs = 40_000;
 
 export const run = async () => [

@@ -2,7 +2,10 @@ import type { Clock } from "@pushtalk/protocol";
 import type { Log } from "../log";
 import { repeat } from "../timers";
 
-/** Short-lived state that all nodes share. Values are plain JSON and are never changed in place. Times in them are steady ones. */
+/**
+ * Holds short-lived state that all nodes share. Values are plain JSON and immutable. Times in them are on the steady
+ * clock.
+ */
 export interface LiveStore {
   read<State>(key: string): Promise<State | undefined>;
   /** Applies `change` atomically. It may be called more than once, so it must have no effects. */
@@ -15,15 +18,15 @@ export interface LiveStore {
 
 const SWEEP_PAUSE_MS = 60_000;
 
-export function createMemoryStore(needs: { clock: Clock; log: Log }): LiveStore {
+export function createMemoryStore(deps: { clock: Clock; log: Log }): LiveStore {
   const entries = new Map<string, { state: unknown; expiresAt: number }>();
 
   function current<State>(key: string) {
     const entry = entries.get(key);
-    return entry && entry.expiresAt > needs.clock.elapsed() ? (entry.state as State) : undefined;
+    return entry && entry.expiresAt > deps.clock.elapsed() ? (entry.state as State) : undefined;
   }
 
-  repeat(needs, "sweep live state", SWEEP_PAUSE_MS, async () => {
+  repeat(deps, "sweep live state", SWEEP_PAUSE_MS, async () => {
     for (const key of entries.keys()) if (current(key) === undefined) entries.delete(key);
   });
 
@@ -32,7 +35,7 @@ export function createMemoryStore(needs: { clock: Clock; log: Log }): LiveStore 
     async update(key, lifeMs, change) {
       const outcome = change(current(key));
       if (outcome.state === undefined) entries.delete(key);
-      else entries.set(key, { state: outcome.state, expiresAt: needs.clock.elapsed() + lifeMs });
+      else entries.set(key, { state: outcome.state, expiresAt: deps.clock.elapsed() + lifeMs });
       return outcome;
     },
   };

@@ -6,10 +6,12 @@ import type { LiveStore } from "./live-store";
 import type { Redis } from "./redis";
 
 const PREFIX = "pushtalk:";
-const PATIENCE_MS = 1_000;
+const TIMEOUT_MS = 1_000;
 const REMEMBERED_KEYS = 50_000;
 
-/** Writes only if the value is still the expected one, and gives the value that it found. Empty means none. */
+/**
+ * This compare-and-swap writes only if the value is the expected one, and returns what it found. Empty means no value.
+ */
 const SWAP = `
   local found = redis.call("GET", KEYS[1]) or ""
   if found == ARGV[1] then
@@ -17,12 +19,12 @@ const SWAP = `
   end
   return found`;
 
-/** The rules run here, not in Redis: a change is worked out on the last value seen, and again if that was stale. */
+/** A change is computed in this process from the last value seen, and computed again if that value was stale. */
 export function createRedisStore(redis: Redis, steady: SteadyClock, onLateAnswer: () => void): LiveStore {
   const withLock = createKeyedMutex<string>();
   const lastSeen = new Map<string, string>();
 
-  // Each value carries its writer's steady time, so no node finds a time in it that is still to come.
+  // Each value carries its writer's steady time, so that a reader can catch up and never finds a time in the future.
   const serialize = (state: unknown) => (state === undefined ? "" : JSON.stringify({ writtenAt: steady.now(), state }));
 
   function parse<State>(text: string | null) {
@@ -33,8 +35,8 @@ export function createRedisStore(redis: Redis, steady: SteadyClock, onLateAnswer
   }
 
   const ask = <Reply>(command: Promise<Reply>) =>
-    withTimeout(PATIENCE_MS, command).catch(() => {
-      // The change may have been made after all, with none of its effects.
+    withTimeout(TIMEOUT_MS, command).catch(() => {
+      // Redis may still make the change, although its caller will not carry out the effects.
       command.then(onLateAnswer, () => {});
       throw unavailable();
     });

@@ -5,7 +5,7 @@ import { withTimeout } from "../timers";
 
 export const RECONNECT_PAUSE_MS = 200;
 const PING_PAUSE_MS = 1_000;
-const PING_PATIENCE_MS = 1_000;
+const PING_TIMEOUT_MS = 1_000;
 
 function newClient(url: string, log: Log) {
   let everReady = false;
@@ -35,10 +35,10 @@ export type Redis = ReturnType<typeof newClient>;
 /** A link can die with neither end told, and TCP would take a quarter of an hour to notice. */
 async function replaceWhenSilent(client: Redis, log: Log) {
   for (; client.isOpen; await sleep(PING_PAUSE_MS, undefined, { ref: false })) {
-    // A refusal is an answer too.
+    // An error reply also proves that the link works.
     const answer = client.ping().catch(() => {});
-    const wait = () => withTimeout(PING_PATIENCE_MS, answer);
-    // Twice, since a busy moment in this process can use up one wait.
+    const wait = () => withTimeout(PING_TIMEOUT_MS, answer);
+    // It waits twice, since a busy moment in this process can use up one wait.
     await wait()
       .catch(wait)
       .catch(() => {

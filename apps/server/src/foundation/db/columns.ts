@@ -6,7 +6,7 @@ export const time = () => timestamp({ withTimezone: true, precision: 3 });
 /** A reading of the steady clock. */
 export const steadyTime = () => bigint({ mode: "number" });
 
-/** One parameter however many ids there are. */
+/** It uses one SQL parameter, however many ids there are. */
 export const isAnyOf = (column: AnyPgColumn, ids: readonly string[]): SQL => sql`${column} = any(${uuidArray(ids)})`;
 
 export const uuidArray = (ids: readonly string[]): SQL => sql`${`{${ids.join(",")}}`}::uuid[]`;
@@ -17,7 +17,7 @@ export const isoOrNull = (date: Date | null) => date?.toISOString() ?? null;
 export const isoText = (column: AnyPgColumn): SQL =>
   sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** The row of a statement that always returns one. */
+/** Returns the row of a statement that always returns one. */
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error("The statement returned no row");
   return row;

@@ -46,14 +46,14 @@ export function isForeignKeyViolation(error: unknown): boolean {
   return codesOf(error).includes(foreignKeyViolation);
 }
 
-export const GIVE_RIGHTS = "Make the user in DATABASE_URL the owner of the database and its tables.";
+export const OWNERSHIP_ADVICE = "Make the user in DATABASE_URL the owner of the database and its tables.";
 
-/** Why a command failed, for the operator who ran it. Drizzle's own message has the statement and its data, but no reason. */
+/** Tells an operator why a command failed. Drizzle's own message has the statement and its data, but no reason. */
 export function reasonOf(error: unknown): string {
   if (error instanceof DrizzleQueryError) return reasonOf(error.cause);
   if (error instanceof AggregateError) return error.errors.map(reasonOf).join("; ");
   if (!(error instanceof Error)) return String(error);
   return codesOf(error).includes(insufficientPrivilege)
-    ? `PostgreSQL says: ${error.message}. ${GIVE_RIGHTS}`
+    ? `PostgreSQL says: ${error.message}. ${OWNERSHIP_ADVICE}`
     : error.message;
 }

@@ -10,7 +10,7 @@ export const MIGRATIONS_FOLDER = join(import.meta.dir, "../../../drizzle");
 export const readJournal = (folder = MIGRATIONS_FOLDER) =>
   JSON.parse(readFileSync(join(folder, "meta/_journal.json"), "utf8")) as { entries: { when: number }[] };
 
-/** 0 for an empty database. */
+/** Returns 0 for an empty database. */
 export async function formatOf(db: Database) {
   const [table] = await queryRows<{ name: string | null }>(
     db,

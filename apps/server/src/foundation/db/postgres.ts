@@ -2,7 +2,7 @@ import { drizzle } from "drizzle-orm/postgres-js";
 import { migrate } from "drizzle-orm/postgres-js/migrator";
 import postgres from "postgres";
 import type { OpenedDatabase } from "./database";
-import { refuseIfUnfit } from "./fitness";
+import { refuseIfUnusable } from "./preflight";
 import { formatOf, refuseIfNewer } from "./format";
 import { casing, idleTransactionLimitMs } from "./settings";
 
@@ -18,7 +18,7 @@ export async function openPostgres(url: string, migrationsFolder: string | null)
   return connect(url);
 }
 
-/** One connection of its own, for state that lasts longer than a transaction. */
+/** Opens a dedicated connection, for state that lasts longer than a transaction. */
 export const openPostgresConnection = (url: string) => connect(url, { max: 1, max_lifetime: null });
 
 function connect(url: string, poolOptions?: { max: number; max_lifetime: null }): OpenedDatabase {
@@ -33,14 +33,14 @@ function connect(url: string, poolOptions?: { max: number; max_lifetime: null })
 
 /** Nodes that start together take turns. The lock ends with its connection. */
 async function migrateInTurn(url: string, migrationsFolder: string) {
-  const session = postgres(url, { ...connectionOptions, max: 1, max_lifetime: null });
+  const connection = postgres(url, { ...connectionOptions, max: 1, max_lifetime: null });
   try {
-    await session`select pg_advisory_lock(hashtext('push-talk migrations'))`;
-    const db = drizzle({ client: session, casing });
-    await refuseIfUnfit(db);
+    await connection`select pg_advisory_lock(hashtext('push-talk migrations'))`;
+    const db = drizzle({ client: connection, casing });
+    await refuseIfUnusable(db);
     refuseIfNewer(await formatOf(db), migrationsFolder);
     await migrate(db, { migrationsFolder });
   } finally {
-    await session.end();
+    await connection.end();
   }
 }

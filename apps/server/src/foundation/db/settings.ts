@@ -1,4 +1,4 @@
-/** Must match drizzle.config.ts. */
+/** This must match drizzle.config.ts. */
 export const casing = "snake_case";
 
 /** A transaction that sends nothing for this long is rolled back, since others wait behind it. */

@@ -8,8 +8,8 @@ function addressIn(hop: string) {
 }
 
 /**
- * Whom a request counts against. Each proxy appends the address that it heard from, so the list is read from its end,
- * and believed only as far as the proxies are ours.
+ * Returns the address that rate limits count a request against. Each proxy appends its caller's address, so the list is
+ * read from its end, and believed only while the proxies are trusted.
  */
 export function clientAddressOf(peer: string, forwardedFor: string | null, trustedProxies: BlockList) {
   const hops = forwardedFor?.split(",").map((hop) => addressIn(hop.trim())) ?? [];
@@ -22,7 +22,7 @@ export function clientAddressOf(peer: string, forwardedFor: string | null, trust
   ) {
     address = ipaddr.process(hop);
   }
-  // One IPv6 subscriber has a whole /64.
+  // One IPv6 subscriber has a whole /64, so that counts as one address.
   return address instanceof ipaddr.IPv6
     ? `${address.parts
         .slice(0, 4)

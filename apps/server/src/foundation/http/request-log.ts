@@ -2,7 +2,7 @@ import { createMiddleware } from "hono/factory";
 import { routePath } from "hono/route";
 import type { HttpEnv } from "./router";
 
-/** The route's pattern, never the address asked for: a query may hold a token or a search. */
+/** Logs the route's pattern and never the URL, since a query may hold a token or a search. */
 export const logRequests = createMiddleware<HttpEnv>(async (c, next) => {
   const startedAt = performance.now();
   await next();

@@ -6,7 +6,7 @@ import { REFERENCE_PATH } from "./reference";
 
 const SELF = "'self'";
 const NONE = "'none'";
-/** Reached only by a browser app that was built with a Google Maps key. */
+/** Only a browser app that was built with a Google Maps key calls this host. */
 const MAP_TILES = "https://tile.googleapis.com";
 
 const exactly = (text: string) => `'sha256-${hash("sha256", text, "base64")}'`;
@@ -27,7 +27,7 @@ const strict = {
 const common = {
   xFrameOptions: "DENY",
   strictTransportSecurity: "max-age=31536000",
-  // Only the origin leaves, so a mailed link's token never does, and a Maps key can be tied to this site.
+  // The referrer is only the origin. That hides a mailed link's token, and still lets a Maps key be tied to this site.
   referrerPolicy: "strict-origin",
   permissionsPolicy: { microphone: ["self"], geolocation: ["self"], camera: [] },
 };

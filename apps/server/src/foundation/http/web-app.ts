@@ -1,7 +1,7 @@
 import type { MiddlewareHandler } from "hono";
 import { serveStatic } from "hono/bun";
 
-/** The file system throws on some other names, such as very long ones. */
+/** Only such paths are looked up, since the file system throws on some others, such as very long ones. */
 const FILE_PATH = /^[\w./@+-]{1,250}$/;
 /** Expo puts a hash of their content in the names of these files. */
 const NEVER_CHANGING = /^\/(_expo\/static|assets)\//;

@@ -1,11 +1,11 @@
 import type { Database } from "../db/database";
 import { queuedJobs } from "./tables";
-import { type JobHandler, startWorker, type WorkerNeeds } from "./worker";
+import { type JobHandler, startWorker, type WorkerDeps } from "./worker";
 
 /** A kind of work that outlives a restart. Its name and its payload's shape are stored, so a change needs a migration. */
 export interface JobType<Payload> {
   name: string;
-  /** Never set. It only carries the type. */
+  /** It is never set, and only carries the type. */
   payload?: Payload;
 }
 
@@ -14,13 +14,13 @@ export const defineJob = <Payload extends object>(name: string): JobType<Payload
 export type JobQueue = ReturnType<typeof createJobQueue>;
 
 /** The one durable queue. Each job runs on one node at a time, and is kept through outages and restarts. */
-export function createJobQueue(needs: WorkerNeeds) {
+export function createJobQueue(deps: WorkerDeps) {
   const workers = new Map<string, ReturnType<typeof startWorker>>();
 
   return {
     /** Pass the transaction whose work calls for the job, so that both are stored or neither is. */
     async add<Payload>(tx: Database, { name }: JobType<Payload>, payload: NoInfer<Payload>, delayMs = 0) {
-      const queuedAt = needs.steady.now();
+      const queuedAt = deps.steady.now();
       await tx.insert(queuedJobs).values({ type: name, payload, queuedAt, dueAt: queuedAt + delayMs });
     },
 
@@ -28,7 +28,7 @@ export function createJobQueue(needs: WorkerNeeds) {
     checkSoon: ({ name }: JobType<unknown>) => workers.get(name)?.checkSoon(),
 
     handle<Payload>({ name }: JobType<Payload>, handler: JobHandler<NoInfer<Payload>>) {
-      workers.set(name, startWorker(needs, name, handler));
+      workers.set(name, startWorker(deps, name, handler));
     },
 
     async close() {

@@ -12,9 +12,9 @@ const CHECK_PAUSE_MS = 5_000;
 /** A node renews its claims at every check. If it dies, another takes its jobs after this long. */
 const CLAIM_MS = 2 * 60_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
-const STOP_PATIENCE_MS = 3_000;
+const STOP_TIMEOUT_MS = 3_000;
 
-export interface WorkerNeeds {
+export interface WorkerDeps {
   db: Database;
   clock: Clock;
   steady: SteadyClock;
@@ -27,7 +27,7 @@ export interface Job<Payload> {
   failures: number;
   /** On the steady clock. */
   queuedAt: number;
-  /** Aborted when the server stops and can wait no longer. */
+  /** It is aborted when the server is stopping and can wait no longer. */
   signal: AbortSignal;
 }
 
@@ -42,8 +42,8 @@ export interface JobHandler<Payload> {
 }
 
 /** Runs the due jobs of one type. Each type has a worker of its own, so that slow jobs hold up no other type. */
-export function startWorker<Payload>(needs: WorkerNeeds, type: string, handler: JobHandler<Payload>) {
-  const { db, steady, log } = needs;
+export function startWorker<Payload>(deps: WorkerDeps, type: string, handler: JobHandler<Payload>) {
+  const { db, steady, log } = deps;
   const oneAtATime = pLimit(1);
   /** A job stays here until its outcome is stored, so a database outage does not make it run again. */
   const claimed = new Map<string, { job: JobRow; ended: Promise<void>; outcome?: JobOutcome }>();
@@ -111,10 +111,10 @@ export function startWorker<Payload>(needs: WorkerNeeds, type: string, handler: 
     });
 
   function checkSoon() {
-    if (oneAtATime.pendingCount === 0) void inBackground(needs, type, check());
+    if (oneAtATime.pendingCount === 0) void inBackground(deps, type, check());
   }
 
-  repeat(needs, type, CHECK_PAUSE_MS, check);
+  repeat(deps, type, CHECK_PAUSE_MS, check);
 
   return {
     checkSoon,
@@ -123,9 +123,9 @@ export function startWorker<Payload>(needs: WorkerNeeds, type: string, handler: 
       closed = true;
       await oneAtATime(() => {});
       const allEnded = Promise.all([...claimed.values()].map(({ ended }) => ended));
-      await withTimeout(STOP_PATIENCE_MS, allEnded).catch(() => stopping.abort());
+      await withTimeout(STOP_TIMEOUT_MS, allEnded).catch(() => stopping.abort());
       await allEnded;
-      await inBackground(needs, type, oneAtATime(storeOutcomes));
+      await inBackground(deps, type, oneAtATime(storeOutcomes));
     },
   };
 }

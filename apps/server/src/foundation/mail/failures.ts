@@ -2,7 +2,10 @@ const FIRST_RETRY_MS = 5_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 const GIVE_UP_AFTER_MS = 24 * 60 * 60_000;
 
-/** RFC 3463: the recipient's address (5.1.7 and 5.1.8 are the sender's), their mailbox, and the mail's size or content. */
+/**
+ * These RFC 3463 statuses concern the recipient's address or mailbox, or the mail itself. 5.1.7 and 5.1.8 are the
+ * sender's.
+ */
 const STATUS_OF_THIS_MAIL = /^5\.(1\.([1-46]|10)|2\.[1-4]|3\.4|6\.\d+)$/;
 
 /**
@@ -15,7 +18,7 @@ const REFUSALS: Record<string, { codes: number[]; vagueStatus: RegExp }> = {
   DATA: { codes: [550, 551, 552, 553, 554], vagueStatus: /^5\.(0\.0|7\.[01])$/ },
 };
 
-/** Servers that give no telling status use the same codes for our own faults, and differ only in their words. */
+/** Some servers use the same codes for our own wrong settings, and only the reply's text tells the two apart. */
 const WORDS_OF_OUR_SETTINGS = /relay|rcpthosts|authenticat|sender|not verified|quota/i;
 
 interface SmtpError {
@@ -30,8 +33,10 @@ export function smtpReplyOf(error: unknown) {
   return { command, code: responseCode, status: /^\d{3}[ -]([245]\.\d{1,3}\.\d{1,3})\b/.exec(response)?.[1] };
 }
 
-/** Any other failure is an outage or a wrong setting, which someone may mend. */
-function isRefusedForGood(error: unknown) {
+/**
+ * Only a refusal of this mail itself is permanent. Anything else is an outage or a wrong setting, which can be fixed.
+ */
+function isPermanentFailure(error: unknown) {
   const { command = "", code = 0, status } = smtpReplyOf(error);
   const refusal = REFUSALS[command];
   if (!refusal || code < 500) return false;
@@ -41,9 +46,9 @@ function isRefusedForGood(error: unknown) {
 
 export type NextStep = { retryInMs: number } | { giveUp: "refused" | "expired" };
 
-/** What to do with a mail that has just failed, after `failures` earlier ones. */
+/** Decides what to do with a mail that has just failed, after `failures` earlier failures. */
 export function nextStepAfter(error: unknown, { failures, ageMs }: { failures: number; ageMs: number }): NextStep {
-  if (isRefusedForGood(error)) return { giveUp: "refused" };
+  if (isPermanentFailure(error)) return { giveUp: "refused" };
   if (ageMs >= GIVE_UP_AFTER_MS) return { giveUp: "expired" };
   return { retryInMs: Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) };
 }

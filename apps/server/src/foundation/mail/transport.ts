@@ -17,8 +17,8 @@ type SendMail = (mail: Mail, signal: AbortSignal) => Promise<unknown>;
  * The waits of RFC 5321, 4.5.3.2. The longest is for the answer to a mail's end: by then the server has the mail, so
  * giving up early would send it twice.
  */
-const GREETING_PATIENCE_MS = 5 * 60_000;
-const REPLY_PATIENCE_MS = 10 * 60_000;
+const GREETING_TIMEOUT_MS = 5 * 60_000;
+const REPLY_TIMEOUT_MS = 10 * 60_000;
 
 /** Nodemailer reads its options from the address, where the operator's own take precedence. */
 export function withSafeDefaults(smtpUrl: string) {
@@ -26,9 +26,9 @@ export function withSafeDefaults(smtpUrl: string) {
   const defaults = {
     // Links are as good as passwords, so they leave this machine only encrypted.
     requireTLS: !isLoopback(url.hostname),
-    connectionTimeout: GREETING_PATIENCE_MS,
-    greetingTimeout: GREETING_PATIENCE_MS,
-    socketTimeout: REPLY_PATIENCE_MS,
+    connectionTimeout: GREETING_TIMEOUT_MS,
+    greetingTimeout: GREETING_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   };
   for (const [name, value] of Object.entries(defaults))
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
@@ -52,7 +52,7 @@ export function createMailTransport({ settings, clock, log }: Context<"settings"
     const { message } = await composer.sendMail(messageOf(mail));
     const path = join(folder, `${clock.now()}-${crypto.randomUUID()}`);
     await mkdir(folder, { recursive: true, mode: 0o700 });
-    // Renamed once whole, so that a reader never sees half a mail.
+    // The file is renamed once it is whole, so that a reader never sees half a mail.
     await writeFile(path, message);
     await rename(path, `${path}.eml`);
     if (log.isLevelEnabled("info")) console.log(`Mail to ${mail.to}: ${mail.link}`);

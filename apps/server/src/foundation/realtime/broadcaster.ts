@@ -11,7 +11,7 @@ export type Outgoing = { [Name in EventName]: [Name, ...Parameters<ServerEvents[
 /** With no rooms it goes to every socket. */
 type Broadcast = { event: Outgoing; except?: string } & ({ rooms?: string[] } | { topic: string });
 
-/** Socket.IO's mark for an event, inside Engine.IO's mark for a message. */
+/** "4" is Engine.IO's packet type for a message, and "2" is Socket.IO's for an event. */
 const EVENT_PREFIX = "42";
 const ALL_NODES = "broadcasts";
 
@@ -19,7 +19,8 @@ export type Broadcaster = Awaited<ReturnType<typeof createBroadcaster>>;
 
 /**
  * Sends events to rooms on every node. This node's own sockets are served first, so an acknowledgement never overtakes
- * its event, and a hung Redis holds up neither. Another node gets a room's events only while it has a socket in it.
+ * its event, and a hung Redis holds up neither. An event for one room goes only to the nodes that have a socket
+ * in it, and an event for several rooms goes to every node.
  */
 export async function createBroadcaster(
   io: SocketServer,
@@ -72,7 +73,7 @@ export async function createBroadcaster(
     emitToAll: (event: Outgoing) => deliver(ALL_NODES, { event }),
 
     /**
-     * For the events that are sent most often. Each room is also one of Bun's topics, so the event is encoded once and
+     * Use it for the most frequent events. Each room is also one of Bun's topics, so the event is encoded once and
      * written to every socket in native code. Bun keeps it in order with what `emit` sends.
      */
     publish: (room: string, event: Outgoing, except?: string) => deliver(room, { topic: room, event, except }),

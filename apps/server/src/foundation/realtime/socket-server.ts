@@ -27,7 +27,7 @@ export function createSocketServer() {
 
   const websocket = {
     ...engine.handler().websocket,
-    // Otherwise Bun drops events for a stalled reader in silence, and leaves its socket open.
+    // Without these, Bun silently drops events for a stalled reader, and leaves its socket open.
     backpressureLimit: LARGEST_BACKLOG_BYTES,
     closeOnBackpressureLimit: true,
     sendPings: false,

@@ -14,7 +14,7 @@ interface Parts {
   steady: SteadyClock;
 }
 
-/** For a node that starts alone. Only the wall clock can tell how long the server was down. */
+/** Use it for a node that starts alone. Only the wall clock can tell how long the server was down. */
 export async function resumeSteadyClock({ db, clock, steady }: Parts) {
   const [last] = await db.select().from(clockReadings).orderBy(desc(clockReadings.steadyAt)).limit(1);
   steady.catchUp(last ? last.steadyAt + Math.max(0, clock.now() - last.wallAt.getTime()) : clock.now());
@@ -29,5 +29,5 @@ export async function saveClockReading({ db, clock, steady }: Parts) {
   await db.delete(clockReadings).where(lt(clockReadings.steadyAt, steadyAt));
 }
 
-export const keepSavingClockReadings = (parts: Parts & { log: Log }) =>
+export const startSavingClockReadings = (parts: Parts & { log: Log }) =>
   repeat(parts, "save clock reading", SAVE_PAUSE_MS, () => saveClockReading(parts));

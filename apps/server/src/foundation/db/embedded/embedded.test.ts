@@ -7,7 +7,7 @@ import { isDatabaseOutage } from "../errors";
 import { createScratchFolder, notes } from "../scratch.fixture";
 import { EmbeddedClient } from "./client";
 import { startInFolder } from "./storage";
-import { runUpkeep } from "./upkeep";
+import { runMaintenance } from "./maintenance";
 
 setDefaultTimeout(120_000);
 
@@ -89,7 +89,7 @@ test("each commit is synced to disk", async () => {
   await engine.close();
 });
 
-test("upkeep reclaims dead rows and checkpoints", async () => {
+test("maintenance reclaims dead rows and checkpoints", async () => {
   const client = new EmbeddedClient(undefined);
   const state = "select pg_relation_size('churn')::int as bytes, redo_lsn from pg_control_checkpoint()";
   await client.query("create table churn as select generate_series(1, 5000) as id");
@@ -97,7 +97,7 @@ test("upkeep reclaims dead rows and checkpoints", async () => {
   await client.query("select pg_stat_force_next_flush()");
   const [before] = (await client.query(state)).rows;
 
-  await runUpkeep(client);
+  await runMaintenance(client);
   const [after] = (await client.query(state)).rows;
   expect(after.bytes).toBeLessThan(before.bytes);
   expect(after.redo_lsn).not.toBe(before.redo_lsn);

@@ -1,18 +1,18 @@
 import { sql } from "drizzle-orm";
 import type { Database } from "./database";
-import { GIVE_RIGHTS } from "./errors";
+import { OWNERSHIP_ADVICE } from "./errors";
 import { queryRows } from "./rows";
 
 /** SQL_ASCII converts nothing, so it keeps UTF-8 as it comes. Any other encoding lacks most characters. */
-const FIT_ENCODINGS = ["UTF8", "SQL_ASCII"];
+const SUPPORTED_ENCODINGS = ["UTF8", "SQL_ASCII"];
 
 /** Refuses at the start a database that would otherwise fail at some later request. */
-export async function refuseIfUnfit(db: Database) {
+export async function refuseIfUnusable(db: Database) {
   const [database] = await queryRows<{ encoding: string }>(
     db,
     sql`select current_setting('server_encoding') as encoding`,
   );
-  if (database && !FIT_ENCODINGS.includes(database.encoding)) {
+  if (database && !SUPPORTED_ENCODINGS.includes(database.encoding)) {
     throw new Error(
       `The database's encoding is ${database.encoding}, which cannot hold emoji and many scripts. ` +
         "Make a new one with: createdb --encoding=UTF8 --locale=C --template=template0. " +
@@ -28,5 +28,6 @@ export async function refuseIfUnfit(db: Database) {
         and relowner in (select relowner from pg_class where relname = '__drizzle_migrations')
       order by relname limit 1`,
   );
-  if (lacking) throw new Error(`The database user lacks ${lacking.right} on the table ${lacking.name}. ${GIVE_RIGHTS}`);
+  if (lacking)
+    throw new Error(`The database user lacks ${lacking.right} on the table ${lacking.name}. ${OWNERSHIP_ADVICE}`);
 }
