@@ -4,7 +4,7 @@ import { createEventBus, defineEvent } from "./events";
 test("subscribers run one after the other, and one that fails is logged and stops no other", async () => {
   const log = { error: mock() };
   const events = createEventBus(log);
-  const [rang, other] = [defineEvent("rang"), defineEvent("other")];
+  const [rang, other] = [defineEvent<string>("rang"), defineEvent("other")];
   const heard = [];
   events.subscribe(rang, (bell) => Bun.sleep(5).then(() => heard.push(`slow ${bell}`)));
   events.subscribe(rang, () => Promise.reject(new Error("a fault")));
