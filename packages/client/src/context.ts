@@ -3,7 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 import type { ActionQueue } from "./actions/queue";
 import type { Api } from "./connection/api";
 import type { Connection } from "./connection/connection";
-import { type Duty } from "./duty";
+import type { Duty } from "./duty";
 import type { Ports } from "./ports";
 import type { JsonStorage } from "./storage/json-storage";
 

@@ -1,7 +1,5 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { AccountContext } from "./context";
-import type { Groups } from "./groups/groups";
 import type { JsonStorage } from "./storage/json-storage";
 
 export type Duty = Awaited<ReturnType<typeof openDuty>>;
@@ -24,33 +22,4 @@ export async function openDuty(userData: JsonStorage) {
     /** After that only the user changes it. */
     startWithFirstGroup: () => chosen === undefined && set(true),
   };
-}
-
-/**
- * Keeps the socket that is needed now. Off duty it has no group, so the user is offline to others and gets no voice,
- * and it is open only while the app is on screen, for chat, or while something waits to be sent.
- * Returns the function that stops following.
- */
-export function connectAsNeeded({ connection, actions, app, duty }: AccountContext, groups: Groups) {
-  function follow() {
-    const { activeId } = groups.store.getState();
-    if (activeId) duty.startWithFirstGroup();
-    if (duty.isOn()) connection.openFor(activeId);
-    else if (app.getState().visible || actions.hasWaiting()) connection.openFor(undefined);
-    else connection.close();
-  }
-
-  connection.onOpen(() => app.getState().visible || connection.send("presence.watch", { on: false }));
-  const subscriptions = [
-    groups.store.subscribe(follow),
-    duty.store.subscribe(follow),
-    actions.store.subscribe(follow),
-    app.subscribe(({ visible }) => {
-      connection.send("presence.watch", { on: visible });
-      if (visible) connection.check();
-      follow();
-    }),
-  ];
-  follow();
-  return () => subscriptions.forEach((stop) => stop());
 }

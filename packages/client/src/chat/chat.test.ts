@@ -255,6 +255,7 @@ describe("notifications", () => {
 
   test("after an offline logout nothing shows, notifies or sends, and the token ends once the server is reached", async () => {
     const { people, ani, budi, send, goOffline, comeBack } = await pair();
+    await budi.account.profile.change({ pushToken: "from a vendor" });
     await say(ani, "hello");
     await until(async () => budi.ports.notifier.tray.size === 1 && (await people[1].must("GET", "/me")).pushToken);
     const { token } = JSON.parse(budi.ports.secrets.items.get("login"));

@@ -1,12 +1,14 @@
+import type { Profile } from "../auth/profile";
 import type { AccountContext } from "../context";
 import type { Alert } from "../ports";
-import { chatAlertId, openSocketGateway } from "./push-gateway";
+import { type AlertSources, chatAlertId } from "./alert-rules";
+import { openSocketGateway } from "./push-gateway";
 
 /** Shows the gateway's alerts on the device, and takes each away once it no longer holds. */
-export async function openNotifications(context: AccountContext, sources: Parameters<typeof openSocketGateway>[1]) {
-  const { profile, groups, history, inbox } = sources;
-  const { notifier, newUuid } = context.ports;
-  const gateway = await openSocketGateway(context, sources);
+export async function openNotifications(context: AccountContext, profile: Profile, sources: AlertSources) {
+  const { groups, history, inbox } = sources;
+  const { notifier } = context.ports;
+  const gateway = await openSocketGateway(context, profile, sources);
   const shown = new Map<string, Alert>();
   /** Mentions that an edit put behind the read position, where reading on says nothing of having seen them. */
   const lateMentions = new WeakSet<Alert>();
@@ -41,11 +43,6 @@ export async function openNotifications(context: AccountContext, sources: Parame
       const endsByReading = (alert.kind === "chat" || alert.kind === "mention") && !lateMentions.has(alert);
       return !groups.find(alert.groupId) || (endsByReading && isRead(alert));
     }),
-  );
-
-  // The account has room for one token, so a device gives its own only while there is none.
-  context.connection.onOpen(
-    () => profile.store.getState().user.pushToken === null && gateway.register(`socket:${newUuid()}`),
   );
 
   return {

@@ -1,0 +1,31 @@
+import type { AccountContext } from "./context";
+import type { Groups } from "./groups/groups";
+
+/**
+ * Opens and closes the socket as the account needs it, until the returned function is called. Off duty the socket has
+ * no group, so the user is offline to others and gets no voice. It is then open only while the app is on screen, for
+ * chat, or while something waits to be sent.
+ */
+export function connectAsNeeded({ connection, actions, app, duty }: AccountContext, groups: Groups) {
+  function follow() {
+    const { activeId } = groups.store.getState();
+    if (activeId) duty.startWithFirstGroup();
+    if (duty.isOn()) connection.openFor(activeId);
+    else if (app.getState().visible || actions.hasWaiting()) connection.openFor(undefined);
+    else connection.close();
+  }
+
+  connection.onOpen(() => app.getState().visible || connection.send("presence.watch", { on: false }));
+  const subscriptions = [
+    groups.store.subscribe(follow),
+    duty.store.subscribe(follow),
+    actions.store.subscribe(follow),
+    app.subscribe(({ visible }) => {
+      connection.send("presence.watch", { on: visible });
+      if (visible) connection.check();
+      follow();
+    }),
+  ];
+  follow();
+  return () => subscriptions.forEach((stop) => stop());
+}

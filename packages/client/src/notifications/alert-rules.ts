@@ -1,0 +1,92 @@
+import type { GroupId, Message } from "@pushtalk/protocol";
+import { z } from "zod";
+import type { AnnouncementInbox } from "../announcements/inbox";
+import type { History } from "../chat/history";
+import type { AccountContext } from "../context";
+import type { Groups } from "../groups/groups";
+import type { Alert } from "../ports";
+
+const savedSchema = z.object({ raised: z.array(z.string()), chatSeqs: z.record(z.string(), z.int()) });
+
+const REMEMBERED_ALERTS = 1_000;
+/** An open chat gets this long to show a mention. One that lies beyond the edge of the screen then notifies. */
+const TIME_TO_SEE_MS = 2_000;
+
+export const chatAlertId = (groupId: string) => `chat ${groupId}`;
+
+export interface AlertSources {
+  groups: Groups;
+  history: History;
+  inbox: AnnouncementInbox;
+}
+
+/** Turns what arrives over the socket, live or on catching up, into alerts. Each is raised once on a device. */
+export async function watchForAlerts(
+  { cache, connection, userId, app, clock }: AccountContext,
+  { groups, history, inbox }: AlertSources,
+  onAlert: (alert: Alert) => void,
+) {
+  const seen = (await cache.read("alerts", savedSchema)) ?? { raised: [], chatSeqs: {} };
+
+  function raise(
+    kind: Alert["kind"],
+    id: string,
+    { groupId, senderName, body }: Pick<Message, "groupId" | "senderName" | "body">,
+    message?: Message,
+  ) {
+    onAlert({ id, kind, groupId, groupName: groups.find(groupId)?.name ?? "", senderName, body, message });
+  }
+
+  /** True only the first time. */
+  function isNew(key: string) {
+    if (seen.raised.includes(key)) return false;
+    seen.raised = [...seen.raised.slice(1 - REMEMBERED_ALERTS), key];
+    cache.writeInBackground("alerts", seen);
+    return true;
+  }
+
+  function announce(message: Message, remindedAt: string | null = null) {
+    const group = groups.find(message.groupId);
+    const status = inbox.store.getState()[message.id];
+    if (
+      !group ||
+      (message.needsAck ? status !== "awaiting" : !group.notifyAnnouncements && !message.mentions.includes(userId))
+    )
+      return;
+    const [first, reminded] = [isNew(message.id), remindedAt !== null && isNew(`${message.id} ${remindedAt}`)];
+    if (first || reminded) raise(first ? "announcement" : "reminder", message.id, message, message);
+  }
+
+  const isWatched = (groupId: GroupId) => app.getState().visible && history.isOnScreen(groupId);
+  const isRead = ({ groupId, seq }: Message) => seq <= (groups.find(groupId)?.readSeq ?? Infinity);
+
+  history.onMentioned((message) => {
+    const { id, groupId } = message;
+    if (!isNew(id)) return;
+    if (!isWatched(groupId) || isRead(message)) return raise("mention", id, message, message);
+    clock.after(TIME_TO_SEE_MS, () => {
+      const latest = history.timelineOf(groupId).messages.find((other) => other.id === id) ?? message;
+      if (!isRead(latest) && latest.mentions.includes(userId)) raise("mention", id, latest, latest);
+    });
+  });
+  history.onChanged((groupId, _changes, unread) => {
+    const group = groups.find(groupId);
+    if (!group) return;
+    let lastChat: Message | undefined;
+    for (const message of unread) {
+      if (message.kind === "announcement") announce(message);
+      else if (!message.mentions.includes(userId)) lastChat = message;
+    }
+    // A group has one chat notification, which each new message replaces.
+    if (!lastChat || lastChat.seq <= (seen.chatSeqs[groupId] ?? 0) || !group.notifyChat || isWatched(groupId)) return;
+    seen.chatSeqs[groupId] = lastChat.seq;
+    cache.writeInBackground("alerts", seen);
+    raise("chat", chatAlertId(groupId), lastChat, lastChat);
+  });
+  // Its numbers may begin again, as after a restore.
+  history.onDiscarded((groupId) => delete seen.chatSeqs[groupId]);
+  inbox.onWaiting(({ message, remindedAt }) => announce(message, remindedAt));
+  connection.on("emergency", ({ id, groupId, speakerName }) =>
+    raise("emergency", id, { groupId, senderName: speakerName, body: "" }),
+  );
+}
