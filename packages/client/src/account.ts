@@ -19,8 +19,7 @@ import type { Ports } from "./ports";
 import { clearAccount, type LoginEnd } from "./auth/after-logout";
 import { openProfile } from "./auth/profile";
 import type { SavedLogin } from "./auth/saved-login";
-import { storageOfAccount } from "./storage/account-storage";
-import { migrateStorage } from "./storage/migrations";
+import { openMigratedStorage } from "./storage/migrations";
 import { openTalk } from "./talk/talk";
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
@@ -37,9 +36,8 @@ interface AccountOptions {
 export async function openAccount({ ports, app, login, justRegistered, onRevoked }: AccountOptions) {
   const { serverUrl, token, user } = login;
   const clock = stoppableClock(ports.clock);
-  const storage = storageOfAccount(ports, serverUrl, user.id);
+  const storage = await openMigratedStorage(ports, serverUrl, user.id);
   const { cache, userData, recordings } = storage;
-  await migrateStorage(storage).catch((error: unknown) => ports.reportFailure("storage", error));
   const connection = createConnection(clock, serverUrl, token);
   const api = createApi(serverUrl, ports.clock, { token, onRevoked });
   const duty = await openDuty(userData);

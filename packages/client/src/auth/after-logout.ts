@@ -26,9 +26,13 @@ export const outlastsLogout = ({ kind }: Action) => kind in SENT_AFTER_LOGOUT;
  */
 export async function clearAccount({ userData, cache, recordings }: AccountStorage, end: LoginEnd) {
   const actions = end === "deleted" ? [] : await userData.readFolder(ACTIONS_FOLDER, actionSchema);
-  const kept = actions.filter(end === "logout" ? outlastsLogout : isUsersOwn);
-  const keptNames = new Set(kept.length > 0 ? [VERSION_NAME, ...kept.map(storageNameOf)] : []);
-  const isKept = (name: string) => keptNames.has(name) || (end === "revoked" && !name.startsWith(ACTIONS_FOLDER));
+  const stillToSend = actions.filter(outlastsLogout).map(storageNameOf);
+  const automatic = actions.filter((action) => !isUsersOwn(action)).map(storageNameOf);
+  // After a revocation only known names are dropped, so an action that a newer app stored is kept too.
+  const isKept = (name: string) =>
+    end === "revoked"
+      ? !automatic.includes(name)
+      : stillToSend.includes(name) || (name === VERSION_NAME && stillToSend.length > 0);
   await Promise.all([userData.wipe(isKept), cache.wipe(), recordings.wipe()]);
 }
 

@@ -1,10 +1,8 @@
+import type { UserId } from "@pushtalk/protocol";
 import { z } from "zod";
-import type { JsonStorage } from "./json-storage";
-
-interface AccountStorage {
-  cache: JsonStorage;
-  userData: JsonStorage;
-}
+import type { Ports, Storage } from "../ports";
+import { type AccountStorage, storageOfAccount } from "./account-storage";
+import { stageChanges } from "./staged-changes";
 
 export const VERSION_NAME = "version";
 
@@ -27,6 +25,12 @@ async function gatherUserData({ cache, userData }: AccountStorage) {
       kind,
       payload,
     });
+
+  /** A value that is there already is newer, so it stays. */
+  async function keep(name: string, value: unknown) {
+    if (value !== undefined && (await userData.read(name, z.unknown())) === undefined)
+      await userData.write(name, value);
+  }
 
   for (const name of await cache.names("outbox/")) {
     const { draft, ...envelope } = (await cache.read(name, fields)) ?? {};
@@ -55,21 +59,34 @@ async function gatherUserData({ cache, userData }: AccountStorage) {
   if (changes) await cache.write("profile", profile);
 
   for (const name of [...(await cache.names("draft/")), "duty", "talk"]) {
-    const value = await cache.read(name, z.unknown());
-    if (value !== undefined) await userData.write(name, value);
+    await keep(name, await cache.read(name, z.unknown()));
     await cache.remove(name);
   }
 }
 
-/** Each takes an account's storage to the format that it is numbered with. Never change one that has been released. */
+/** Each takes the storage to the format in `to`, and must be safe to run twice. Never change a released one. */
 const MIGRATIONS = [{ to: 2, run: gatherUserData }];
 
-/** Format 1 stored no version. Nor has an account that is new to the device, on which migrations find nothing to do. */
-export async function migrateStorage(storage: AccountStorage) {
-  const version = (await storage.userData.read(VERSION_NAME, z.int())) ?? 1;
-  for (const { to, run } of MIGRATIONS) {
-    if (to <= version) continue;
-    await run(storage);
-    await storage.userData.write(VERSION_NAME, to);
+/**
+ * Opens an account's storage in the present format. Format 1 stored no version, and neither has an account that is new
+ * to the device. Storage that a newer app has taken to a later version is left as it is.
+ */
+export async function openMigratedStorage(ports: Ports, serverUrl: string, userId: UserId) {
+  const open = (storage: Storage) => storageOfAccount({ ...ports, storage }, serverUrl, userId);
+  const changes = stageChanges(ports.storage);
+  const staged = open(changes.forMigration);
+  try {
+    const version = (await staged.userData.read(VERSION_NAME, z.int())) ?? 1;
+    for (const { to, run } of MIGRATIONS.filter((migration) => migration.to > version)) {
+      await run(staged);
+      // The version stays behind, so that the next start migrates what could not be read.
+      if (changes.hasReadFailed()) break;
+      await staged.userData.write(VERSION_NAME, to);
+    }
+    await changes.save();
+    return open(ports.storage);
+  } catch (error) {
+    ports.reportFailure("storage", error);
+    return open(changes.whileUnsaved);
   }
 }
