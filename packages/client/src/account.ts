@@ -32,7 +32,7 @@ interface AccountOptions {
   onRevoked(): void;
 }
 
-/** Everything that exists only while someone is signed in. It opens from the device's storage, without the network. */
+/** Assembles the features of a signed-in account. They open from the device's storage, so no network is needed. */
 export async function openAccount({ ports, app, login, justRegistered, onRevoked }: AccountOptions) {
   const { serverUrl, token, user } = login;
   const clock = stoppableClock(ports.clock);
@@ -65,7 +65,8 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const reporter = await openReporterRole(context, groups);
   const tracker = createTracker(context, groups, profile, reporter);
   const [talk, positions] = await Promise.all([openTalk(context, groups, recordings), openPositions(context, groups)]);
-  // A message without a sender means a deleted account, whose name may stand on kept talks too.
+  // A message loses its sender when the account is deleted. Stored talks may still show that name, so they are fetched
+  // again.
   chat.history.onChanged(
     (groupId, messages) => messages.some(({ senderId }) => !senderId) && talk.log.listAgain(groupId),
   );
@@ -97,7 +98,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
     chat,
     announcements: { inbox, receipts: createReceipts(context) },
 
-    /** For admins. The device downloads it itself, since it may be far larger than memory. */
+    /** Describes an admin's export, which the device downloads itself because it may be far larger than memory. */
     exportRequest: (groupId: GroupId) => ({
       url: `${serverUrl}/groups/${groupId}/export`,
       headers: { Authorization: `Bearer ${token}` },

@@ -20,7 +20,7 @@ import { storageOfAccount } from "./storage/account-storage";
 export type AuthState =
   | { phase: "starting" }
   | { phase: "signedOut"; revoked: false }
-  /** The server ended the login, not the user. What they had not sent waits for their next one. */
+  /** The server ended the login, so what the user had not sent is kept for their next one. */
   | { phase: "signedOut"; revoked: true; hasUnsent: boolean }
   | {
       phase: "signedIn";
@@ -32,7 +32,7 @@ export type AuthState =
 
 export type Client = ReturnType<typeof createClient>;
 
-/** The whole app without its screens. Actions that need the server throw a `Refusal` when they fail. */
+/** Creates the whole app except its screens. Actions that need the server throw a `Refusal` when they fail. */
 export function createClient(ports: Ports) {
   const auth = createStore<AuthState>(() => ({ phase: "starting" }));
   const app = createStore(() => ({ visible: true }));
@@ -73,7 +73,7 @@ export function createClient(ports: Ports) {
 
     async function deleteAccount(password: string) {
       const json = parseOrRefuse(credentialsSchema.pick({ password: true }), { password });
-      // The server closes the socket before it answers, which must not read as being thrown out.
+      // The server closes the socket before it answers, and that must not be taken for a revoked login.
       deleting = true;
       const api = createApi(login.serverUrl, clock, { token: login.token, onRevoked: () => void leave("revoked") });
       await api.me.$delete({ json }).finally(() => (deleting = false));
@@ -121,7 +121,7 @@ export function createClient(ports: Ports) {
       await createApi(serverUrl, clock).auth.password.forgot.$post({ json });
     },
 
-    /** Whether the app is on screen. */
+    /** Tells the client whether the app is on screen. */
     setVisible(visible: boolean) {
       if (visible !== app.getState().visible) app.setState({ visible });
     },

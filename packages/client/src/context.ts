@@ -9,11 +9,11 @@ import type { JsonStorage } from "./storage/json-storage";
 
 export type AppStore = StoreApi<{ visible: boolean }>;
 
-/** What each feature of a signed-in account stands on. */
+/** Every feature of a signed-in account is given these. */
 export interface AccountContext {
   ports: Ports;
   userId: UserId;
-  /** Its timers die with the account. */
+  /** This clock's timers are cancelled when the account closes. */
   clock: Clock;
   api: Api;
   connection: Connection;
@@ -24,5 +24,5 @@ export interface AccountContext {
   duty: Duty;
 }
 
-/** Enough to call the server as the user. */
+/** This is enough to call the server as the user, even after the account has closed. */
 export type Caller = Pick<AccountContext, "api" | "userId">;

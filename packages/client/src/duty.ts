@@ -4,7 +4,7 @@ import type { JsonStorage } from "./storage/json-storage";
 
 export type Duty = Awaited<ReturnType<typeof openDuty>>;
 
-/** The one switch for voice, presence, location and work in the background. */
+/** Duty is the one switch for voice, presence, location and work in the background. */
 export async function openDuty(userData: JsonStorage) {
   let chosen = await userData.read("duty", z.boolean());
   const store = createStore(() => ({ onDuty: chosen ?? false }));
@@ -19,7 +19,7 @@ export async function openDuty(userData: JsonStorage) {
     store,
     set,
     isOn: () => store.getState().onDuty,
-    /** After that only the user changes it. */
+    /** Goes on duty only if it has never been set, so that the user's own choice always holds. */
     startWithFirstGroup: () => chosen === undefined && set(true),
   };
 }

@@ -18,7 +18,10 @@ beforeAll(async () => Object.assign(server, await startServerProcess()), TIMEOUT
 afterEach(() => mock.restore());
 afterAll(() => server.stop());
 
-/** As Android does while the activity is paused. Socket.IO binds the timers when it opens, so this comes first. */
+/**
+ * Freezes the timers, as Android does while the activity is paused. Call it first, because Socket.IO binds them when it
+ * opens.
+ */
 function freezeGlobalTimers() {
   spyOn(globalThis, "setInterval").mockImplementation(() => 0);
   return spyOn(globalThis, "setTimeout").mockImplementation(() => 0);
@@ -37,14 +40,14 @@ function drive(clocks) {
   onTestFinished(() => stopped.abort());
 }
 
-/** In steps, so that the sockets get their turn between the timers. */
+/** Time moves in steps, so that the sockets can run between the timers. */
 async function retryQuickly(clock, spanMs) {
   for (let passedMs = 0; passedMs < spanMs; passedMs += 250, await sleep(1)) clock.advance(250);
 }
 
 const outages = {
   "is closed": (link) => link.cut(),
-  "dies silently": (link) => (link.strand(), link.stall()),
+  "dies silently": (link) => (link.dropSilently(), link.stall()),
 };
 
 test.each(Object.keys(outages))(
@@ -83,14 +86,14 @@ test.each(Object.keys(outages))(
     await notified("Gate two is open");
 
     const heard = { samples: audio.speaker.recording(), sampleRate: SAMPLE_RATE };
-    // Not its rhythm: on a busy machine playout rightly waits for late packets.
+    // The timing is not compared, because on a busy machine playout rightly waits for late packets.
     const [{ playedMs, talk: played }] = talk.log.store.getState().entries;
     expect(playedMs).toBe(played.durationMs);
     expect(playedMs).toBeGreaterThan(lengthMsOf(speech) * 0.9);
     expect(compareSpeech(speech, heard).pitchRatio).toBeWithin(0.95, 1.05);
     expect(notifier.history.map(({ kind }) => kind)).toEqual(["announcement", "announcement"]);
     expect(failures).toEqual([]);
-    // Socket.IO's own watch for the heartbeat was among the frozen.
+    // Socket.IO's own heartbeat timer was among the frozen ones.
     expect(frozenTimeout).toHaveBeenCalledWith(expect.any(Function), HEARTBEAT.intervalMs + HEARTBEAT.timeoutMs);
   },
   TIMEOUT_MS,

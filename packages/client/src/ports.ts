@@ -26,7 +26,7 @@ export interface Microphone {
 }
 
 export interface Speaker {
-  /** The output's own clock, in ms. It stands still while nothing can play. */
+  /** Gives the output's own clock, which stands still while nothing can play. */
   positionMs(): number;
   /** Sounds that overlap are mixed. */
   play(samples: Float32Array, atMs: number): void;
@@ -55,7 +55,7 @@ export interface AudioPorts {
   speaker: Speaker;
   codec: { openEncoder(): Promise<Encoder>; openDecoder(): Promise<Decoder> };
   vibrate(cue: Cue): void;
-  /** Room for recorded talks, apart from `storage` so that they can never crowd out the outbox. */
+  /** Recorded talks are kept apart from `storage`, so that they can never crowd out the outbox. */
   recordings: Storage;
 }
 
@@ -75,7 +75,7 @@ export interface TrackingPlan {
 export interface Locator {
   readonly device: DeviceKind;
   permission(): Promise<LocationPermission>;
-  /** Asks for the most that the platform will give next. */
+  /** Asks for the widest permission that the platform will offer at this step. */
   requestPermission(): Promise<LocationPermission>;
   /**
    * Replaces any earlier plan. Gives a position as soon as it can, and then at the interval or more often, moving or not.
@@ -93,11 +93,11 @@ export interface Alert {
   groupName: string;
   senderName: string | null;
   body: string;
-  /** What a tap opens. An emergency has none, nor has a message that was never sent. */
+  /** A tap opens this message. An emergency has none, and neither has a message that was never sent. */
   message: Message | undefined;
 }
 
-/** The device's own notifications. It words them in the user's language. */
+/** Shows the device's own notifications, worded in the user's language. */
 export interface Notifier {
   show(alert: Alert): void;
   dismiss(id: string): void;
@@ -106,12 +106,12 @@ export interface Notifier {
 
 export type FailedJob = "sync" | "audio" | "storage" | "location";
 
-/** Everything that the client needs from a device. */
+/** The client reaches the device only through these, so that it runs on any platform. */
 export interface Ports {
   clock: Clock;
   newUuid(): string;
   storage: Storage;
-  /** For login tokens. */
+  /** Login tokens are kept here. */
   secrets: KeyValueStore;
   audio: AudioPorts;
   notifier: Notifier;

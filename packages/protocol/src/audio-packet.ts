@@ -6,12 +6,12 @@ export const FRAME_SAMPLES = (SAMPLE_RATE * FRAME_MS) / 1000;
 export const FRAMES_PER_PACKET = 5;
 export const PACKET_MS = FRAME_MS * FRAMES_PER_PACKET;
 
-/** Four times what the highest quality needs. */
+/** This is four times what the highest quality needs. */
 const LARGEST_PAYLOAD_LENGTH = 3_200;
 const LENGTH_BYTES = 2;
 const BASE64 = /^[A-Za-z0-9+/]+={0,2}$/;
 
-/** Base64 of Opus frames, each after its length in two big-endian bytes. */
+/** A payload is the base64 of Opus frames, each preceded by its length in two big-endian bytes. */
 export function packFrames(frames: readonly Uint8Array[]): string {
   const bytes = new Uint8Array(frames.reduce((size, frame) => size + LENGTH_BYTES + frame.length, 0));
   const view = new DataView(bytes.buffer);
@@ -24,7 +24,7 @@ export function packFrames(frames: readonly Uint8Array[]): string {
   return fromByteArray(bytes);
 }
 
-/** The frames of a payload, or null if it is oversized or badly framed. */
+/** Gives the frames of a payload, or null if it is oversized or badly framed. */
 export function unpackFrames(payload: string): Uint8Array[] | null {
   if (payload.length > LARGEST_PAYLOAD_LENGTH || payload.length % 4 !== 0 || !BASE64.test(payload)) return null;
   const bytes = toByteArray(payload);

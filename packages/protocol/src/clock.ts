@@ -2,9 +2,9 @@ export type Cancel = () => void;
 
 /** All time comes through here, so tests can move it and a phone can keep it running in the background. */
 export interface Clock {
-  /** Wall time in ms since 1970. It may be wrong, and it may jump. */
+  /** Gives the wall time in ms since 1970. It may be wrong, and it may jump. */
   now(): number;
-  /** Ms since some fixed moment. It never goes back. */
+  /** Gives the ms since some fixed moment. It never goes back. */
   elapsed(): number;
   after(delayMs: number, run: () => void): Cancel;
 }
@@ -48,7 +48,7 @@ export function createAlarm(clock: Clock): Alarm {
 
 export const toIsoTime = (timeMs: number) => new Date(timeMs).toISOString();
 
-/** A clock whose pending timers can all be dropped, so that nothing runs after its owner closes. */
+/** Wraps a clock so that all its pending timers can be cancelled, and nothing runs after its owner closes. */
 export function stoppableClock(clock: Clock): Clock & { stop(): void } {
   const pending = new Set<Cancel>();
   let stopped = false;

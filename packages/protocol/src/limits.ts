@@ -39,9 +39,9 @@ export const CHAT_LIMITS = {
 export const TALK_LIMITS = {
   ptt: { durationMs: MINUTE_MS, silenceMs: 4 * SECOND_MS },
   broadcast: { durationMs: 2 * HOUR_MS, silenceMs: 30 * SECOND_MS },
-  /** How far the server's clock may run past the duration, so a late tail still gets in. */
+  /** A talk may outlast its limit by this much on the server's clock, so that its last packets still get in. */
   overrunMs: 4 * SECOND_MS,
-  /** How far audio may run ahead of the server's clock: speech recorded before the start arrived. */
+  /** Audio may run this far ahead of the server's clock, because speech is recorded before the start arrives. */
   burstMs: 6 * SECOND_MS,
   broadcastBufferMs: 300,
   heldOnServerMs: 10 * MINUTE_MS,
@@ -56,9 +56,11 @@ export const LOCATION_LIMITS = {
   /** A device that has moved less than this sends no fix until its last one is this old. */
   stillWithinM: 10,
   stillForMs: MINUTE_MS,
-  /** Any device may replace a reporter that has been silent for this long. It outlasts the slowest interval, doubled. */
+  /**
+   * Any device may replace a reporter that has been silent for this long. It is longer than twice the slowest interval.
+   */
   reporterSilenceMs: 15 * MINUTE_MS,
 } as const;
 
-/** The server pings each socket, and either side gives up on one that stays silent for both spans. */
+/** The server pings each socket, and either side closes one that stays silent for the interval plus the timeout. */
 export const HEARTBEAT = { intervalMs: 25 * SECOND_MS, timeoutMs: 10 * SECOND_MS } as const;

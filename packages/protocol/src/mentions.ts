@@ -2,19 +2,19 @@ import type { UserId } from "./ids";
 import type { TextRange } from "./search";
 
 export interface Mention extends TextRange {
-  /** Several if people share the name. */
+  /** There are several if people share the name. */
   userIds: UserId[];
 }
 
 const isWordCharacter = (character = "") => /[\p{L}\p{N}]/u.test(character);
 
-/** Each "@" before a member's whole name or first name, in any letter case. The longest name wins. */
+/** Finds each "@" before a member's whole name or first name, in any letter case. The longest name wins. */
 export function findMentions(text: string, members: readonly { userId: UserId; displayName: string }[]): Mention[] {
   const names = members.flatMap(({ userId, displayName }) =>
     [displayName, displayName.split(" ")[0] ?? displayName].map((name) => ({ userId, name })),
   );
   return Array.from(text.matchAll(/@/g)).flatMap(({ index: start }) => {
-    // As in an email address.
+    // An "@" inside a word, as in an email address, is not a mention.
     if (isWordCharacter(text[start - 1])) return [];
     const matching = names.filter(({ name }) => {
       const end = start + 1 + name.length;

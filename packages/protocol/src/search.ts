@@ -4,7 +4,7 @@ export interface TextRange {
 }
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
-/** Only a word's beginning is matched, and an index cannot hold a word of any length. */
+/** Words are cut to this length, because an index cannot hold longer ones and only their beginnings are matched. */
 const LONGEST_WORD = 48;
 
 const fold = (text: string) =>
@@ -14,17 +14,17 @@ const fold = (text: string) =>
     .replace(/[^\p{L}\p{N}]/gu, "");
 const foldWord = (word: string) => Array.from(fold(word)).slice(0, LONGEST_WORD).join("");
 
-/** The distinct words of a text, blind to case and accents. They hold only letters and digits. */
+/** Gives the distinct words of a text, ignoring case and accents. They hold only letters and digits. */
 export const searchWordsOf = (text: string) => [...new Set((text.match(WORD) ?? []).map(foldWord))].filter(Boolean);
 
-/** The word beginnings in `text` that a search for `query` finds. */
+/** Gives the word beginnings in `text` that a search for `query` finds. */
 export function findMatches(text: string, query: string): TextRange[] {
   const wanted = searchWordsOf(query).sort((a, b) => b.length - a.length);
   return Array.from(text.matchAll(WORD)).flatMap(({ 0: word, index: start }) => {
     const match = wanted.find((beginning) => foldWord(word).startsWith(beginning));
     if (!match) return [];
     let matched = "";
-    // One character more than needed would fold to something longer; an accent does not.
+    // The match grows until one more character would make it too long, so that it includes a trailing accent.
     for (const character of word) {
       if (fold(matched).length >= match.length && fold(character)) break;
       matched += character;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-/** The message of a failed form rule. Apps word it in the reader's language. */
+/** A failed form rule gives one of these as its message, and apps word it in the reader's language. */
 export type FieldProblem =
   | "text_unreadable"
   | "text_invisible"
@@ -26,15 +26,19 @@ const isStorable = (text: string) => !text.includes("\0") && !/[\ud800-\udfff]/u
 export const storableText = () => z.string().refine(isStorable, problem("text_unreadable"));
 
 /**
- * Characters that draw nothing: zero-width spaces, joiners, variation selectors, Hangul fillers and their kin. Unicode
- * files the last three as symbols: the blank Braille cell, the placeholder for a lost object, and the null notehead.
+ * Matches characters that draw nothing, such as zero-width spaces, joiners, variation selectors and Hangul fillers. The
+ * last three are listed because Unicode counts them as symbols: the blank Braille cell, the placeholder for a lost
+ * object, and the null notehead.
  */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800\ufffc\u{1d159}]/gu;
 
-/** For measuring and comparing. Stored text keeps them, since emoji and many scripts are shaped by them. */
+/**
+ * Use this only for measuring and comparing. Stored text keeps these characters, since they shape emoji and many
+ * scripts.
+ */
 export const withoutInvisible = (text: string) => text.replace(INVISIBLE, "");
 
-/** An accent shows only on something else. */
+/** Accents alone count as nothing, because an accent shows only on another character. */
 const showsSomething = (text: string) => /[^\s\p{Cc}\p{M}]/u.test(withoutInvisible(text));
 
 export function boundedText({ min, max }: { min: number; max: number }, lengthProblem: FieldProblem) {
@@ -46,10 +50,10 @@ export function boundedText({ min, max }: { min: number; max: number }, lengthPr
     .meta({ description: `${min} to ${max} characters, after trimming; invisible ones alone are refused` });
 }
 
-/** These can turn a name around, and with it the rest of the sentence that it stands in. */
+/** These can reverse the direction of a name, and of the rest of the sentence around it. */
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
-/** A name: one line, with each run of spaces as one. */
+/** A name is one line, in which each run of spaces becomes one space. */
 export function boundedName(length: { min: number; max: number }, lengthProblem: FieldProblem) {
   return z
     .string()
@@ -60,15 +64,15 @@ export function boundedName(length: { min: number; max: number }, lengthProblem:
 
 export const timeSchema = z.iso.datetime({ offset: true });
 
-/** Optional, because a device may have stored the record before servers gave it. */
+/** This is optional, because a device may have stored the record before servers sent it. */
 export const steadyTimeSchema = z
   .int()
   .optional()
   .describe("The same moment in ms on the server's steady clock, which keeps its order when the date is changed");
 
-/** A counter or cursor: it fits PostgreSQL's integer. */
+/** A counter or cursor must fit PostgreSQL's integer. */
 export const counterSchema = z.int32().min(0);
 
-/** The same in a query string. */
+/** Parses a counter from a query string. */
 export const counterParameter = (range: z.ZodInt32 = counterSchema) =>
   z.string().regex(/^\d+$/, "must be a whole number").transform(Number).pipe(range);

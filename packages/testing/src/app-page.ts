@@ -12,11 +12,11 @@ export const field = (page: Page, name: string) => page.getByRole("textbox", { n
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)'));
 
-/** Its name ends in the words that it shows. */
+/** The button is found by the end of its name, which is the text that it shows. */
 export const talkButton = (page: Page, words?: string) =>
   button(page, words ? `Push to talk: ${words}` : /^Push to talk/);
 
-/** Holds it with the mouse until the page is recording, and gives the way to let go. */
+/** Holds the talk button with the mouse until the page is recording, and returns a function that releases it. */
 export async function holdTalkButton(page: Page) {
   await talkButton(page, "Hold to talk").hover();
   await page.mouse.down();

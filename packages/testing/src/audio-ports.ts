@@ -4,7 +4,7 @@ import { type Clock, createAlarm, SAMPLE_RATE } from "@pushtalk/protocol";
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 const CAPTURE_MS = 10;
 
-/** A microphone that hears `voice` from its start each time it opens, at the clock's pace, and then silence. */
+/** This microphone hears `voice` from its start each time it opens, at the clock's pace, and then silence. */
 export function createTestMicrophone(clock: Clock) {
   const microphone = {
     voice: new Float32Array(0) as Float32Array,
@@ -12,7 +12,7 @@ export function createTestMicrophone(clock: Clock) {
     answerToPrompt: "granted" as Permission,
     isOpen: false,
     openedAt: 0,
-    /** As a phone call would. */
+    /** Takes the microphone away, as a phone call would. */
     lose() {},
 
     permission: async () => microphone.allowed,
@@ -44,7 +44,7 @@ export function createTestMicrophone(clock: Clock) {
   return microphone;
 }
 
-/** A speaker that notes what it plays, and when. Its clock may run at another `rate`, as a real one does. */
+/** This speaker records what it plays, and when. Its clock may run at another `rate`, as a real one does. */
 export function createTestSpeaker(clock: Clock, rate = 1) {
   const positionMs = () => clock.elapsed() * rate;
   const watchers = new Set<(blocked: boolean) => void>();
@@ -74,7 +74,7 @@ export function createTestSpeaker(clock: Clock, rate = 1) {
     forget: () => void (sounds = []),
     setBlocked: (blocked: boolean) => watchers.forEach((listener) => listener(blocked)),
 
-    /** All that was played, from the first sound on, with the gaps. */
+    /** Gives all that was played from the first sound on, gaps included. */
     recording() {
       const startMs = Math.min(...sounds.map(({ atMs }) => atMs));
       const placed = sounds.map(({ atMs, samples }) => ({

@@ -9,7 +9,7 @@ const WORKLET = "audio-tap.worklet.js";
 
 type Side = "input" | "output";
 
-/** Defined in the page by audio-tap.page.js. */
+/** These are defined in the page by audio-tap.page.js. */
 declare const audioTap: {
   read(side: Side): { sampleRate: number; blockTimes: number[]; base64: string };
   bufferLengthsMs(): number[];
@@ -18,13 +18,13 @@ declare const audioTap: {
 };
 
 export interface Recording extends Sound {
-  /** When the audio graph handled the sound at this place, in ms since 1970. */
+  /** Gives the time at which the audio graph handled the sound at this place, in ms since 1970. */
   timeAt(placeMs: number): number;
 }
 
 /**
- * A server whose copy of the browser app has the tap's worklet beside it. The content policy allows
- * no other origin, and Playwright cannot route a worklet's request.
+ * Starts a server that serves the tap's worklet beside the browser app. The content policy allows no other origin, and
+ * Playwright cannot route a worklet's request.
  */
 export const startTappableServer = () =>
   startServerProcess({
@@ -51,7 +51,7 @@ export function audioOf(page: Page) {
   return {
     captured: () => read("input"),
     played: () => read("output"),
-    /** Of each piece of sound that the page queued, in order. */
+    /** Gives the length of each piece of sound that the page queued, in order. */
     bufferLengthsMs: () => page.evaluate(() => audioTap.bufferLengthsMs()),
     isMicrophoneOpen: () => page.evaluate(() => audioTap.isMicrophoneOpen()),
     forget: () => page.evaluate(() => audioTap.forget()),

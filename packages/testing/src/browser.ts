@@ -27,7 +27,7 @@ export const PHONE = {
   permissions: ["microphone"],
 } satisfies BrowserContextOptions;
 
-/** What a browser has stored once this person has logged in at `origin`. */
+/** Gives what a browser has stored once this person has logged in at `origin`. */
 export async function signedInStorage(person: Person, origin: string) {
   const login = { serverUrl: origin, token: person.token, user: await person.must<User>("GET", "/me") };
   const localStorage = [{ name: "pushtalk.secret.login", value: JSON.stringify(login) }];

@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-/** A self-signed certificate for loopback, in files that go when the process ends. */
+/** Makes a self-signed certificate for loopback. Its files are removed when the process ends. */
 export function makeCertificate() {
   const folder = mkdtempSync(join(tmpdir(), "push-talk-tls-"));
   process.on("exit", () => rmSync(folder, { recursive: true, force: true }));

@@ -9,9 +9,9 @@ export async function startListening(script: string, settings: Record<string, st
     env: { PATH: process.env.PATH, ...settings },
     stdio: ["ignore", "pipe", "pipe"],
   });
-  let complaint = "";
-  const noteComplaint = (chunk: Buffer) => void (complaint += chunk.toString());
-  child.stderr.on("data", noteComplaint);
+  let errorOutput = "";
+  const collectErrors = (chunk: Buffer) => void (errorOutput += chunk.toString());
+  child.stderr.on("data", collectErrors);
   const killNow = () => child.kill("SIGKILL");
   process.on("exit", killNow);
   const exited = once(child, "close").finally(() => process.off("exit", killNow));
@@ -21,9 +21,9 @@ export async function startListening(script: string, settings: Record<string, st
       const address = /running at (\S+)/.exec(line)?.[1];
       if (address) resolve(Number(new URL(address).port));
     });
-    exited.then(() => reject(new Error(`${script} ended before it listened:\n${complaint}`)), reject);
+    exited.then(() => reject(new Error(`${script} ended before it listened:\n${errorOutput}`)), reject);
   });
-  child.stderr.off("data", noteComplaint).pipe(process.stderr, { end: false });
+  child.stderr.off("data", collectErrors).pipe(process.stderr, { end: false });
 
   return {
     port,
@@ -39,7 +39,7 @@ export async function startListening(script: string, settings: Record<string, st
   };
 }
 
-/** CPU time of all its threads since it started, and its resident memory. */
+/** Gives the CPU time that all the threads of a process have used, and its resident memory. */
 export async function usageOf(pid: number) {
   const { ctime, memory } = await pidusage(pid);
   pidusage.clear();

@@ -47,7 +47,7 @@ export function createTestClock({ frozen = false, dateErrorMs = 0 } = {}) {
     /** Sets the date forward or back. Elapsed time and timers go on as they were. */
     stepDate: (stepMs: number) => void (startedAt += stepMs),
 
-    /** Fires what falls due on the way, in order. */
+    /** Moves time ahead, and fires the timers that fall due on the way, in order. */
     advance(spanMs: number) {
       for (let leftMs = spanMs; ;) {
         const [next] = [...timers].sort((a, b) => a.dueAt - b.dueAt);

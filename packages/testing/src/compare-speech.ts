@@ -5,13 +5,13 @@ const WINDOW_MS = 40;
 /** The playout trims and stretches speech a little, so each piece may sit this far from where the last one put it. */
 const PIECE_STEPS = 500 / STEP_MS;
 const SLACK_STEPS = 120 / STEP_MS;
-/** Shorter than the silence around the spoken clip, so that a tone or a repeat beyond it is not counted. */
+/** This is shorter than the silence around the spoken clip, so that a tone or a repeat beyond it is not counted. */
 const MARGIN_MS = 400;
 const VOICE_HZ = { lowest: 70, highest: 300 };
 
 const ENOUGH = { envelope: 0.9, pitchError: 0.05, lengthError: 0.1 };
 
-/** The median over the voiced stretches, or 0 if there are none. */
+/** Gives the median pitch of the voiced parts, or 0 if there are none. */
 function pitchOf(sound: Sound) {
   const { sampleRate } = sound;
   const shortestPeriod = Math.floor(sampleRate / VOICE_HZ.highest);

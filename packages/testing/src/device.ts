@@ -5,7 +5,7 @@ import { until } from "./wait";
 
 export type Device = Awaited<ReturnType<typeof openDevice>>;
 
-/** The real client without a screen, signed in, online and caught up. */
+/** Opens the real client without a screen, and settles once it is signed in, online and caught up. */
 export async function openDevice(serverUrl: string, { email }: { email: string }, ports = createTestPorts()) {
   let client = createClient(ports);
   await client.start();

@@ -15,7 +15,7 @@ export async function parseMail(source: Buffer) {
 
 const parsed = new Map<string, ReturnType<typeof parseMail>>();
 
-/** The mails that the server has written for an address, oldest first. */
+/** Gives the mails that the server has written for an address, oldest first. */
 export async function mailsTo({ dataDir }: ServerUnderTest, email: string) {
   const folder = join(dataDir, "mail");
   const names = await readdir(folder).catch(() => []);

@@ -1,7 +1,7 @@
 import { startServerProcess } from "./server-process";
 import type { Services } from "./services";
 
-/** Two server processes on these services. They share a data folder, so that a mail is found whichever writes it. */
+/** Starts two server processes. They share a data folder, so that a mail is found whichever of them writes it. */
 export async function startTwoNodes({ postgres, redis }: Services, settings: Record<string, string> = {}) {
   const env = { ...settings, DATABASE_URL: postgres.url, REDIS_URL: redis.url };
   await using parts = new AsyncDisposableStack();

@@ -23,7 +23,7 @@ function succeeded<Body>({ status, body }: { status: number; body: Body }) {
 
 export type RawSocket = Awaited<ReturnType<typeof connectSocket>>;
 
-/** A bare socket that notes every event. A refused handshake rejects with its error in `data`. */
+/** Opens a bare socket that records every event. A refused handshake rejects with its error in `data`. */
 export async function connectSocket(url: string, auth: object) {
   const socket = io(url, { transports: ["websocket"], reconnection: false, forceNew: true, auth });
   const events: { name: string; payload: unknown }[] = [];
@@ -46,13 +46,13 @@ export async function connectSocket(url: string, auth: object) {
 
 export type Person = ReturnType<typeof actAs>;
 
-/** Someone who uses the server directly, as another program would. */
+/** Acts as someone who calls the server directly, as another program would. */
 export function actAs({ url }: Pick<ServerUnderTest, "url">, { token, user }: SignedIn) {
   return {
     ...user,
     token,
     call: <Body = unknown>(method: string, path: string, json?: unknown) => call<Body>(url, method, path, json, token),
-    /** Like `call`, but gives only the body, and throws on a refusal. */
+    /** Works like `call`, but gives only the body, and throws on a refusal. */
     must: async <Body = unknown>(method: string, path: string, json?: unknown) =>
       succeeded(await call<Body>(url, method, path, json, token)),
     connect: (groupId?: GroupId) => connectSocket(url, { token, groupId }),
@@ -71,7 +71,7 @@ export async function registerPerson(
   return actAs(server, signedIn);
 }
 
-/** A new group of new people. The first is its admin, unless a `founder` is given. */
+/** Creates a group of new people. The first is its admin, unless a `founder` is given. */
 export async function formCrew<const Names extends readonly string[]>(
   server: ServerUnderTest,
   names: Names,

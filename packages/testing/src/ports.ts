@@ -29,7 +29,7 @@ export function createMemoryStorage() {
 
 function createTestNotifier() {
   const notifier = {
-    /** Everything that was ever shown, and what is showing now. */
+    /** `history` has every alert that was ever shown, and `tray` has those that are showing now. */
     history: [] as Alert[],
     tray: new Map<string, Alert>(),
     show(alert: Alert) {
@@ -64,7 +64,7 @@ function createTestLocator() {
 
 export type TestPorts = ReturnType<typeof createTestPorts>;
 
-/** Stand-ins for the parts that only a device has. The codec is the real one. */
+/** Creates stand-ins for the parts that only a device has. The codec is the real one. */
 export function createTestPorts(clock = createTestClock()) {
   const speaker = createTestSpeaker(clock);
   const failures: { job: FailedJob; error: unknown }[] = [];

@@ -2,12 +2,12 @@ import { type AddressInfo, connect, createServer, type Socket } from "node:net";
 
 type Direction = "up" | "down";
 
-/** What one TCP segment carries on a mobile network. */
+/** One TCP segment carries this much on a mobile network. */
 const SEGMENT_BYTES = 1_300;
 
 export type FaultyLink = Awaited<ReturnType<typeof startProxy>>;
 
-/** A TCP proxy on loopback that makes a good link bad. It stands for one device's network. */
+/** Starts a TCP proxy on loopback that stands for one device's network, so that a test can make it slow or break it. */
 export async function startProxy(targetUrl: string, random: () => number = Math.random) {
   const connections = new Set<{ sockets: Socket[]; dead: boolean; pumps: (() => void)[] }>();
   const held = { up: false, down: false };
@@ -25,7 +25,7 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
     counts.connections++;
 
     function carry(from: Socket, to: Socket, direction: Direction) {
-      /** A null chunk is the end of the stream. As in TCP, nothing overtakes. */
+      /** A null chunk is the end of the stream. As in TCP, chunks always arrive in order. */
       const queue: { dueAt: number; chunk: Buffer | null }[] = [];
       let timer: ReturnType<typeof setTimeout> | undefined;
       function pump() {
@@ -70,17 +70,17 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
     /** New connections go to another server. */
     retarget: (url: string) => void (target = new URL(url)),
 
-    /** A tunnel: connections stay open, and nothing passes until `restore`. */
+    /** Connections stay open but nothing passes until `restore`, as in a road tunnel. */
     stall(...directions: Direction[]) {
       for (const direction of directions.length > 0 ? directions : (["up", "down"] as const)) held[direction] = true;
     },
 
-    /** Wi-Fi to mobile: the open connections die and neither end is told. New ones work. */
-    strand() {
+    /** The open connections die and neither end is told, as in a change from Wi-Fi to mobile data. New ones work. */
+    dropSilently() {
       for (const connection of connections) connection.dead = true;
     },
 
-    /** Airplane mode, until `restore`. */
+    /** Nothing connects until `restore`, as in airplane mode. */
     cut() {
       refusing = true;
       drop();

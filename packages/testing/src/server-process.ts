@@ -7,7 +7,7 @@ const SERVER_SCRIPT = join(import.meta.dirname, "../../../apps/server/src/main.t
 
 interface ServerProcessOptions {
   env?: Record<string, string | undefined>;
-  /** A new one by default. `stop` removes it. */
+  /** By default a new folder is made. `stop` removes it. */
   dataDir?: string;
   /** Fills the data folder before the first start. It may give further settings. */
   prepare?: (dataDir: string) => Promise<Record<string, string> | void>;
@@ -15,7 +15,7 @@ interface ServerProcessOptions {
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
-/** The real server as its own process, on loopback, with a throwaway data folder. */
+/** Starts the real server as its own process, on loopback, with a throwaway data folder. */
 export async function startServerProcess({ env, prepare, dataDir: given }: ServerProcessOptions = {}) {
   const dataDir = given ?? (await mkdtemp(join(tmpdir(), "push-talk-")));
   const prepared = await prepare?.(dataDir);
@@ -34,10 +34,10 @@ export async function startServerProcess({ env, prepare, dataDir: given }: Serve
     dataDir,
     pid: () => running.pid,
     usage: () => running.usage(),
-    /** As a crash would. The data folder stays, for `restart`. */
+    /** Ends the process as a crash would. The data folder stays, for `restart`. */
     kill: () => running.end("SIGKILL"),
 
-    /** On the same port and folder. */
+    /** Starts the server again on the same port and folder. */
     async restart(whileDown?: () => Promise<unknown>) {
       await running.end();
       await whileDown?.();

@@ -5,7 +5,7 @@ import { readSettings, startServer } from "@pushtalk/server";
 import { RedisClient, SQL } from "bun";
 import { createTestClock } from "./clock";
 
-/** A new database on the PostgreSQL that the test run has started, if it has. */
+/** Creates a database on the test run's PostgreSQL, if it has one. */
 export async function newPostgresDatabase() {
   const adminUrl = process.env.TEST_DATABASE_URL;
   if (!adminUrl) return undefined;
@@ -16,7 +16,9 @@ export async function newPostgresDatabase() {
   return Object.assign(new URL(adminUrl), { pathname: name }).href;
 }
 
-/** A new database on the test run's Redis, if it has one. Servers cannot share one, since each has its own clock. */
+/**
+ * Picks a new database on the test run's Redis, if it has one. Servers cannot share one, since each has its own clock.
+ */
 export async function newRedisDatabase() {
   const adminUrl = process.env.TEST_REDIS_URL;
   if (!adminUrl) return undefined;
@@ -33,7 +35,7 @@ interface Options {
   env?: Record<string, string | undefined>;
 }
 
-/** The real server in this process, on loopback. Its database is in memory unless it must be `durable`. */
+/** Starts the real server in this process, on loopback. Its database is in memory unless it must be `durable`. */
 export async function startTestServer({ durable, env = {} }: Options = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
   const clock = createTestClock();

@@ -10,7 +10,7 @@ const REDIS_DATABASES = 1_024;
 
 const run = promisify(execFile);
 
-/** Debian keeps it off PATH. The newest comes first. */
+/** Debian keeps PostgreSQL's programs off PATH, so their folders are listed here, newest first. */
 export const postgresPlaces = () =>
   [...new Bun.Glob("/usr/lib/postgresql*/*/bin/postgres").scanSync()].sort().reverse();
 
@@ -19,10 +19,10 @@ export function freePort() {
   return String(probe.port);
 }
 
-/** Starts a program, and settles once it prints that it is ready. Gives the function that ends it. */
+/** Starts a program, and settles once it prints that it is ready. It returns a function that ends the program. */
 async function launch(program: string, args: string[], options: SpawnOptions, ready: RegExp) {
   const child = spawn(program, args, { ...options, stdio: ["ignore", "pipe", "pipe"] });
-  // SIGINT is a fast shutdown to both. After SIGTERM, PostgreSQL would wait for its clients to leave.
+  // SIGINT stops both PostgreSQL and Redis at once. After SIGTERM, PostgreSQL would wait for its clients to leave.
   const interrupt = () => child.kill("SIGINT");
   process.on("exit", interrupt);
   const exited = once(child, "exit").finally(() => process.off("exit", interrupt));
@@ -47,7 +47,7 @@ async function keepRunning(url: string, start: () => ReturnType<typeof launch>) 
   return {
     url,
     stop: () => stop(),
-    /** On the same port. PostgreSQL keeps its data, and Redis comes back empty. */
+    /** The service comes back on the same port. PostgreSQL keeps its data, and Redis comes back empty. */
     async restart(whileDown?: () => Promise<unknown>) {
       await stop();
       await whileDown?.();
@@ -90,7 +90,7 @@ function startRedis(dir: string, password: string) {
 
 export type Services = Awaited<ReturnType<typeof startServices>>;
 
-/** A new, empty PostgreSQL and Redis on loopback. Commits reach the disk only if it `syncs`. */
+/** Starts an empty PostgreSQL and Redis on loopback. Commits reach the disk only if `syncs` is set. */
 export async function startServices({ syncs = false } = {}) {
   await using parts = new AsyncDisposableStack();
   const dir = await mkdtemp(join(tmpdir(), "push-talk-"));

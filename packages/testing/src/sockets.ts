@@ -2,7 +2,7 @@ import type { Message } from "@pushtalk/protocol";
 import type { ServerUnderTest } from "./mailbox";
 import { formCrew, type Person, type RawSocket } from "./people";
 
-/** A new group with Ani as its admin, and each member on a bare socket. */
+/** Creates a group with Ani as its admin, and connects each member on a bare socket. */
 export async function connectedCrew(server: ServerUnderTest) {
   const { group, people } = await formCrew(server, ["Ani", "Budi", "Citra"]);
   const connected = async (person: Person) => ({ ...person, ...(await person.connect(group.id)) });

@@ -7,8 +7,8 @@ export interface Sound {
 }
 
 /**
- * One synthesised sentence, with 0.6 s of silence on each side. It is as quiet as a real microphone (peaks of
- * -20 dB): the browser's gain control would turn a louder one down in mid-sentence.
+ * This is one synthesised sentence, with 0.6 s of silence on each side. It is as quiet as a real microphone (peaks of
+ * -20 dB), because the browser's gain control would turn a louder one down in mid-sentence.
  */
 export const SPEECH_WAV = join(import.meta.dirname, "speech.wav");
 
@@ -28,7 +28,7 @@ export function toWav({ samples, sampleRate }: Sound) {
   const data = Int16Array.from(samples, (sample) => sample * 0x7fff);
   const header = Buffer.from("RIFF....WAVEfmt ....................data....");
   header.writeUInt32LE(WAV_HEADER_BYTES - 8 + data.byteLength, 4);
-  // The format's size; PCM and one channel; samples and bytes a second; two bytes and 16 bits a sample.
+  // These are the format's size, PCM with one channel, samples and bytes a second, and two bytes or 16 bits a sample.
   [16, 0x1_0001, sampleRate, 2 * sampleRate, 0x10_0002].forEach((word, index) =>
     header.writeUInt32LE(word, 16 + 4 * index),
   );
@@ -43,7 +43,7 @@ export function excerpt({ samples, sampleRate }: Sound, fromMs: number, toMs = I
   return { samples: samples.subarray(indexAt(fromMs), indexAt(toMs)), sampleRate };
 }
 
-/** By straight lines between the samples, which will do for raising the rate. */
+/** Resamples by linear interpolation, which is good enough for raising the rate. */
 export function resampled({ samples, sampleRate: fromRate }: Sound, sampleRate: number): Sound {
   const sampleAt = (_: unknown, index: number) => {
     const place = (index * fromRate) / sampleRate;
@@ -56,13 +56,13 @@ export function resampled({ samples, sampleRate: fromRate }: Sound, sampleRate: 
 export const loudnessOf = ({ samples }: Sound) =>
   Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / (samples.length || 1));
 
-/** The loudness of a window that moves along by `stepMs`. */
+/** Gives the loudness of a window that moves along by `stepMs`. */
 export const envelopeOf = (sound: Sound, stepMs: number, windowMs = stepMs) =>
   Float32Array.from({ length: lengthMsOf(sound) / stepMs }, (_, step) =>
     loudnessOf(excerpt(sound, step * stepMs, step * stepMs + windowMs)),
   );
 
-/** From the first millisecond that is louder than `threshold` to the last. */
+/** Gives the span from the first millisecond that is louder than `threshold` to the last. */
 export function audibleSpan(sound: Sound, threshold = 0.01) {
   const envelope = envelopeOf(sound, 1);
   const fromMs = Math.max(
@@ -73,7 +73,7 @@ export function audibleSpan(sound: Sound, threshold = 0.01) {
   return { fromMs, toMs, lengthMs: toMs - fromMs };
 }
 
-/** Pearson's, of `part` with the stretch of `whole` at `offset`. It is 0 if either is flat. */
+/** Gives Pearson's correlation of `part` with `whole` at `offset`, or 0 if either is flat. */
 export function correlation(part: Float32Array, whole: Float32Array, offset = 0) {
   let [sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0];
   for (let index = 0; index < part.length; index++) {
@@ -90,7 +90,7 @@ export function correlation(part: Float32Array, whole: Float32Array, offset = 0)
   return spread > 1e-9 ? (sumXY - (sumX * sumY) / count) / spread : 0;
 }
 
-/** The offset in `whole`, within a range, at which `part` fits best. */
+/** Finds the offset in `whole`, within a range, at which `part` fits best. */
 export function bestFit(part: Float32Array, whole: Float32Array, from: number, to: number) {
   let best = { offset: from, likeness: -1 };
   for (let offset = from; offset <= to; offset++) {

@@ -5,7 +5,7 @@ import { startTestServer, type TestServer } from "./server";
 
 const TEST_TIMEOUT_MS = 60_000;
 
-/** One server for all the tests of a file. Each test makes its own people. */
+/** Starts one server for all the tests of a file. Each test makes its own people. */
 export function serverForFile(options?: Parameters<typeof startTestServer>[0]) {
   setDefaultTimeout(TEST_TIMEOUT_MS);
   const server = {} as TestServer;
@@ -16,7 +16,10 @@ export function serverForFile(options?: Parameters<typeof startTestServer>[0]) {
   return server;
 }
 
-/** Gives a function that opens a person's device, on a link of its own that can be made bad. All close after each test. */
+/**
+ * Gives a function that opens a person's device behind a proxy of its own, so that a test can break its network. All
+ * devices close after each test.
+ */
 export function devicesForTests(server: Pick<TestServer, "url">) {
   const closers: (() => void)[] = [];
   afterEach(() => closers.splice(0).forEach((close) => close()));

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 export { sleep };
 
-/** Long enough for a busy machine: only a failing test waits it out. */
+/** This is long enough for a busy machine, and only a failing test waits it out. */
 const TIMEOUT_MS = 20_000;
 
 /** Polls until `check` gives something truthy, and returns that. */

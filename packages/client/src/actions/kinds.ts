@@ -30,7 +30,7 @@ export const ACTION_KINDS = Object.keys(PAYLOAD_SCHEMAS) as ActionKind[];
 interface Rules<Kind extends ActionKind> {
   /** The actions of one lane go out in order, and never hold up another lane. */
   laneOf(payload: Payload<Kind>): string;
-  /** How many actions a lane keeps before the oldest make way. With 1, the last choice replaces the one before. */
+  /** A lane keeps this many actions, and drops the oldest. With 1, the last choice replaces the one before. */
   keepLatest?: number;
   /** All that waits in the lane goes out in one request. */
   batched?: boolean;
@@ -51,15 +51,15 @@ export const ACTION_RULES: { [Kind in ActionKind]: Rules<Kind> } = {
 
 const envelopeSchema = z.object({
   id: z.string(),
-  /** The order of queueing, which a clock cannot be trusted for. */
+  /** Actions are sorted by this, because the device's clock may be set back. */
   position: z.number(),
   queuedAt: z.number(),
   status: z.enum(["sending", "failed"]),
-  /** Why the server refused it. Null if it only ran out of time. */
+  /** This says why the server refused the action. It is null if the action only ran out of time. */
   refusal: errorDetailSchema.nullable(),
 });
 
-/** Something that the server has yet to get. */
+/** An action is something that the server has yet to receive. */
 export type Action<Kind extends ActionKind = ActionKind> = {
   [Each in Kind]: z.infer<typeof envelopeSchema> & { kind: Each; payload: Payload<Each> };
 }[Kind];
@@ -73,5 +73,5 @@ export const laneOf = <Kind extends ActionKind>({ kind, payload }: Action<Kind>)
 
 export const isUsersOwn = ({ kind }: Action) => !ACTION_RULES[kind].automatic;
 
-/** Tells the server. The same payloads may be given again, so it must be safe to repeat. */
+/** Sends actions to the server. It must be safe to repeat, because the same payloads may be given again. */
 export type Deliver<Kind extends ActionKind> = (...payloads: [Payload<Kind>, ...Payload<Kind>[]]) => Promise<unknown>;

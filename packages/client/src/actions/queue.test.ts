@@ -45,7 +45,7 @@ function breakTransactions() {
   return fault;
 }
 
-/** A second tab of the same browser: its own memory and socket, on the first one's storage and link. */
+/** Opens a second tab of the same browser, with its own memory and socket but the first one's storage and network. */
 async function openTab({ ports: { storage, secrets, locator } }) {
   const ports = { ...createTestPorts(), storage, secrets };
   ports.locator.allowed = locator.allowed;

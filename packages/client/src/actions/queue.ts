@@ -5,20 +5,21 @@ import type { AccountContext } from "../context";
 import { type Action, ACTION_RULES, type ActionKind, type Deliver, laneOf, type Payload } from "./kinds";
 import { openStoredActions } from "./stored-actions";
 
-/** An ended login says nothing about the action, which waits for the next one. */
+/** An ended login is not the action's fault, so the action waits for the next login. */
 const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal && !error.worthRetrying && error.code !== "unauthorized";
 
 export type ActionQueue = Awaited<ReturnType<typeof openActionQueue>>;
 
 /**
- * The one queue for all that the server has yet to get. An action is stored before it shows, and is retried until the
- * server takes it. If the server refuses it for good, it stays as failed until the user retries or discards it.
+ * Opens the one queue for all that the server has yet to receive. An action is stored before it shows, and is retried
+ * until the server accepts it. If the server refuses it for good, it stays as failed until the user retries or discards
+ * it.
  */
 export async function openActionQueue(context: Pick<AccountContext, "ports" | "clock" | "connection" | "userData">) {
   const { clock, connection } = context;
   const stored = await openStoredActions(context.userData, context.ports);
-  const deliverers: { [Kind in ActionKind]?: Deliver<Kind> } = {};
+  const senders: { [Kind in ActionKind]?: Deliver<Kind> } = {};
   const laneJobs = new Map<string, () => Promise<boolean>>();
   const expiry = createAlarm(clock);
   let closed = false;
@@ -33,7 +34,7 @@ export async function openActionQueue(context: Pick<AccountContext, "ports" | "c
   }
 
   function watchExpiry() {
-    // The device's clock was set back, which must not stretch the wait.
+    // If the device's clock was set back, the wait starts again from now, so that it cannot grow longer.
     for (const action of waiting())
       if (timeLeftMs(action) < Infinity && action.queuedAt > clock.now())
         stored.update(action.id, { queuedAt: clock.now() });
@@ -45,7 +46,7 @@ export async function openActionQueue(context: Pick<AccountContext, "ports" | "c
   async function deliver<Kind extends ActionKind>(first: Action<Kind>, rest: Action<Kind>[]) {
     const ids = new Set([first, ...rest].map(({ id }) => id));
     try {
-      const send = deliverers[first.kind];
+      const send = senders[first.kind];
       if (!send) throw new Error(`Nothing delivers a ${first.kind} action.`);
       await send(first.payload, ...rest.map(({ payload }) => payload));
     } catch (error) {
@@ -93,8 +94,8 @@ export async function openActionQueue(context: Pick<AccountContext, "ports" | "c
     },
 
     /** A feature says how one kind of action reaches the server, and gets its own view of the queue. */
-    register<Kind extends ActionKind>(kind: Kind, deliverer: Deliver<Kind>) {
-      (deliverers as Record<Kind, Deliver<Kind>>)[kind] = deliverer;
+    register<Kind extends ActionKind>(kind: Kind, sender: Deliver<Kind>) {
+      (senders as Record<Kind, Deliver<Kind>>)[kind] = sender;
       const ofKind = (actions: Action[]) => actions.filter((action) => action.kind === kind) as Action<Kind>[];
 
       /** Settles once they are stored, or throws a `StorageFullError`. `sent` says whether the first try got through. */
@@ -106,7 +107,7 @@ export async function openActionQueue(context: Pick<AccountContext, "ports" | "c
 
       return {
         add,
-        /** The same as `add`, but waits for the first try. */
+        /** Works like `add`, but waits for the first try. */
         submit: async (...payloads: Payload<Kind>[]) => (await add(...payloads)).sent,
         list: () => ofKind(stored.all()),
 

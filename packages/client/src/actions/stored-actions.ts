@@ -11,7 +11,7 @@ export class StorageFullError extends Error {}
 
 export const storageNameOf = ({ id }: Pick<Action, "id">) => ACTIONS_FOLDER + id;
 
-/** Those that later ones in their lane have replaced. */
+/** Finds the actions that later ones in their lane have replaced. */
 function replacedAmong(actions: Action[]) {
   const laterInLane = new Map<string, number>();
   return [...actions].reverse().filter((action) => {
@@ -24,8 +24,8 @@ function replacedAmong(actions: Action[]) {
 export type StoredActions = Awaited<ReturnType<typeof openStoredActions>>;
 
 /**
- * An account's unsent actions, oldest first. Each has a storage key of its own, so that browser tabs, which share the
- * storage, cannot overwrite each other's.
+ * Holds an account's unsent actions, oldest first. Each has a storage key of its own, so that browser tabs, which share
+ * the storage, cannot overwrite each other's.
  */
 export async function openStoredActions(
   storage: JsonStorage,
@@ -33,7 +33,7 @@ export async function openStoredActions(
 ) {
   const store = createStore<{ actions: Action[] }>(() => ({ actions: [] }));
   const oneAtATime = pLimit(1);
-  /** Gone from the list, and not yet from the storage. */
+  /** These have left the list but are still in the storage, so a reload must not bring them back. */
   const beingRemoved = new Set<string>();
 
   const all = () => store.getState().actions;
@@ -49,7 +49,7 @@ export async function openStoredActions(
     store.setState({ actions: inOrder.filter((action) => !gone.has(action)) });
   }
 
-  /** Takes in what other tabs have added, and lets go of what they have sent or discarded. */
+  /** Adds the actions that other tabs have queued, and drops those that they have sent or discarded. */
   const reload = () =>
     oneAtATime(async () => {
       const names = new Set(await storage.names(ACTIONS_FOLDER));
@@ -67,7 +67,7 @@ export async function openStoredActions(
     all,
     reload,
 
-    /** They show only once they are stored. Throws a `StorageFullError`. */
+    /** The actions show only once they are stored. If they cannot be, this throws a `StorageFullError`. */
     add: <Kind extends ActionKind>(kind: Kind, payloads: Payload<Kind>[]) =>
       oneAtATime(async () => {
         const queuedAt = clock.now();

@@ -15,10 +15,10 @@ const savedSchema = z.object({ standings: z.record(messageIdSchema, ackStatusSch
 
 type AckStatus = z.infer<typeof ackStatusSchema>;
 
-const REMEMBERED = 600;
+const REMEMBERED_STATUSES = 600;
 
 /** Only the queue knows whether a tap is still on its way. */
-const beforeTap = (status: AckStatus) => (status === "acknowledging" ? "awaiting" : status);
+const withoutUnsentTap = (status: AckStatus) => (status === "acknowledging" ? "awaiting" : status);
 
 export const sendAcknowledgement = ({ api }: Caller, key: MessageKey) =>
   api.groups[":id"].messages[":messageId"].ack.$post(paramOf(key));
@@ -30,17 +30,17 @@ interface InboxEvents {
 
 export type AnnouncementInbox = Awaited<ReturnType<typeof openInbox>>;
 
-/** The user's side of announcements: reports their delivery, and knows which wait for a tap. */
+/** Reports that announcements were delivered, and tracks which of them the user has yet to acknowledge. */
 export async function openInbox(context: AccountContext, groups: Groups, history: History) {
   const { api, connection, cache, userId } = context;
   const saved = await cache.read("inbox", savedSchema);
   /** No entry means that the user was not asked. */
   const store = createStore<Partial<Record<MessageId, AckStatus>>>(() =>
-    Object.fromEntries(Object.entries(saved?.standings ?? {}).map(([id, status]) => [id, beforeTap(status)])),
+    Object.fromEntries(Object.entries(saved?.standings ?? {}).map(([id, status]) => [id, withoutUnsentTap(status)])),
   );
   const events = createNanoEvents<InboxEvents>();
 
-  /** A status only moves forward, so stale news cannot ask for a second tap. */
+  /** A status only moves forward, so that a late event cannot ask for a second tap. */
   function advance(ids: MessageId[], status: AckStatus) {
     const rank = (other: AckStatus | undefined) => (other ? ackStatusSchema.options.indexOf(other) : -1);
     const moved = ids.filter((id) => rank(store.getState()[id]) < rank(status));
@@ -51,13 +51,13 @@ export async function openInbox(context: AccountContext, groups: Groups, history
     for (const id of wereAwaited) events.emit("settled", id);
   }
 
-  // Ids are in time order, so the oldest are forgotten.
+  // Ids sort by time, so this keeps the newest and forgets the oldest.
   const save = () => {
     const newest = Object.entries(store.getState()).sort(([a], [b]) => (a < b ? 1 : -1));
-    cache.writeInBackground("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED)) });
+    cache.writeInBackground("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED_STATUSES)) });
   };
 
-  function take(announcements: Message[]) {
+  function receive(announcements: Message[]) {
     if (announcements.length === 0) return;
     advance(
       announcements.filter(({ needsAck }) => needsAck).map(({ id }) => id),
@@ -74,7 +74,7 @@ export async function openInbox(context: AccountContext, groups: Groups, history
   function followQueue() {
     for (const { status, payload } of queue.list()) {
       if (status === "sending") advance([payload.id], "acknowledging");
-      // The server takes no acknowledgement of this one, so there is nothing left to tap.
+      // The server refused this acknowledgement for good, so there is nothing left to tap.
       else if (store.getState()[payload.id] === "acknowledging") store.setState({ [payload.id]: undefined });
     }
     save();
@@ -86,15 +86,15 @@ export async function openInbox(context: AccountContext, groups: Groups, history
   const refresh = syncJob(context, async () => {
     const inbox = await bodyOf(api.me.announcements.$get());
     advance(inbox.acknowledged, "acknowledged");
-    take(inbox.waiting.map(({ message }) => message));
+    receive(inbox.waiting.map(({ message }) => message));
     // A notification needs the group's name and switches.
     if (inbox.waiting.some(({ message }) => !groups.find(message.groupId))) await groups.refresh();
     for (const announcement of inbox.waiting) events.emit("waiting", announcement);
   });
 
-  history.onChanged((_groupId, _changes, unread) => take(unread.filter(({ kind }) => kind === "announcement")));
+  history.onChanged((_groupId, _changes, unread) => receive(unread.filter(({ kind }) => kind === "announcement")));
   connection.on("reminder", (announcement) => {
-    take([announcement.message]);
+    receive([announcement.message]);
     events.emit("waiting", announcement);
   });
   connection.on(
@@ -106,12 +106,12 @@ export async function openInbox(context: AccountContext, groups: Groups, history
 
   return {
     store,
-    /** The server says that this one waits for the user, or reminds them of it. */
+    /** Fires when the server says that an announcement waits for the user, or reminds them of it. */
     onWaiting: (listener: InboxEvents["waiting"]) => events.on("waiting", listener),
-    /** It was acknowledged, here or on another device. */
+    /** Fires when an announcement is acknowledged, here or on another device. */
     onSettled: (listener: InboxEvents["settled"]) => events.on("settled", listener),
 
-    /** Works offline. The promise says whether the server has it yet. */
+    /** This works offline. The promise says whether the server has the acknowledgement yet. */
     acknowledge: async ({ groupId, id }: MessageKey) =>
       store.getState()[id] === "acknowledged" || queue.submit({ groupId, id }),
   };

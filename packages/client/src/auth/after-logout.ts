@@ -39,7 +39,10 @@ export async function clearAccount({ userData, cache, recordings }: AccountStora
 const send = <Kind extends ActionKind>(caller: Caller, { kind, payload }: Action<Kind>) =>
   SENT_AFTER_LOGOUT[kind]?.(caller, payload);
 
-/** Throws while the server cannot be reached. What it will not take waits for the account's next login. */
+/**
+ * Sends what a logout left queued, and throws while the server cannot be reached. What the server refuses waits for the
+ * account's next login.
+ */
 export async function sendAfterLogout(ports: Ports, { userData }: AccountStorage, caller: Caller) {
   const stored = await openStoredActions(userData, ports);
   for (const action of stored.all().filter(outlastsLogout)) {

@@ -17,7 +17,7 @@ const savedSchema = z.object({ user: userSchema });
 
 interface ProfileState {
   user: User;
-  /** When, on the clock's `elapsed` scale, the verification mail may be asked for again. */
+  /** The verification mail may be asked for again at this time, on the clock's `elapsed` scale. */
   canResendAt: number;
 }
 
@@ -25,15 +25,15 @@ export const sendProfileChange = ({ api }: Caller, json: ProfileChange) => api.m
 
 export type Profile = Awaited<ReturnType<typeof openProfile>>;
 
-/** The user's own account. A change shows at once, and reaches the server when it can. */
-export async function openProfile(context: AccountContext, known: User, justMailed: boolean) {
+/** Holds the user's own profile. A change shows at once, and reaches the server when it can. */
+export async function openProfile(context: AccountContext, known: User, justRegistered: boolean) {
   const { api, actions, cache, connection, clock } = context;
   const saved = await cache.read("profile", savedSchema);
   const queue = actions.register("profile", (change) => sendProfileChange(context, change));
   const withUnsent = (user: User) => queue.list().reduce((all, { payload }) => ({ ...all, ...payload }), user);
   const store = createStore<ProfileState>(() => ({
     user: withUnsent(saved?.user ?? known),
-    canResendAt: justMailed ? clock.elapsed() + ACCOUNT_LIMITS.resendCooldownMs : -Infinity,
+    canResendAt: justRegistered ? clock.elapsed() + ACCOUNT_LIMITS.resendCooldownMs : -Infinity,
   }));
   /** Counts this device's own changes, so that an account fetched before one cannot undo it. */
   let ownChanges = 0;
@@ -57,7 +57,7 @@ export async function openProfile(context: AccountContext, known: User, justMail
   queue.onChanged((_unsent, before) => {
     ownChanges++;
     show(store.getState().user);
-    // A refused change that is discarded gives way to what the server has.
+    // Once a refused change is discarded, the server's value must show again.
     if (before.some(({ status }) => status === "failed")) void refresh();
   });
 

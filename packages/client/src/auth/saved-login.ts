@@ -14,7 +14,7 @@ export type SavedLogin = z.infer<typeof loginSchema>;
 const PENDING_LOGOUTS_KEY = "unended";
 const LONGEST_PAUSE_MS = 5 * 60_000;
 
-/** The device's login, and tokens of past ones that the server has yet to be told about. */
+/** Stores the device's login, and the tokens of logouts that the server has yet to be told about. */
 export function createLoginStore(
   secrets: KeyValueStore,
   clock: Clock,
@@ -39,7 +39,7 @@ export function createLoginStore(
 
   async function logOut({ serverUrl, token, userId }: z.infer<typeof pendingLogoutsSchema>[number]) {
     const api = createApi(serverUrl, clock, { token, onRevoked() {} });
-    // If the user is back, their open account sends what is left.
+    // If the same user has logged in again, their open account sends the queued actions instead.
     if (userId && (await read("login", loginSchema))?.user.id !== userId)
       await sendLeftovers(serverUrl, { api, userId });
     await api.auth.logout.$post();
@@ -59,7 +59,7 @@ export function createLoginStore(
     save: (login: SavedLogin) => secrets.set("login", JSON.stringify(login)),
     sendPendingLogouts,
 
-    /** Works offline: the server is told when it can be reached. */
+    /** This works offline, because the server is told once it can be reached. */
     async end({ serverUrl, token, user }: SavedLogin) {
       await changePendingLogouts((logins) => [...logins, { serverUrl, token, userId: user.id }]);
       if ((await read("login", loginSchema))?.token === token) await secrets.remove("login");

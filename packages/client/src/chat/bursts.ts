@@ -3,24 +3,24 @@ import { type Clock, createAlarm } from "@pushtalk/protocol";
 const PAUSE_MS = 50;
 
 /**
- * Hands on a lone item at once, and the rest of a burst together after each pause.
- * Each change to a store draws the screen again, and React gives up after fifty of them without a break.
+ * Passes a single item on at once, and the rest of a burst in batches. Each change to a store renders the screen again,
+ * and React throws after fifty renders without a break.
  */
-export function batchBursts<Item>(clock: Clock, take: (items: Item[]) => void) {
+export function batchBursts<Item>(clock: Clock, onBatch: (items: Item[]) => void) {
   const pause = createAlarm(clock);
   const waiting: Item[] = [];
 
-  function handOn() {
+  function flush() {
     if (waiting.length === 0) return;
     try {
-      take(waiting.splice(0));
+      onBatch(waiting.splice(0));
     } finally {
-      pause.set(PAUSE_MS, handOn);
+      pause.set(PAUSE_MS, flush);
     }
   }
 
   return (item: Item) => {
     waiting.push(item);
-    if (!pause.pending) handOn();
+    if (!pause.pending) flush();
   };
 }

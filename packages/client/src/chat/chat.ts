@@ -39,7 +39,7 @@ export async function openChat(context: AccountContext, groups: Groups, members:
     delete: async (message: MessageKey) => history.receive(await bodyOf(calls.$delete(paramOf(message)))),
     unpin: async (message: MessageKey) => history.receive(await bodyOf(calls.pin.$delete(paramOf(message)))),
 
-    /** Newest first. For the next page, pass the `seq` of the last result. */
+    /** Results come newest first. For the next page, pass the `seq` of the last result. */
     search: (groupId: GroupId, query: string, before?: number) =>
       fetchPage(context, groupId, { q: query.slice(0, CHAT_LIMITS.searchLength), before }),
 

@@ -10,7 +10,7 @@ import { freshQuote } from "./timeline";
 const draftSchema = z.object({
   text: z.string(),
   replyTo: quoteSchema.nullable(),
-  /** Null for a plain message. */
+  /** This is null for a plain message. */
   announcement: z.object({ needsAck: z.boolean(), pinForSec: z.int().nullable() }).nullable().default(null),
 });
 
@@ -18,7 +18,7 @@ export type Draft = z.infer<typeof draftSchema>;
 
 export const EMPTY_DRAFT: Draft = { text: "", replyTo: null, announcement: null };
 
-/** What the user has begun to write in each group, with its kind, options and reply. It outlives a restart. */
+/** Stores what the user has begun to write in each group, so that it outlives a restart. */
 export async function openDrafts(context: AccountContext, groups: Groups, history: History) {
   const drafts = await openPerGroup({ ...context, cache: context.userData }, groups, {
     folder: "draft/",
@@ -43,7 +43,7 @@ export async function openDrafts(context: AccountContext, groups: Groups, histor
     store: drafts.store,
     change,
 
-    /** Takes a failed message back to be corrected. Anything written since stays, after it. */
+    /** Moves a failed message back into the draft to be corrected. Anything written since is kept after it. */
     takeBack({ id, payload: { groupId, body, kind, replyToId, needsAck, pinForSec = null } }: OutboxEntry) {
       const since = drafts.get(groupId) ?? EMPTY_DRAFT;
       const original = history.timelineOf(groupId).messages.find((message) => message.id === replyToId);

@@ -11,7 +11,9 @@ interface Excerpt extends MessageRange {
 
 const CONTEXT_MESSAGES = 25;
 
-/** A range of old history around one message, such as the first unread or a search result. It follows edits too. */
+/**
+ * An excerpt is the old history around one message, such as the first unread or a search result. Edits show in it too.
+ */
 export function createExcerpts(context: AccountContext, history: History) {
   const store = createStore<{ excerpt: Excerpt | null }>(() => ({ excerpt: null }));
   let jumps = 0;
@@ -47,14 +49,14 @@ export function createExcerpts(context: AccountContext, history: History) {
 
   return {
     store,
-    /** Back to the latest messages. */
+    /** Closes the excerpt, so that the latest messages show again. */
     close,
     loadOlder: () => extend("fromSeq"),
     loadNewer: () => extend("toSeq"),
 
     /**
-     * Once it gives true, that place is in the excerpt if there is one, and otherwise in the timeline.
-     * It gives false if a later jump has overtaken it. Throws a `Refusal`.
+     * Loads the message with this `seq` into an excerpt, unless the timeline has it already. It gives false if a later
+     * jump has replaced this one, and throws a `Refusal` if the fetch fails.
      */
     async reveal(groupId: GroupId, seq: number) {
       const jump = ++jumps;

@@ -10,13 +10,13 @@ export type OutboxEntry = Action<"message">;
 
 type Written = Omit<z.input<typeof newMessageSchema>, "clientId" | "groupId">;
 
-/** The user's messages that are on their way. Each leaves the queue only when the server's copy is seen. */
+/** Holds the user's unsent messages. Each leaves the queue only when the server's copy is seen. */
 export function createOutbox({ actions, connection, ports, userId }: AccountContext, history: History) {
   const queue = actions.register("message", async (draft) => {
     try {
       history.receive((await connection.request("msg.send", draft)).message);
     } catch (error) {
-      // Silence may mean a socket that is dead without knowing it.
+      // A missing answer may mean that the socket has died unnoticed, so it is tested.
       if (isRefusal(error, "unavailable") && connection.isOnline()) connection.check();
       throw error;
     }

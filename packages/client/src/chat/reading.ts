@@ -16,7 +16,7 @@ export function followReading({ connection }: AccountContext, groups: Groups, hi
   });
 
   return function markRead(groupId: GroupId, seenSeq: number) {
-    // Not past the cursor: a gap there may still fill with something unseen.
+    // The position never passes the cursor, because a message that was not seen may still arrive in a gap there.
     const seq = Math.min(seenSeq, history.timelineOf(groupId).cursor ?? 0);
     if (seq <= (groups.find(groupId)?.readSeq ?? Infinity)) return;
     groups.advanceReading(groupId, seq);

@@ -10,11 +10,11 @@ interface Typist {
   until: number;
 }
 
-/** Who is writing in the active group. */
+/** Tracks who is writing in the active group. */
 export function followTyping({ connection, clock }: AccountContext, history: History) {
   const store = createStore<{ typists: Typist[] }>(() => ({ typists: [] }));
   const expiry = createAlarm(clock);
-  let toldAt = -Infinity;
+  let lastSentAt = -Infinity;
 
   function show(all: Typist[]) {
     const typists = all.filter(({ until }) => until > clock.elapsed());
@@ -38,10 +38,10 @@ export function followTyping({ connection, clock }: AccountContext, history: His
 
   return {
     store,
-    /** Call on each keystroke. */
+    /** Call this on each keystroke. It limits how often the server is told. */
     noteTyping() {
-      if (clock.elapsed() - toldAt < CHAT_LIMITS.typingShownMs * 0.6) return;
-      toldAt = clock.elapsed();
+      if (clock.elapsed() - lastSentAt < CHAT_LIMITS.typingShownMs * 0.6) return;
+      lastSentAt = clock.elapsed();
       connection.send("msg.typing", {});
     },
   };

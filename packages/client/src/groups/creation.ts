@@ -5,9 +5,9 @@ import type { AccountContext } from "../context";
 const keyOf = ({ name, gpsIntervalSec, audioQuality }: NewGroup) =>
   JSON.stringify([name, gpsIntervalSec, audioQuality]);
 
-/** Gives a function that creates a group. A form that is sent again after a lost answer gets the group that it made. */
+/** Gives a function that creates a group. Sending a form again after a lost answer does not create a second group. */
 export function groupCreator({ api, ports }: AccountContext) {
-  /** The `clientId` of each form that has had no group back yet. A changed form is another request. */
+  /** Holds the `clientId` of each form that has had no answer yet. A changed form counts as a new request. */
   const unanswered = new Map<string, string>();
 
   return async function create(form: NewGroup): Promise<Group> {
@@ -21,7 +21,7 @@ export function groupCreator({ api, ports }: AccountContext) {
       if (!earlierId || !isRefusal(error, "not_found")) throw error;
     });
     unanswered.delete(key);
-    // The group of an earlier try may have been changed or left since, and is then not the one that is asked for.
+    // The group from an earlier try may have been changed or left since. In that case a new one is created.
     return group && (!earlierId || keyOf(group) === key) ? group : create(form);
   };
 }

@@ -13,7 +13,7 @@ interface MembersEvents {
 
 export type Members = Awaited<ReturnType<typeof openMembers>>;
 
-/** The members of each group as last seen. Those of the active group and of watched ones are kept fresh. */
+/** Caches the members of each group. The lists of the active group and of watched groups are kept fresh. */
 export async function openMembers(context: AccountContext, groups: Groups) {
   const { api, connection, app } = context;
   const lists = await openPerGroup(context, groups, {
@@ -40,7 +40,7 @@ export async function openMembers(context: AccountContext, groups: Groups) {
     await Promise.all(followed.map(({ id }) => fetchMembers(id)));
   });
 
-  /** Only screens use the list, and it is the largest thing that a phone in a pocket would fetch. */
+  /** The fetch waits until the app is on screen, because the list is large and only screens use it. */
   let isOutdated = false;
   function refreshOnScreen() {
     isOutdated = !app.getState().visible;
@@ -54,7 +54,10 @@ export async function openMembers(context: AccountContext, groups: Groups) {
 
   const memberCalls = api.groups[":id"].members[":userId"];
 
-  /** A second try is refused if the first worked and its answer was lost. That is no failure, if the role is as wanted. */
+  /**
+   * The server refuses a second try if the first worked and its answer was lost. That counts as success when the member
+   * already has the wanted role.
+   */
   async function ensureRole(id: GroupId, userId: UserId, wanted: Role | undefined, call: Promise<unknown>) {
     try {
       await call;
@@ -71,7 +74,7 @@ export async function openMembers(context: AccountContext, groups: Groups) {
     close: stopWatchingApp,
     refresh,
 
-    /** Keeps any group's members fresh, and who of them is online, until the returned function is called. */
+    /** Keeps a group's members and their online status fresh, until the returned function is called. */
     watch(groupId: GroupId) {
       const watcher = { groupId };
       watchers.add(watcher);
@@ -82,7 +85,7 @@ export async function openMembers(context: AccountContext, groups: Groups) {
     setRole: (id: GroupId, userId: UserId, role: Role) =>
       ensureRole(id, userId, role, memberCalls.$patch({ param: { id, userId }, json: { role } })),
 
-    /** The group gets a new code too, unless it is kept. */
+    /** The group also gets a new code, unless `keepCode` is set. */
     remove: (id: GroupId, userId: UserId, { keepCode = false } = {}) =>
       ensureRole(
         id,

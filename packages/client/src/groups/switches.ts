@@ -7,7 +7,7 @@ export type Switches = Omit<MemberChange, "role">;
 export const sendSwitch = ({ api, userId }: Caller, { groupId, name, on }: Payload<"switch">) =>
   api.groups[":id"].members[":userId"].$patch({ param: { id: groupId, userId }, json: { [name]: on } });
 
-/** The user's own switches that the server has yet to take. They hold on the device meanwhile, offline too. */
+/** Queues the user's own switches for the server. They apply on the device at once, so they work offline. */
 export function queueSwitches(context: AccountContext) {
   const queue = context.actions.register("switch", (change) => sendSwitch(context, change));
 

@@ -6,8 +6,8 @@ export interface Place {
 }
 
 const EARTH_RADIUS_M = 6_371_000;
-/** Positions come at about the interval, and one that is a moment early must not wait for a whole other. */
-const EARLINESS = 0.1;
+/** A position may come this share of the interval early, since it would otherwise wait for a whole further interval. */
+const EARLY_TOLERANCE = 0.1;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -22,10 +22,10 @@ function distanceM(from: Place, to: Place) {
 export const reportIntervalMs = (gpsIntervalSec: number, batterySaver: boolean) =>
   gpsIntervalSec * (batterySaver ? 2_000 : 1_000);
 
-/** Whether a group is due a fix: its interval has passed, and the device has moved or has long been silent. */
+/** A fix is due when the group's interval has passed, and the device has either moved or long been silent. */
 export function isDue(last: (Place & { at: number }) | undefined, here: Place, now: number, intervalMs: number) {
   if (!last) return true;
-  const ageMs = now - last.at + Math.min(intervalMs * EARLINESS, 1_000);
+  const ageMs = now - last.at + Math.min(intervalMs * EARLY_TOLERANCE, 1_000);
   return (
     ageMs >= intervalMs &&
     (ageMs >= LOCATION_LIMITS.stillForMs || distanceM(last, here) >= LOCATION_LIMITS.stillWithinM)

@@ -2,10 +2,13 @@ import { type GroupId, toIsoTime } from "@pushtalk/protocol";
 import { unreachable } from "../connection/api";
 import type { AccountContext } from "../context";
 
-/** While fixes flow the radio is awake anyway, so a server whose clock has been set is noticed soon. */
+/** The server's clock is checked this often while fixes are sent, which costs little since the radio is on anyway. */
 const CLOCK_CHECK_MS = 60_000;
 
-/** Fixes on their way, oldest first. They wait with the device's own date, and go out with the server's. */
+/**
+ * Queues fixes, oldest first. Each is stored with the device's date, which is corrected to the server's when it is
+ * sent.
+ */
 export function queueFixes({ api, actions, connection, clock }: AccountContext) {
   const { serverTime } = connection;
 
@@ -19,7 +22,7 @@ export function queueFixes({ api, actions, connection, clock }: AccountContext) 
   const queue = actions.register("fix", async (...queued) => {
     const errorMs = await clockErrorMs();
     const fixes = queued.map((fix) => ({ ...fix, recordedAt: toIsoTime(Date.parse(fix.recordedAt) - errorMs) }));
-    // A backlog goes in one request, so that the map does not walk through it.
+    // A backlog goes in one request, so that other people's maps do not replay the route.
     const isBacklog = new Set(fixes.map(({ groupId }) => groupId)).size < fixes.length;
     return isBacklog || !connection.isOnline()
       ? api.me.fixes.$post({ json: { fixes } })

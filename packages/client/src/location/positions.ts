@@ -9,12 +9,12 @@ import { openPerGroup } from "../groups/per-group";
 /** Fixes come in bursts, and the map draws once for each burst. */
 const DRAW_PAUSE_MS = 50;
 const SAVE_PAUSE_MS = 5_000;
-/** A live fix that is dated further from now than this casts doubt on what the device takes for the server's time. */
+/** If a live fix is dated further from now than this, the server's clock is measured again. */
 const LIVE_WITHIN_MS = 5_000;
 
 const keyOf = ({ groupId, userId }: { groupId: GroupId; userId: UserId }) => `${groupId} ${userId}`;
 
-/** Where each group's members were last seen. Fixes flow only while a map is on screen. */
+/** Holds where each group's members were last seen. Fixes arrive only while a map is on screen. */
 export async function openPositions(context: AccountContext, groups: Groups) {
   const { api, connection, clock, app } = context;
   const positions = await openPerGroup(context, groups, {
@@ -25,9 +25,12 @@ export async function openPositions(context: AccountContext, groups: Groups) {
     savePauseMs: SAVE_PAUSE_MS,
   });
   const hiddenAt = new Map<string, string>();
-  /** The last live word on each marker, not drawn yet. The server relays only what it has stored, so dates play no part. */
+  /**
+   * Holds each marker's newest live fix until it is drawn. Dates are not compared, because the server relays only the
+   * fix that it has stored.
+   */
   const undrawn = new Map<string, Fix>();
-  /** The markers that have had live news since the list was asked for, which the list must not undo. */
+  /** These markers changed after the list was asked for, so the list must not overwrite them. */
   const newerThanList = new Set<string>();
   const drawing = createAlarm(clock);
   let maps = 0;
@@ -46,8 +49,8 @@ export async function openPositions(context: AccountContext, groups: Groups) {
   const refresh = syncJob(context, async () => {
     const groupId = groups.active()?.id;
     if (!groupId || !isWatching()) return;
-    // Answered before the list is read, so that no fix falls between the list and the live ones.
-    // It names the group, because the socket has none off duty.
+    // Watching starts before the list is read, so that no fix is missed between the two. The request names the group,
+    // because the socket has none off duty.
     await connection.request("map.watch", { on: true, groupId });
     newerThanList.clear();
     const { fixes } = await bodyOf(api.groups[":id"].fixes.$get({ param: { id: groupId } }));
@@ -64,7 +67,8 @@ export async function openPositions(context: AccountContext, groups: Groups) {
   connection.on("fix", (fix) => {
     const key = keyOf(fix);
     if (Math.abs(connection.serverTime.now() - Date.parse(fix.recordedAt)) > LIVE_WITHIN_MS) connection.doubtClock();
-    // Either it crossed with the hiding, or the server's clock has gone back. The list knows which.
+    // Either this fix was sent just before the marker was hidden, or the server's clock has gone back. Fetching the
+    // list settles which.
     if (fix.recordedAt <= (hiddenAt.get(key) ?? "")) return void refresh();
     hiddenAt.delete(key);
     newerThanList.add(key);

@@ -8,7 +8,7 @@ import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 
 interface ReporterState {
-  /** Null until the server has said. It is kept fresh only while it is watched. */
+  /** This is null until the server has answered, and is kept fresh only while it is watched. */
   reporter: Reporter | null;
   /** The device has stopped reporting, and the server does not know yet. */
   isStopUnsent: boolean;
@@ -20,7 +20,7 @@ interface ReporterEvents {
 
 export type ReporterRole = Awaited<ReturnType<typeof openReporterRole>>;
 
-/** Which of the user's devices places their marker. The server decides, from the fixes that each sends. */
+/** Tracks which of the user's devices places their marker. The server decides, from the fixes that each sends. */
 export async function openReporterRole(context: AccountContext, groups: Groups) {
   const { api, actions, connection, cache } = context;
   const events = createNanoEvents<ReporterEvents>();
@@ -28,10 +28,11 @@ export async function openReporterRole(context: AccountContext, groups: Groups) 
   const store = createStore<ReporterState>(() => ({ reporter: null, isStopUnsent: stops.list().length > 0 }));
   let watchers = 0;
 
-  // Stored, since a phone may end the app when the permission is withdrawn. If it is missing, any but a new login may have.
+  // This is stored, because a phone may end the app when the permission is withdrawn. If nothing is stored, only a new
+  // login is sure to have no marker.
   let mayHaveMarker = (await cache.read("mayHaveMarker", z.boolean())) ?? groups.store.getState().loaded;
-  const noteMarker = (may: boolean) => cache.writeInBackground("mayHaveMarker", (mayHaveMarker = may));
-  noteMarker(mayHaveMarker);
+  const setMayHaveMarker = (may: boolean) => cache.writeInBackground("mayHaveMarker", (mayHaveMarker = may));
+  setMayHaveMarker(mayHaveMarker);
 
   const refresh = syncJob(context, async () => {
     if (watchers > 0) store.setState(await bodyOf(api.me.reporter.$get()));
@@ -46,11 +47,13 @@ export async function openReporterRole(context: AccountContext, groups: Groups) 
 
   return {
     store,
-    /** The user may have no marker, or another device's, until this one sends a fix. */
+    /**
+     * Fires when this device should send a fix at once, because the user's marker is missing or is another device's.
+     */
     onFixWanted: (listener: ReporterEvents["fixWanted"]) => events.on("fixWanted", listener),
 
     started() {
-      noteMarker(true);
+      setMayHaveMarker(true);
       stops.removeWhere(() => true);
     },
 
@@ -58,13 +61,13 @@ export async function openReporterRole(context: AccountContext, groups: Groups) 
       if (!mayHaveMarker) return;
       mayHaveMarker = false;
       stops.add({}).then(
-        () => noteMarker(mayHaveMarker),
-        // The storage is full, which has been reported. The marker should go all the same.
+        () => setMayHaveMarker(mayHaveMarker),
+        // The storage is full, so the request cannot be queued. It is sent directly, so that the marker still goes.
         () => api.me.reporter.$delete().catch(() => (mayHaveMarker = true)),
       );
     },
 
-    /** It needs the server, since a take-over that arrived later could displace a device that is by then the right one. */
+    /** This is never queued, because a late take-over could displace a device that has since become the right one. */
     async takeOver() {
       store.setState(await bodyOf(api.me.reporter.$put()));
       events.emit("fixWanted");

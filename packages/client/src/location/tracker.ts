@@ -13,9 +13,9 @@ import type { ReporterRole } from "./reporter";
 const SILENT_INTERVALS = 2;
 
 interface TrackerState {
-  /** Null until the device has been asked. */
+  /** This is null until the device has been asked. */
   permission: LocationPermission | null;
-  /** Where the device last was while tracking. */
+  /** This is the device's last position while it was tracking. */
   here: Place | null;
 }
 
@@ -32,11 +32,12 @@ export function createTracker(context: AccountContext, groups: Groups, profile: 
   const lastReported = new Map<GroupId, Place & { at: number }>();
   const oneAtATime = pLimit(1);
   const silence = createAlarm(clock);
-  let followedPlan: string | undefined;
+  let appliedPlanKey: string | undefined;
   let closed = false;
 
   const sharing = () => groups.store.getState().list.filter((group) => group.sharingLocation);
-  // Until the server knows that sharing is on it would drop a fix, and a still device would then stay unseen for a minute.
+  // A group is skipped until the server knows that sharing is on. The server would drop the fix, and a device that is
+  // not moving would send no other for a minute.
   const receiving = () => sharing().filter(({ id }) => !groups.isSwitchUnsent(id, "sharingLocation"));
   const isSavingBattery = () => profile.store.getState().user.batterySaver;
 
@@ -50,7 +51,8 @@ export function createTracker(context: AccountContext, groups: Groups, profile: 
 
   async function report(position: Position) {
     watchForSilence();
-    // The platform's own time may come from GPS, while it is the device's clock that is compared with the server's.
+    // The fix is dated by the device's clock and not by GPS, because that is the clock whose error is measured against
+    // the server's.
     const fix = newFixSchema.safeParse({
       ...position,
       device: ports.locator.device,
@@ -61,14 +63,15 @@ export function createTracker(context: AccountContext, groups: Groups, profile: 
     store.setState({ here });
     const due = receiving().filter(({ id, gpsIntervalSec }) => {
       const last = lastReported.get(id);
-      // The wall clock, since the other may stand still while a phone sleeps. If it has gone back, report anyway.
+      // Wall time is used, because elapsed time may stand still while a phone sleeps. If it has gone back, a fix is
+      // due.
       return (
         (last && last.at > clock.now()) ||
         isDue(last, here, clock.now(), reportIntervalMs(gpsIntervalSec, isSavingBattery()))
       );
     });
     for (const { id } of due) lastReported.set(id, { ...here, at: clock.now() });
-    // A full storage has been reported, and the next fix replaces this one.
+    // A failure to store the fix has been reported already, and the next fix replaces this one.
     if (due.length > 0) await queue.submit(...due.map(({ id }) => ({ ...fix, groupId: id }))).catch(() => {});
   }
 
@@ -92,33 +95,33 @@ export function createTracker(context: AccountContext, groups: Groups, profile: 
     for (const id of lastReported.keys()) if (!groupIds.includes(id)) lastReported.delete(id);
 
     const plan = wantedPlan();
-    // The groups are part of it: starting again gives a new one its first fix at once.
+    // The key includes the groups, so that tracking restarts and a new group gets its first fix at once.
     const key = JSON.stringify(plan ? [plan, groupIds] : null);
-    if (key === followedPlan) return;
-    followedPlan = key;
+    if (key === appliedPlanKey) return;
+    appliedPlanKey = key;
     if (plan) reporter.started();
     watchForSilence();
     oneAtATime(() => (plan ? ports.locator.start(plan, report) : ports.locator.stop())).catch((error: unknown) => {
-      followedPlan = undefined;
+      appliedPlanKey = undefined;
       ports.reportFailure("location", error);
     });
   }
 
-  async function learnPermission(asking: Promise<LocationPermission>) {
+  async function applyPermission(asking: Promise<LocationPermission>) {
     store.setState({ permission: await asking.catch(() => "denied" as const) });
     replan();
   }
 
-  const checkPermission = () => learnPermission(ports.locator.permission());
+  const checkPermission = () => applyPermission(ports.locator.permission());
 
   for (const input of [groups.store, profile.store, duty.store])
     input.subscribe(() => store.getState().permission && replan());
-  // The user may have been to the system's settings.
+  // The permission is checked again, because the user may have changed it in the system's settings.
   const stopWatchingApp = app.subscribe(({ visible }) => (visible ? void checkPermission() : replan()));
   reporter.onFixWanted(() => {
     if (!wantedPlan()) return;
     lastReported.clear();
-    followedPlan = undefined;
+    appliedPlanKey = undefined;
     replan();
   });
   void checkPermission();
@@ -126,7 +129,7 @@ export function createTracker(context: AccountContext, groups: Groups, profile: 
   return {
     store,
     checkPermission,
-    requestPermission: () => learnPermission(ports.locator.requestPermission()),
+    requestPermission: () => applyPermission(ports.locator.requestPermission()),
     pauseAll: () => Promise.all(sharing().map(({ id }) => groups.setSwitches(id, { sharingLocation: false }))),
 
     close() {

@@ -9,7 +9,7 @@ import type { Alert } from "../ports";
 const savedSchema = z.object({ raised: z.array(z.string()), chatSeqs: z.record(z.string(), z.int()) });
 
 const REMEMBERED_ALERTS = 1_000;
-/** An open chat gets this long to show a mention. One that lies beyond the edge of the screen then notifies. */
+/** An open chat gets this long to show a mention. If the mention is still off screen then, it notifies. */
 const TIME_TO_SEE_MS = 2_000;
 
 export const chatAlertId = (groupId: string) => `chat ${groupId}`;
@@ -37,7 +37,7 @@ export async function watchForAlerts(
     onAlert({ id, kind, groupId, groupName: groups.find(groupId)?.name ?? "", senderName, body, message });
   }
 
-  /** True only the first time. */
+  /** Gives true only the first time that it sees a key. */
   function isNew(key: string) {
     if (seen.raised.includes(key)) return false;
     seen.raised = [...seen.raised.slice(1 - REMEMBERED_ALERTS), key];
@@ -83,7 +83,7 @@ export async function watchForAlerts(
     cache.writeInBackground("alerts", seen);
     raise("chat", chatAlertId(groupId), lastChat, lastChat);
   });
-  // Its numbers may begin again, as after a restore.
+  // The group's message numbers may begin again, as they do after a restore.
   history.onDiscarded((groupId) => delete seen.chatSeqs[groupId]);
   inbox.onWaiting(({ message, remindedAt }) => announce(message, remindedAt));
   connection.on("emergency", ({ id, groupId, speakerName }) =>

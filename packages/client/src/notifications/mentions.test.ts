@@ -27,7 +27,7 @@ async function crew() {
     budi,
     edit: ({ id }, body) => people[0].must("PATCH", `/groups/${group.id}/messages/${id}`, { body }),
     reached: (device, { rev }) => until(() => device.account.chat.history.timelineOf(group.id).cursor >= rev),
-    /** Two writers share them, since each may send only 600 a minute. */
+    /** Two writers share the messages, since each may send only 600 a minute. */
     async chatter(count) {
       const sent = await Promise.all(Array.from({ length: count }, (_, n) => say(n % 2 ? ani : citra, `m${n}`)));
       return sent.toSorted((a, b) => a.rev - b.rev).at(-1);

@@ -4,13 +4,13 @@ import type { Alert } from "../ports";
 import { type AlertSources, chatAlertId } from "./alert-rules";
 import { openSocketGateway } from "./push-gateway";
 
-/** Shows the gateway's alerts on the device, and takes each away once it no longer holds. */
+/** Shows the gateway's alerts on the device, and dismisses each once it is out of date. */
 export async function openNotifications(context: AccountContext, profile: Profile, sources: AlertSources) {
   const { groups, history, inbox } = sources;
   const { notifier } = context.ports;
   const gateway = await openSocketGateway(context, profile, sources);
   const shown = new Map<string, Alert>();
-  /** Mentions that an edit put behind the read position, where reading on says nothing of having seen them. */
+  /** An edit added these mentions to messages that were already read, so further reading must not dismiss them. */
   const lateMentions = new WeakSet<Alert>();
 
   const isRead = ({ groupId, message }: Alert) => (groups.find(groupId)?.readSeq ?? 0) >= (message?.seq ?? 0);

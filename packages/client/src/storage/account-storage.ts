@@ -4,13 +4,13 @@ import { createJsonStorage } from "./json-storage";
 
 export type AccountStorage = ReturnType<typeof storageOfAccount>;
 
-/** One account's part of the device. No other account, and no other server, can read it. */
+/** Opens one account's part of the device's storage. Keys begin with the server and the user, so accounts never mix. */
 export function storageOfAccount({ storage, audio, reportFailure }: Ports, serverUrl: string, userId: UserId) {
   const account = `${serverUrl}|${userId}|`;
   return {
-    /** What the user did or chose. It cannot be fetched again, so it is migrated and never dropped. */
+    /** Holds what the user did or chose. That cannot be fetched again, so it is migrated and never dropped. */
     userData: createJsonStorage(storage, `user|${account}`, reportFailure),
-    /** Copies of what the server has. An item that cannot be read is fetched again. */
+    /** Holds copies of what the server has. An item that cannot be read is fetched again. */
     cache: createJsonStorage(storage, `v1|${account}`, reportFailure),
     recordings: createJsonStorage(audio.recordings, `v1|${account}`, reportFailure),
   };

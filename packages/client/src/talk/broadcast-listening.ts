@@ -5,16 +5,16 @@ import type { Groups } from "../groups/groups";
 import type { Receiver } from "./receiver";
 
 /** How long a listener stays tuned in for a broadcast that an emergency has interrupted. */
-const STAY_TUNED_MS = 5 * 60_000;
+const KEEP_LISTENING_MS = 5 * 60_000;
 
 /** Whether this device listens to the group's broadcast, and how many people do. */
 export function createBroadcastListening({ connection, clock }: AccountContext, groups: Groups, receiver: Receiver) {
   const store = createStore(() => ({ listening: false, listenerCount: 0 }));
-  const tunedIn = createAlarm(clock);
+  const listeningExpiry = createAlarm(clock);
   let broadcastId: SessionId | undefined;
 
   function setListening(listening: boolean) {
-    tunedIn.clear();
+    listeningExpiry.clear();
     if (listening !== store.getState().listening) connection.send("broadcast.listen", { on: listening });
     receiver.setListening(listening);
     store.setState({ listening });
@@ -25,11 +25,11 @@ export function createBroadcastListening({ connection, clock }: AccountContext, 
   connection.on("talk.state", ({ session, ended }) => {
     const interrupted = ended ? ended.reason === "preempted" : session?.emergency;
     if (broadcastId && session?.id !== broadcastId) {
-      if (interrupted) tunedIn.set(STAY_TUNED_MS, () => setListening(false));
+      if (interrupted) listeningExpiry.set(KEEP_LISTENING_MS, () => setListening(false));
       else setListening(false);
     }
     broadcastId = session?.mode === "broadcast" ? session.id : undefined;
-    if (broadcastId) tunedIn.clear();
+    if (broadcastId) listeningExpiry.clear();
   });
   groups.onActiveChanged(() => setListening(false));
 

@@ -11,13 +11,13 @@ import type { Transmitter } from "./transmitter";
 /** Most reconnects have missed little, so the first page is small. */
 const PAGE_SIZES = [5, 50, 200, 200];
 
-interface TalkNews {
+interface TalkUpdate {
   talk: Talk;
   playedMs?: number;
   packets?: readonly AudioPacket[];
 }
 
-const isEmpty = ({ talk }: TalkNews) => talk.endedAt !== null && talk.durationMs === 0;
+const isEmpty = ({ talk }: TalkUpdate) => talk.endedAt !== null && talk.durationMs === 0;
 
 type ReplayResult = "played" | "interrupted" | "gone" | "offline";
 
@@ -53,18 +53,20 @@ export function createTalkLog(
     noteAll([{ talk, playedMs, packets }]);
   }
 
-  function noteAll(news: TalkNews[]) {
-    const emptyIds = new Set(news.filter(isEmpty).map(({ talk }) => talk.id));
+  function noteAll(updates: TalkUpdate[]) {
+    const emptyIds = new Set(updates.filter(isEmpty).map(({ talk }) => talk.id));
     if ([...emptyIds].some(archive.find)) archive.dropWhere(({ talk }) => emptyIds.has(talk.id));
-    archive.put(news.filter((one) => !isEmpty(one) && concernsUser(one)).map(withWhatIsKnown)).forEach(reportIfHeard);
+    archive
+      .put(updates.filter((one) => !isEmpty(one) && concernsUser(one)).map(withWhatIsKnown))
+      .forEach(reportIfHeard);
   }
 
-  function concernsUser({ talk, packets }: TalkNews) {
+  function concernsUser({ talk, packets }: TalkUpdate) {
     const group = groups.find(talk.groupId);
     return !!group && (hadJoinedBy(talk, group) || !!packets?.length);
   }
 
-  function withWhatIsKnown({ talk, playedMs = 0, packets }: TalkNews) {
+  function withWhatIsKnown({ talk, playedMs = 0, packets }: TalkUpdate) {
     const known = archive.find(talk.id) ?? { talk, playedMs: 0, storedMs: 0, storedBytes: 0 };
     // Only the speaker needs everyone's names.
     const heardBy = [...new Set([...known.talk.heardBy, ...talk.heardBy])].filter(

@@ -188,7 +188,7 @@ describe("bad networks", () => {
   test.each([
     ["a closed socket", (link) => link.cut()],
     ["a tunnel", (link) => link.stall()],
-    ["a half-dead socket", (link) => link.strand()],
+    ["a half-dead socket", (link) => link.dropSilently()],
   ])("a speaker back from %s resumes, and every word is heard in order", async (_name, breakLink) => {
     const { ani, budi } = await crew();
     const finish = await begin(ani, wordsUpTo(10));
@@ -264,7 +264,7 @@ describe("bad networks", () => {
     const { connection } = ani.account;
     const statuses = [];
     connection.store.subscribe(({ status }) => status !== statuses.at(-1) && statuses.push(status));
-    ani.link.strand();
+    ani.link.dropSilently();
     ani.client.networkChanged();
     await until(() => statuses.length === 2);
     ani.link.cut();

@@ -122,7 +122,7 @@ test("when Redis forgets the floor and another takes it, the first speaker is he
 
 test("a node whose link to Redis dies in silence makes a new one, and its listeners learn who is talking", async () => {
   const { ani, budi } = await nodes.splitCrew();
-  nodes.westToRedis.strand();
+  nodes.westToRedis.dropSilently();
   const { sessionId } = await speak(ani, [0], undefined, "broadcast");
   await budi.got("talk.state", ({ session }) => session?.id === sessionId);
   await ani.ask("broadcast.stop", { sessionId });
