@@ -24,7 +24,7 @@ export type Features = Awaited<ReturnType<typeof startFeatures>>;
 
 /**
  * Starts each feature, and hands it the parts of earlier ones that it needs. Subscribers to an event run in this order,
- * so a socket's rights are renewed before anything else reacts, and devices are told last.
+ * so a socket's rights are renewed before it is told anything more, and devices are told last.
  */
 export async function startFeatures(
   context: Context,
@@ -36,11 +36,14 @@ export async function startFeatures(
 
   startLinkMailer(context, publicUrl);
   const devices = createDevices(context, io);
+  const talk = startTalk(context, devices);
+  // A talk ends while its speaker can still be told why, and again in case they pressed before their rights were gone.
+  evictSpeakersWhenDue(context, talk.floors);
   const access = createAccessKeeper(context, devices);
+  evictSpeakersWhenDue(context, talk.floors);
   const presence = createPresence(context, devices);
   startReminders(context);
   const chat = { ...context, exports: createExports(context), publishedHere: new Set<MessageId>() };
-  const talk = startTalk(context, devices);
   const location = { ...context, devices, fixWriter: createFixWriter(context) };
   hideMarkersWhenDue(context);
   const groups = { ...context, presence, historyEpoch: epoch };

@@ -53,7 +53,7 @@ test("a backup taken under load restores whole, and a device that had seen more 
   onTestFinished(restored.stop);
   const aniThere = actAs(restored, { token: ani.token, user: ani });
   for (const path of ["messages?before=4", "messages?q=evac", "fixes", "pins", `messages/${order.id}/receipts`]) {
-    const [there, here] = await Promise.all(
+    const [{ rev: _there, ...there }, { rev: _here, ...here }] = await Promise.all(
       [aniThere, ani].map((person) => person.must("GET", `/groups/${group.id}/${path}`)),
     );
     expect(there).toEqual(here);

@@ -30,10 +30,10 @@ test("a published event skips Socket.IO's own writing, honours exceptions, and k
 });
 
 test("Socket.IO's own calls on a room still work", async () => {
-  const { group, ani, budi } = await connectedCrew(server);
-  for (const { socket, displayName } of [ani, budi]) socket.on("name?", (answer) => answer(displayName));
+  const { group, ...people } = await connectedCrew(server);
+  for (const { socket, displayName } of Object.values(people)) socket.on("name?", (answer) => answer(displayName));
   const names = await server.running.io.to(rooms.channel(group.id)).timeout(20_000).emitWithAck("name?");
-  expect(names.sort((a, b) => a.localeCompare(b))).toEqual(["Ani", "Budi"]);
+  expect(names.sort((a, b) => a.localeCompare(b))).toEqual(["Ani", "Budi", "Citra"]);
 });
 
 test("a rename reaches a member who is looking on while off duty", async () => {
@@ -42,4 +42,14 @@ test("a rename reaches a member who is looking on while off duty", async () => {
   await budi.must("PATCH", "/me", { displayName: "Budi S." });
   await offDuty.drained();
   expect(offDuty.all("members.changed")).toEqual([{ groupId: group.id }]);
+});
+
+test("when a group is deleted in mid-talk, its listeners learn that the talk has ended", async () => {
+  const { group, ani, budi, citra } = await connectedCrew(server);
+  await budi.ask("ptt.start", { sessionId: crypto.randomUUID() });
+  await ani.must("DELETE", `/groups/${group.id}`);
+  for (const device of [budi, citra]) {
+    await device.drained();
+    expect(device.all("talk.state").at(-1)).toMatchObject({ session: null, ended: { reason: "removed" } });
+  }
 });

@@ -64,9 +64,6 @@ export function deliverToDevices({ db, events }: Context<"db" | "events">, { emi
   events.subscribe(floorChanged, ({ groupId, session, ended: talk }) => {
     const ended = talk && { sessionId: talk.sessionId, reason: talk.reason, durationMs: talk.durationMs };
     publish(rooms.channel(groupId), ["talk.state", { session, ended }]);
-    // A speaker who was removed is out of the channel already, and must still learn why their talk ended.
-    if (talk?.reason === "removed")
-      emit([rooms.userWithoutChannel(talk.speakerId)], ["talk.state", { session, ended }]);
   });
   events.subscribe(emergencyRaised, ({ speakerId, talk }) =>
     emit([rooms.group(talk.groupId)], ["emergency", talk], rooms.user(speakerId)),

@@ -4,8 +4,6 @@ import type { DeviceState } from "./state";
 export const rooms = {
   /** Every device of one person. */
   user: (id: UserId) => `user:${id}`,
-  /** The devices of one person that have no active group. */
-  userWithoutChannel: (id: UserId) => `no-channel:${id}`,
   /** Every device of every member. */
   group: (id: GroupId) => `group:${id}`,
   /** Members' devices with a screen on, whichever group is active, and off duty too. */
@@ -29,7 +27,7 @@ export function roomsFor(state: DeviceState) {
     if (watchesPresence) wanted.push(rooms.screens(groupId));
     if (watchesMap && groupId === mapGroupId) wanted.push(rooms.map(groupId));
   }
-  if (!activeGroupId) return [...wanted, rooms.userWithoutChannel(userId)];
+  if (!activeGroupId) return wanted;
   wanted.push(rooms.channel(activeGroupId));
   if (watchesPresence) wanted.push(rooms.channelScreens(activeGroupId));
   if (state.listensToBroadcast) wanted.push(rooms.broadcastListeners(activeGroupId));

@@ -66,7 +66,7 @@ test.each([
   [https, "needs SMTP_URL"],
   [{ TLS_CERT: tls.TLS_CERT }, "both TLS_CERT and TLS_KEY"],
   [{ ...tls, TLS_KEY: "missing.pem" }, "cannot read"],
-  [{ ...tls, TLS_CERT: join(import.meta.dir, "settings.ts") }, "must be a PEM file"],
+  [{ ...tls, TLS_CERT: join(import.meta.dir, "log.ts") }, "must be a PEM file"],
   [{ DATA_DIR: "~talk/data" }, "full path"],
   [{ REDIS_URL: "redis://127.0.0.1" }, "DATABASE_URL"],
   [{ PORT: "http" }, "PORT"],

@@ -4,7 +4,7 @@ import { groupDeleted, membershipChanged, membershipEnded } from "../memberships
 import { groupIdsOf } from "../memberships/queries";
 import type { Floors } from "./floors";
 
-/** Ends the talk of anyone who has lost the right to it. Their sockets' rights are renewed first, so they cannot press again. */
+/** Ends the talk of anyone who has lost the right to it. */
 export function evictSpeakersWhenDue({ db, events }: Context<"db" | "events">, floors: Floors) {
   events.subscribe(membershipEnded, ({ groupId, userId }) => floors.evict(groupId, "removed", { speakerId: userId }));
   events.subscribe(groupDeleted, ({ groupId }) => floors.evict(groupId, "removed", {}));

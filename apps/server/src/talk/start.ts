@@ -18,7 +18,6 @@ export interface TalkContext extends Context {
 export function startTalk(context: Context, devices: Devices): TalkContext {
   const heldAudio = createHeldAudio(context);
   const floors = createFloors(context, devices, heldAudio);
-  evictSpeakersWhenDue(context, floors);
   releaseListenersAtEnd(context, devices);
   noteEmergenciesInChat(context);
   return { ...context, devices, floors, heldAudio, heardBy: createHeardByWriter(context) };
