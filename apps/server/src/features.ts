@@ -17,6 +17,7 @@ import { hideMarkersWhenDue } from "./location/hiding";
 import { locationSocketHandlers } from "./location/socket-handlers";
 import { readHistoryEpoch } from "./messages/history-epoch";
 import { createPresence } from "./presence/presence";
+import { evictSpeakersWhenDue } from "./talk/evictions";
 import { talkSocketHandlers } from "./talk/socket-handlers";
 import { startTalk } from "./talk/start";
 

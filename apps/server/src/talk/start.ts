@@ -2,7 +2,6 @@ import type { Devices } from "../devices/devices";
 import type { Context } from "../foundation/context";
 import { releaseListenersAtEnd } from "./broadcast-listeners";
 import { noteEmergenciesInChat } from "./emergency-line";
-import { evictSpeakersWhenDue } from "./evictions";
 import { createFloors, type Floors } from "./floors";
 import { createHeardByWriter, type HeardByWriter } from "./heard-by";
 import { createHeldAudio, type HeldAudio } from "./held-audio";
