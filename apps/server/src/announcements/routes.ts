@@ -1,10 +1,18 @@
 import { createRoute } from "@hono/zod-openapi";
-import { inboxSchema, messageSchema, namedReceiptSchema, receiptSchema } from "@pushtalk/protocol";
+import {
+  canRemind,
+  canSeeReceipts,
+  canUnpin,
+  inboxSchema,
+  messageSchema,
+  namedReceiptSchema,
+  receiptSchema,
+} from "@pushtalk/protocol";
 import { z } from "zod";
 import { signedIn } from "../accounts/guard";
 import type { Context } from "../foundation/context";
 import { BEARER, createRouter, replies } from "../foundation/http/router";
-import { forAdmins, forMembers, groupParams } from "../memberships/guard";
+import { forMembers, forMembersWho, groupParams } from "../memberships/guard";
 import { messageParams } from "../messages/params";
 import { readPins, unpinMessage } from "./pins";
 import { acknowledge, readAnnouncement, readInbox, readReceipts } from "./receipts";
@@ -41,7 +49,7 @@ export const announcementRoutes = (context: Context) =>
     )
     .openapi(
       createRoute({
-        ...forAdmins,
+        ...forMembersWho(canUnpin),
         ...onAnnouncement,
         method: "delete",
         path: "/groups/{id}/messages/{messageId}/pin",
@@ -64,7 +72,7 @@ export const announcementRoutes = (context: Context) =>
     )
     .openapi(
       createRoute({
-        ...forAdmins,
+        ...forMembersWho(canSeeReceipts),
         ...onAnnouncement,
         method: "get",
         path: "/groups/{id}/messages/{messageId}/receipts",
@@ -82,7 +90,7 @@ export const announcementRoutes = (context: Context) =>
     )
     .openapi(
       createRoute({
-        ...forAdmins,
+        ...forMembersWho(canRemind),
         ...onAnnouncement,
         method: "post",
         path: "/groups/{id}/messages/{messageId}/remind",

@@ -1,4 +1,4 @@
-import { createAlarm, type GroupId, type Language, Refusal } from "@pushtalk/protocol";
+import { canExportHistory, createAlarm, type GroupId, type Language, Refusal } from "@pushtalk/protocol";
 import { and, eq } from "drizzle-orm";
 import { logins } from "../accounts/tables";
 import type { Context } from "../foundation/context";
@@ -25,13 +25,13 @@ interface ExportRequest {
   language: Language;
 }
 
-async function refuseUnlessStillAdmin(db: Database, { groupId, loginId }: ExportRequest) {
+async function refuseUnlessStillAllowed(db: Database, { groupId, loginId }: ExportRequest) {
   const [found] = await db
     .select({ role: memberships.role })
     .from(logins)
     .innerJoin(memberships, eq(memberships.userId, logins.userId))
     .where(and(eq(logins.id, loginId), eq(memberships.groupId, groupId)));
-  if (found?.role !== "admin") throw adminsOnly();
+  if (!found || !canExportHistory(found)) throw adminsOnly();
 }
 
 export type Exports = ReturnType<typeof createExports>;
@@ -77,7 +77,7 @@ export function createExports(context: Context) {
       async pull(stream) {
         try {
           const rows = await snapshot.next(PAGE_SIZE);
-          await refuseUnlessStillAdmin(db, request);
+          await refuseUnlessStillAllowed(db, request);
           if (!running.has(request)) return;
           send(stream, csvLines(rows, language));
           if (rows.length === PAGE_SIZE) return;

@@ -1,5 +1,6 @@
 import { createRoute } from "@hono/zod-openapi";
 import {
+  canExportHistory,
   CHAT_LIMITS,
   counterParameter,
   messageEditSchema,
@@ -11,7 +12,7 @@ import {
 import { z } from "zod";
 import { createRouter, jsonBody, replies } from "../foundation/http/router";
 import { enforceRateLimit } from "../foundation/rate-limit";
-import { forAdmins, forMembers, groupParams } from "../memberships/guard";
+import { forMembers, forMembersWho, groupParams } from "../memberships/guard";
 import { messageParams } from "../messages/params";
 import { deleteMessage, editMessage } from "./changes";
 import { changesSince, pageAfter, pageBefore } from "./history";
@@ -130,7 +131,7 @@ export const chatRoutes = (context: ChatContext) =>
     )
     .openapi(
       createRoute({
-        ...forAdmins,
+        ...forMembersWho(canExportHistory),
         method: "get",
         path: "/groups/{id}/export",
         tags,

@@ -1,4 +1,12 @@
-import { type GroupId, type MessageId, type NewMessage, Refusal, type Role, type UserId } from "@pushtalk/protocol";
+import {
+  canAnnounce,
+  type GroupId,
+  type MessageId,
+  type NewMessage,
+  Refusal,
+  type Role,
+  type UserId,
+} from "@pushtalk/protocol";
 import { and, eq } from "drizzle-orm";
 import { addressToMembers } from "../announcements/recipients";
 import type { Context } from "../foundation/context";
@@ -29,7 +37,7 @@ export interface Sender {
 async function write(context: Context, { groupId, userId, role, displayName }: Sender, draft: NewMessage) {
   const { db, clock } = context;
   const { clientId, kind, replyToId, needsAck, pinForSec } = draft;
-  if (kind === "announcement" && role !== "admin") throw adminsOnly();
+  if (kind === "announcement" && !canAnnounce({ role })) throw adminsOnly();
   if (kind !== "announcement" && (needsAck || pinForSec))
     throw new Refusal("invalid", "Only an announcement is pinned or acknowledged.");
   if (replyToId && (await readMessage(db, groupId, replyToId)).kind === "system") {

@@ -1,4 +1,4 @@
-import type { GroupId, UserId } from "@pushtalk/protocol";
+import { canSeeCode, canSeeReceipts, type GroupId, type UserId } from "@pushtalk/protocol";
 import type { DeviceState } from "./state";
 
 export const rooms = {
@@ -21,8 +21,9 @@ export const rooms = {
 export function roomsFor(state: DeviceState) {
   const { userId, groups, activeGroupId, watchesPresence, watchesMap, mapGroupId = activeGroupId } = state;
   const wanted = [rooms.user(userId)];
-  for (const [groupId, { role }] of groups) {
-    if (role === "admin") wanted.push(rooms.admins(groupId));
+  for (const [groupId, membership] of groups) {
+    // The admins' room is told of receipts and of a new code.
+    if (canSeeReceipts(membership) && canSeeCode(membership)) wanted.push(rooms.admins(groupId));
     wanted.push(rooms.group(groupId));
     if (watchesPresence) wanted.push(rooms.screens(groupId));
     if (watchesMap && groupId === mapGroupId) wanted.push(rooms.map(groupId));

@@ -1,4 +1,12 @@
-import { type GroupId, type MemberChange, Refusal, type UserId } from "@pushtalk/protocol";
+import {
+  canChangeRoles,
+  canRemoveMember,
+  canSetSwitches,
+  type GroupId,
+  type MemberChange,
+  Refusal,
+  type UserId,
+} from "@pushtalk/protocol";
 import { and, eq, ne } from "drizzle-orm";
 import type { Context } from "../foundation/context";
 import type { Database } from "../foundation/db/database";
@@ -36,13 +44,13 @@ export async function changeMember(
   change: MemberChange,
 ) {
   const { role, ...switches } = change;
-  if (actorId !== userId && Object.keys(switches).length > 0) {
+  if (Object.keys(switches).length > 0 && !canSetSwitches({ userId: actorId }, userId)) {
     throw new Refusal("forbidden", "Only a member may set their own switches.");
   }
   await commitChange(
     context,
     async ({ tx, addSystemLine }) => {
-      await lockGroup(tx, groupId, actorId, role ? "admin" : "member");
+      await lockGroup(tx, groupId, actorId, (actor) => !role || canChangeRoles(actor));
       const member = await findMember(tx, groupId, userId);
       if (role === "member") await refuseIfLastAdmin(tx, member);
       const resumes = change.sharingLocation && !member.sharingLocation;
@@ -76,7 +84,7 @@ export function endMembership(
   return commitChange(
     context,
     async ({ tx, addSystemLine }) => {
-      await lockGroup(tx, groupId, actorId, leaving ? "member" : "admin");
+      await lockGroup(tx, groupId, actorId, (actor) => leaving || canRemoveMember(actor, userId));
       await refuseIfLastAdmin(tx, await findMember(tx, groupId, userId));
       await tx.delete(memberships).where(isMembership(groupId, userId));
       if (!leaving) await tx.insert(removals).values({ groupId, userId });

@@ -1,4 +1,4 @@
-import { CHAT_LIMITS, type Group, type GroupId, type Member, type UserId } from "@pushtalk/protocol";
+import { canSeeCode, CHAT_LIMITS, type Group, type GroupId, type Member, type UserId } from "@pushtalk/protocol";
 import { asc, eq, sql } from "drizzle-orm";
 import type { Context } from "../foundation/context";
 import { isAnyOf } from "../foundation/db/columns";
@@ -50,7 +50,7 @@ export async function listGroups({ db, presence }: GroupsContext, userId: UserId
       }) => ({
         ...group,
         ...own,
-        code: own.role === "admin" ? group.code : null,
+        code: canSeeCode(own) ? group.code : null,
         createdAt: group.createdAt.toISOString(),
         joinedAt: joinedAt.toISOString(),
         onlineCount: (await presence.onlineIn(groupId)).size,

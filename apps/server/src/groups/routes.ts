@@ -1,5 +1,8 @@
 import { createRoute } from "@hono/zod-openapi";
 import {
+  canChangeSettings,
+  canDeleteGroup,
+  canRegenerateCode,
   groupChangeSchema,
   groupCodeSchema,
   groupCreationSchema,
@@ -9,7 +12,7 @@ import {
 import { z } from "zod";
 import { signedIn } from "../accounts/guard";
 import { BEARER, createRouter, DONE, jsonBody, replies, repliesDone } from "../foundation/http/router";
-import { forAdmins, forVerified, groupParams } from "../memberships/guard";
+import { forMembersWho, forVerified, groupParams } from "../memberships/guard";
 import { joinGroup } from "./joining";
 import { type GroupsContext, listGroups } from "./queries";
 import { changeSettings, createGroup, deleteGroup, regenerateCode } from "./service";
@@ -58,7 +61,7 @@ export const groupRoutes = (context: GroupsContext) =>
     )
     .openapi(
       createRoute({
-        ...forAdmins,
+        ...forMembersWho(canChangeSettings),
         method: "patch",
         path: "/groups/{id}",
         tags,
@@ -70,7 +73,7 @@ export const groupRoutes = (context: GroupsContext) =>
     )
     .openapi(
       createRoute({
-        ...forAdmins,
+        ...forMembersWho(canRegenerateCode),
         method: "post",
         path: "/groups/{id}/code",
         tags,
@@ -82,7 +85,7 @@ export const groupRoutes = (context: GroupsContext) =>
     )
     .openapi(
       createRoute({
-        ...forAdmins,
+        ...forMembersWho(canDeleteGroup),
         method: "delete",
         path: "/groups/{id}",
         tags,

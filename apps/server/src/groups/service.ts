@@ -1,4 +1,12 @@
-import type { GroupChange, GroupCreation, GroupId, UserId } from "@pushtalk/protocol";
+import {
+  canChangeSettings,
+  canDeleteGroup,
+  canRegenerateCode,
+  type GroupChange,
+  type GroupCreation,
+  type GroupId,
+  type UserId,
+} from "@pushtalk/protocol";
 import { and, eq } from "drizzle-orm";
 import { lockUser } from "../accounts/locks";
 import type { Context } from "../foundation/context";
@@ -50,7 +58,7 @@ export async function changeSettings(context: GroupsContext, actorId: UserId, gr
   await commitChange(
     context,
     async ({ tx, addSystemLine }) => {
-      const { group: before } = await lockGroup(tx, groupId, actorId, "admin");
+      const { group: before } = await lockGroup(tx, groupId, actorId, canChangeSettings);
       if (Object.keys(change).length === 0) return;
       const after = onlyRow(await tx.update(groups).set(change).where(eq(groups.id, groupId)).returning());
       for (const line of linesFor(before, after)) await addSystemLine(groupId, { ...line, actorId });
@@ -63,7 +71,7 @@ export async function changeSettings(context: GroupsContext, actorId: UserId, gr
 /** Unlike the new code that comes with a removal, this one lets removed people back in. */
 export async function regenerateCode(context: GroupsContext, actorId: UserId, groupId: GroupId) {
   await context.db.transaction(async (tx) => {
-    await lockGroup(tx, groupId, actorId, "admin");
+    await lockGroup(tx, groupId, actorId, canRegenerateCode);
     await replaceCode(tx, groupId);
     await tx.delete(removals).where(eq(removals.groupId, groupId));
   });
@@ -73,7 +81,7 @@ export async function regenerateCode(context: GroupsContext, actorId: UserId, gr
 
 export async function deleteGroup(context: Context, actorId: UserId, groupId: GroupId) {
   const members = await context.db.transaction(async (tx) => {
-    await lockGroup(tx, groupId, actorId, "admin");
+    await lockGroup(tx, groupId, actorId, canDeleteGroup);
     const members = await readMemberRows(tx, groupId);
     await tx.delete(groups).where(eq(groups.id, groupId));
     return members;

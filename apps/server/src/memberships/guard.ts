@@ -1,4 +1,4 @@
-import { groupIdSchema, parseOrRefuse } from "@pushtalk/protocol";
+import { groupIdSchema, parseOrRefuse, type PermissionRule } from "@pushtalk/protocol";
 import { createMiddleware } from "hono/factory";
 import { z } from "zod";
 import { signedIn, type SignedInEnv, verified } from "../accounts/guard";
@@ -23,14 +23,15 @@ const member = createMiddleware<MemberEnv>(async (c, next) => {
   await next();
 });
 
-const admin = createMiddleware<MemberEnv>(async (c, next) => {
-  if (c.var.membership.role !== "admin") throw adminsOnly();
-  await next();
-});
+const permitted = (isAllowed: PermissionRule) =>
+  createMiddleware<MemberEnv>(async (c, next) => {
+    if (!isAllowed(c.var.membership)) throw adminsOnly();
+    await next();
+  });
 
 const allowing = <Guards extends unknown[]>(...middleware: Guards) => ({ security: BEARER, middleware });
 
 /** Spread one of these into a route to say who may call it. */
 export const forVerified = allowing(signedIn, verified);
 export const forMembers = allowing(signedIn, verified, member);
-export const forAdmins = allowing(signedIn, verified, member, admin);
+export const forMembersWho = (isAllowed: PermissionRule) => allowing(signedIn, verified, member, permitted(isAllowed));

@@ -1,4 +1,4 @@
-import type { GroupId, UserId } from "@pushtalk/protocol";
+import type { GroupId, PermissionRule, UserId } from "@pushtalk/protocol";
 import { eq } from "drizzle-orm";
 import type { Database } from "../foundation/db/database";
 import { adminsOnly, notFound } from "../foundation/errors";
@@ -11,10 +11,10 @@ export async function lockGroupRow(tx: Database, groupId: GroupId) {
 }
 
 /** Locks the group, and checks the actor's rights again, since the previous change may have taken them away. */
-export async function lockGroup(tx: Database, groupId: GroupId, actorId: UserId, needs: "member" | "admin") {
+export async function lockGroup(tx: Database, groupId: GroupId, actorId: UserId, isAllowed: PermissionRule) {
   await lockGroupRow(tx, groupId);
   const found = await findMembership(tx, groupId, actorId);
   if (!found) throw notFound("group");
-  if (needs === "admin" && found.membership.role !== "admin") throw adminsOnly();
+  if (!isAllowed(found.membership)) throw adminsOnly();
   return found;
 }

@@ -1,3 +1,4 @@
+import { canBroadcast } from "@pushtalk/protocol";
 import { loginsEnded } from "../accounts/events";
 import type { Context } from "../foundation/context";
 import { groupDeleted, membershipChanged, membershipEnded } from "../memberships/events";
@@ -11,7 +12,9 @@ export function evictSpeakersWhenDue({ db, events }: Context<"db" | "events">, f
   events.subscribe(
     membershipChanged,
     ({ groupId, userId, change }) =>
-      change?.role === "member" && floors.evict(groupId, "cut_off", { speakerId: userId, mode: "broadcast" }),
+      change?.role &&
+      !canBroadcast({ role: change.role }) &&
+      floors.evict(groupId, "cut_off", { speakerId: userId, mode: "broadcast" }),
   );
   events.subscribe(loginsEnded, async ({ userId, loginId }) => {
     const only = loginId ? { loginId } : { speakerId: userId };

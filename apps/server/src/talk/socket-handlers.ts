@@ -1,4 +1,12 @@
-import { type EventPayload, Refusal, type TalkMode, unpackFrames } from "@pushtalk/protocol";
+import {
+  canBroadcast,
+  canCutOff,
+  canStartEmergency,
+  type EventPayload,
+  Refusal,
+  type TalkMode,
+  unpackFrames,
+} from "@pushtalk/protocol";
 import { groupOf, type SocketHandlers } from "../devices/socket-handlers";
 import type { DeviceSocket } from "../devices/state";
 import { adminsOnly, notFound } from "../foundation/errors";
@@ -12,11 +20,12 @@ async function start(
   mode: TalkMode,
   request: EventPayload<"ptt.start">,
 ) {
-  const { groupId, role, audioQuality: quality, allowEmergency } = groupOf(socket, request.groupId);
+  const group = groupOf(socket, request.groupId);
+  const { groupId, audioQuality: quality } = group;
   const { sessionId, emergency, fromSeq } = request;
-  if (mode === "broadcast" && role !== "admin") throw adminsOnly();
+  if (mode === "broadcast" && !canBroadcast(group)) throw adminsOnly();
   // A speaker repeats the start to confirm, and an emergency that is under way may finish.
-  if (emergency && !allowEmergency && (await floors.current(groupId))?.sessionId !== sessionId) {
+  if (emergency && !canStartEmergency(group) && (await floors.current(groupId))?.sessionId !== sessionId) {
     throw new Refusal("forbidden", "This group has not switched on emergency talk.");
   }
 
@@ -57,7 +66,7 @@ async function stop({ floors }: TalkContext, socket: DeviceSocket, request: Even
     type: "stop",
     sessionId,
     loginId: socket.data.loginId,
-    byAdmin: role === "admin",
+    byAdmin: canCutOff({ role }),
   });
   if (answer.type === "not_yours") throw notYours();
 }

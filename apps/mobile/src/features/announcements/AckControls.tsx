@@ -1,4 +1,4 @@
-import type { Message } from "@pushtalk/protocol";
+import { canSeeReceipts, type Message } from "@pushtalk/protocol";
 import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -14,11 +14,11 @@ import { useReceipts } from "./useReceipts";
 
 /** The reader's own acknowledgement, and for admins everyone else's. */
 export function AckControls({ message }: { message: Message }) {
-  const { isAdmin } = useConversation();
+  const { actor } = useConversation();
   return (
     <View style={styles.controls}>
       <OwnAck message={message} />
-      {isAdmin && <Tally message={message} />}
+      {canSeeReceipts(actor) && <Tally message={message} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { Message } from "@pushtalk/protocol";
+import { canUnpin, type Message } from "@pushtalk/protocol";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,7 @@ import { AckControls } from "./AckControls";
 export function PinCard({ pin, lines }: { pin: Message; lines?: number }) {
   const { t } = useTranslation();
   const { chat } = useAccount();
-  const { isAdmin, showSheet } = useConversation();
+  const { actor, showSheet } = useConversation();
   const { day, time } = useFormat();
   const name = useMessageText().nameOf(pin.senderName);
   const unpin = useAction(() => chat.unpin(pin));
@@ -45,7 +45,7 @@ export function PinCard({ pin, lines }: { pin: Message; lines?: number }) {
             </Text>
           )}
         </Pressable>
-        {isAdmin && (
+        {canUnpin(actor) && (
           <IconButton icon={PinOff} label={t("announcements.unpin")} disabled={unpin.busy} onPress={unpin.run} />
         )}
       </View>

@@ -1,4 +1,4 @@
-import type { Message, NamedReceipt } from "@pushtalk/protocol";
+import { canRemind, type Message, type NamedReceipt } from "@pushtalk/protocol";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
@@ -7,6 +7,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAccount, useConnectionStatus } from "@/client";
+import { useConversation } from "@/features/chat/conversationContext";
 import { QuoteBlock } from "@/features/chat/QuoteBlock";
 import { useAction } from "@/forms/useAction";
 import { useFormat } from "@/i18n/useFormat";
@@ -35,6 +36,7 @@ const canBeReminded = ({ acknowledgedAt, departure }: NamedReceipt) => !acknowle
 export function ReceiptList({ message }: { message: Message }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { actor } = useConversation();
   const receipts = useReceipts(message);
   const offline = useConnectionStatus() === "offline";
 
@@ -49,7 +51,7 @@ export function ReceiptList({ message }: { message: Message }) {
       <View style={styles.track}>
         <View style={[styles.progress, { width: `${receipts.share * 100}%` }]} />
       </View>
-      {message.needsAck && receipts.people.some(canBeReminded) && <Remind message={message} />}
+      {canRemind(actor) && message.needsAck && receipts.people.some(canBeReminded) && <Remind message={message} />}
       <View role="list" style={styles.people}>
         {[...receipts.people].sort(byNeed).map((person) => (
           <Person key={person.userId} receipt={person} />

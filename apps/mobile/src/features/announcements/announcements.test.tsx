@@ -38,6 +38,18 @@ test("a member has no admin controls, and acknowledges with no network", async (
   expect(screen.queryByRole("button", { name: /Unpin|Withdraw|Who has it|Edit/ })).toBeNull();
 });
 
+test.each([
+  ["admin", 1],
+  ["member", 0],
+])("an announcement's author who is now %s is offered Withdraw %i times", async (role, times) => {
+  const { account } = await openApp({ user: ana, groups: [{ ...nightShift, role }] });
+  await act(() => account.chat.history.receive(order));
+  await openTab("Chat");
+  await fireEvent(screen.getByTestId("message"), "longPress");
+  expect(screen.getByRole("button", { name: "Reply" })).toBeOnTheScreen();
+  expect(screen.queryAllByRole("button", { name: /Withdraw/ })).toHaveLength(times);
+});
+
 test("an admin sees who has not got it, and reminds them", async () => {
   const receipts = [
     { userId: budi.id, displayName: "Budi", deliveredAt: order.createdAt, acknowledgedAt: order.createdAt },

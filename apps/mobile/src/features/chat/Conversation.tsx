@@ -2,6 +2,7 @@ import type { Group, Message } from "@pushtalk/protocol";
 import { useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { useAccount } from "@/client";
 import { PinBar } from "@/features/announcements/PinBar";
 import { KeyboardDock } from "@/ui";
 import { EditComposer } from "./composer/EditComposer";
@@ -21,19 +22,19 @@ function OneConversation({ group }: { group: Group }) {
   const [sheet, setSheet] = useState<Sheet>();
   const [editing, setEditing] = useState<Message>();
   const keyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
-  const isAdmin = group.role === "admin";
+  const { userId } = useAccount();
 
   const context = useMemo(
     () => ({
       groupId: group.id,
-      isAdmin,
+      actor: { userId, role: group.role },
       showSheet(next: Sheet | undefined) {
         if (next) Keyboard.dismiss();
         setSheet(next);
       },
       startEdit: setEditing,
     }),
-    [group.id, isAdmin],
+    [group.id, group.role, userId],
   );
 
   return (

@@ -1,4 +1,12 @@
-import { isPinnedAt, type Message, quoteOf } from "@pushtalk/protocol";
+import {
+  canDeleteMessage,
+  canEditMessage,
+  canSeeReceipts,
+  canUnpin,
+  isPinnedAt,
+  type Message,
+  quoteOf,
+} from "@pushtalk/protocol";
 import { setStringAsync } from "expo-clipboard";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Copy from "lucide-react-native/icons/copy";
@@ -16,9 +24,8 @@ import { QuoteBlock } from "./QuoteBlock";
 
 export function MessageMenu({ message }: { message: Message }) {
   const { t } = useTranslation();
-  const { chat, userId, connection } = useAccount();
-  const { isAdmin, showSheet, startEdit } = useConversation();
-  const isMine = message.senderId === userId;
+  const { chat, connection } = useAccount();
+  const { actor, showSheet, startEdit } = useConversation();
   const isAnnouncement = message.kind === "announcement";
   const close = () => showSheet(undefined);
   const unpin = useAction(() => chat.unpin(message).then(close));
@@ -46,18 +53,18 @@ export function MessageMenu({ message }: { message: Message }) {
       <View>
         <MenuItem icon={Reply} label={t("chat.reply")} onPress={reply} />
         <MenuItem icon={Copy} label={t("chat.copy")} onPress={copy.run} />
-        {isMine && !isAnnouncement && <MenuItem icon={Pencil} label={t("chat.edit")} onPress={edit} />}
-        {isAdmin && isAnnouncement && (
+        {canEditMessage(actor, message) && <MenuItem icon={Pencil} label={t("chat.edit")} onPress={edit} />}
+        {canSeeReceipts(actor) && isAnnouncement && (
           <MenuItem
             icon={CheckCheck}
             label={t("announcements.receipts")}
             onPress={() => showSheet({ kind: "receipts", message })}
           />
         )}
-        {isAdmin && isPinnedAt(message, connection.serverTime.now()) && (
+        {canUnpin(actor) && isPinnedAt(message, connection.serverTime.now()) && (
           <MenuItem icon={PinOff} label={t("announcements.unpin")} onPress={unpin.run} />
         )}
-        {(isMine || isAdmin) && (
+        {canDeleteMessage(actor, message) && (
           <MenuItem
             icon={Trash}
             label={t(isAnnouncement ? "announcements.withdraw" : "chat.delete")}

@@ -1,11 +1,12 @@
-import type { GroupId, Message } from "@pushtalk/protocol";
+import type { Actor, GroupId, Message } from "@pushtalk/protocol";
 import { createContext, use } from "react";
 
 export type Sheet = { kind: "pins" } | { kind: "menu" | "delete" | "receipts"; message: Message };
 
 interface ConversationControls {
   groupId: GroupId;
-  isAdmin: boolean;
+  /** This is the user and their role, as the permission rules take them. */
+  actor: Actor;
   /** Sheets belong to the conversation, since the list hands a row to another message as it scrolls. */
   showSheet: (sheet: Sheet | undefined) => void;
   startEdit: (message: Message | undefined) => void;

@@ -1,4 +1,4 @@
-import type { Group } from "@pushtalk/protocol";
+import { canCutOff, type Group } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -49,7 +49,7 @@ function Speaker({ group, onAir }: { group: Group; onAir: OnAir }) {
         >
           {onAir.words}
         </Text>
-        {onAir.side === "other" && onAir.holdsFloor && group.role === "admin" && (
+        {onAir.side === "other" && onAir.holdsFloor && canCutOff(group) && (
           <Button
             variant="link"
             label={t("talk.cutOff")}

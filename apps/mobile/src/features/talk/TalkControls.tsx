@@ -1,4 +1,4 @@
-import type { Group } from "@pushtalk/protocol";
+import { canBroadcast, canStartEmergency, type Group } from "@pushtalk/protocol";
 import { StyleSheet, View } from "react-native";
 import { size, space, themedStyles } from "@/ui";
 import { BroadcastButton } from "./BroadcastButton";
@@ -21,9 +21,9 @@ export function TalkControls({ group }: { group: Group }) {
           <View style={[styles.corner, styles.left]}>
             <MuteButton />
           </View>
-          <View style={[styles.corner, styles.right]}>{group.allowEmergency && <EmergencyButton />}</View>
+          <View style={[styles.corner, styles.right]}>{canStartEmergency(group) && <EmergencyButton />}</View>
         </View>
-        {group.role === "admin" && <BroadcastButton />}
+        {canBroadcast(group) && <BroadcastButton />}
       </View>
     </View>
   );

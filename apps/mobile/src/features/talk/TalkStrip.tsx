@@ -1,4 +1,4 @@
-import type { Group } from "@pushtalk/protocol";
+import { canBroadcast, canStartEmergency, type Group } from "@pushtalk/protocol";
 import { StyleSheet, View } from "react-native";
 import { space, themedStyles } from "@/ui";
 import { BroadcastButton } from "./BroadcastButton";
@@ -20,9 +20,9 @@ export function TalkStrip({ group }: { group: Group }) {
         <View style={styles.others}>
           <View style={styles.round}>
             <MuteButton />
-            {group.allowEmergency && <EmergencyButton />}
+            {canStartEmergency(group) && <EmergencyButton />}
           </View>
-          {group.role === "admin" && <BroadcastButton />}
+          {canBroadcast(group) && <BroadcastButton />}
         </View>
       </View>
     </View>

@@ -1,4 +1,5 @@
 import { EMPTY_DRAFT } from "@pushtalk/client";
+import { canAnnounce } from "@pushtalk/protocol";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -14,7 +15,7 @@ import { Composer } from "./Composer";
 export function NewComposer({ onSent }: { onSent: () => void }) {
   const { t } = useTranslation();
   const { drafts, outbox, typing } = useAccount().chat;
-  const { groupId, isAdmin } = useConversation();
+  const { groupId, actor } = useConversation();
   const { nameOf } = useMessageText();
   const draft = useStore(drafts.store, (all) => all[groupId] ?? EMPTY_DRAFT);
   const { text, replyTo, announcement } = draft;
@@ -58,7 +59,7 @@ export function NewComposer({ onSent }: { onSent: () => void }) {
       }
       leading={
         // Someone who stopped being an admin in mid-draft must still be able to switch it off.
-        (isAdmin || announcement) && (
+        (canAnnounce(actor) || announcement) && (
           <AnnounceToggle on={!!announcement} onChange={(on) => setAnnouncement(on ? PLAIN_ANNOUNCEMENT : null)} />
         )
       }

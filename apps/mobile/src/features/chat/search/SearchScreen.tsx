@@ -1,4 +1,4 @@
-import { CHAT_LIMITS, type Group } from "@pushtalk/protocol";
+import { canExportHistory, CHAT_LIMITS, type Group } from "@pushtalk/protocol";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { FlashList } from "@shopify/flash-list";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -82,7 +82,7 @@ function Results({ group, search: { hasWords, found, next }, onOpen }: ResultsPr
   if (!hasWords) {
     return (
       <EmptyState icon={Search} title={t("chat.searchTitle")} message={t("chat.searchHint")}>
-        {group?.role === "admin" && <ExportButton groupId={group.id} />}
+        {group && canExportHistory(group) && <ExportButton groupId={group.id} />}
       </EmptyState>
     );
   }

@@ -1,4 +1,4 @@
-import type { Group } from "@pushtalk/protocol";
+import { canRegenerateCode, type Group } from "@pushtalk/protocol";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +15,9 @@ export function CodeSection({ group }: { group: Group }) {
   return (
     <View style={styles.section}>
       <GroupCode group={group} />
-      <Button variant="link" icon={RefreshCw} label={t("groups.regenerate")} onPress={() => setAsking(true)} />
+      {canRegenerateCode(group) && (
+        <Button variant="link" icon={RefreshCw} label={t("groups.regenerate")} onPress={() => setAsking(true)} />
+      )}
       {asking && (
         <ConfirmAction
           question="regenerate"

@@ -1,4 +1,4 @@
-import type { Group, GroupId } from "@pushtalk/protocol";
+import { canChangeSettings, canExportHistory, canSeeCode, type Group, type GroupId } from "@pushtalk/protocol";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,15 +35,9 @@ export function GroupSettingsScreen({ route }: { route: { params: { groupId: Gro
 function Sections({ group }: { group: Group }) {
   return (
     <ScrollView contentContainerStyle={styles.column} keyboardShouldPersistTaps="handled">
-      {group.role === "admin" ? (
-        <>
-          <EditableSettings group={group} />
-          <CodeSection group={group} />
-          <HistorySection groupId={group.id} />
-        </>
-      ) : (
-        <ReadOnlySettings group={group} />
-      )}
+      {canChangeSettings(group) ? <EditableSettings group={group} /> : <ReadOnlySettings group={group} />}
+      {canSeeCode(group) && <CodeSection group={group} />}
+      {canExportHistory(group) && <HistorySection groupId={group.id} />}
       <MembersSection group={group} />
       <LeaveOrDeleteSection group={group} />
     </ScrollView>

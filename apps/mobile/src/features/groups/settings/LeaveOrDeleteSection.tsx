@@ -1,4 +1,4 @@
-import type { Group } from "@pushtalk/protocol";
+import { canDeleteGroup, type Group } from "@pushtalk/protocol";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -14,7 +14,7 @@ type Way = keyof typeof glyphs;
 export function LeaveOrDeleteSection({ group }: { group: Group }) {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Way>();
-  const ways: Way[] = group.role === "admin" ? ["leave", "delete"] : ["leave"];
+  const ways: Way[] = canDeleteGroup(group) ? ["leave", "delete"] : ["leave"];
   return (
     <View style={styles.section}>
       {ways.map((way) => (

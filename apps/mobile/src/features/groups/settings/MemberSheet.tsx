@@ -1,4 +1,4 @@
-import type { Member } from "@pushtalk/protocol";
+import { type Actor, canRemoveMember, type Member } from "@pushtalk/protocol";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,9 +7,9 @@ import { BottomSheet, Button, space, SwitchRow } from "@/ui";
 import { ConfirmAction } from "./ConfirmAction";
 
 /** What an admin can do about one member. */
-export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
+export function MemberSheet({ actor, member, onClose }: { actor: Actor; member: Member; onClose: () => void }) {
   const { t } = useTranslation();
-  const { members, userId: ownId } = useAccount();
+  const { members } = useAccount();
   const { groupId, userId, displayName, role } = member;
   const [keepCode, setKeepCode] = useState(false);
   const actions = {
@@ -39,7 +39,9 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   return (
     <BottomSheet visible title={displayName} onClose={onClose}>
       <Button variant="outline" label={t(`groups.${roleChange}`)} onPress={() => setQuestion(roleChange)} />
-      {userId !== ownId && <Button variant="danger" label={t("groups.remove")} onPress={() => setQuestion("remove")} />}
+      {canRemoveMember(actor, userId) && (
+        <Button variant="danger" label={t("groups.remove")} onPress={() => setQuestion("remove")} />
+      )}
     </BottomSheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { Group, UserId } from "@pushtalk/protocol";
+import { canChangeRoles, type Group, type UserId } from "@pushtalk/protocol";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -30,10 +30,12 @@ export function MembersSection({ group }: { group: Group }) {
           key={member.userId}
           member={member}
           isMe={member.userId === userId}
-          onPress={group.role === "admin" ? () => setChosenId(member.userId) : undefined}
+          onPress={canChangeRoles(group) ? () => setChosenId(member.userId) : undefined}
         />
       ))}
-      {chosen && <MemberSheet member={chosen} onClose={() => setChosenId(undefined)} />}
+      {chosen && (
+        <MemberSheet actor={{ userId, role: group.role }} member={chosen} onClose={() => setChosenId(undefined)} />
+      )}
     </>
   );
 }

@@ -1,0 +1,48 @@
+import { expect, test } from "bun:test";
+import * as rules from "./permissions";
+
+const admin = { userId: "me", role: "admin" };
+const member = { userId: "me", role: "member" };
+
+// Each row holds a rule, what it is applied to, and the answers for an admin and for a member.
+const table = [
+  ["canAnnounce", null, true, false],
+  ["canUnpin", null, true, false],
+  ["canSeeReceipts", null, true, false],
+  ["canRemind", null, true, false],
+  ["canExportHistory", null, true, false],
+  ["canBroadcast", null, true, false],
+  ["canCutOff", null, true, false],
+  ["canChangeSettings", null, true, false],
+  ["canSeeCode", null, true, false],
+  ["canRegenerateCode", null, true, false],
+  ["canDeleteGroup", null, true, false],
+  ["canChangeRoles", null, true, false],
+  ["canEditMessage", { kind: "text", senderId: "me" }, true, true],
+  ["canEditMessage", { kind: "text", senderId: "other" }, false, false],
+  ["canEditMessage", { kind: "announcement", senderId: "me" }, false, false],
+  ["canEditMessage", { kind: "system", senderId: "me" }, false, false],
+  ["canDeleteMessage", { kind: "text", senderId: "me" }, true, true],
+  ["canDeleteMessage", { kind: "text", senderId: "other" }, true, false],
+  ["canDeleteMessage", { kind: "text", senderId: null }, true, false],
+  ["canDeleteMessage", { kind: "announcement", senderId: "me" }, true, false],
+  ["canDeleteMessage", { kind: "announcement", senderId: "other" }, true, false],
+  ["canDeleteMessage", { kind: "system", senderId: "me" }, false, false],
+  ["canRemoveMember", "other", true, false],
+  ["canRemoveMember", "me", false, false],
+  ["canSetSwitches", "me", true, true],
+  ["canSetSwitches", "other", false, false],
+];
+
+test.each(table)("%s on %j is %p for an admin and %p for a member", (rule, subject, forAdmin, forMember) => {
+  expect([admin, member].map((actor) => rules[rule](actor, subject))).toEqual([forAdmin, forMember]);
+});
+
+test.each([true, false])("emergency talk follows the group's setting of %p, whatever the role", (allowEmergency) => {
+  for (const actor of [admin, member])
+    expect(rules.canStartEmergency({ ...actor, allowEmergency })).toBe(allowEmergency);
+});
+
+test("no rule is left untested", () => {
+  expect(new Set([...table.map(([rule]) => rule), "canStartEmergency"])).toEqual(new Set(Object.keys(rules)));
+});
