@@ -3,10 +3,13 @@ import { useTranslation } from "react-i18next";
 import type { StringKey } from "@/i18n";
 import { TextField, type TextFieldProps } from "@/ui";
 
-interface FormFieldProps<Typed extends FieldValues, Parsed> extends TextFieldProps {
+export interface FormFieldProps<Typed extends FieldValues, Parsed> extends TextFieldProps {
   control: Control<Typed, unknown, Parsed>;
   name: Path<Typed>;
 }
+
+/** A field that always has the same name and label takes the rest of the props. */
+export type PresetFieldProps<Typed extends FieldValues, Parsed> = Omit<FormFieldProps<Typed, Parsed>, "name" | "label">;
 
 export function FormField<Typed extends FieldValues, Parsed>({
   control,

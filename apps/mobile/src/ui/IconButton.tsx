@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon, type Glyph } from "./Icon";
+import { PressableFrame } from "./PressableFrame";
 import { useColors } from "./theme";
-import { opacity, radius, size, type ColorName } from "./tokens";
+import { radius, size, type ColorName } from "./tokens";
 
 interface IconButtonProps {
   icon: Glyph;
@@ -16,21 +17,11 @@ interface IconButtonProps {
 export function IconButton({ icon, label, onPress, color, fill, disabled }: IconButtonProps) {
   const colors = useColors();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.touchArea,
-        pressed && { opacity: opacity.pressed },
-        disabled && { opacity: opacity.disabled },
-      ]}
-    >
+    <PressableFrame label={label} disabled={disabled} style={styles.touchArea} onPress={onPress}>
       <View style={[styles.disc, fill && { backgroundColor: colors[fill] }]}>
         <Icon glyph={icon} color={color} size={fill ? size.icon : 22} />
       </View>
-    </Pressable>
+    </PressableFrame>
   );
 }
 

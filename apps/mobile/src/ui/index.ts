@@ -13,6 +13,7 @@ export { KeyboardDock } from "./KeyboardDock";
 export { ListRow } from "./ListRow";
 export { Loading } from "./Loading";
 export { Notice } from "./Notice";
+export { PressableFrame } from "./PressableFrame";
 export { Screen, UnderHeader } from "./Screen";
 export { SectionTitle } from "./SectionTitle";
 export { SwitchRow } from "./SwitchRow";

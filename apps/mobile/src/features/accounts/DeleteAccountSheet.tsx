@@ -2,10 +2,9 @@ import { credentialsSchema } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { useSignedIn } from "@/client";
 import { Form } from "@/forms/Form";
-import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
 import { ConfirmSheet, showToast } from "@/ui";
-import { fieldKinds } from "./fieldKinds";
+import { PasswordField } from "./AccountFields";
 
 const schema = credentialsSchema.pick({ password: true });
 
@@ -38,8 +37,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <Form>
-        <FormField
-          {...fieldKinds.password}
+        <PasswordField
           control={control}
           name="password"
           label={t("accounts.password")}

@@ -5,13 +5,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useClient } from "@/client";
 import { Form } from "@/forms/Form";
-import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
 import { serverAddressSchema } from "@/platform/serverAddress";
 import { Button, EmptyState, FormScreen, Notice, Text } from "@/ui";
-import { fieldKinds } from "./fieldKinds";
+import { EmailField, knownServerAddress, ServerField } from "./AccountFields";
 import { LanguageToggle } from "./LanguageToggle";
-import { knownServerAddress, ServerField } from "./ServerField";
 
 const schema = credentialsSchema.pick({ email: true }).extend({ server: serverAddressSchema });
 
@@ -44,15 +42,8 @@ export function ForgotPasswordScreen({ route }: { route: { params: { email: stri
         <>
           <Text color="secondary">{t("accounts.resetHint")}</Text>
           <Form>
-            <ServerField control={control} onNext={() => focus("email")} />
-            <FormField
-              {...fieldKinds.email}
-              control={control}
-              name="email"
-              label={t("accounts.email")}
-              enterKeyHint="send"
-              onSubmitEditing={submit}
-            />
+            <ServerField control={control} onSubmitEditing={() => focus("email")} />
+            <EmailField control={control} enterKeyHint="send" onSubmitEditing={submit} />
           </Form>
           {!!error && <Notice tone="error" message={error} />}
           <Button label={t("accounts.sendResetLink")} busy={busy} onPress={submit} />

@@ -4,13 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import { useClient, useAuth } from "@/client";
 import { Form } from "@/forms/Form";
-import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
 import { serverAddressSchema } from "@/platform/serverAddress";
 import { Button, FormScreen, Notice, space, Text } from "@/ui";
-import { fieldKinds } from "./fieldKinds";
+import { EmailField, knownServerAddress, PasswordField, ServerField } from "./AccountFields";
 import { LanguageToggle } from "./LanguageToggle";
-import { knownServerAddress, ServerField } from "./ServerField";
 
 const schema = credentialsSchema.extend({ server: serverAddressSchema });
 
@@ -42,17 +40,9 @@ export function LoginScreen() {
         />
       )}
       <Form>
-        <ServerField control={control} onNext={() => focus("email")} />
-        <FormField
-          {...fieldKinds.email}
-          control={control}
-          name="email"
-          label={t("accounts.email")}
-          enterKeyHint="next"
-          onSubmitEditing={() => focus("password")}
-        />
-        <FormField
-          {...fieldKinds.password}
+        <ServerField control={control} onSubmitEditing={() => focus("email")} />
+        <EmailField control={control} enterKeyHint="next" onSubmitEditing={() => focus("password")} />
+        <PasswordField
           control={control}
           name="password"
           label={t("accounts.password")}

@@ -1,10 +1,9 @@
 import { registrationSchema } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "@/client";
-import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
 import { BottomSheet, Button, Notice, showToast } from "@/ui";
-import { fieldKinds } from "./fieldKinds";
+import { DisplayNameField } from "./AccountFields";
 
 const schema = registrationSchema.pick({ displayName: true });
 
@@ -29,15 +28,7 @@ export function NameSheet({ visible, displayName, onClose }: NameSheetProps) {
 
   return (
     <BottomSheet visible={visible} title={t("accounts.changeName")} onClose={onClose}>
-      <FormField
-        {...fieldKinds.name}
-        control={control}
-        name="displayName"
-        label={t("accounts.displayName")}
-        hint={t("accounts.displayNameHint")}
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
+      <DisplayNameField control={control} enterKeyHint="done" onSubmitEditing={submit} />
       {!!error && <Notice tone="error" message={error} />}
       <Button label={t("common.save")} busy={busy} onPress={submit} />
     </BottomSheet>

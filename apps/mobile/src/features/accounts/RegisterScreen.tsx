@@ -4,14 +4,12 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useClient } from "@/client";
 import { Form } from "@/forms/Form";
-import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
 import { useLanguage } from "@/i18n/language";
 import { serverAddressSchema } from "@/platform/serverAddress";
 import { Button, FormScreen, Notice } from "@/ui";
-import { fieldKinds } from "./fieldKinds";
+import { DisplayNameField, EmailField, knownServerAddress, PasswordField, ServerField } from "./AccountFields";
 import { LanguageToggle } from "./LanguageToggle";
-import { knownServerAddress, ServerField } from "./ServerField";
 
 const schema = registrationSchema
   .omit({ language: true })
@@ -37,26 +35,11 @@ export function RegisterScreen() {
   return (
     <FormScreen title={t("accounts.register")} onBack={navigation.goBack} actions={<LanguageToggle />}>
       <Form>
-        <ServerField control={control} onNext={() => focus("displayName")} />
-        <FormField
-          {...fieldKinds.name}
-          control={control}
-          name="displayName"
-          label={t("accounts.displayName")}
-          hint={t("accounts.displayNameHint")}
-          enterKeyHint="next"
-          onSubmitEditing={() => focus("email")}
-        />
-        <FormField
-          {...fieldKinds.email}
-          control={control}
-          name="email"
-          label={t("accounts.email")}
-          enterKeyHint="next"
-          onSubmitEditing={() => focus("password")}
-        />
-        <FormField
-          {...fieldKinds.newPassword}
+        <ServerField control={control} onSubmitEditing={() => focus("displayName")} />
+        <DisplayNameField control={control} enterKeyHint="next" onSubmitEditing={() => focus("email")} />
+        <EmailField control={control} enterKeyHint="next" onSubmitEditing={() => focus("password")} />
+        <PasswordField
+          isNew
           control={control}
           name="password"
           label={t("accounts.password")}
@@ -64,8 +47,8 @@ export function RegisterScreen() {
           enterKeyHint="next"
           onSubmitEditing={() => focus("confirmation")}
         />
-        <FormField
-          {...fieldKinds.newPassword}
+        <PasswordField
+          isNew
           control={control}
           name="confirmation"
           label={t("accounts.confirmPassword")}

@@ -5,11 +5,11 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "@/client";
 import { VerifiedOnly } from "@/features/accounts/VerifiedOnly";
-import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
 import { Button, FormScreen, Notice } from "@/ui";
 import { CreatedGroup } from "./CreatedGroup";
 import { AudioQualityChoice, GpsIntervalChoice } from "./GroupChoices";
+import { GroupNameField } from "./GroupNameField";
 
 export function CreateGroupScreen() {
   const { t } = useTranslation();
@@ -35,15 +35,7 @@ function NewGroupForm({ onCreated }: { onCreated: (group: Group) => void }) {
 
   return (
     <>
-      <FormField
-        control={control}
-        name="name"
-        label={t("groups.name")}
-        autoCapitalize="words"
-        autoComplete="off"
-        enterKeyHint="done"
-        submitBehavior="blurAndSubmit"
-      />
+      <GroupNameField control={control} submitBehavior="blurAndSubmit" />
       <Controller
         control={control}
         name="gpsIntervalSec"

@@ -1,5 +1,5 @@
-import { Pressable, StyleSheet, View } from "react-native";
-import { type ColorName, type Glyph, Icon, opacity, radius, space, Text, useColors } from "@/ui";
+import { StyleSheet, View } from "react-native";
+import { type ColorName, type Glyph, Icon, PressableFrame, radius, space, Text, useColors } from "@/ui";
 
 interface CornerButtonProps {
   icon: Glyph;
@@ -13,24 +13,14 @@ interface CornerButtonProps {
 export function CornerButton({ icon, label, color, disabled, onPress }: CornerButtonProps) {
   const { sunken } = useColors();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.button,
-        pressed && { opacity: opacity.pressed },
-        disabled && { opacity: opacity.disabled },
-      ]}
-    >
+    <PressableFrame label={label} disabled={disabled} style={styles.button} onPress={onPress}>
       <View style={[styles.disc, { backgroundColor: sunken }]}>
         <Icon glyph={icon} color={color} size={24} />
       </View>
       <Text variant="small" color={color} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
-    </Pressable>
+    </PressableFrame>
   );
 }
 

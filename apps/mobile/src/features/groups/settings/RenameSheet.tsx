@@ -1,9 +1,9 @@
 import { type Group, newGroupSchema } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "@/client";
-import { FormField } from "@/forms/FormField";
 import { useSchemaForm } from "@/forms/useSchemaForm";
 import { BottomSheet, Button, Notice } from "@/ui";
+import { GroupNameField } from "../GroupNameField";
 
 const schema = newGroupSchema.pick({ name: true });
 
@@ -24,15 +24,7 @@ export function RenameSheet({ group, visible, onClose }: RenameSheetProps) {
 
   return (
     <BottomSheet visible={visible} title={t("groups.rename")} onClose={onClose}>
-      <FormField
-        control={control}
-        name="name"
-        label={t("groups.name")}
-        autoCapitalize="words"
-        autoComplete="off"
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
+      <GroupNameField control={control} onSubmitEditing={submit} />
       {!!error && <Notice tone="error" message={error} />}
       <Button label={t("common.save")} busy={busy} onPress={submit} />
     </BottomSheet>
