@@ -62,7 +62,7 @@ export default {
     ["expo-notifications", { icon: "./assets/notification.png", color: brandBlue, enableRemoteNotifications: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: brandBlue }],
-    // expo-audio only asks for the permission; react-native-audio-api carries the live audio.
+    // expo-audio is used only to ask for the microphone permission. react-native-audio-api carries the live audio.
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     [
       "react-native-audio-api",

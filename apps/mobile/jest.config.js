@@ -1,4 +1,4 @@
-// Packages that ship only ES modules, or React Native source.
+// Jest must transpile these packages, because they ship only ES modules or React Native source.
 const untranspiled = [
   "react-native",
   "@react-native",
@@ -14,7 +14,7 @@ const untranspiled = [
 ];
 
 const project = (platform) => {
-  // Jest takes these two only at the root.
+  // Jest accepts these two options only at the root of its config, so they are left out of each project.
   const { watchPlugins: _watch, passWithNoTests: _pass, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,

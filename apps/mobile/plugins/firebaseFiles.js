@@ -6,5 +6,5 @@ function ifPresent(name) {
   return existsSync(path) ? path : undefined;
 }
 
-/** Firebase's config file for each platform, where the team has added one. */
+/** Finds Firebase's config file for each platform, if the team has added one. */
 module.exports = { ios: ifPresent("GoogleService-Info.plist"), android: ifPresent("google-services.json") };

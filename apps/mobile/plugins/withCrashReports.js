@@ -4,7 +4,7 @@ const files = require("./firebaseFiles");
 const launch = /didFinishLaunchingWithOptions[^{]*\{\n/;
 const start = "FirebaseApp.configure()";
 
-/** Firebase's own plugin finds no place for this call in Expo's AppDelegate, and only warns. */
+/** This call is added here, because Firebase's own plugin cannot place it in Expo's AppDelegate and only warns. */
 const withFirebaseStart = (config) =>
   withAppDelegate(config, (mod) => {
     const { contents } = mod.modResults;

@@ -5,7 +5,7 @@ async function handOver({ action, notification }) {
   const open = pages.find(({ url }) => new URL(url).pathname === "/");
   const page = open ?? (await self.clients.openWindow("/"));
   page?.postMessage({ action, target: notification.data });
-  // A browser may refuse, and the app has had the click all the same.
+  // A browser may refuse this. That is harmless, because the app has already been told of the click.
   await open?.focus().catch(() => {});
 }
 
@@ -16,7 +16,7 @@ const CACHE = "app";
 const SLOW_NETWORK_MS = 1_500;
 
 const isOwn = (url) => url.origin === self.location.origin;
-/** These have a hash of their content in their name. */
+/** These files have a hash of their content in their name, so a cached copy is never out of date. */
 const neverChanges = (url) => isOwn(url) && /^\/(_expo\/static|assets)\//.test(url.pathname);
 const mayChange = (url) =>
   isOwn(url) && ["/", "/page.css", "/capture-worklet.js", "/favicon.ico"].includes(url.pathname);
@@ -51,7 +51,7 @@ self.addEventListener("fetch", (event) => {
 self.addEventListener("install", () => self.skipWaiting());
 self.addEventListener("activate", (event) => event.waitUntil(self.clients.claim()));
 
-// The page names what it loaded before this worker was in charge.
+// The page lists the files that it loaded before this worker took control, so that they are cached too.
 self.addEventListener("message", (event) => {
   const urls = event.data.map((address) => new URL(address)).filter((url) => neverChanges(url) || mayChange(url));
   event.waitUntil(Promise.allSettled(urls.map(answer)));

@@ -11,7 +11,7 @@ import { useTypedServer } from "@/platform/serverAddress";
 import { isAppVisible } from "@/platform/useAppVisible";
 import { useThemeChoice } from "@/ui";
 
-// Outside React, so that the socket and the audio outlive any screen.
+// The client is created outside React, so that the socket and the audio outlive any screen.
 const client = createClient(ports);
 // A phone may launch the app for a position or a notification, and then draws no screen.
 client.setVisible(isAppVisible());
@@ -21,7 +21,7 @@ eraseExportsAtLogout(client);
 prepareOfflineStart();
 watchNetwork(() => client.networkChanged());
 
-// The first screen waits for the device's own choices, so that it opens with them.
+// The first screen waits for the device's saved preferences, so that it opens with them applied.
 const choices = [useThemeChoice, useLanguage, useTypedServer].map(async (store) => store.persist.rehydrate());
 void Promise.all(choices).then(() => client.start());
 

@@ -24,7 +24,7 @@ export function useSignedIn() {
   return auth;
 }
 
-/** Each feature's store and actions. Read a store with zustand's `useStore`. */
+/** Returns each feature's store and actions. Read a store with zustand's `useStore`. */
 export function useAccount() {
   return useSignedIn().account;
 }
@@ -41,7 +41,7 @@ export function useActiveGroup() {
   return useStore(useAccount().groups.store, activeGroupOf);
 }
 
-/** The user's groups, with unread counts and last messages that follow the live chat. */
+/** Returns the user's groups, with unread counts and last messages that follow the live chat. */
 export function useGroups(): Group[] {
   const { groups, chat, userId } = useAccount();
   const timelines = useStore(chat.history.store);

@@ -37,7 +37,7 @@ export function FormField<Typed extends FieldValues, Parsed>({
   );
 }
 
-/** A refusal's message is a whole key, and a schema's names a problem. */
+/** A refusal's message is already a full string key, while a schema's message is only the name of a problem. */
 function keyOf({ type, message }: FieldError) {
   return (type === "refusal" ? message : `problems.${message}`) as StringKey;
 }

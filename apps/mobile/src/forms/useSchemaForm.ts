@@ -11,11 +11,11 @@ interface FormOptions<Typed extends FieldValues, Parsed> {
   schema: z.ZodType<Parsed, Typed>;
   defaults: DefaultValues<Typed>;
   onSubmit: (values: Parsed) => Promise<unknown>;
-  /** This form's own words for a refusal, and the field to show them beside. */
+  /** Gives this form's own text for a refusal, and the field to show it beside. */
   refusals?: Partial<Record<ErrorCode, { text: StringKey; field?: Path<Typed> }>>;
 }
 
-/** A form checked by the same schema as on the server. What was typed stays, whatever goes wrong. */
+/** Checks a form with the same schema as the server. What was typed is kept, whatever goes wrong. */
 export function useSchemaForm<Typed extends FieldValues, Parsed>(options: FormOptions<Typed, Parsed>) {
   const { schema, defaults, onSubmit, refusals } = options;
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(options: FormOp
       if (!action.busy) void form.handleSubmit((values) => action.run(values))();
     },
     busy: action.busy,
-    /** A failure that belongs to no one field. */
+    /** This is the text of a failure that belongs to no single field. */
     error: ownWords ? t(ownWords) : action.error,
   };
 }

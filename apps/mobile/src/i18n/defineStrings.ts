@@ -1,7 +1,7 @@
 type WithoutPlural<Key> = Key extends `${infer Stem}_${"one" | "other"}` ? Stem : Key;
 
 /**
- * One feature's words in both languages. English writes a plural as `key_one` and `key_other`;
+ * Defines one feature's strings in both languages. English writes a plural as `key_one` and `key_other`, while
  * Indonesian has one form, under the bare `key`. A missing or unknown key fails the type check.
  */
 export function defineStrings<const English extends Record<string, string>>(strings: {

@@ -5,7 +5,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { deviceLanguage, i18n } from ".";
 
-/** The language last used on this device. A profile's language replaces it at login. */
+/** Holds the language last used on this device. The profile's language replaces it at login. */
 export const useLanguage = create(
   persist(() => ({ language: deviceLanguage() }), {
     name: "pushtalk.language",
@@ -19,6 +19,6 @@ export function chooseLanguage(language: Language) {
 
 useLanguage.subscribe(({ language }) => {
   void i18n.changeLanguage(language);
-  // Screen readers pick their voice by it.
+  // Screen readers choose their voice by the page's language.
   if (Platform.OS === "web") document.documentElement.lang = language;
 });

@@ -4,12 +4,12 @@ import { useFormat } from "./useFormat";
 
 type Failure = Pick<ErrorDetail, "code" | "retryAfterSec">;
 
-/** The client throws a `Refusal` for all that it foresees, an unreachable server included. */
+/** The client throws a `Refusal` for every expected failure, including an unreachable server. */
 export function failureOf(error: unknown): Failure {
   return error instanceof Refusal ? error.detail : { code: "internal" };
 }
 
-/** Words a failure in the reader's language. */
+/** Describes a failure in the reader's language. */
 export function useErrorText() {
   const { t } = useTranslation();
   const { duration } = useFormat();

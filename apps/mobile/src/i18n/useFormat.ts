@@ -5,10 +5,10 @@ import { enUS } from "date-fns/locale/en-US";
 import { id } from "date-fns/locale/id";
 import { useTranslation } from "react-i18next";
 
-/** An ISO 8601 text or milliseconds since the epoch. */
+/** A moment is an ISO 8601 string, or milliseconds since the epoch. */
 type Moment = string | number;
 
-/** Times, days and lengths of time, in the device's time zone and the reader's language. */
+/** Formats times, days and durations in the device's time zone and the reader's language. */
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const locale = i18n.language === "id" ? id : enUS;
@@ -25,13 +25,13 @@ export function useFormat() {
   return {
     time,
     day,
-    /** The time if it was today, and otherwise the day. */
+    /** Gives the time if the moment was today, and otherwise the day. */
     timeOrDay: (moment: Moment, now: Moment = Date.now()) =>
       differenceInCalendarDays(now, moment) === 0 ? time(moment) : day(moment, now),
-    /** "5 minutes ago". A moment from a clock that runs ahead counts as just past. */
+    /** Gives an age such as "5 minutes ago". A moment in the future, from a fast clock, counts as just now. */
     age: (moment: Moment, nowMs = Date.now()) =>
       formatDistanceStrict(Math.min(new Date(moment).getTime(), nowMs - 1), nowMs, { locale, addSuffix: true }),
-    /** "30 s" up to a minute, and beyond that "5 min", rounded up. */
+    /** Gives seconds up to a minute ("30 s"), and beyond that minutes, rounded up ("5 min"). */
     duration: (seconds: number) =>
       seconds <= 60 ? t("common.seconds", { count: seconds }) : t("common.minutes", { count: Math.ceil(seconds / 60) }),
   };

@@ -15,7 +15,7 @@ import { TalkStrip } from "@/features/talk/TalkStrip";
 import { themedStyles } from "@/ui";
 import { StackScene } from "./StackScene";
 
-/** The tabs on a wide screen: Map, Talk and Chat are all on it at once. */
+/** Replaces the tabs on a wide screen, where Map, Talk and Chat all fit at once. */
 export function Desk({ tab }: { tab: string | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();

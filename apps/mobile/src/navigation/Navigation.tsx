@@ -38,7 +38,7 @@ export function Navigation() {
 
   if (auth.phase === "starting") return <Loading />;
   return (
-    // The key drops one user's screens, and all that they hold, when that user leaves.
+    // The key unmounts a user's screens when they log out, so that the next user sees none of their state.
     <NavigationContainer
       key={auth.phase === "signedIn" ? auth.account.userId : auth.phase}
       theme={theme}

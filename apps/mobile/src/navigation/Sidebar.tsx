@@ -10,7 +10,7 @@ import { useOpenGroup } from "@/features/groups/useOpenGroup";
 import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { Avatar, Badge, Icon, opacity, radius, size, space, Text, themedStyles } from "@/ui";
 
-/** Beside every screen when the window is wide: the user's groups, the ways into another, and Profile. */
+/** On a wide window this sits beside every screen, with the user's groups, Create, Join and Profile. */
 export function Sidebar() {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 
-/** In a browser the other tabs only lie behind the open one, where the Tab key would still reach them. */
+/** In a browser the inactive tabs stay behind the open one, so they are hidden to keep the Tab key out of them. */
 export function TabScene({ children }: { children: ReactNode }) {
   return <View style={[styles.scene, !useIsFocused() && styles.behind]}>{children}</View>;
 }

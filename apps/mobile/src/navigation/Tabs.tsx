@@ -56,7 +56,7 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
-      // The navigator stays at any width, so that a way to a tab works in both layouts.
+      // The navigator stays mounted at any width, so that navigating to a tab works in both layouts.
       layout={({ state, children }) => (wide ? <Desk tab={state.routes[state.index]?.name} /> : <>{children}</>)}
       tabBar={(props) => (
         <>

@@ -2,7 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** While `active` on the focused screen, Android's back button does this and stays on the screen. */
+/**
+ * While `active` is true on the focused screen, Android's back button runs the handler instead of leaving the screen.
+ */
 export function useBackButton(active: boolean, goBack: () => void) {
   const focused = useIsFocused();
   const onBack = useEffectEvent(goBack);

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
 import { size } from "@/ui";
 
-/** Whether there is room for the sidebar, the map and the chat side by side. */
+/** Says whether there is room for the sidebar, the map and the chat side by side. */
 export const useWide = () => useWindowDimensions().width >= size.wideScreen;

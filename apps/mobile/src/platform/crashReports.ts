@@ -16,7 +16,7 @@ function withoutContent(job: string, error: unknown) {
 }
 
 export const reportFailure: Ports["reportFailure"] = (job, error) => {
-  // A build without Firebase's config files has no native half, and the library throws without it.
+  // A build without Firebase's config files lacks the native module, and the library throws without it.
   if (!TurboModuleRegistry.get("NativeRNFBTurboCrashlytics")) return console.warn(`${job} failed`, error);
   const { getCrashlytics, recordError }: Crashlytics = require("@react-native-firebase/crashlytics");
   const report = withoutContent(job, error);

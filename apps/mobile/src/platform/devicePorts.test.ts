@@ -4,7 +4,7 @@ import { watchNetwork } from "./network";
 import { secrets } from "./secrets";
 import { storage } from "./storage";
 
-// The native half alone, so that the library's own rules for keys apply. The phone is locked.
+// Only the native module is faked, so that the library's own rules for keys apply. It acts as a locked phone.
 jest.mock("expo-secure-store/build/ExpoSecureStore", () => {
   const items = new Map();
   const unlessLocked = (accessible) => {

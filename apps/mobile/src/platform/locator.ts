@@ -9,7 +9,7 @@ import { i18n } from "@/i18n";
 import { palettes } from "@/ui/tokens";
 
 const TASK = "pushtalk.location";
-/** Android says "north" when it knows no heading, so a heading counts only on the move. */
+/** Android reports north when it knows no heading, so a heading is trusted only while the phone moves. */
 const MOVING_MPS = 0.5;
 const OVERDUE_MS = 3_000;
 
@@ -21,7 +21,7 @@ const oneAtATime = pLimit(1);
 const optionsOf = ({ accuracy, intervalMs }: TrackingPlan) => ({
   accuracy: accuracy === "high" ? Location.Accuracy.High : Location.Accuracy.Balanced,
   timeInterval: intervalMs,
-  // Each accuracy otherwise brings a least distance, and a parked phone would fall silent.
+  // Each accuracy has a default minimum distance, under which a parked phone would stop reporting.
   distanceInterval: 0,
   mayShowUserSettingsDialog: false,
 });
@@ -48,7 +48,7 @@ function askIfSilent() {
   if (wanted) silence.set(wanted.plan.intervalMs + OVERDUE_MS, askNow);
 }
 
-// At module load, because the system may start the app with no screen to run it.
+// The task is defined when the module loads, because the system may start the app for it without any screen.
 defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
   const newest = error ? undefined : data.locations.at(-1);
   if (newest) await deliver(newest);
@@ -59,7 +59,7 @@ async function startTask(plan: TrackingPlan) {
     ...optionsOf(plan),
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
-    // Spares the app iOS's position of every second while it is in the background.
+    // This keeps iOS from waking the app with a position every second while it is in the background.
     deferredUpdatesInterval: Platform.OS === "ios" ? plan.intervalMs : 0,
   };
   if (Platform.OS === "ios" || AppState.currentState === "active") {
@@ -72,7 +72,7 @@ async function startTask(plan: TrackingPlan) {
   }
   // Android refuses to start the service from the background, so a new task waits for the app to be opened.
   if (!(await Location.hasStartedLocationUpdatesAsync(TASK))) return;
-  // A running one takes new options if they do not name the service, which then stays up.
+  // A running task accepts new options as long as they leave out the service, which then keeps running.
   const running = await getTaskOptionsAsync<Location.LocationTaskOptions>(TASK);
   if (running.timeInterval !== options.timeInterval || running.accuracy !== options.accuracy) {
     await Location.startLocationUpdatesAsync(TASK, options);

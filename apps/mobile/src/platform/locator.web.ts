@@ -13,7 +13,7 @@ const locate = (options?: PositionOptions) =>
     navigator.geolocation.getCurrentPosition(resolve, reject, { timeout: ANSWER_WITHIN_MS, ...options }),
   );
 
-/** Safari and Firefox still say "prompt" after a yes that lasts for this visit only. */
+/** Safari and Firefox still report "prompt" after the user has allowed location for this visit only. */
 let allowedThisVisit = false;
 let run: symbol | undefined;
 const next = createAlarm(systemClock);
@@ -35,7 +35,7 @@ export const locator: Locator = {
     return permission();
   },
 
-  // It asks again and again, because `watchPosition` is silent while the device is still.
+  // The position is polled, because `watchPosition` reports nothing while the device is still.
   async start({ intervalMs, accuracy }, onPosition) {
     const thisRun = (run = Symbol());
     async function ask() {

@@ -1,2 +1,2 @@
-/** A phone has the app's files already. */
+/** A phone needs nothing here, because the app's files are already installed. */
 export function prepareOfflineStart() {}

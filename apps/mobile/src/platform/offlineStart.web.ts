@@ -1,4 +1,4 @@
-/** Has the service worker keep the app's files. It also shows notifications. */
+/** Registers the service worker, which caches the app's files and also shows notifications. */
 export function prepareOfflineStart() {
   if (!("serviceWorker" in navigator)) return;
   const { serviceWorker } = navigator;

@@ -7,12 +7,12 @@ import { createJSONStorage, persist } from "zustand/middleware";
 /** A browser talks to the server that served it. On a phone the user types the address. */
 export const fixedServerAddress = Platform.OS === "web" ? window.location.origin : undefined;
 
-/** As last typed, so that it is there after a logout. */
+/** The address is saved as it was last typed, so that it is still there after a logout. */
 export const useTypedServer = create(
   persist(() => ({ address: "" }), { name: "pushtalk.server", storage: createJSONStorage(() => AsyncStorage) }),
 );
 
-/** A browser's own address is the server's to judge. */
+/** A browser's address is not checked here, because the user did not type it into the form. */
 const isSafe = (address: string) => !address.startsWith("http:") || __DEV__ || !!fixedServerAddress;
 
 /** Takes an address as people type or paste it, and gives its origin. Without a scheme it means https. */

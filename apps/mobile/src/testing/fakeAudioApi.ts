@@ -7,7 +7,7 @@ type Recorder = Library.AudioRecorder;
 type Listener = (event: never) => void;
 
 const RATE = 48_000;
-/** A ring of 1,024 slots keeps one of them empty. */
+/** The library's ring buffer has 1,024 slots, and always keeps one of them empty. */
 const QUEUE_CAPACITY = 1_023;
 const listeners = new Map<string, Set<Listener>>();
 const later = (delayMs: number) => new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -19,27 +19,27 @@ function listen(name: string, listener: Listener) {
 
 const emit = (name: string, event = {}) => listeners.get(name)?.forEach((listener) => listener(event as never));
 
-/** The phone's side of react-native-audio-api, as its native source has it. Use it with fake timers. */
+/** Fakes the native side of react-native-audio-api, following its source. Use it with fake timers. */
 export const phone = {
   options: { iosCategory: "playback" } as Library.SessionOptions,
   sessionActive: false,
   observing: false,
   inCall: false,
   running: false,
-  /** The output says that it runs, but the system asks it for no sound. */
+  /** The output reports that it is running, but the system pulls no audio from it. */
   stalled: false,
   recording: false,
   refusesMicrophone: false,
   player: undefined as undefined | { title?: string; controls: string[] },
   frame: 0,
   sources: [] as Source[],
-  /** What waits for the audio thread. Only rendering empties `graph`. */
+  /** These count the work that waits for the audio thread. Only rendering empties `graph`. */
   queued: { graph: 0, commands: 0 },
 
-  /** Android ducks others while we hold the focus, and iOS while our session is active. */
+  /** Android lowers other apps' volume while we hold the focus, and iOS does while our audio is active. */
   ducksMusic: () => (Platform.OS === "android" ? phone.observing : phone.sessionActive),
 
-  /** Neither a call nor an alarm is promised an "ended". */
+  /** The system may never send "ended" after a call or an alarm, so this fake does not either. */
   interrupt() {
     if (Platform.OS === "ios") phone.running = phone.sessionActive = false;
     if (phone.observing) emit("interruption", { type: "began", shouldResume: false });
@@ -47,7 +47,7 @@ export const phone = {
 
   pressHeadsetButton: () => phone.player?.controls.includes("play") && emit("playbackNotificationPlay"),
 
-  /** What the loudspeaker gives next. The clock stands still unless the output runs. */
+  /** Returns what the loudspeaker plays next. The clock stands still unless the output is running. */
   render(frames: number) {
     const heard = new Float32Array(frames);
     if (!phone.running || phone.stalled) return heard;
@@ -65,12 +65,15 @@ export const phone = {
   },
 };
 
-/** Making, connecting or disconnecting a node. When this queue is full, the library spins until there is room. */
+/**
+ * Queues the making, connecting or disconnecting of a node. When this queue is full, the library spins until there is
+ * room.
+ */
 function queueGraphChange() {
   if (++phone.queued.graph > QUEUE_CAPACITY) throw new Error("The graph's queue is full: the app is frozen");
 }
 
-/** Setting a buffer, starting or stopping. It is done at once if the output is off, and lost if this queue is full. */
+/** Queues a buffer change, start or stop. It runs at once if the output is off, and is lost if this queue is full. */
 function queueCommand() {
   if (phone.running && ++phone.queued.commands > QUEUE_CAPACITY) throw new Error("A command to a source was lost");
 }
@@ -97,10 +100,10 @@ class Source implements Pick<Library.AudioBufferSourceNode, "start" | "stop" | "
     this.stopped = true;
   }
   start(whenSec = 0) {
-    // The first stands for setting the buffer.
+    // The first command stands for setting the buffer.
     queueCommand();
     queueCommand();
-    // Rounded down, not to the nearest.
+    // The library rounds down, not to the nearest sample.
     this.startFrame = Math.max(Math.trunc(whenSec * RATE), phone.frame);
     phone.sources.push(this);
   }
@@ -146,7 +149,7 @@ export class AudioRecorder implements Pick<Recorder, "start" | "stop" | "onAudio
     return { status: "success" };
   };
   stop: Recorder["stop"] = async () => {
-    // The short last buffer travels through an event queue, behind this answer.
+    // The short last buffer goes through an event queue, so it arrives after this call has returned.
     if (phone.recording) void later(5).then(() => this.give(123));
     phone.recording = false;
     return { status: "error", message: "No file was written" };

@@ -4,7 +4,7 @@ import { phone } from "./fakeAudioApi";
 
 type Shown = Parameters<DutyService["show"]>;
 
-/** Android's side of modules/duty-service, with its limits on apps in the background. */
+/** Fakes Android's side of modules/duty-service, with its limits on apps in the background. */
 export const android = {
   service: undefined as undefined | { words: Shown[0]; microphone: boolean },
   refusals: 0,

@@ -1,6 +1,6 @@
 import type * as Library from "expo-file-system";
 
-/** Each folder that exists, with its files. */
+/** Holds each folder that exists, with its files. */
 const folders = new Map([["cache", new Map<string, string>()]]);
 
 function filesIn(folder: string) {
@@ -32,7 +32,7 @@ export class File implements Pick<Library.File, "exists" | "text" | "write" | "d
   name: string;
   constructor(folder: Directory, name: string) {
     this.folder = folder.path;
-    // A name is part of an address, and a slash in it means a folder.
+    // A file's name becomes part of a URL, so a slash in it means a folder.
     this.name = decodeURIComponent(name);
     if (this.name.includes("/")) throw new Error("The folder does not exist");
   }

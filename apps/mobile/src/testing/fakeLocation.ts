@@ -18,21 +18,21 @@ const locationOf = (coords: Partial<Library.LocationObjectCoords>): Library.Loca
 
 const freshPhone = () => ({
   scope: "always" as Scope,
-  /** What the user will say when asked. */
+  /** The user gives this answer to the permission prompt. */
   agrees: true,
   servicesOn: true,
   task: undefined as { name: string; options: Library.LocationTaskOptions } | undefined,
-  /** Android's persistent notification. */
+  /** This is Android's persistent notification. */
   notification: undefined as string | undefined,
 });
 
-/** The system's side of expo-location and expo-task-manager. */
+/** Fakes the system's side of expo-location and expo-task-manager. */
 export const gps = {
   ...freshPhone(),
   reset: () => void Object.assign(gps, freshPhone()),
   watcherCount: () => watchers.size,
 
-  /** Oldest first, as one batch for the task. */
+  /** Delivers the positions to the task as one batch, oldest first. */
   async emit(...places: Partial<Library.LocationObjectCoords>[]) {
     const locations = places.map(locationOf);
     for (const watcher of watchers) for (const location of locations) await watcher(location);

@@ -18,11 +18,11 @@ const listeners = new Set<(response: Library.NotificationResponse) => void>();
 let handler: Library.NotificationHandler | null = null;
 let lastResponse: Library.NotificationResponse | null = null;
 
-/** The system's side of expo-notifications, and the user who taps. */
+/** Fakes the system's side of expo-notifications, and the user's taps. */
 export const phone = {
   tray: new Map<string, Shown>(),
   permission: "granted" as Answer | "unasked",
-  /** What the user will say when asked. */
+  /** The user gives this answer to the permission prompt. */
   answer: "granted" as Answer,
 
   killApp: () => listeners.clear(),

@@ -1,4 +1,4 @@
-// The native halves of libraries, replaced by the stand-ins that their makers ship.
+// Libraries' native modules are replaced by the mocks that their makers ship.
 require("react-native-gesture-handler/jestSetup");
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
@@ -11,7 +11,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 
 jest.mock("expo-notifications", () => require("./fakeNotifications"));
 
-// A socket that never opens, so that no test reaches a network.
+// This socket never opens, so that no test reaches a network.
 jest.mock("socket.io-client", () => {
   const socket = new Proxy({}, { get: () => () => socket });
   return { Manager: jest.fn(() => ({ socket: () => socket, on() {} })) };
@@ -28,7 +28,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// It starts playing by a command to its native view.
+// The animation is mocked, because it starts playing through a command to its native view.
 jest.mock("lottie-react-native", () => require("react-native").View);
 
 jest.mock("expo-location", () => require("./fakeLocation"));

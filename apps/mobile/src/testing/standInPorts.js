@@ -13,7 +13,7 @@ function memoryStorage() {
 
 const nothing = () => {};
 
-/** A device with storage in memory, no sound, and timers that never fire. */
+/** Fakes a device that has storage in memory, no sound, and timers that never fire. */
 export function standInPorts() {
   return {
     clock: { now: Date.now, elapsed: () => 0, after: () => nothing },

@@ -5,7 +5,7 @@ import { avatarFills, radius, size as sizes } from "./tokens";
 
 interface AvatarProps {
   name: string;
-  /** Picks the colour. Pass an id, so that it survives a change of name. */
+  /** The seed picks the colour. Pass an id, so that the colour survives a change of name. */
   seed?: string | null;
   size?: number;
   online?: boolean;

@@ -7,7 +7,7 @@ export function badgeText(count: number) {
   return count > 99 ? "99+" : String(count);
 }
 
-/** A count that asks for attention, with the words a screen reader says for it. Zero draws nothing. */
+/** Shows a count that needs attention, with a label for screen readers. A count of zero draws nothing. */
 export function Badge({ count, label }: { count: number; label: string }) {
   const styles = useStyles();
   if (count === 0) return null;

@@ -4,7 +4,7 @@ import { Text } from "./Text";
 import { themedStyles } from "./theme";
 import { space } from "./tokens";
 
-/** The full-width amber bar under the header. */
+/** Draws a full-width amber bar under the header. */
 export function Banner({ icon, message }: { icon: Glyph; message: string }) {
   const styles = useStyles();
   return (

@@ -12,7 +12,7 @@ interface ChoiceProps<Value> {
   disabled?: boolean;
 }
 
-/** A segmented control: one of a few values, all in view. */
+/** This segmented control chooses one of a few values, and keeps them all in view. */
 export function Choice<Value extends string | number>({
   label,
   hint,

@@ -12,7 +12,7 @@ interface ConfirmSheetProps extends Omit<BottomSheetProps, "children"> {
   destructive?: boolean;
   busy?: boolean;
   error?: string;
-  /** Stands between the message and the buttons. */
+  /** This is drawn between the message and the buttons. */
   children?: ReactNode;
 }
 

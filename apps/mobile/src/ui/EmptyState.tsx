@@ -8,7 +8,7 @@ import { radius, space } from "./tokens";
 type EmptyStateProps = ({ icon: Glyph } | { picture: ReactNode }) & {
   title: string;
   message: string;
-  /** The buttons that say what to do next. */
+  /** These buttons say what to do next. */
   children?: ReactNode;
 };
 

@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Screen, type ScreenProps } from "./Screen";
 import { size, space } from "./tokens";
 
-/** Room under the focused field for its error and the button that follows. */
+/** This leaves room under the focused field for its error and the button that follows. */
 const keyboardClearance = 96;
 
-/** A screen with one scrolling column that keeps the focused field above the keyboard. */
+/** Lays a screen out as one scrolling column, and keeps the focused field above the keyboard. */
 export function FormScreen({ children, ...header }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
   return (

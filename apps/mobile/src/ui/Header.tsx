@@ -12,7 +12,7 @@ export interface HeaderProps {
   title: string;
   subtitle?: string;
   onBack?: () => void;
-  /** Controls at the right end, such as an `IconButton` with `color="onFill"`. */
+  /** These controls sit at the right end, such as an `IconButton` with `color="onFill"`. */
   actions?: ReactNode;
 }
 

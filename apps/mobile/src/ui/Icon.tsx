@@ -12,7 +12,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Decoration: the control around it carries the label. */
+/** Screen readers skip an icon, because the control around it carries the label. */
 export function Icon({ glyph: Drawing, color = "muted", size = sizes.icon }: IconProps) {
   const colors = useColors();
   return (

@@ -10,7 +10,7 @@ interface ListRowProps {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Further lines under the subtitle. */
+  /** These are further lines under the subtitle. */
   children?: ReactNode;
   selected?: boolean;
   onPress?: () => void;

@@ -17,11 +17,11 @@ interface NoticeProps {
   message: string;
   tone?: keyof typeof tones;
   icon?: Glyph;
-  /** A button under the message. */
+  /** This button is drawn under the message. */
   children?: ReactNode;
 }
 
-/** A tinted panel inside a screen's content. */
+/** Draws a tinted panel inside a screen's content. */
 export function Notice({ message, tone = "info", icon, children }: NoticeProps) {
   const colors = useColors();
   const { panel, ink, glyph } = tones[tone];

@@ -4,7 +4,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { Header, type HeaderProps } from "./Header";
 import { themedStyles } from "./theme";
 
-/** What every screen shows right under its header: the app puts the connection bar here. */
+/** Every screen shows this right under its header. The app puts the connection bar here. */
 export const UnderHeader = createContext<ReactNode>(null);
 
 export interface ScreenProps extends HeaderProps {

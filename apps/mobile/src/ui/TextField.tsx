@@ -11,7 +11,7 @@ import { radius, space, typography } from "./tokens";
 export interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
   hint?: string;
-  /** Takes the hint's place. */
+  /** An error is shown in place of the hint. */
   error?: string;
 }
 

@@ -7,7 +7,7 @@ import { themedStyles } from "./theme";
 import { radius, size, space } from "./tokens";
 
 const visibleMs = 3500;
-/** Above the tab bar and the controls that sit on it. */
+/** This keeps a toast above the tab bar and the controls that sit on it. */
 const bottomOffset = 136;
 
 const useToast = create<{ toast?: { message: string } }>(() => ({}));

@@ -3,12 +3,12 @@ const bothThemes = {
   success: "#007a5a",
   danger: "#dc2626",
   transmitting: "#e53935",
-  /** The talk button while it cannot be used. */
+  /** This fills the talk button while it cannot be used. */
   unusable: "#6b7280",
   online: "#22c55e",
   offlineBar: "#f59e0b",
   onOfflineBar: "#000000",
-  /** Text and icons on any strong fill: primary, danger, the header, an avatar. */
+  /** This is for text and icons on any strong fill, such as primary, danger, the header or an avatar. */
   onFill: "#ffffff",
   onHeaderMuted: "#d1d5db",
   headerField: "#374151",
@@ -24,13 +24,13 @@ const light = {
   text: "#111827",
   secondary: "#374151",
   muted: "#6b7280",
-  /** Too pale for text: decoration and disabled controls only. */
+  /** This is too pale for text, so it is only for decoration and disabled controls. */
   faint: "#9ca3af",
   border: "#e5e7eb",
   strongBorder: "#d1d5db",
   header: "#111827",
   toast: "#111827",
-  /** Primary, in a shade that reads as text on the surface. */
+  /** This is the primary colour, in a shade with enough contrast for text on the surface. */
   link: "#1264a3",
   successText: "#007a5a",
   errorPanel: "#fef2f2",

@@ -4,7 +4,7 @@ import { chooseLanguage } from "@/i18n/language";
 import { opacity, radius, size, space, Text, themedStyles } from "@/ui";
 import { languageOptions } from "./languageOptions";
 
-/** EN and ID, in the header of the screens before login. */
+/** Switches between English and Indonesian in the header of the screens before login. */
 export function LanguageToggle() {
   const { t, i18n } = useTranslation();
   const styles = useStyles();

@@ -11,7 +11,7 @@ import { Avatar, BottomSheet, Icon, ListRow, SectionTitle, space, SwitchRow, Tex
 
 const switches = ["notifyChat", "notifyAnnouncements"] as const;
 
-/** A row for each group, which says what notifies and opens its switches. */
+/** Shows a row for each group, which sums up its notifications and opens their switches. */
 export function NotificationSwitches() {
   const { t } = useTranslation();
   const { groups } = useAccount();

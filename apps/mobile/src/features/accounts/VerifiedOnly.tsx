@@ -5,7 +5,7 @@ import { useUser } from "@/client";
 import { EmptyState } from "@/ui";
 import { VerifyButtons } from "./VerifyButtons";
 
-/** Stands in for its children, with a way to get the email again, until the address is verified. */
+/** Hides its children until the email address is verified, and offers to send the email again. */
 export function VerifiedOnly({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const user = useUser();

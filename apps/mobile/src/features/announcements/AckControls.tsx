@@ -12,7 +12,7 @@ import { sayNotStored } from "@/features/unsent/sayNotStored";
 import { Button, Icon, opacity, size, space, Text } from "@/ui";
 import { useReceipts } from "./useReceipts";
 
-/** The reader's own acknowledgement, and for admins everyone else's. */
+/** Shows the reader's own acknowledgement. Admins also see how many others have acknowledged. */
 export function AckControls({ message }: { message: Message }) {
   const { actor } = useConversation();
   return (

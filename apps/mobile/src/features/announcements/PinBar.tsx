@@ -9,7 +9,7 @@ import { Icon, opacity, radius, space, Text, themedStyles } from "@/ui";
 import { PinCard } from "./PinCard";
 import { usePins } from "./usePins";
 
-/** Above the messages: one pin, or a bar that opens several. */
+/** Sits above the messages, and shows the one pinned announcement or a bar that opens a list of several. */
 export function PinBar() {
   const { t } = useTranslation();
   const styles = useStyles();

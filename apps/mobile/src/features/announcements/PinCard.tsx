@@ -12,7 +12,7 @@ import { useFormat } from "@/i18n/useFormat";
 import { Icon, IconButton, Notice, opacity, size, space, Text } from "@/ui";
 import { AckControls } from "./AckControls";
 
-/** One pin. Its words lead to the announcement in the list. */
+/** Shows one pinned announcement. Pressing its text jumps to it in the chat. */
 export function PinCard({ pin, lines }: { pin: Message; lines?: number }) {
   const { t } = useTranslation();
   const { chat } = useAccount();

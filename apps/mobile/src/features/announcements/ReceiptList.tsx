@@ -25,7 +25,7 @@ function stateOf({ acknowledgedAt, deliveredAt }: NamedReceipt) {
   return deliveredAt ? "delivered" : "notDelivered";
 }
 
-/** Those who still need chasing come first, and those who have gone last. */
+/** People who have yet to acknowledge come first, and people who have left the group come last. */
 const byNeed = (a: NamedReceipt, b: NamedReceipt) =>
   Number(!!a.departure) - Number(!!b.departure) ||
   states[stateOf(a)].rank - states[stateOf(b)].rank ||

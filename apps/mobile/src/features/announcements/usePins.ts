@@ -8,7 +8,9 @@ import { useNow } from "@/platform/useNow";
 const secondMs = 1000;
 const hourMs = 3600 * secondMs;
 
-/** The conversation's pins, newest first. Each goes when the server's clock says so. */
+/**
+ * Returns the pinned announcements, newest first. They expire by the server's clock, since the device's may be wrong.
+ */
 export function usePins() {
   const { chat, connection } = useAccount();
   const { groupId } = useConversation();

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 
-/** For admins: an announcement's receipts, live, and their tally in words. Undefined until they have loaded. */
+/** Gives an admin an announcement's live receipts and a sentence that counts them. It is undefined until they load. */
 export function useReceipts({ groupId, id, needsAck }: Message) {
   const { t } = useTranslation();
   const { receipts } = useAccount().announcements;

@@ -12,7 +12,7 @@ import { ConversationSheet } from "./ConversationSheet";
 import { MessageList, type MessageListHandle } from "./MessageList";
 import { TypingLine } from "./TypingLine";
 
-/** A group's whole chat: pins, messages and the composer. It fills its parent. */
+/** Shows a group's pinned announcements, messages and composer. It fills its parent. */
 export function Conversation({ group }: { group: Group }) {
   return <OneConversation key={group.id} group={group} />;
 }
@@ -40,7 +40,7 @@ function OneConversation({ group }: { group: Group }) {
   return (
     <ConversationContext value={context}>
       <KeyboardDock>
-        {/* A small phone has no room for both. */}
+        {/* A small phone has no room for both the keyboard and the pinned announcements. */}
         {!keyboardOpen && <PinBar />}
         <View style={styles.messages}>
           <MessageList ref={list} group={group} />

@@ -6,7 +6,7 @@ import { type Sheet, useConversation } from "./conversationContext";
 import { DeleteQuestion } from "./DeleteQuestion";
 import { MessageMenu } from "./MessageMenu";
 
-/** One sheet whose content changes, because iOS cannot open a modal while another is closing. */
+/** A single sheet changes its content, because iOS cannot open a modal while another is closing. */
 export function ConversationSheet({ sheet }: { sheet: Sheet }) {
   const { t } = useTranslation();
   const { showSheet } = useConversation();

@@ -14,7 +14,7 @@ const looks = {
   failed: { glyph: CircleAlert, color: "errorText" },
 } as const;
 
-/** How far one of the user's own messages has got. */
+/** Shows the delivery status of one of the user's own messages. */
 export function Delivery({ unsent }: { unsent: OutboxEntry | undefined }) {
   const { t } = useTranslation();
   const errorText = useErrorText();

@@ -6,7 +6,7 @@ import { useAction } from "@/forms/useAction";
 import { Button, Notice } from "@/ui";
 import { downloadHistory } from "./exportFiles";
 
-/** For admins: the whole history, with acknowledgements, for a spreadsheet. */
+/** Lets an admin download the whole history, with acknowledgements, for a spreadsheet. */
 export function ExportButton({ groupId }: { groupId: GroupId }) {
   const { t } = useTranslation();
   const account = useAccount();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { DaySeparator } from "./DaySeparator";
 import { type LoadAction, LoadMore } from "./LoadMore";
 
-/** As tall at the start of the history as elsewhere, so that the last page moves no row. */
+/** This keeps the same height at the start of the history, so that loading the oldest page moves no row. */
 export function ListTop({ older, moment }: { older: LoadAction | undefined; moment: string }) {
   const { t } = useTranslation();
   return (

@@ -7,7 +7,7 @@ export interface LoadAction {
   error: string | undefined;
 }
 
-/** The edge of a list that has further pages. They load by themselves until one fails. */
+/** Marks the edge of a list that has more pages. They load automatically until one fails. */
 export function LoadMore({ label, action }: { label: string; action: LoadAction }) {
   return (
     <View style={styles.edge}>

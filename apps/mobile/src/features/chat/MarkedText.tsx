@@ -9,7 +9,7 @@ const linkTo = (href: string) =>
     default: { onPress: () => void Linking.openURL(href.replace(/^\w+/, (scheme) => scheme.toLowerCase())) },
   });
 
-/** Goes inside a `Text`, whose style it takes. */
+/** Place this inside a `Text`, from which it inherits its style. */
 export function MarkedText({ text, marks }: { text: string; marks: readonly Mark[] }) {
   const styles = useStyles();
   return spansOf(text, marks).map(({ text, kind }, index) =>

@@ -3,13 +3,13 @@ import { Pressable, type StyleProp, type ViewStyle } from "react-native";
 import { useColors } from "@/ui";
 
 export interface MenuAreaProps {
-  /** Undefined for a message that has no menu. */
+  /** This is undefined for a message that has no menu. */
   onMenu: (() => void) | undefined;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** A message's row, whose menu opens on a long press. */
+/** Wraps a message's row, and opens its menu on a long press. */
 export function MenuArea({ onMenu, style, children }: MenuAreaProps) {
   const { sunken } = useColors();
   return (

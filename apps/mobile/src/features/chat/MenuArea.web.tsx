@@ -5,7 +5,7 @@ import { Pressable, type ViewStyle } from "react-native";
 import { Icon, radius, size, space, themedStyles } from "@/ui";
 import type { MenuAreaProps } from "./MenuArea";
 
-/** A browser adds the right click, and a button for the mouse and the keyboard. */
+/** In a browser the menu also opens on a right click, and from a button for mouse and keyboard users. */
 export function MenuArea({ onMenu, style, children }: MenuAreaProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -26,11 +26,11 @@ export interface MessageListHandle {
   showLatest(): void;
 }
 
-/** Every row that is drawn is drawn twice more when an older page comes, so fewer than a browser's default. */
+/** This is less than a browser's default, because loading an older page renders every drawn row twice more. */
 const drawDistance = 300;
 const settled: Place = { away: false, skipped: false };
 
-// The same key before and after the server has it, so that a row stays in place.
+// A message keeps the same key before and after the server has it, so that its row stays in place.
 const keyOf = ({ entry }: ChatLine<ChatEntry>) => `${entry.senderId} ${entry.clientId}`;
 const typeOf = ({ entry, headed }: ChatLine<ChatEntry>) => `${entry.kind} ${headed}`;
 
@@ -63,7 +63,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
     setPlace((last) => (isSame(last) ? last : { ...next, landing }));
   }
 
-  /** The button has said how many are unread below, so the user has chosen to leave them. */
+  /** The button showed how many unread messages are below, so pressing it is the user's choice to skip them. */
   function skipToLatest() {
     if (!skipped) chat.markRead(group.id, chat.history.timelineOf(group.id).messages.at(-1)?.seq ?? 0);
     landAtEnd();
@@ -75,7 +75,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
     return <EmptyState icon={MessageCircle} title={t("chat.emptyTitle")} message={t("chat.emptyMessage")} />;
   }
 
-  // No divider while its place is on a page that has yet to load.
+  // The divider is hidden while its place is on a page that has not loaded yet.
   const firstNew =
     newAfterSeq !== undefined &&
     newAfterSeq + 1 >= fromSeq &&
@@ -83,7 +83,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
   return (
     <>
       <ReadingList
-        // A jump starts the list afresh at its target, so that the rows between need not be measured.
+        // A jump remounts the list at its target, so that the rows in between need not be measured.
         key={landing.count}
         group={group}
         landing={landing}

@@ -6,7 +6,7 @@ import { useMessageText } from "./useMessageText";
 
 interface QuoteBlockProps {
   quote: Pick<Quote, "senderName" | "body">;
-  /** In place of the sender's name. */
+  /** This is shown in place of the sender's name. */
   title?: string;
 }
 

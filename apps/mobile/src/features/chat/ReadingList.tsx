@@ -22,13 +22,13 @@ interface ReadingListProps extends FlashListProps<Line> {
   onMoved: (place: Place) => void;
 }
 
-/** FlashList's own following is off, since it would go past messages that nobody has seen. */
+/** FlashList's automatic scrolling to new messages is off, since it would pass messages that nobody has seen. */
 const anchored = { startRenderingFromBottom: true };
 const belowContext = { viewOffset: -contextPx };
-/** Further than any row is tall. The list stops at its end. */
+/** This offset exceeds the height of any row, so the list scrolls until it stops at its end. */
 const atVeryEnd = { viewOffset: 100_000 };
 
-/** A list that starts at one landing, follows new messages, and marks as read those that it has shown. */
+/** Opens at its scroll target, follows new messages, and marks as read only those that it has shown. */
 export function ReadingList({ group, landing, lacksUnread, hasNewer, onMoved, ...props }: ReadingListProps) {
   const { chat, userId } = useAccount();
   const focused = useIsFocused();

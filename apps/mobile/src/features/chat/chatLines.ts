@@ -6,13 +6,13 @@ type Said = Pick<Message, "senderId" | "kind" | "createdAt">;
 
 export interface ChatLine<Entry> {
   entry: Entry;
-  /** A day separator stands above it. */
+  /** A day separator is drawn above this line. */
   startsDay: boolean;
-  /** It shows its sender and time, and does not continue the line above. */
+  /** This line shows its sender and time, because it does not continue the line above. */
   headed: boolean;
 }
 
-/** Each page lays out thousands of lines again, and reading dates is the slow part. */
+/** Parsed dates are cached, because each new page lays out thousands of lines again and parsing is the slow part. */
 const moments = new WeakMap<Said, { ms: number; day: string }>();
 
 function momentOf(entry: Said) {
@@ -40,7 +40,7 @@ function continues(previous: Said, entry: Said) {
   return (
     previous.kind === "text" &&
     entry.kind === "text" &&
-    // Two deleted accounts may be two people.
+    // Deleted accounts all have a null id, so two such messages may be from different people.
     entry.senderId !== null &&
     entry.senderId === previous.senderId &&
     momentOf(entry).ms - momentOf(previous).ms <= sharedHeadingMs

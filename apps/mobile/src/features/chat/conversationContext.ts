@@ -7,7 +7,9 @@ interface ConversationControls {
   groupId: GroupId;
   /** This is the user and their role, as the permission rules take them. */
   actor: Actor;
-  /** Sheets belong to the conversation, since the list hands a row to another message as it scrolls. */
+  /**
+   * Sheets belong to the conversation and not to a row, because the list reuses rows for other messages as it scrolls.
+   */
   showSheet: (sheet: Sheet | undefined) => void;
   startEdit: (message: Message | undefined) => void;
 }

@@ -13,7 +13,7 @@ export const downloadHistory = (account: Account, groupId: GroupId) =>
     signal: untilLogout.signal,
   });
 
-/** Exported files go when the login ends, however it ends. They also go at each start, which covers a crash. */
+/** Deletes exported files whenever the login ends. They are also deleted at each start, in case the app crashed. */
 export function eraseExportsAtLogout(client: Client) {
   function erase() {
     untilLogout.abort();

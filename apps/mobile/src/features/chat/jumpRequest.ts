@@ -1,7 +1,7 @@
 import type { GroupId } from "@pushtalk/protocol";
 import { create } from "zustand";
 
-/** The message that the chat should go to, the next time it shows that group. */
+/** Holds the message that the chat should scroll to the next time that it shows that group. */
 export const useJumpRequest = create<{ request?: { groupId: GroupId; seq: number } }>(() => ({}));
 
 export function requestJump(groupId: GroupId, seq: number) {

@@ -2,41 +2,41 @@ import type { FlashListRef } from "@shopify/flash-list";
 import type { NativeScrollEvent } from "react-native";
 import { size } from "@/ui";
 
-/** This much of what came before stays in view above the row that the list goes to. It must be less than `ListTop`. */
+/** This much stays in view above the row that the list scrolls to. It must be less than the height of `ListTop`. */
 export const contextPx = 80;
-/** This near to the end counts as the end. */
+/** A list that is within this distance of its end counts as being at the end. */
 const slackPx = 8;
 /** While the list moves, a row is seen only if it is still on screen after this long. */
 const glanceMs = 200;
 /** New messages never push a row off the screen that was read more recently than this. */
 const lingerMs = 1_000;
 
-/** What the list holds at the moment. */
+/** Describes what the list holds at the moment. */
 export interface Rows {
   count: number;
-  /** The `seq` of the last message in or above a row. */
+  /** Returns the `seq` of the last message in or above a row. */
   seqAt(index: number): number;
-  /** The row of the first message that is unread from this read position, or -1. */
+  /** Returns the row of the first unread message after this `seq`, or -1 if there is none. */
   firstUnreadAfter(seq: number): number;
   readSeq: number;
   /** There are unread messages before the first row. */
   lacksUnread: boolean;
   hasNewer: boolean;
   focused: boolean;
-  /** The app is in front. */
+  /** The app is in the foreground. */
   visible: boolean;
 }
 
 export interface Place {
-  /** The list does not follow new messages. */
+  /** The list is away from its end, so it does not scroll to new messages. */
   away: boolean;
-  /** It has come past unread messages without showing them, so nothing is marked as read. */
+  /** The list has jumped past unread messages without showing them, so nothing is marked as read. */
   skipped: boolean;
 }
 
 interface Options {
   rows: Rows;
-  /** The row at which the list starts. */
+  /** The list opens at this row. */
   startIndex: number;
   following: boolean;
   onSeen(seq: number): void;
@@ -54,7 +54,9 @@ type List = Pick<
   | "scrollToOffset"
 >;
 
-/** Follows new messages as far as no unread one leaves the screen, and tells which have been seen. */
+/**
+ * Reports which messages have been seen, and scrolls to new ones unless that would push an unread one off the screen.
+ */
 export function createReadingPlace({ rows, startIndex, following, ...tell }: Options) {
   let list: List | undefined;
   /** Rows up to this `seq` may be pushed off the screen. */
@@ -63,7 +65,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
   let lastEnd: number | undefined;
   let lastOffset = 0;
   let glancing = false;
-  /** While it lands, the list scrolls by guesses, and may touch its end on the way. */
+  /** Until it has settled at its target, the list scrolls by estimated heights, and may touch its end on the way. */
   let landed = false;
   if (skipped && !rows.lacksUnread) passedSeq = lastSeq();
 
@@ -88,7 +90,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     if (rows.visible && !skipped && !rows.lacksUnread) tell.onSeen(seq);
   }
 
-  /** The list's measures, if it is drawn. All are offsets in its content. */
+  /** Measures the list, if it is drawn. Every position is an offset in its content. */
   function measure() {
     const drawn = list;
     const height = rows.focused && drawn?.getWindowSize().height;
@@ -110,12 +112,12 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     const { drawn, end, topOf } = view;
     const held = rows.firstUnreadAfter(passedSeq);
     const limit = held < 0 ? Infinity : topOf(held) - contextPx;
-    // Only when the end has moved, or a slow scroll could never get away from it.
+    // It scrolls only when the end has moved, because otherwise a user who scrolls up slowly would be pulled back.
     if (end !== lastEnd) drawn.scrollToOffset({ offset: Math.min(limit, end + slackPx), animated: false });
     lastEnd = end;
     following = end <= limit && !rows.hasNewer;
     if (!following) report();
-    // The heights of rows that have yet to be drawn are guesses.
+    // The last row must have been measured first, because the heights of undrawn rows are only estimates.
     else if (drawn.getLayout(rows.count - 1)?.isHeightMeasured) markSeen(lastSeq());
   }
 
@@ -124,7 +126,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     if (!view) return undefined;
     const { drawn, height, offset, end, topOf, heightOf } = view;
     const atEnd = offset >= end - slackPx && !rows.hasNewer;
-    // A row is seen once its last line is, and the button to the latest covers the bottom edge.
+    // A row counts as seen once its last line is clear of the "jump to latest" button at the bottom edge.
     const edge = offset + height - size.touch;
     const { startIndex: first, endIndex } = drawn.computeVisibleIndices();
     let last = atEnd ? rows.count - 1 : endIndex;
@@ -132,12 +134,12 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     return { atEnd, seenSeq: rows.seqAt(last), pastUnread: hasUnreadAbove(first) };
   }
 
-  /** Looks twice and believes what held both times, since the offset lags while rows are being measured. */
+  /** Checks the viewport twice and trusts only what both checks saw, since the offset lags while rows are measured. */
   function glance() {
     const before = !glancing && look();
     if (!before) return;
     glancing = true;
-    // Scroll events that are still due come before the frame.
+    // Waiting for the next frame lets any pending scroll events arrive first.
     setTimeout(() => requestAnimationFrame(() => lookAgain(before)), glanceMs);
   }
 
@@ -163,7 +165,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
       rows = next;
     },
 
-    /** The list has measured and placed its rows. */
+    /** Call this when the list has measured and placed its rows. */
     laidOut(drawn: List | null) {
       list = drawn ?? undefined;
       follow();
@@ -183,7 +185,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
       glance();
     },
 
-    /** Something other than the list has changed, such as the app coming to the front. */
+    /** Call this when something outside the list has changed, such as the app coming to the foreground. */
     glance,
     stop: () => void (list = undefined),
   };

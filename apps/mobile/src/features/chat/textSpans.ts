@@ -7,7 +7,7 @@ export interface Mark extends TextRange {
 // Invisible characters end a link, so that none can disguise where it leads.
 const LINK = /\bhttps?:\/\/[\p{L}\p{N}[][^\s<>"\p{C}\p{Extended_Pictographic}]*/giu;
 
-/** Without the punctuation of the sentence around it. */
+/** Trims from a link the punctuation that belongs to the sentence around it. */
 function trimLink(link: string): string {
   const closesOwnBracket = link.endsWith(")") && link.split("(").length >= link.split(")").length;
   return /[.,:;!?')\]]$/.test(link) && !closesOwnBracket ? trimLink(link.slice(0, -1)) : link;

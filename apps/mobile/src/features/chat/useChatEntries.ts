@@ -16,7 +16,7 @@ type Shown =
   | "createdAt"
   | "deletedAt";
 
-/** A message of the history, or one of the user's own that is still on its way. */
+/** An entry is a message from the history, or one of the user's own that has not been sent yet. */
 export type ChatEntry = (Message & { unsent?: undefined }) | (Pick<Message, Shown> & { unsent: OutboxEntry });
 
 function entryOf(unsent: OutboxEntry, user: User, messages: readonly Message[]): ChatEntry {
@@ -35,7 +35,7 @@ function entryOf(unsent: OutboxEntry, user: User, messages: readonly Message[]):
   };
 }
 
-/** What the list shows: the latest messages, or after a jump the old ones around its target. */
+/** Returns the latest messages, or after a jump the older ones around its target. */
 export function useChatEntries(groupId: GroupId) {
   const { history, outbox, excerpts } = useAccount().chat;
   const user = useUser();

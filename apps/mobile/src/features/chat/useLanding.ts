@@ -9,15 +9,15 @@ import { showToast } from "@/ui";
 import { useJumpRequest } from "./jumpRequest";
 
 type Target =
-  /** The end, if nothing is unread. While `seeking`, the first unread has yet to be fetched. */
+  /** "unread" means the end if nothing is unread. While `seeking`, the first unread message has yet to be fetched. */
   { at: "unread"; seeking: boolean } | { at: "end" } | { at: "message"; seq: number };
 
-/** Where the list starts. Each new `count` starts it afresh. */
+/** Says where the list opens. Each new `count` remounts the list there. */
 export type Landing = Target & { count: number };
 
 const highlightMs = 2500;
 
-/** Decides where a group's list opens, and takes up its jump requests. */
+/** Decides where a group's list opens, and handles its jump requests. */
 export function useLanding({ id: groupId, readSeq }: Group, hasUnread: boolean) {
   const { excerpts, history } = useAccount().chat;
   const errorText = useErrorText();
@@ -35,7 +35,7 @@ export function useLanding({ id: groupId, readSeq }: Group, hasUnread: boolean) 
   const [faded, setFaded] = useState<Landing>();
   const land = (target: Target) => setLanding(({ count }) => ({ ...target, count: count + 1 }));
 
-  // This is decided while rendering, so that a list is never drawn at a place that has lost its meaning.
+  // This is decided during rendering, so that the list is never drawn at a target that is out of date.
   const now = { focused, loaded: timeline.cursor !== null, fromSeq: timeline.fromSeq };
   const [before, setBefore] = useState({ ...now, shown: focused });
   if (before.focused !== now.focused || before.loaded !== now.loaded || before.fromSeq !== now.fromSeq) {
@@ -50,7 +50,7 @@ export function useLanding({ id: groupId, readSeq }: Group, hasUnread: boolean) 
   const seekUnread = () => landOnceRevealed(readSeq + 1, { at: "unread", seeking: false });
   const sayWhy = (error: unknown) => showToast(errorText(failureOf(error)));
 
-  // Until it succeeds, the list shows what the device has, with a button that tries again.
+  // A failure shows no error, because the list then shows the stored messages with a button that tries again.
   const seekQuietly = useEffectEvent(() => void (hasUnread && seekUnread().catch(() => {})));
   useEffect(() => {
     if (landing.at === "unread" && landing.seeking && focused && online) seekQuietly();

@@ -4,7 +4,7 @@ import { useFormat } from "@/i18n/useFormat";
 
 type SystemLine = NonNullable<Message["system"]>;
 
-/** The words of a message that depend on the reader's language. */
+/** Gives the parts of a message's text that depend on the reader's language. */
 export function useMessageText() {
   const { t } = useTranslation();
   const { duration } = useFormat();
@@ -30,7 +30,7 @@ export function useMessageText() {
     return t(`chat.system_${system.key}`, values);
   };
 
-  /** One line, for a list of groups. */
+  /** Sums a message up in one line, for the list of groups. */
   const previewOf = (message: Message) =>
     message.system
       ? bodyOf(message)

@@ -25,7 +25,7 @@ export function useNewDivider(groupId: GroupId, atLatest: boolean) {
       if (placed) return;
       const readSeq = groups.find(groupId)?.readSeq ?? Infinity;
       const first = chat.history.timelineOf(groupId).messages.find((message) => isUnread(message, readSeq, userId));
-      // What is written before the user's eyes is not news to them.
+      // A message that arrives while the user is watching was not missed, so it gets no divider.
       placed = !!first && Date.parse(first.createdAt) < watchingSince;
       if (placed) setNewAfterSeq(readSeq);
     }

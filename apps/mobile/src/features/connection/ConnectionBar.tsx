@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useConnectionStatus } from "@/client";
 import { Banner } from "@/ui";
 
-/** A first try shows nothing, so that starting the app or changing group does not flash the bar. */
+/** The first attempt to connect shows nothing, so that starting the app or changing group does not flash the bar. */
 export function ConnectionBar() {
   const { t } = useTranslation();
   const focused = useIsFocused();

@@ -6,7 +6,7 @@ import { useAccount, useActiveGroup } from "@/client";
 import { Button, Icon, space, Text, themedStyles } from "@/ui";
 import { useOnDuty } from "./useOnDuty";
 
-/** On every screen, so that nobody takes a silent radio for a quiet channel. */
+/** This shows on every screen, so that nobody mistakes being off duty for a quiet channel. */
 export function OffDutyBar() {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -13,11 +13,11 @@ const useChoice = create(
   }),
 );
 
-// Some makers' phones lack the list, and have the setting on the app's own page.
+// Some makers' phones have no battery optimisation list, and keep that setting on the app's own settings page.
 const openBatterySettings = () =>
   void Linking.sendIntent("android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS").catch(() => Linking.openSettings());
 
-/** Warns that the system may stop the app in a pocket. Profile's copy cannot be dismissed. */
+/** Warns that the system may stop the app while the screen is off. The notice on Profile cannot be dismissed. */
 export function PocketNotice({ dismissible = false }: { dismissible?: boolean }) {
   const { t } = useTranslation();
   const risk = usePocketRisk();

@@ -6,7 +6,7 @@ import { useAccount } from "@/client";
 import { useAppVisible } from "@/platform/useAppVisible";
 import { useOnDuty } from "./useOnDuty";
 
-/** Why this phone may fall silent with its screen off, if it may. */
+/** Returns the reason why this phone may stop playing talk while its screen is off, if there is one. */
 export function usePocketRisk() {
   const { groups, location } = useAccount();
   const onDuty = useOnDuty();
@@ -15,7 +15,7 @@ export function usePocketRisk() {
   const sharing = useStore(groups.store, ({ list }) => list.some((group) => group.sharingLocation));
   const [optimised, setOptimised] = useState(false);
 
-  // Again on each return, since the user may have been to the settings.
+  // This is checked each time that the app returns to the foreground, since the user may have changed the setting.
   useEffect(() => {
     if (Platform.OS === "android" && visible) void isBatteryOptimizationEnabledAsync().then(setOptimised);
   }, [visible]);

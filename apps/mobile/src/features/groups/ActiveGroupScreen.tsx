@@ -8,13 +8,13 @@ import { Button, EmptyState, Screen } from "@/ui";
 import { SettingsButton } from "./SettingsButton";
 
 interface ActiveGroupScreenProps {
-  /** The header's title while no group is active. */
+  /** The header shows this title while no group is active. */
   title: string;
   actions?: ReactNode;
   children: (group: Group) => ReactNode;
 }
 
-/** The frame of Map, Talk and Chat: the active group's header, or the way to choose one. */
+/** Frames Map, Talk and Chat with the active group's header, or asks the user to choose a group. */
 export function ActiveGroupScreen({ title, actions, children }: ActiveGroupScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

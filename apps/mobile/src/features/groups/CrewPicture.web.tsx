@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import crew from "./crew.json";
 
-/** The player is a file of its own on our server, fetched only by someone who has no group. */
+/** The animation player is a separate file on our server, so that only someone who has no group downloads it. */
 export function CrewPicture() {
   const still = useReducedMotion();
   const frame = useRef<HTMLDivElement>(null);
@@ -17,7 +17,7 @@ export function CrewPicture() {
         animation = lottie.loadAnimation({ container: frame.current, animationData: crew, loop: false });
         if (still) animation.goToAndStop(crew.op - 1, true);
       },
-      // Offline, the words below it say enough.
+      // If the picture cannot be fetched, the text below it is enough.
       () => {},
     );
     return () => {

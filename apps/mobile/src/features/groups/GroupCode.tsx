@@ -8,7 +8,7 @@ import { useSignedIn } from "@/client";
 import { Button, radius, showToast, space, Text, themedStyles } from "@/ui";
 import { joinLinks } from "./joinLink";
 
-/** The code that lets people in. Only admins are given it. */
+/** Shows the code that lets people join. The server gives it only to admins. */
 export function GroupCode({ group: { name, code } }: { group: Group }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,7 +22,7 @@ export function GroupCode({ group: { name, code } }: { group: Group }) {
 
   const share = () => {
     const message = t("groups.invitation", { name, code, server, ...joinLinks(server, code) });
-    // Many desktop browsers have no share sheet. AbortError is the user closing one.
+    // Many desktop browsers have no share sheet. An AbortError only means that the user closed the sheet.
     Share.share({ message }).catch(async (error: Error) => {
       if (error.name !== "AbortError") await copy(message, t("groups.invitationCopied"));
     });

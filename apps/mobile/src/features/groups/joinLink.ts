@@ -7,5 +7,5 @@ export const joinLinks = (serverUrl: string, code: string) => ({
   browserLink: `${serverUrl}/?join=${code}`,
 });
 
-/** The group code in either kind of link, if it has a well-formed one. */
+/** Returns the group code from an app link or a web link, if the code is well formed. */
 export const codeIn = (link: string) => groupCodeSchema.safeParse(JOIN_LINK.exec(link)?.[1]).data;

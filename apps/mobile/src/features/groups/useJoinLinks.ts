@@ -4,7 +4,7 @@ import { Linking } from "react-native";
 import { create } from "zustand";
 import { codeIn } from "./joinLink";
 
-/** Waits here while its user logs in or registers. */
+/** A link's code waits here while the user logs in or registers. */
 const useLinkedCode = create<{ code?: string }>(() => ({}));
 
 export const isJoinLinkWaiting = () => !!useLinkedCode.getState().code;
@@ -14,7 +14,7 @@ function note(link?: string | null) {
   if (code) useLinkedCode.setState({ code });
 }
 
-/** An effect, because on Android a link may open a new activity in an app that is already running. */
+/** This runs in an effect, because on Android a link may open a new activity in an app that is already running. */
 export function useNoteJoinLinks() {
   useEffect(() => {
     void Linking.getInitialURL().then(note);
@@ -23,7 +23,7 @@ export function useNoteJoinLinks() {
   }, []);
 }
 
-/** Only fills the form: joining shares the user's location, so a link never does it. */
+/** A link only fills in the form and never joins by itself, because joining shares the user's location. */
 export function useOpenJoinLinks() {
   const navigation = useNavigation();
   const { code } = useLinkedCode();

@@ -6,8 +6,8 @@ import { failureOf } from "@/i18n/useErrorText";
 const leaving = new Set<GroupId>();
 
 /**
- * Gives the user's own way out of a group, which is no news to them. That holds while the question is on screen, since
- * a try that seemed to fail may only have lost its answer.
+ * Returns an action that leaves or deletes a group without the "no longer in" notice. The notice stays suppressed while
+ * the confirmation is open, because an attempt that seemed to fail may only have lost its reply.
  */
 export function useKnowingExit(groupId: GroupId, way: "leave" | "delete") {
   const { groups } = useAccount();
@@ -21,7 +21,7 @@ export function useKnowingExit(groupId: GroupId, way: "leave" | "delete") {
   };
 }
 
-/** The groups that were taken from the user's list, until they have read about it or are back in. */
+/** Lists the groups that the user has lost, until they dismiss the notice or join again. */
 export function useLostGroups() {
   const { groups } = useAccount();
   const [lost, setLost] = useState<Group[]>([]);

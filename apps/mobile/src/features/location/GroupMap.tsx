@@ -16,7 +16,7 @@ import { ReporterNotice } from "./ReporterNotice";
 import { PauseAllButton, SharingRow } from "./Sharing";
 import { usePins } from "./usePins";
 
-/** The active group's map with its controls. It fills its parent; give it the group's id as its key. */
+/** Shows the active group's map with its controls. It fills its parent, and needs the group's id as its key. */
 export function GroupMap({ group }: { group: Group }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,7 +32,7 @@ export function GroupMap({ group }: { group: Group }) {
   const fixOf = (id: UserId) => location.positions.store.getState()[group.id]?.find((fix) => fix.userId === id);
 
   const centerOnMe = () => {
-    // The tracker's place is an old one once it has stopped.
+    // Once the tracker has stopped, its last position is out of date.
     const tracking = groups.store.getState().list.some((each) => each.sharingLocation);
     const place = tracking && (location.tracker.store.getState().here ?? fixOf(userId));
     if (place) setFocus({ userId, lat: place.lat, lng: place.lng });
@@ -69,7 +69,7 @@ export function GroupMap({ group }: { group: Group }) {
   );
 }
 
-/** Apart, so that each fix and each second redraw the markers alone. */
+/** This is a separate component, so that each fix and each clock tick redraw only the markers. */
 function LivePins({ group, focus, onScreen }: { group: Group; focus: Focus | undefined; onScreen: boolean }) {
   return <MapCanvas pins={usePins(group, onScreen)} focus={focus} />;
 }

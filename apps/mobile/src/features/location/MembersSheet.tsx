@@ -19,7 +19,8 @@ export function MembersSheet({ group, onChoose, onClose }: MembersSheetProps) {
   const { t } = useTranslation();
   const { members, userId: ownId } = useAccount();
   const known = useStore(members.store, (byGroup) => byGroup[group.id]);
-  // As one text, so that the rows are drawn again when a marker comes or goes, not when it moves.
+  // The ids are joined into one string, so that the rows redraw when a marker appears or disappears, but not when it
+  // moves.
   const placedIds = useShownFixes(group)
     .map(({ userId }) => userId)
     .sort()

@@ -17,7 +17,9 @@ const useChoice = create(
   }),
 );
 
-/** What the location permission keeps from working, and the way to mend it. The system asks only after a press here. */
+/**
+ * Says what cannot work without the location permission, and offers to fix it. The system asks only after a press here.
+ */
 export function PermissionNotice() {
   const { t } = useTranslation();
   const { tracker, permission, count, isFromOtherDevice } = useSharing();
@@ -32,7 +34,7 @@ export function PermissionNotice() {
   const toSettings = openSystemSettings && { label: t("location.openSettings"), onPress: openSystemSettings };
   const askForAlways = {
     label: t("location.allowAlways"),
-    // The system may have stopped asking, which leaves its settings.
+    // The system may no longer show its prompt, and then only its settings can grant the permission.
     onPress: () => void tracker.requestPermission().then(() => setAskedForAlways(true)),
   };
   const where = toSettings ? "OnPhone" : "InBrowser";
@@ -48,7 +50,7 @@ export function PermissionNotice() {
     denied: { message: t(`location.denied${where}`), action: toSettings },
   }[permission];
 
-  // With nothing to press, it has done its job once it is read.
+  // A notice that offers no action can be dismissed, since it only needs to be read once.
   if (!action && dismissedFor === permission) return null;
   return (
     <View style={styles.frame}>

@@ -5,7 +5,7 @@ import { sayNotStored } from "@/features/unsent/sayNotStored";
 import { Button, space, SwitchRow } from "@/ui";
 import { useSharing } from "./useSharing";
 
-/** The switch for this group, and how many groups see the user in all. */
+/** Shows this group's sharing switch, and how many groups can see the user in all. */
 export function SharingRow({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { groups } = useAccount();
@@ -36,7 +36,7 @@ export function SharingRow({ group }: { group: Group }) {
   );
 }
 
-/** Shows wherever the switch alone cannot hide the user from everyone. */
+/** This button shows whenever this group's switch is not enough to hide the user from everyone. */
 export function PauseAllButton({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { tracker, blocked, count, warnUnless } = useSharing();

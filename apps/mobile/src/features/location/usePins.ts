@@ -11,14 +11,14 @@ const HIDDEN_TICK_MS = 3_600_000;
 /** Ages go up in steps, so that a marker is not drawn anew every second. */
 const AGE_STEP_MS = 10_000;
 
-/** The fixes to show. The user's own goes the moment that they stop sharing, offline too. */
+/** Returns the fixes to show. The user's own is hidden as soon as they stop sharing, even offline. */
 export function useShownFixes(group: Group) {
   const { location, userId } = useAccount();
   const fixes = useStore(location.positions.store, (byGroup) => byGroup[group.id]) ?? [];
   return fixes.filter((fix) => group.sharingLocation || fix.userId !== userId);
 }
 
-/** The group's markers, which age by the server's clock. */
+/** Returns the group's markers. Their ages follow the server's clock, since the device's may be wrong. */
 export function usePins(group: Group, onScreen: boolean): Pin[] {
   const { t } = useTranslation();
   const format = useFormat();

@@ -16,7 +16,10 @@ export const usePromptChoice = create(
   }),
 );
 
-/** Shows while notifications are not allowed. Profile's copy cannot be dismissed, so there is always a way back. */
+/**
+ * This shows while notifications are not allowed. The one on Profile cannot be dismissed, so the user can always find
+ * it.
+ */
 export function NotificationPrompt({ dismissible = false }: { dismissible?: boolean }) {
   const { t } = useTranslation();
   const permission = useNotificationPermission();

@@ -8,10 +8,10 @@ const useKnown = create<{ permission?: Permission }>(() => ({}));
 
 const check = async () => useKnown.setState({ permission: await tray.permission() });
 
-/** Call it from a press: a browser asks only then. */
+/** Call this from a press, because a browser shows its prompt only then. */
 export const askForNotifications = () => tray.requestPermission().then(check);
 
-/** Checked again whenever the app comes back, perhaps from the settings. */
+/** The permission is checked on each return to the app, since the user may have changed it in the settings. */
 export function useNotificationPermission() {
   const visible = useAppVisible();
   useEffect(() => void (visible && check()), [visible]);

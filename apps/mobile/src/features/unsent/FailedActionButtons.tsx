@@ -7,11 +7,11 @@ import { Button, showToast, space } from "@/ui";
 
 interface FailedActionButtonsProps {
   action: Action;
-  /** Called once a message is back in its group's composer. */
+  /** This is called once a message is back in its group's composer. */
   onTakenBack?: (message: Action<"message">) => void;
 }
 
-/** What can be done about an action that failed. A message's text can also be corrected or copied. */
+/** Offers the ways to deal with a failed action. A message's text can also be corrected or copied. */
 export function FailedActionButtons({ action, onTakenBack }: FailedActionButtonsProps) {
   const { t } = useTranslation();
   const { actions, chat, groups } = useAccount();

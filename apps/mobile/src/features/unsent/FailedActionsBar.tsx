@@ -7,7 +7,7 @@ import { Icon, opacity, size, space, Text, themedStyles } from "@/ui";
 import { FailedActionsSheet } from "./FailedActionsSheet";
 import { useFailedActions } from "./useFailedActions";
 
-/** On every screen, for as long as something that the user did has not reached the server and never will by itself. */
+/** This shows on every screen while an action has failed and will not be retried automatically. */
 export function FailedActionsBar() {
   const failed = useFailedActions();
   const onlyMessages = failed.every(({ kind }) => kind === "message");

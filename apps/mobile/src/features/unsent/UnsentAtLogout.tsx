@@ -25,7 +25,7 @@ export function UnsentAtLogout() {
   const drafts = useStore(chat.drafts.store);
   const groupList = useStore(groups.store, ({ list }) => list);
 
-  // Another tab may have queued more.
+  // Another browser tab may have queued more actions.
   useEffect(() => void actions.reload(), [actions]);
 
   function namesOf(action: Action) {

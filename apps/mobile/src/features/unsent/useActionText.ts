@@ -11,7 +11,7 @@ const switchLabels = {
   notifyAnnouncements: "notifications.announcementsSwitch",
 } as const;
 
-/** Names an unsent action in a few words. What the device queued by itself has no name. */
+/** Names an unsent action in a few words. Actions that the app queued by itself have no name. */
 export function useActionText() {
   const { t } = useTranslation();
   const groups = useStore(useAccount().groups.store, ({ list }) => list);

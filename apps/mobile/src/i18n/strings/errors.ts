@@ -5,7 +5,7 @@ import { defineStrings } from "../defineStrings";
 const { displayName, password } = ACCOUNT_LIMITS;
 const { name, codeLength, groupsPerUser, membersPerGroup } = GROUP_LIMITS;
 
-/** Why the server said no, by error code. */
+/** These explain the server's refusals, by error code. */
 export const errors = defineStrings({
   en: {
     invalid: "Something in that wasn't accepted. Check it and try again.",
@@ -43,7 +43,7 @@ export const errors = defineStrings({
   },
 });
 
-/** What is wrong with one field of a form. */
+/** These say what is wrong with one field of a form. */
 export const problems = defineStrings({
   en: {
     ...({

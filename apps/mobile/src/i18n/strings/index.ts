@@ -11,7 +11,7 @@ import { tabs } from "./tabs";
 import { talk } from "./talk";
 import { unsent } from "./unsent";
 
-/** Each name here starts its feature's keys, as in `t("common.back")`. */
+/** Each name here is the prefix of its feature's keys, as in `t("common.back")`. */
 export const strings = {
   accounts,
   announcements,

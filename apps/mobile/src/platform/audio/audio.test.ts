@@ -15,7 +15,7 @@ const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const sound = (length = 4_800) => new Float32Array(length).fill(0.5);
 const playNow = () => speaker.play(sound(), speaker.positionMs());
 
-/** Lets time pass with the system asking for sound, and gives what the loudspeaker gave. */
+/** Lets time pass while the system pulls audio, and returns what the loudspeaker played. */
 async function listen(spanMs, stepMs = 10) {
   const heard = new Float32Array(spanMs * 48);
   for (let atMs = 0; atMs < spanMs; atMs += stepMs) {
@@ -27,7 +27,7 @@ async function listen(spanMs, stepMs = 10) {
 
 const isAudible = async () => (await listen(200)).some(Boolean);
 
-/** As the client does: a packet every 100 ms, each after the last, and none while it is told that sound is blocked. */
+/** Plays a packet every 100 ms as the client does, end to end, and none while sound is blocked. */
 async function receiveTalk(spanMs) {
   let endsAtMs = 0;
   for (let atMs = 0; atMs < spanMs; atMs += 100) {

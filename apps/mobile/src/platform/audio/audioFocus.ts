@@ -7,15 +7,15 @@ import { dutyService } from "../pocket/dutyService";
 
 export type AudioUser = "speaker" | "microphone";
 
-/** Neither system promises to say that an interruption is over, so after this long the next sound tries its luck. */
+/** Neither iOS nor Android promises to report the end of an interruption, so sound is tried again after this long. */
 const retryAfterMs = 3_000;
 
 const recording = { iosCategory: "playAndRecord", iosMode: "default", iosAllowHaptics: true } as const;
 const iosSessions = {
-  // Only a session that mixes with others may be switched on from the background.
+  // iOS activates the app's audio from the background only if it mixes with other apps' audio.
   speaker: { iosCategory: "playback", iosMode: "default", iosOptions: ["mixWithOthers", "duckOthers"] },
   microphone: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP", "mixWithOthers", "duckOthers"] },
-  // Only one that does not mix gets the headset's button.
+  // iOS sends the headset's button only to an app whose audio does not mix with others.
   kept: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP"] },
 } satisfies Record<string, SessionOptions>;
 
@@ -36,16 +36,16 @@ function endInterruption() {
   interruption.setState({ interrupted: false });
 }
 
-/** Tells the users, who then give the audio back. */
+/** Reports an interruption to the speaker and the microphone, which then give up the audio focus. */
 export function interrupt() {
-  // A kept session could not be taken again from the background, and hearing matters more than the button.
+  // Exclusive audio cannot be regained from the background, and hearing talk matters more than the headset's button.
   isKept = false;
   if (users.size === 0) configure("speaker");
   retry.set(retryAfterMs, endInterruption);
   interruption.setState({ interrupted: true });
 }
 
-// At start-up, since the first sound would otherwise open the library's own session, which stops the music.
+// This runs at start-up, because the library's default options would stop the user's music at the first sound.
 configure("speaker");
 if (Platform.OS === "ios") AudioManager.observeAudioInterruptions(true);
 AudioManager.addSystemEventListener("interruption", ({ type }) => (type === "began" ? interrupt() : endInterruption()));
@@ -54,7 +54,9 @@ AudioManager.addSystemEventListener("interruption", ({ type }) => (type === "beg
 export const watchInterruptions = (listener: (interrupted: boolean) => void) =>
   interruption.subscribe(({ interrupted }) => listener(interrupted));
 
-/** Ducks other apps and starts the output's clock. In turns, since the library runs these calls on several threads. */
+/**
+ * Lowers other apps' volume and starts the output. Calls are queued, since the library runs them on several threads.
+ */
 export function takeAudio(user: AudioUser) {
   users.add(user);
   return oneAtATime(async () => {
@@ -84,7 +86,7 @@ const restIfUnused = () =>
     if (users.size === 0) for (const resolve of awaitingRest.splice(0)) resolve();
   });
 
-/** Once nobody has the audio, other apps get their volume back. */
+/** Other apps get their volume back once neither the speaker nor the microphone is in use. */
 export function giveAudioBack(user: AudioUser) {
   if (users.delete(user)) void restIfUnused();
 }
@@ -93,7 +95,7 @@ export async function untilResting() {
   if (users.size > 0) await new Promise<void>((resolve) => awaitingRest.push(resolve));
 }
 
-/** Holds iOS's session between talks, which stops other apps' music. It can be taken only while the app is on screen. */
+/** Keeps iOS's audio between talks, which stops other apps' music. iOS allows this only while the app is on screen. */
 export async function keepSession(keep: boolean) {
   if (Platform.OS !== "ios" || keep === isKept) return;
   isKept = keep;

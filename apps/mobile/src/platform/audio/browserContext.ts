@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from "@pushtalk/protocol";
 
 let context: AudioContext | undefined;
 
-/** The page's one audio context. A browser lets it run only once the user has touched the page. */
+/** The page shares one audio context. A browser lets it run only once the user has touched the page. */
 export function getBrowserContext() {
   if (context) return context;
   const created = (context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: "interactive" }));

@@ -5,7 +5,7 @@ import { AudioRecorder } from "react-native-audio-api";
 import { unlessStuck, waitForTail } from "./captureTiming";
 import { giveAudioBack, takeAudio, watchInterruptions } from "./audioFocus";
 
-/** Buffers reach JavaScript by another road than the answer to `stop`, so the last one can arrive after it. */
+/** Buffers reach JavaScript separately from the result of `stop`, so the last one can arrive after it. */
 const lastBufferMs = 30;
 
 let recorder: AudioRecorder | undefined;
@@ -49,7 +49,7 @@ export const microphone: Microphone = {
           },
         ),
       );
-      // The output starts first: on iOS starting it later would restart the recorder in mid-word.
+      // The output starts first, because on iOS starting it later would restart the recorder in the middle of a word.
       takeAudio("microphone")
         .then(async () => (wanted ? check(await opened.start()) : undefined))
         .catch(fail);

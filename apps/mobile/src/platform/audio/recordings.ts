@@ -4,7 +4,7 @@ import { Directory, File, Paths } from "expo-file-system";
 // The cache folder is left out of the phone's cloud backups.
 const folder = () => new Directory(Paths.cache, "recordings");
 
-// Not percent signs, which the file API would decode again as part of an address.
+// Names avoid percent signs, because the file API would decode them as part of a URL.
 const nameOf = (key: string) => key.replace(/[^a-z0-9.-]/g, (character) => `_${character.charCodeAt(0).toString(16)}_`);
 const keyOf = (name: string) =>
   name.replace(/_([0-9a-f]+)_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));

@@ -2,8 +2,8 @@ import { createAlarm, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
 
 const FINISHING_SAMPLES = 0.05 * SAMPLE_RATE;
 /**
- * On a phone, a source takes three slots in each of two queues of 1,024, which rendering empties. When one is full the
- * app freezes for good. A source is let go only after the output's clock has passed it, so this many always fit.
+ * On a phone, each source takes three slots in two queues of 1,024, and the app freezes if either queue fills. Only
+ * rendering empties them, so a source is released only after it has played. This many sources always fit.
  */
 const MOST_SOURCES = 250;
 const TOP_UP_PAUSE_MS = 100;
@@ -16,7 +16,7 @@ interface Source<Buffer, Destination> {
   stop(): void;
 }
 
-/** The part of Web Audio that browsers and react-native-audio-api have in common. */
+/** This is the part of Web Audio that browsers and react-native-audio-api have in common. */
 interface Context<Buffer, Destination> {
   readonly currentTime: number;
   readonly destination: Destination;
@@ -29,10 +29,10 @@ export function createScheduler<Buffer extends { getChannelData(channel: number)
   getContext: () => Context<Buffer, Destination>,
   { nudgeSamples = 0, paused = false } = {},
 ) {
-  /** What the context has been handed. `endSample` is on the context's clock. */
+  /** These sources have been given to the context. `endSample` is on the context's clock. */
   const sources = new Map<Source<Buffer, Destination>, { endSample: number; stopped: boolean }>();
   const topUp = createAlarm(systemClock);
-  /** `startSample` is on the scheduler's clock, which is the context's less the time spent paused. */
+  /** `startSample` is on the scheduler's clock, which is the context's clock minus the time spent paused. */
   let waiting: { samples: Float32Array; startSample: number }[] = [];
   let pausedAtSample = paused ? 0 : undefined;
   let skippedSamples = 0;
@@ -53,13 +53,13 @@ export function createScheduler<Buffer extends { getChannelData(channel: number)
   function startSource(samples: Float32Array, startSample: number) {
     const context = getContext();
     const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
-    // Not copyToChannel: on phones it ignores the bounds of a subarray.
+    // copyToChannel is avoided, because on phones it ignores the bounds of a subarray.
     buffer.getChannelData(0).set(samples);
     const source = context.createBufferSource();
     source.buffer = buffer;
     source.connect(context.destination);
     source.start((startSample + nudgeSamples) / SAMPLE_RATE);
-    // A piece that is late plays whole, from now.
+    // A piece that is late starts now and plays in full, so that no speech is lost.
     sources.set(source, { endSample: Math.max(startSample, contextSample()) + samples.length, stopped: false });
   }
 

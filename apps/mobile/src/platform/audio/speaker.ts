@@ -4,22 +4,24 @@ import type { AudioBuffer, AudioNode } from "react-native-audio-api";
 import { createScheduler } from "./scheduler";
 import { getPhoneContext, giveAudioBack, interrupt, takeAudio, watchInterruptions } from "./audioFocus";
 
-/** Long enough that music does not swell between a question and its answer. */
+/** The wait is long enough that other apps' music does not get louder between a question and its answer. */
 const restAfterMs = 3_000;
-/** Long enough for a Bluetooth headset to wake up. */
+/** The wait is long enough for a Bluetooth headset to wake up. */
 const stalledAfterMs = 2_000;
 const startCheckPauseMs = 5;
 
-// The library rounds a start time down to a sample, so a whole number could land one early.
+// The library rounds a start time down to a sample, so an exact time could start one sample early.
 const scheduler = createScheduler<AudioBuffer, AudioNode>(getPhoneContext, { nudgeSamples: 0.5, paused: true });
 const rest = createAlarm(systemClock);
 const startCheck = createAlarm(systemClock);
-/** Pending for as long as the speaker has the audio, or is asking for it. */
+/** This timer is pending for as long as the speaker has the audio focus, or is asking for it. */
 const stallCheck = createAlarm(systemClock);
 
 const renderedSec = () => getPhoneContext().currentTime;
 
-/** The library says that it runs even when the system asks it for no sound, so only its clock is believed. */
+/**
+ * The library reports "running" even when the system pulls no audio, so only a moving clock proves that sound plays.
+ */
 function resumeOnceRendering(fromSec = renderedSec()) {
   if (renderedSec() > fromSec) scheduler.resume();
   else startCheck.set(startCheckPauseMs, () => resumeOnceRendering(fromSec));
@@ -37,7 +39,7 @@ function start() {
   watchForStall();
   takeAudio("speaker").then(
     () => stallCheck.pending && resumeOnceRendering(),
-    // A refusal comes back as an interruption.
+    // If the system refuses, that is reported as an interruption.
     () => {},
   );
 }

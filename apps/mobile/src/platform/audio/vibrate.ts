@@ -19,11 +19,12 @@ const patterns: Record<Cue, { strength: ImpactFeedbackStyle; beatsMs: number[] }
 
 export function vibrate(cue: Cue) {
   const { strength, beatsMs } = patterns[cue];
-  // iOS gives haptics only to the app on screen. Its plain buzz is too coarse for the lighter cues.
+  // iOS allows haptics only on screen. In the background it has only a plain buzz, which is too strong for the lighter
+  // cues.
   if (Platform.OS === "ios" && AppState.currentState === "background") {
     if (strength === Heavy) Vibration.vibrate();
     return;
   }
-  // A device without a motor refuses, and the tone is enough.
+  // A device that cannot vibrate refuses, which is harmless because the tone still plays.
   for (const atMs of beatsMs) systemClock.after(atMs, () => void impactAsync(strength).catch(() => {}));
 }

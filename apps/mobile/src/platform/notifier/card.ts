@@ -16,7 +16,7 @@ const CHANNELS = {
 
 export type Channel = (typeof CHANNELS)[Alert["kind"]];
 
-/** Travels inside the notification, which may outlive the app and the login. */
+/** This data is stored in the notification itself, because a notification may outlive the app and the login. */
 export const targetSchema = z.object({
   userId: userIdSchema,
   groupId: groupIdSchema,
@@ -26,7 +26,7 @@ export const targetSchema = z.object({
 
 export type Card = ReturnType<typeof cardOf>;
 
-/** An alert in the user's language. */
+/** Turns an alert into a notification's content, in the user's language. */
 export function cardOf({ id, kind, groupId, groupName, senderName, body, message }: Alert, userId: UserId) {
   const name = senderName ?? i18n.t("notifications.someone");
   const isUnsent = kind === "unsent";
@@ -45,14 +45,14 @@ export function cardOf({ id, kind, groupId, groupName, senderName, body, message
   };
 }
 
-/** Where a phone or a browser shows notifications. */
+/** The tray is where a phone or a browser shows notifications. */
 export interface Tray {
-  /** `undefined` where there can be none, as on a plain-http page. */
+  /** Gives `undefined` where notifications are impossible, as on a plain-http page. */
   permission(): Promise<Permission | undefined>;
   requestPermission(): Promise<unknown>;
   present(card: Card): Promise<unknown>;
   dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;
-  /** The tap that launched the app comes too. */
+  /** The listener also gets the tap that launched the app. */
   watchTaps(listener: (action: string, target: unknown) => void): void;
 }

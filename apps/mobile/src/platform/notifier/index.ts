@@ -16,7 +16,7 @@ export const useTap = create<{ tap?: Tap }>(() => ({}));
 const oneAtATime = pLimit(1);
 let readerId: UserId | undefined;
 
-/** In order, so that a dismissal cannot overtake the notification that it is meant for. */
+/** Calls run in order, so that a dismissal cannot overtake the notification that it is meant for. */
 const queue = (work: () => Promise<unknown>) =>
   void oneAtATime(work).catch((error: unknown) => console.warn("A notification failed", error));
 

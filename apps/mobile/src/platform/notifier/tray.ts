@@ -7,7 +7,7 @@ const { AndroidImportance } = Notifications;
 
 const NEEDS_ACK = "needsAck";
 
-/** Android fixes all but a channel's name when it is first made. From then on they are the user's to change. */
+/** Once a channel exists, the app can change only its name. Android leaves its other settings to the user. */
 const CHANNELS: Record<Channel, Omit<Notifications.NotificationChannelInput, "name">> = {
   chat: { importance: AndroidImportance.DEFAULT },
   announcements: { importance: AndroidImportance.HIGH, enableVibrate: true },
@@ -15,7 +15,7 @@ const CHANNELS: Record<Channel, Omit<Notifications.NotificationChannelInput, "na
     importance: AndroidImportance.HIGH,
     enableVibrate: true,
     vibrationPattern: [0, 600, 200, 600, 200, 600],
-    // The alarm's volume is heard on a phone that is set to silent.
+    // The alarm volume is used, because it sounds even on a phone that is set to silent.
     audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
   },
 };
@@ -40,7 +40,8 @@ async function prepare() {
   preparedLanguage = language;
 }
 
-// The client has already left out what the user is looking at. Without sound, Android shows no banner.
+// The client has already left out alerts about what is on screen. Sound is on, because Android shows no banner without
+// it.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -58,7 +59,7 @@ export const tray: Tray = {
   },
 
   async requestPermission() {
-    // Android asks only on behalf of an app that has a channel.
+    // Android shows its permission prompt only for an app that has a notification channel.
     await prepare();
     await Notifications.requestPermissionsAsync();
   },

@@ -1,7 +1,8 @@
 import { i18n } from "@/i18n";
 import { ACKNOWLEDGE, type Tray } from "./card";
 
-// Through a service worker, since phones' browsers refuse `new Notification`, and only a worker's can have a button.
+// A service worker shows notifications, because mobile browsers refuse `new Notification` and only a worker's can have
+// a button.
 const isSupported = "Notification" in globalThis && "serviceWorker" in navigator;
 
 async function close(filter?: { tag: string }) {
@@ -25,7 +26,7 @@ export const tray: Tray = {
       data: target,
       icon: "/favicon.ico",
       lang: i18n.language,
-      // One that replaces another would otherwise come without a sound.
+      // A notification that replaces another would otherwise arrive without a sound.
       renotify: true,
       requireInteraction: needsAck || channel === "emergencies",
       actions: needsAck ? [{ action: ACKNOWLEDGE, title: i18n.t("notifications.acknowledge") }] : [],

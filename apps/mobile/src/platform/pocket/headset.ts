@@ -14,7 +14,7 @@ export async function releaseHeadsetButton() {
   await keepSession(false);
 }
 
-/** A press arrives as play or as pause, and its release not at all. */
+/** A press arrives as either play or pause, and the system never reports the release. */
 export function watchHeadsetButton(onPress: () => void) {
   Player.addEventListener("playbackNotificationPlay", onPress);
   Player.addEventListener("playbackNotificationPause", onPress);

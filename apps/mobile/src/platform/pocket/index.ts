@@ -10,7 +10,7 @@ import { releaseHeadsetButton, takeHeadsetButton, watchHeadsetButton } from "./h
 // The service runs this task to keep timers going, and ends it itself.
 AppRegistry.registerHeadlessTask("pushtalk.duty", () => () => new Promise(() => {}));
 
-/** What the phone should show and hold now. Off duty that is nothing. */
+/** Returns the notification text and headset setting that the phone needs now, or null while off duty. */
 function shiftOf(account: Account | undefined) {
   const group = account && activeGroupOf(account.groups.store.getState());
   if (!group || !account.duty.isOn()) return null;
@@ -49,7 +49,8 @@ export function connectPocket(client: Client) {
       if (isOnScreen()) service = { microphone: allowed };
       if (shift && service) dutyService.show(shift.words, service.microphone);
     } else if (service) {
-      // Timers end with the service, and closing the microphone and the speaker needs them.
+      // The service stops only after the microphone and speaker have closed, because they need timers, which stop with
+      // it.
       void untilResting().then(() => {
         if (shift) return;
         service = undefined;
@@ -95,7 +96,7 @@ export function connectPocket(client: Client) {
   });
   i18n.on("languageChanged", follow);
 
-  // The system may start the app for a position, with no screen to say that it is hidden.
+  // The system may start the app for a location update, and then no screen exists to report that it is hidden.
   client.setVisible(AppState.currentState !== "background");
   AppState.addEventListener("change", () => isOnScreen() && apply());
 

@@ -17,12 +17,12 @@ interface ComposerProps {
   onChange: (text: string) => void;
   onSubmit: () => void;
   submit: { icon: Glyph; label: string; busy?: boolean };
-  /** The message that is being answered or edited. */
+  /** This is the message that is being answered or edited. */
   subject?: { quote: Quote; title: string; cancelLabel: string; onCancel: () => void };
   error?: string;
-  /** A control at the start of the capsule. */
+  /** This control is drawn before the text field. */
   leading?: ReactNode;
-  /** Options above the capsule. */
+  /** These options are drawn above the text field. */
   children?: ReactNode;
 }
 
@@ -55,7 +55,7 @@ export function Composer({
 
   useEffect(() => {
     if (!subjectId) return;
-    // After the menu has closed, since that hands the focus back to where it was.
+    // The field takes the focus only after the menu has closed, because closing returns the focus to where it was.
     const timer = setTimeout(() => input.current?.focus(), menuClosesMs);
     return () => clearTimeout(timer);
   }, [subjectId]);

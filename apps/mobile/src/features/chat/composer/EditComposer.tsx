@@ -6,7 +6,7 @@ import { useAccount } from "@/client";
 import { useAction } from "@/forms/useAction";
 import { Composer } from "./Composer";
 
-/** It has a text of its own, so that the group's draft is still there afterwards. */
+/** An edit keeps its own text, so that the group's draft is still there afterwards. */
 export function EditComposer({ message, onDone }: { message: Message; onDone: () => void }) {
   const { t } = useTranslation();
   const { chat } = useAccount();

@@ -58,7 +58,7 @@ export function NewComposer({ onSent }: { onSent: () => void }) {
           : undefined
       }
       leading={
-        // Someone who stopped being an admin in mid-draft must still be able to switch it off.
+        // Someone who was demoted while drafting an announcement must still be able to switch it off.
         (canAnnounce(actor) || announcement) && (
           <AnnounceToggle on={!!announcement} onChange={(on) => setAnnouncement(on ? PLAIN_ANNOUNCEMENT : null)} />
         )

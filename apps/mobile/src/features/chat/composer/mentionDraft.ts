@@ -3,14 +3,14 @@ import type { Member } from "@pushtalk/protocol";
 const MOST_SUGGESTIONS = 4;
 const BEGUN_MENTION = /(?:^|[^\p{L}\p{N}])@([^@\n]*)$/u;
 
-/** Where the typing ended. Selection events come in a different order on each platform, so the texts are compared. */
+/** Finds the caret by comparing the two texts, because selection events come in a different order on each platform. */
 export function caretAfterChange(before: string, after: string) {
   let kept = 0;
   while (kept < Math.min(before.length, after.length) && before.at(-1 - kept) === after.at(-1 - kept)) kept++;
   return after.length - kept;
 }
 
-/** The people whose name, or any later word of it, begins with what follows the "@" before the caret. */
+/** Finds the people who have a word in their name that begins with the text between the "@" and the caret. */
 export function suggestMentions<Person extends Pick<Member, "displayName">>(
   text: string,
   caret: number,

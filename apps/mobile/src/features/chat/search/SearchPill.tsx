@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { useActiveGroup } from "@/client";
 import { Icon, opacity, radius, size, space, Text, themedStyles } from "@/ui";
 
-/** For the header: opens the search of the active group. */
+/** This button in the header opens the search of the active group. */
 export function SearchPill() {
   const { t } = useTranslation();
   const styles = useStyles();

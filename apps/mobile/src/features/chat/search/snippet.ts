@@ -2,7 +2,7 @@ import { findMatches } from "@pushtalk/protocol";
 
 const leadCharacters = 40;
 
-/** A message on one line, begun late enough for its first match to be seen. */
+/** Puts a message on one line, and trims its start so that the first match is visible. */
 export function snippetOf(body: string, query: string) {
   const text = body.replace(/\s+/g, " ");
   const start = findMatches(text, query)[0]?.start ?? 0;

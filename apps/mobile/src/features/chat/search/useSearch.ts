@@ -7,7 +7,7 @@ const typingPauseMs = 250;
 
 interface Ask {
   query: string;
-  /** The results of the pages before this one. */
+  /** These are the results of the earlier pages. */
   earlier: Message[];
 }
 

@@ -7,15 +7,15 @@ export type Question = "regenerate" | "promote" | "demote" | "remove" | "leave" 
 
 interface ConfirmActionProps {
   question: Question;
-  /** Of the group or the member that it is about. */
+  /** This is the name of the group or member that the question is about. */
   name: string;
   action: () => Promise<unknown>;
   onClose: () => void;
-  /** Choices that go with the action. */
+  /** These are extra choices that go with the action. */
   children?: ReactNode;
 }
 
-/** Asks, then acts. A refusal is shown in the sheet, which stays open. */
+/** Asks for confirmation before it runs the action. A refusal is shown in the sheet, which stays open. */
 export function ConfirmAction({ question, name, action, onClose, children }: ConfirmActionProps) {
   const { t } = useTranslation();
   const { run, busy, error } = useAction(() => action().then(onClose));

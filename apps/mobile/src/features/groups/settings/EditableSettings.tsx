@@ -9,7 +9,7 @@ import { Icon, ListRow, Notice, space, SwitchRow, themedStyles } from "@/ui";
 import { AudioQualityChoice, GpsIntervalChoice } from "../GroupChoices";
 import { RenameSheet } from "./RenameSheet";
 
-/** Each choice is saved as it is made. It shows at once, and goes back if the server does not take it. */
+/** Each choice is shown and saved at once, and is undone if the server does not accept it. */
 export function EditableSettings({ group }: { group: Group }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -6,7 +6,7 @@ import { useAccount } from "@/client";
 import { BottomSheet, Button, space, SwitchRow } from "@/ui";
 import { ConfirmAction } from "./ConfirmAction";
 
-/** What an admin can do about one member. */
+/** Offers what an admin can do about one member. */
 export function MemberSheet({ actor, member, onClose }: { actor: Actor; member: Member; onClose: () => void }) {
   const { t } = useTranslation();
   const { members } = useAccount();

@@ -18,7 +18,7 @@ export function MembersSection({ group }: { group: Group }) {
 
   if (!known) return <NotLoaded />;
   const chosen = known.find((member) => member.userId === chosenId);
-  // Not by who is online: a row must not move as an admin reaches for it.
+  // Rows are not sorted by who is online, because a row must not move as an admin reaches for it.
   const adminsFirst = [...known].sort(
     (a, b) => a.role.localeCompare(b.role) || a.displayName.localeCompare(b.displayName),
   );

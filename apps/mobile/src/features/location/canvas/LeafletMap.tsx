@@ -47,7 +47,7 @@ export function LeafletMap({ pins, focus }: CanvasProps) {
     created.on("zoomend", () => setZoom(created.getZoom()));
     L.gridLayer({ className: "plain-grid", tileSize: 64, maxZoom: MAX_ZOOM }).addTo(created);
     L.control.scale({ imperial: false, position: "topleft" }).addTo(created);
-    // Leaflet notices only the window's size, while banners and panels change its own.
+    // Leaflet notices only when the window is resized, but banners and panels resize the map too.
     const resizing = new ResizeObserver(() => {
       if (!frame.current?.clientHeight) return;
       created.invalidateSize();

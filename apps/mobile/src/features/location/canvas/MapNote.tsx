@@ -1,6 +1,6 @@
 import { space, Text, useColors } from "@/ui";
 
-/** One quiet line about the map itself. */
+/** Shows a muted line of text about the map itself. */
 export function MapNote({ children }: { children: string }) {
   const backgroundColor = useColors().raised;
   return (

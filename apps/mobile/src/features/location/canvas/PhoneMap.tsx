@@ -11,7 +11,7 @@ import type { CanvasProps } from "./types";
 
 const ANCHOR = { x: 0.5, y: PIN.disc / 2 / PIN.height };
 const REDRAW_MS = 400;
-/** About 300 m: a frame never shows less, or one marker would fill it. */
+/** This is about 300 m. The map never frames a smaller area, or it would zoom all the way in on a single marker. */
 const LEAST_MARGIN_DEG = 0.0015;
 
 export function PhoneMap({ pins, focus }: CanvasProps) {
@@ -72,7 +72,8 @@ export function PhoneMap({ pins, focus }: CanvasProps) {
 }
 
 const PhoneMarker = memo(function PhoneMarker({ userId: _id, lat, lng, ...look }: LabelledPin) {
-  // Google draws a picture of the view, on every frame while it tracks changes. So it tracks only just after one.
+  // While it tracks changes, Google Maps redraws the marker on every frame. So tracking is on only briefly after a
+  // change.
   const wanted = JSON.stringify([look, useScheme()]);
   const [drawn, setDrawn] = useState<string>();
   useEffect(() => {

@@ -6,7 +6,7 @@ import { EmptyState, ListRow, Text } from "@/ui";
 import { PinDisc, usePinDetails } from "./PinView";
 import type { CanvasProps, Focus, Pin } from "./types";
 
-/** The markers as rows, where no map can be drawn. */
+/** Lists the markers as rows when no map can be drawn. */
 export function PinList({ pins, focus }: CanvasProps) {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Pin>>(null);

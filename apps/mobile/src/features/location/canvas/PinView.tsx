@@ -7,12 +7,12 @@ import { radius, space, Text, themedStyles, useColors } from "@/ui";
 import type { LabelledPin } from "./labels";
 import type { Pin } from "./types";
 
-/** The place itself is at the middle of the disc. */
+/** The member's position is at the centre of the disc. */
 export const PIN = { width: 144, height: 68, disc: 28 };
 
 export type PinLook = Omit<LabelledPin, "userId" | "lat" | "lng">;
 
-/** What the disc's colour and arrow show, in words. */
+/** Puts into words what the disc's colour and arrow show. */
 export function usePinDetails({ age, stale, headingDeg }: Pick<Pin, "age" | "stale" | "headingDeg">) {
   const { t } = useTranslation();
   const details = [

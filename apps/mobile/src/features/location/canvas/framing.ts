@@ -1,12 +1,14 @@
 import type { Pin } from "./types";
 
-/** Streets and buildings. */
+/** This zoom level shows streets and buildings. */
 export const CLOSE_ZOOM = 16;
 
-/** Room around the outermost markers, for their labels. */
+/** This leaves room for the labels of the outermost markers. */
 export const FRAME_PADDING = { x: 72, y: 64 };
 
-/** Changes when a marker comes or goes, which is when a map that the user has not moved frames them all again. */
+/**
+ * This key changes when a marker appears or disappears. The map then fits them all again, unless the user has moved it.
+ */
 export const whoIsOn = (pins: Pin[]) =>
   pins
     .map(({ userId }) => userId)

@@ -5,13 +5,13 @@ import { z } from "zod";
 
 const API = "https://tile.googleapis.com";
 const RETRY_MS = 30_000;
-/** A session lasts two weeks. */
+/** Google's tile token lasts two weeks, so renewing it daily is well in time. */
 const RENEW_MS = 24 * 3_600_000;
 
 const sessionSchema = z.object({ session: z.string() });
 const viewportSchema = z.object({ copyright: z.string() });
 
-/** Google's Map Tiles API under the markers, if there is a key. Says whether it has failed. */
+/** Draws Google's map tiles under the markers, if there is a key. Returns whether loading them has failed. */
 export function useGoogleTiles(map: L.Map | undefined, key: string | undefined) {
   const { language } = useTranslation().i18n;
   const [failed, setFailed] = useState(false);
@@ -67,7 +67,7 @@ function showTiles(map: L.Map, access: string) {
       .then(async (reply) =>
         copyright.getContainer()?.replaceChildren(viewportSchema.parse(await reply.json()).copyright),
       )
-      // The last line stays until the next move.
+      // If the request fails, the previous copyright line stays until the map next moves.
       .catch(() => {});
   }
 

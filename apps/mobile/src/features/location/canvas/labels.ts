@@ -6,14 +6,14 @@ const CLEARANCE_PX = { x: 88, y: 40 };
 
 export type LabelledPin = Pin & {
   focused: boolean;
-  /** How many markers its label stands for, itself included. At 0 it has no label. */
+  /** This counts the markers that share this label, its own included. A marker with 0 has no label. */
   standsFor: number;
 };
 
 /** Gives markers at one spot a single label. The chosen member always keeps theirs. */
 export function shareLabels(pins: Pin[], focusedId: UserId | undefined, pxPerDegree: number): LabelledPin[] {
   const all = pins.map((pin) => ({ ...pin, focused: pin.userId === focusedId, standsFor: 0 }));
-  // By id, since the order of fixes changes and a label should stay with one marker.
+  // Markers are sorted by id, because the order of fixes changes and a label should stay with one marker.
   const byClaim = [...all].sort((a, b) => Number(b.focused) - Number(a.focused) || a.userId.localeCompare(b.userId));
   const labelled: LabelledPin[] = [];
   for (const pin of byClaim) {
@@ -29,6 +29,6 @@ export function shareLabels(pins: Pin[], focusedId: UserId | undefined, pxPerDeg
   return all;
 }
 
-/** Labels lie over bare markers, and the chosen member's over all. */
+/** Labelled markers are drawn above unlabelled ones, and the chosen member's is drawn above all. */
 export const layerOf = ({ focused, standsFor }: Pick<LabelledPin, "focused" | "standsFor">) =>
   Number(focused) + Number(standsFor > 0);

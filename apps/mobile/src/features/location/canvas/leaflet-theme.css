@@ -9,7 +9,7 @@ div.leaflet-container {
   border-width: 1px 0 0 1px;
 }
 
-/* With these a drag repaints nothing, and a change in one marker lays out no other. */
+/* These rules keep a drag from repainting the markers, and a change in one marker from laying out the others. */
 .leaflet-map-pane {
   will-change: transform;
 }
@@ -42,7 +42,7 @@ div.leaflet-container .leaflet-bar a {
   white-space: nowrap;
 }
 
-/* Leaves Google's name uncovered. */
+/* This keeps Google's name uncovered, as its terms require. */
 .leaflet-bottom.leaflet-right {
   max-width: calc(100% - 120px);
 }

@@ -1,6 +1,6 @@
 import type { UserId } from "@pushtalk/protocol";
 
-/** One member's marker, worded for the reader. */
+/** Describes one member's marker, with its text in the reader's language. */
 export interface Pin {
   userId: UserId;
   lat: number;
@@ -11,7 +11,7 @@ export interface Pin {
   stale: boolean;
 }
 
-/** Each new object moves the map once. */
+/** The map moves once for each new object, so choosing the same member again centres it again. */
 export type Focus = Pick<Pin, "userId" | "lat" | "lng">;
 
 export interface CanvasProps {
