@@ -6,7 +6,7 @@ jest.mock("@/App", () => ({}));
 jest.mock("@/features/chat/exportFiles", () => ({ eraseExportsAtLogout: jest.fn() }));
 jest.mock("@/platform/network");
 jest.mock("@/platform/notifier", () => ({ connectNotifier() {} }));
-jest.mock("@/platform/pocket", () => ({ connectPocket() {} }));
+jest.mock("@/platform/background", () => ({ connectBackground() {} }));
 jest.mock("@/platform/ports", () => ({}));
 
 test("launched with no screen, the client knows it before it starts", async () => {

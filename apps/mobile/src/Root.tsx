@@ -5,7 +5,7 @@ import { useLanguage } from "@/i18n/language";
 import { watchNetwork } from "@/platform/network";
 import { connectNotifier } from "@/platform/notifier";
 import { prepareOfflineStart } from "@/platform/offlineStart";
-import { connectPocket } from "@/platform/pocket";
+import { connectBackground } from "@/platform/background";
 import { ports } from "@/platform/ports";
 import { useTypedServer } from "@/platform/serverAddress";
 import { isAppVisible } from "@/platform/useAppVisible";
@@ -16,7 +16,7 @@ const client = createClient(ports);
 // A phone may launch the app for a position or a notification, and then draws no screen.
 client.setVisible(isAppVisible());
 connectNotifier(client);
-connectPocket(client);
+connectBackground(client);
 eraseExportsAtLogout(client);
 prepareOfflineStart();
 watchNetwork(() => client.networkChanged());

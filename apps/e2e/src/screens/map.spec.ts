@@ -10,7 +10,7 @@ const north = (metres) => ({ latitude: -6.2 + metres / 111_195, longitude: 106.8
 const located = (metres = 0) => ({ permissions: ["geolocation"], geolocation: north(metres) });
 
 const marker = (page, name) => page.getByRole("img", { name: `${name},` });
-const disc = (page, name) => marker(page, name).getByTestId("pin-disc");
+const disc = (page, name) => marker(page, name).getByTestId("marker-disc");
 const sharingSwitch = (page) => page.getByRole("switch", { name: "Share my location" });
 
 function report(person, group, metres, more = {}) {

@@ -30,7 +30,7 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(options: FormOp
       form.setError(refusal.field, { type: "refusal", message: refusal.text }, { shouldFocus: true });
     }
   });
-  const ownWords = action.failure && refusals?.[action.failure.code]?.text;
+  const customText = action.failure && refusals?.[action.failure.code]?.text;
 
   return {
     control: form.control,
@@ -41,6 +41,6 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(options: FormOp
     },
     busy: action.busy,
     /** This is the text of a failure that belongs to no single field. */
-    error: ownWords ? t(ownWords) : action.error,
+    error: customText ? t(customText) : action.error,
   };
 }

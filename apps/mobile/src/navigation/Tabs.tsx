@@ -17,7 +17,7 @@ import { TalkDock } from "@/features/talk/TalkDock";
 import { TalkScreen } from "@/features/talk/TalkScreen";
 import { useFailedActions } from "@/features/unsent/useFailedActions";
 import { badgeText, Icon, typography, useColors } from "@/ui";
-import { Desk } from "./Desk";
+import { WideLayout } from "./WideLayout";
 import type { TabRoutes } from "./routes";
 import { TabScene } from "./TabScene";
 import { useWide } from "./useWide";
@@ -57,7 +57,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       // The navigator stays mounted at any width, so that navigating to a tab works in both layouts.
-      layout={({ state, children }) => (wide ? <Desk tab={state.routes[state.index]?.name} /> : <>{children}</>)}
+      layout={({ state, children }) => (wide ? <WideLayout tab={state.routes[state.index]?.name} /> : <>{children}</>)}
       tabBar={(props) => (
         <>
           {props.state.routes[props.state.index]?.name !== "Talk" && <TalkDock />}

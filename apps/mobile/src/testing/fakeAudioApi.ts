@@ -22,7 +22,7 @@ const emit = (name: string, event = {}) => listeners.get(name)?.forEach((listene
 /** Fakes the native side of react-native-audio-api, following its source. Use it with fake timers. */
 export const phone = {
   options: { iosCategory: "playback" } as Library.SessionOptions,
-  sessionActive: false,
+  audioActive: false,
   observing: false,
   inCall: false,
   running: false,
@@ -37,11 +37,11 @@ export const phone = {
   queued: { graph: 0, commands: 0 },
 
   /** Android lowers other apps' volume while we hold the focus, and iOS does while our audio is active. */
-  ducksMusic: () => (Platform.OS === "android" ? phone.observing : phone.sessionActive),
+  ducksMusic: () => (Platform.OS === "android" ? phone.observing : phone.audioActive),
 
   /** The system may never send "ended" after a call or an alarm, so this fake does not either. */
   interrupt() {
-    if (Platform.OS === "ios") phone.running = phone.sessionActive = false;
+    if (Platform.OS === "ios") phone.running = phone.audioActive = false;
     if (phone.observing) emit("interruption", { type: "began", shouldResume: false });
   },
 
@@ -163,7 +163,7 @@ export const AudioManager = {
     if (Platform.OS !== "ios") return;
     if (active && phone.inCall) throw new Error("Failed to set audio session active state");
     if (!active) phone.recording = false;
-    phone.sessionActive = active;
+    phone.audioActive = active;
   },
   addSystemEventListener: listen,
 } satisfies Partial<Manager>;

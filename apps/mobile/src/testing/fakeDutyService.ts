@@ -1,5 +1,5 @@
 import { AppState, Platform } from "react-native";
-import type { DutyService } from "@/platform/pocket/dutyService";
+import type { DutyService } from "@/platform/background/dutyService";
 import { phone } from "./fakeAudioApi";
 
 type Shown = Parameters<DutyService["show"]>;

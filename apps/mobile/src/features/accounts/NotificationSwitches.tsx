@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
-import { sayNotStored } from "@/features/unsent/sayNotStored";
+import { showNotStoredToast } from "@/features/unsent/showNotStoredToast";
 import { Avatar, BottomSheet, Icon, ListRow, SectionTitle, space, SwitchRow, Text } from "@/ui";
 
 const switches = ["notifyChat", "notifyAnnouncements"] as const;
@@ -54,7 +54,7 @@ export function NotificationSwitches() {
                 label={t(`accounts.${name}`)}
                 hint={t(`accounts.${name}Hint`)}
                 value={open[name]}
-                onChange={(value) => void groups.setSwitches(open.id, { [name]: value }).catch(sayNotStored)}
+                onChange={(value) => void groups.setSwitches(open.id, { [name]: value }).catch(showNotStoredToast)}
               />
             ))}
           </View>

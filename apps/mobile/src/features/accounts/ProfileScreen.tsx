@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useAccount, useUser } from "@/client";
 import { DutySwitch } from "@/features/duty/DutySwitch";
-import { PocketNotice } from "@/features/duty/PocketNotice";
-import { sayNotStored } from "@/features/unsent/sayNotStored";
+import { BackgroundNotice } from "@/features/duty/BackgroundNotice";
+import { showNotStoredToast } from "@/features/unsent/showNotStoredToast";
 import {
   Avatar,
   Choice,
@@ -57,7 +57,7 @@ export function ProfileScreen() {
           </View>
         </View>
         <DutySwitch />
-        <PocketNotice />
+        <BackgroundNotice />
         {!user.emailVerified && (
           <ListRow
             title={t("accounts.verifyTitle")}
@@ -78,7 +78,7 @@ export function ProfileScreen() {
             label={t("accounts.language")}
             options={languageOptions}
             value={user.language}
-            onChange={(language) => void profile.change({ language }).catch(sayNotStored)}
+            onChange={(language) => void profile.change({ language }).catch(showNotStoredToast)}
           />
           <Choice
             label={t("accounts.theme")}
@@ -91,7 +91,7 @@ export function ProfileScreen() {
           label={t("accounts.batterySaver")}
           hint={t("accounts.batterySaverHint")}
           value={user.batterySaver}
-          onChange={(batterySaver) => void profile.change({ batterySaver }).catch(sayNotStored)}
+          onChange={(batterySaver) => void profile.change({ batterySaver }).catch(showNotStoredToast)}
         />
         <NotificationSwitches />
         <SectionTitle>{t("accounts.account")}</SectionTitle>

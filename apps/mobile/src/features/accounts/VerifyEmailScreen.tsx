@@ -9,7 +9,7 @@ export function VerifyEmailScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const goOn = () => navigation.dispatch(StackActions.popTo("Tabs"));
+  const continueToApp = () => navigation.dispatch(StackActions.popTo("Tabs"));
 
   return (
     <Screen title={t("accounts.verifyTitle")}>
@@ -18,8 +18,8 @@ export function VerifyEmailScreen() {
         title={t("accounts.checkInbox")}
         message={t("accounts.linkSentTo", { email: user.email })}
       >
-        <VerifyButtons onVerified={goOn} />
-        <Button label={t("accounts.later")} variant="link" onPress={goOn} />
+        <VerifyButtons onVerified={continueToApp} />
+        <Button label={t("accounts.later")} variant="link" onPress={continueToApp} />
       </EmptyState>
     </Screen>
   );

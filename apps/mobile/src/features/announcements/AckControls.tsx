@@ -8,7 +8,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useConversation } from "@/features/chat/conversationContext";
-import { sayNotStored } from "@/features/unsent/sayNotStored";
+import { showNotStoredToast } from "@/features/unsent/showNotStoredToast";
 import { Button, Icon, opacity, size, space, Text } from "@/ui";
 import { useReceipts } from "./useReceipts";
 
@@ -18,7 +18,7 @@ export function AckControls({ message }: { message: Message }) {
   return (
     <View style={styles.controls}>
       <OwnAck message={message} />
-      {canSeeReceipts(actor) && <Tally message={message} />}
+      {canSeeReceipts(actor) && <ReceiptCount message={message} />}
     </View>
   );
 }
@@ -35,7 +35,7 @@ function OwnAck({ message }: { message: Message }) {
         label={t("announcements.acknowledge")}
         icon={Check}
         style={styles.button}
-        onPress={() => void inbox.acknowledge(message).catch(sayNotStored)}
+        onPress={() => void inbox.acknowledge(message).catch(showNotStoredToast)}
       />
     );
   }
@@ -51,7 +51,7 @@ function OwnAck({ message }: { message: Message }) {
   );
 }
 
-function Tally({ message }: { message: Message }) {
+function ReceiptCount({ message }: { message: Message }) {
   const { t } = useTranslation();
   const { showSheet } = useConversation();
   const receipts = useReceipts(message);

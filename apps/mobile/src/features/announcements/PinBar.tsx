@@ -7,7 +7,7 @@ import { useAccount } from "@/client";
 import { useConversation } from "@/features/chat/conversationContext";
 import { Icon, opacity, radius, space, Text, themedStyles } from "@/ui";
 import { PinCard } from "./PinCard";
-import { usePins } from "./usePins";
+import { usePinnedAnnouncements } from "./usePinnedAnnouncements";
 
 /** Sits above the messages, and shows the one pinned announcement or a bar that opens a list of several. */
 export function PinBar() {
@@ -15,7 +15,7 @@ export function PinBar() {
   const styles = useStyles();
   const { showSheet } = useConversation();
   const ackStatuses = useStore(useAccount().announcements.inbox.store);
-  const pins = usePins();
+  const pins = usePinnedAnnouncements();
   const [newest] = pins;
   const awaiting = pins.filter(({ id }) => ackStatuses[id] === "awaiting");
 

@@ -26,7 +26,7 @@ function stateOf({ acknowledgedAt, deliveredAt }: NamedReceipt) {
 }
 
 /** People who have yet to acknowledge come first, and people who have left the group come last. */
-const byNeed = (a: NamedReceipt, b: NamedReceipt) =>
+const byUrgency = (a: NamedReceipt, b: NamedReceipt) =>
   Number(!!a.departure) - Number(!!b.departure) ||
   states[stateOf(a)].rank - states[stateOf(b)].rank ||
   a.displayName.localeCompare(b.displayName);
@@ -53,7 +53,7 @@ export function ReceiptList({ message }: { message: Message }) {
       </View>
       {canRemind(actor) && message.needsAck && receipts.people.some(canBeReminded) && <Remind message={message} />}
       <View role="list" style={styles.people}>
-        {[...receipts.people].sort(byNeed).map((person) => (
+        {[...receipts.people].sort(byUrgency).map((person) => (
           <Person key={person.userId} receipt={person} />
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { PinList } from "@/features/announcements/PinList";
+import { PinnedAnnouncementList } from "@/features/announcements/PinnedAnnouncementList";
 import { ReceiptList } from "@/features/announcements/ReceiptList";
 import { BottomSheet } from "@/ui";
 import { type Sheet, useConversation } from "./conversationContext";
@@ -15,7 +15,7 @@ export function ConversationSheet({ sheet }: { sheet: Sheet }) {
   if (sheet.kind === "pins") {
     return (
       <BottomSheet {...frame} title={t("announcements.pinsTitle")}>
-        <PinList />
+        <PinnedAnnouncementList />
       </BottomSheet>
     );
   }

@@ -8,7 +8,7 @@ import { FailedActionButtons } from "@/features/unsent/FailedActionButtons";
 import { useErrorText } from "@/i18n/useErrorText";
 import { Icon, space, Text } from "@/ui";
 
-const looks = {
+const statusIcons = {
   sending: { glyph: Clock, color: "muted" },
   sent: { glyph: Check, color: "muted" },
   failed: { glyph: CircleAlert, color: "errorText" },
@@ -19,7 +19,7 @@ export function Delivery({ unsent }: { unsent: OutboxEntry | undefined }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const status = unsent?.status ?? "sent";
-  const { glyph, color } = looks[status];
+  const { glyph, color } = statusIcons[status];
 
   return (
     <>

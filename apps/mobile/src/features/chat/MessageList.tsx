@@ -16,10 +16,10 @@ import { JumpToLatest, JumpToUnread } from "./JumpButtons";
 import { ListTop } from "./ListTop";
 import { LoadMore } from "./LoadMore";
 import { MessageRow } from "./MessageRow";
-import { ReadingList } from "./ReadingList";
-import type { Place } from "./readingPlace";
+import { ReadTrackingList } from "./ReadTrackingList";
+import type { ScrollState } from "./readTracker";
 import { useChatEntries, type ChatEntry } from "./useChatEntries";
-import { useLanding } from "./useLanding";
+import { useScrollTarget } from "./useScrollTarget";
 import { useNewDivider } from "./useNewDivider";
 
 export interface MessageListHandle {
@@ -28,7 +28,7 @@ export interface MessageListHandle {
 
 /** This is less than a browser's default, because loading an older page renders every drawn row twice more. */
 const drawDistance = 300;
-const settled: Place = { away: false, skipped: false };
+const settled: ScrollState = { away: false, skipped: false };
 
 // A message keeps the same key before and after the server has it, so that its row stays in place.
 const keyOf = ({ entry }: ChatLine<ChatEntry>) => `${entry.senderId} ${entry.clientId}`;
@@ -40,10 +40,10 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
   const focused = useIsFocused();
   const { lines, loaded, inExcerpt, fromSeq, hasOlder, hasNewer, loadOlder, loadNewer } = useChatEntries(group.id);
   const unreadCount = useStore(chat.history.store, (all) => unreadCountOf(group, all[group.id], userId));
-  const { landing, highlightedSeq, landAtEnd, landOnUnread } = useLanding(group, unreadCount > 0);
-  useBackButton(inExcerpt && landing.at === "message", landOnUnread);
-  const [place, setPlace] = useState({ ...settled, landing });
-  const { away, skipped } = place.landing === landing ? place : settled;
+  const { scrollTarget, highlightedSeq, scrollToEnd, scrollToUnread } = useScrollTarget(group, unreadCount > 0);
+  useBackButton(inExcerpt && scrollTarget.at === "message", scrollToUnread);
+  const [scrollState, setScrollState] = useState({ ...settled, scrollTarget });
+  const { away, skipped } = scrollState.scrollTarget === scrollTarget ? scrollState : settled;
   const atLatest = !hasNewer && !away;
   const newAfterSeq = useNewDivider(group.id, atLatest);
   const older = useAction(loadOlder);
@@ -55,18 +55,18 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
     return () => chat.history.setOnScreen(undefined);
   }, [chat, group.id, focused]);
 
-  useImperativeHandle(ref, () => ({ showLatest: () => !atLatest && landAtEnd() }));
+  useImperativeHandle(ref, () => ({ showLatest: () => !atLatest && scrollToEnd() }));
 
-  function keepPlace(next: Place) {
-    const isSame = (last: typeof place) =>
-      last.landing === landing && last.away === next.away && last.skipped === next.skipped;
-    setPlace((last) => (isSame(last) ? last : { ...next, landing }));
+  function saveScrollState(next: ScrollState) {
+    const isSame = (last: typeof scrollState) =>
+      last.scrollTarget === scrollTarget && last.away === next.away && last.skipped === next.skipped;
+    setScrollState((last) => (isSame(last) ? last : { ...next, scrollTarget }));
   }
 
   /** The button showed how many unread messages are below, so pressing it is the user's choice to skip them. */
   function skipToLatest() {
     if (!skipped) chat.markRead(group.id, chat.history.timelineOf(group.id).messages.at(-1)?.seq ?? 0);
-    landAtEnd();
+    scrollToEnd();
   }
 
   const [first] = lines;
@@ -82,14 +82,14 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
     lines.find(({ entry }) => !entry.unsent && isUnread(entry, newAfterSeq, userId));
   return (
     <>
-      <ReadingList
+      <ReadTrackingList
         // A jump remounts the list at its target, so that the rows in between need not be measured.
-        key={landing.count}
+        key={scrollTarget.count}
         group={group}
-        landing={landing}
+        scrollTarget={scrollTarget}
         lacksUnread={unreadCount > 0 && fromSeq > group.readSeq + 1}
         hasNewer={hasNewer}
-        onMoved={keepPlace}
+        onMoved={saveScrollState}
         testID="messages"
         data={lines}
         keyExtractor={keyOf}
@@ -113,7 +113,7 @@ export function MessageList({ group, ref }: { group: Group; ref: Ref<MessageList
         ListHeaderComponent={<ListTop older={hasOlder ? older : undefined} moment={first.entry.createdAt} />}
         ListFooterComponent={hasNewer ? <LoadMore label={t("chat.loadNewer")} action={newer} /> : null}
       />
-      {skipped && <JumpToUnread onPress={landOnUnread} />}
+      {skipped && <JumpToUnread onPress={scrollToUnread} />}
       {!atLatest && <JumpToLatest unreadCount={skipped ? 0 : unreadCount} onPress={skipToLatest} />}
     </>
   );

@@ -36,13 +36,18 @@ export const MessageRow = memo(function MessageRow({ startsDay, startsNew, ...ro
           {bodyOf(entry)}
         </Text>
       ) : (
-        <Said {...row} />
+        <MemberMessage {...row} />
       )}
     </View>
   );
 });
 
-function Said({ entry, headed, showsDelivery, highlighted }: Omit<MessageRowProps, "startsDay" | "startsNew">) {
+function MemberMessage({
+  entry,
+  headed,
+  showsDelivery,
+  highlighted,
+}: Omit<MessageRowProps, "startsDay" | "startsNew">) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { time } = useFormat();

@@ -2,7 +2,7 @@ import type { Message } from "@pushtalk/protocol";
 
 const sharedHeadingMs = 5 * 60_000;
 
-type Said = Pick<Message, "senderId" | "kind" | "createdAt">;
+type LineSource = Pick<Message, "senderId" | "kind" | "createdAt">;
 
 export interface ChatLine<Entry> {
   entry: Entry;
@@ -13,9 +13,9 @@ export interface ChatLine<Entry> {
 }
 
 /** Parsed dates are cached, because each new page lays out thousands of lines again and parsing is the slow part. */
-const moments = new WeakMap<Said, { ms: number; day: string }>();
+const moments = new WeakMap<LineSource, { ms: number; day: string }>();
 
-function momentOf(entry: Said) {
+function momentOf(entry: LineSource) {
   let moment = moments.get(entry);
   if (!moment) {
     const date = new Date(entry.createdAt);
@@ -25,7 +25,7 @@ function momentOf(entry: Said) {
   return moment;
 }
 
-export function chatLines<Entry extends Said>(
+export function chatLines<Entry extends LineSource>(
   entries: readonly Entry[],
   needsHeading?: (entry: Entry) => boolean,
 ): ChatLine<Entry>[] {
@@ -36,7 +36,7 @@ export function chatLines<Entry extends Said>(
   });
 }
 
-function continues(previous: Said, entry: Said) {
+function continues(previous: LineSource, entry: LineSource) {
   return (
     previous.kind === "text" &&
     entry.kind === "text" &&

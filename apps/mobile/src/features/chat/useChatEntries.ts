@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { useAccount, useUser } from "@/client";
 import { chatLines } from "./chatLines";
 
-type Shown =
+type DisplayedField =
   | "clientId"
   | "senderId"
   | "senderName"
@@ -17,7 +17,7 @@ type Shown =
   | "deletedAt";
 
 /** An entry is a message from the history, or one of the user's own that has not been sent yet. */
-export type ChatEntry = (Message & { unsent?: undefined }) | (Pick<Message, Shown> & { unsent: OutboxEntry });
+export type ChatEntry = (Message & { unsent?: undefined }) | (Pick<Message, DisplayedField> & { unsent: OutboxEntry });
 
 function entryOf(unsent: OutboxEntry, user: User, messages: readonly Message[]): ChatEntry {
   const { clientId, kind, body, replyToId } = unsent.payload;

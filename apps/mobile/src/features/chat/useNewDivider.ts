@@ -21,7 +21,7 @@ export function useNewDivider(groupId: GroupId, atLatest: boolean) {
     if (!focused) return;
     const watchingSince = watching ? connection.serverTime.now() : Infinity;
     let placed = false;
-    function place() {
+    function scrollState() {
       if (placed) return;
       const readSeq = groups.find(groupId)?.readSeq ?? Infinity;
       const first = chat.history.timelineOf(groupId).messages.find((message) => isUnread(message, readSeq, userId));
@@ -29,8 +29,8 @@ export function useNewDivider(groupId: GroupId, atLatest: boolean) {
       placed = !!first && Date.parse(first.createdAt) < watchingSince;
       if (placed) setNewAfterSeq(readSeq);
     }
-    place();
-    return chat.history.store.subscribe(place);
+    scrollState();
+    return chat.history.store.subscribe(scrollState);
   }, [chat, groups, connection, userId, groupId, focused, watching]);
 
   return newAfterSeq;

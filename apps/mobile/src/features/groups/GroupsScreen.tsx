@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "re
 import { useStore } from "zustand";
 import { useAccount, useActiveGroup, useGroups } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
-import { PocketNotice } from "@/features/duty/PocketNotice";
+import { BackgroundNotice } from "@/features/duty/BackgroundNotice";
 import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { Button, EmptyState, Screen, space } from "@/ui";
 import { CrewPicture } from "./CrewPicture";
@@ -41,7 +41,7 @@ function GroupList() {
         title={t("groups.emptyTitle")}
         message={t("groups.emptyMessage")}
       >
-        <WaysIn />
+        <CreateOrJoinButtons />
       </EmptyState>
     );
   }
@@ -52,16 +52,16 @@ function GroupList() {
           <GroupRow key={group.id} group={group} active={group.id === active?.id} onPress={() => openGroup(group.id)} />
         ))}
         <NotificationPrompt dismissible />
-        <PocketNotice dismissible />
+        <BackgroundNotice dismissible />
       </ScrollView>
       <View style={styles.footer}>
-        <WaysIn style={styles.half} />
+        <CreateOrJoinButtons style={styles.half} />
       </View>
     </>
   );
 }
 
-function WaysIn({ style }: { style?: StyleProp<ViewStyle> }) {
+function CreateOrJoinButtons({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

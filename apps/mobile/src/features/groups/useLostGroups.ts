@@ -9,13 +9,13 @@ const leaving = new Set<GroupId>();
  * Returns an action that leaves or deletes a group without the "no longer in" notice. The notice stays suppressed while
  * the confirmation is open, because an attempt that seemed to fail may only have lost its reply.
  */
-export function useKnowingExit(groupId: GroupId, way: "leave" | "delete") {
+export function useExitGroup(groupId: GroupId, kind: "leave" | "delete") {
   const { groups } = useAccount();
   useEffect(() => () => void leaving.delete(groupId), [groupId]);
 
   return async () => {
     leaving.add(groupId);
-    await groups[way](groupId).catch(async (error: unknown) => {
+    await groups[kind](groupId).catch(async (error: unknown) => {
       if (failureOf(error).code !== "not_found" || !(await groups.refresh())) throw error;
     });
   };

@@ -14,7 +14,7 @@ import { MembersSheet } from "./MembersSheet";
 import { PermissionNotice } from "./PermissionNotice";
 import { ReporterNotice } from "./ReporterNotice";
 import { PauseAllButton, SharingRow } from "./Sharing";
-import { usePins } from "./usePins";
+import { useMarkers } from "./useMarkers";
 
 /** Shows the active group's map with its controls. It fills its parent, and needs the group's id as its key. */
 export function GroupMap({ group }: { group: Group }) {
@@ -50,7 +50,7 @@ export function GroupMap({ group }: { group: Group }) {
       <PermissionNotice />
       <ReporterNotice />
       <View style={styles.fill}>
-        <LivePins group={group} focus={focus} onScreen={onScreen} />
+        <LiveMarkers group={group} focus={focus} onScreen={onScreen} />
       </View>
       <View style={styles.bar}>
         <Button
@@ -70,8 +70,8 @@ export function GroupMap({ group }: { group: Group }) {
 }
 
 /** This is a separate component, so that each fix and each clock tick redraw only the markers. */
-function LivePins({ group, focus, onScreen }: { group: Group; focus: Focus | undefined; onScreen: boolean }) {
-  return <MapCanvas pins={usePins(group, onScreen)} focus={focus} />;
+function LiveMarkers({ group, focus, onScreen }: { group: Group; focus: Focus | undefined; onScreen: boolean }) {
+  return <MapCanvas markers={useMarkers(group, onScreen)} focus={focus} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -7,7 +7,7 @@ import { useAccount } from "@/client";
 import { NotLoaded } from "@/features/connection/NotLoaded";
 import { MemberRow } from "@/features/groups/MemberRow";
 import { BottomSheet, SectionTitle, space } from "@/ui";
-import { useShownFixes } from "./usePins";
+import { useShownFixes } from "./useMarkers";
 
 interface MembersSheetProps {
   group: Group;

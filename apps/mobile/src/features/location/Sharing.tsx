@@ -1,7 +1,7 @@
 import type { Group } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "@/client";
-import { sayNotStored } from "@/features/unsent/sayNotStored";
+import { showNotStoredToast } from "@/features/unsent/showNotStoredToast";
 import { Button, space, SwitchRow } from "@/ui";
 import { useSharing } from "./useSharing";
 
@@ -21,7 +21,7 @@ export function SharingRow({ group }: { group: Group }) {
   }
 
   function share(on: boolean) {
-    groups.setSwitches(group.id, { sharingLocation: on }).then((sent) => warnUnless(on || sent), sayNotStored);
+    groups.setSwitches(group.id, { sharingLocation: on }).then((sent) => warnUnless(on || sent), showNotStoredToast);
     if (on && permission === "undetermined") void tracker.requestPermission();
   }
 
@@ -46,7 +46,7 @@ export function PauseAllButton({ group }: { group: Group }) {
       label={t("location.pauseAll")}
       variant="link"
       style={{ flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.sm }}
-      onPress={() => void tracker.pauseAll().then((sent) => warnUnless(sent.every(Boolean)), sayNotStored)}
+      onPress={() => void tracker.pauseAll().then((sent) => warnUnless(sent.every(Boolean)), showNotStoredToast)}
     />
   );
 }

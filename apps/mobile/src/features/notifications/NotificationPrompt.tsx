@@ -28,17 +28,17 @@ export function NotificationPrompt({ dismissible = false }: { dismissible?: bool
 
   const canAsk = permission === "undetermined";
   const blocked = openSystemSettings ? "blockedOnPhone" : "blockedInBrowser";
-  const mend = canAsk ? () => void askForNotifications() : openSystemSettings;
+  const enable = canAsk ? () => void askForNotifications() : openSystemSettings;
   return (
     <View style={styles.frame}>
       <Notice icon={canAsk ? Bell : BellOff} message={t(`notifications.${canAsk ? "offer" : blocked}`)}>
-        {(mend || dismissible) && (
+        {(enable || dismissible) && (
           <View style={styles.buttons}>
-            {mend && (
+            {enable && (
               <Button
                 label={t(`notifications.${canAsk ? "turnOn" : "openSettings"}`)}
                 style={styles.button}
-                onPress={mend}
+                onPress={enable}
               />
             )}
             {dismissible && (

@@ -4,9 +4,9 @@ import { create } from "zustand";
 import { tray } from "@/platform/notifier";
 import { useAppVisible } from "@/platform/useAppVisible";
 
-const useKnown = create<{ permission?: Permission }>(() => ({}));
+const usePermissionStore = create<{ permission?: Permission }>(() => ({}));
 
-const check = async () => useKnown.setState({ permission: await tray.permission() });
+const check = async () => usePermissionStore.setState({ permission: await tray.permission() });
 
 /** Call this from a press, because a browser shows its prompt only then. */
 export const askForNotifications = () => tray.requestPermission().then(check);
@@ -15,5 +15,5 @@ export const askForNotifications = () => tray.requestPermission().then(check);
 export function useNotificationPermission() {
   const visible = useAppVisible();
   useEffect(() => void (visible && check()), [visible]);
-  return useKnown().permission;
+  return usePermissionStore().permission;
 }

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { requestJump } from "@/features/chat/jumpRequest";
-import { sayNotStored } from "@/features/unsent/sayNotStored";
+import { showNotStoredToast } from "@/features/unsent/showNotStoredToast";
 import { useTap } from "@/platform/notifier";
 
 /** Opens what a tapped notification was about: its message, or for an emergency the group's Talk screen. */
@@ -20,7 +20,7 @@ export function useNotificationTaps() {
     if (tap.userId !== userId || !groups.find(groupId)) return;
 
     if (message && tap.acknowledges)
-      void announcements.inbox.acknowledge({ groupId, id: message.id }).catch(sayNotStored);
+      void announcements.inbox.acknowledge({ groupId, id: message.id }).catch(showNotStoredToast);
     groups.activate(groupId);
     if (message) requestJump(groupId, message.seq);
     navigation.navigate("Tabs", { screen: message || tap.opensChat ? "Chat" : "Talk" }, { pop: true });

@@ -6,7 +6,7 @@ import { speaker } from "./speaker";
 import { vibrate } from "./vibrate";
 
 jest.mock("react-native-audio-api", () => require("@/testing/fakeAudioApi"));
-jest.mock("../pocket/dutyService", () => require("@/testing/fakeDutyService"));
+jest.mock("../background/dutyService", () => require("@/testing/fakeDutyService"));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), impactAsync: jest.fn(async () => {}) }));
 jest.useFakeTimers();

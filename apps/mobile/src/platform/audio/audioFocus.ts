@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import { Platform } from "react-native";
 import { AudioContext, AudioManager, type SessionOptions } from "react-native-audio-api";
 import { createStore } from "zustand/vanilla";
-import { dutyService } from "../pocket/dutyService";
+import { dutyService } from "../background/dutyService";
 
 export type AudioUser = "speaker" | "microphone";
 
@@ -11,25 +11,26 @@ export type AudioUser = "speaker" | "microphone";
 const retryAfterMs = 3_000;
 
 const recording = { iosCategory: "playAndRecord", iosMode: "default", iosAllowHaptics: true } as const;
-const iosSessions = {
+const iosAudioOptions = {
   // iOS activates the app's audio from the background only if it mixes with other apps' audio.
   speaker: { iosCategory: "playback", iosMode: "default", iosOptions: ["mixWithOthers", "duckOthers"] },
   microphone: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP", "mixWithOthers", "duckOthers"] },
   // iOS sends the headset's button only to an app whose audio does not mix with others.
-  kept: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP"] },
+  exclusive: { ...recording, iosOptions: ["defaultToSpeaker", "allowBluetoothHFP"] },
 } satisfies Record<string, SessionOptions>;
 
 const oneAtATime = pLimit(1);
 const retry = createAlarm(systemClock);
 const interruption = createStore(() => ({ interrupted: false }));
 const users = new Set<AudioUser>();
-const awaitingRest: (() => void)[] = [];
+const awaitingIdle: (() => void)[] = [];
 let context: AudioContext | undefined;
-let isKept = false;
+let isExclusive = false;
 
 export const getPhoneContext = () => (context ??= new AudioContext({ sampleRate: SAMPLE_RATE }));
 
-const configure = (user: AudioUser) => AudioManager.setAudioSessionOptions(iosSessions[isKept ? "kept" : user]);
+const configure = (user: AudioUser) =>
+  AudioManager.setAudioSessionOptions(iosAudioOptions[isExclusive ? "exclusive" : user]);
 
 function endInterruption() {
   retry.clear();
@@ -39,7 +40,7 @@ function endInterruption() {
 /** Reports an interruption to the speaker and the microphone, which then give up the audio focus. */
 export function interrupt() {
   // Exclusive audio cannot be regained from the background, and hearing talk matters more than the headset's button.
-  isKept = false;
+  isExclusive = false;
   if (users.size === 0) configure("speaker");
   retry.set(retryAfterMs, endInterruption);
   interruption.setState({ interrupted: true });
@@ -57,7 +58,7 @@ export const watchInterruptions = (listener: (interrupted: boolean) => void) =>
 /**
  * Lowers other apps' volume and starts the output. Calls are queued, since the library runs them on several threads.
  */
-export function takeAudio(user: AudioUser) {
+export function requestAudioFocus(user: AudioUser) {
   users.add(user);
   return oneAtATime(async () => {
     try {
@@ -75,31 +76,31 @@ export function takeAudio(user: AudioUser) {
   });
 }
 
-const restIfUnused = () =>
+const suspendIfUnused = () =>
   oneAtATime(async () => {
     if (users.size > 0) return;
     // A running context plays silence, which drains the battery.
     await context?.suspend().catch(console.warn);
     if (Platform.OS === "android") AudioManager.observeAudioInterruptions(false);
-    if (!isKept) await AudioManager.setAudioSessionActivity(false).catch(console.warn);
+    if (!isExclusive) await AudioManager.setAudioSessionActivity(false).catch(console.warn);
     configure("speaker");
-    if (users.size === 0) for (const resolve of awaitingRest.splice(0)) resolve();
+    if (users.size === 0) for (const resolve of awaitingIdle.splice(0)) resolve();
   });
 
 /** Other apps get their volume back once neither the speaker nor the microphone is in use. */
-export function giveAudioBack(user: AudioUser) {
-  if (users.delete(user)) void restIfUnused();
+export function releaseAudioFocus(user: AudioUser) {
+  if (users.delete(user)) void suspendIfUnused();
 }
 
-export async function untilResting() {
-  if (users.size > 0) await new Promise<void>((resolve) => awaitingRest.push(resolve));
+export async function untilAudioIdle() {
+  if (users.size > 0) await new Promise<void>((resolve) => awaitingIdle.push(resolve));
 }
 
 /** Keeps iOS's audio between talks, which stops other apps' music. iOS allows this only while the app is on screen. */
-export async function keepSession(keep: boolean) {
-  if (Platform.OS !== "ios" || keep === isKept) return;
-  isKept = keep;
-  if (!keep) return restIfUnused();
+export async function keepAudioExclusive(exclusive: boolean) {
+  if (Platform.OS !== "ios" || exclusive === isExclusive) return;
+  isExclusive = exclusive;
+  if (!exclusive) return suspendIfUnused();
   configure("speaker");
   await oneAtATime(() => AudioManager.setAudioSessionActivity(true)).catch(interrupt);
 }

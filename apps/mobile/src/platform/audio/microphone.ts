@@ -2,8 +2,8 @@ import type { Microphone } from "@pushtalk/client";
 import { FRAME_SAMPLES, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { AudioRecorder } from "react-native-audio-api";
-import { unlessStuck, waitForTail } from "./captureTiming";
-import { giveAudioBack, takeAudio, watchInterruptions } from "./audioFocus";
+import { withMicrophoneTimeout, waitForTail } from "./captureTiming";
+import { releaseAudioFocus, requestAudioFocus, watchInterruptions } from "./audioFocus";
 
 /** Buffers reach JavaScript separately from the result of `stop`, so the last one can arrive after it. */
 const lastBufferMs = 30;
@@ -34,7 +34,7 @@ export const microphone: Microphone = {
         opened.clearOnAudioReady();
         opened.clearOnError();
         stopWatching();
-        giveAudioBack("microphone");
+        releaseAudioFocus("microphone");
       }
     }
 
@@ -50,11 +50,11 @@ export const microphone: Microphone = {
         ),
       );
       // The output starts first, because on iOS starting it later would restart the recorder in the middle of a word.
-      takeAudio("microphone")
+      requestAudioFocus("microphone")
         .then(async () => (wanted ? check(await opened.start()) : undefined))
         .catch(fail);
     });
-    await unlessStuck(firstSound).catch(async (error: unknown) => {
+    await withMicrophoneTimeout(firstSound).catch(async (error: unknown) => {
       await turnOff();
       throw error;
     });

@@ -1,7 +1,7 @@
 import type { Microphone, Permission } from "@pushtalk/client";
 import { FRAME_SAMPLES } from "@pushtalk/protocol";
 import { getBrowserContext } from "./browserContext";
-import { unlessStuck, waitForTail } from "./captureTiming";
+import { withMicrophoneTimeout, waitForTail } from "./captureTiming";
 
 // One person speaks at a time, so there is no echo to cancel, and each filter would add delay.
 const constraints = {
@@ -61,10 +61,10 @@ export const microphone: Microphone = {
       worklet.port.postMessage("stop");
       stopTracks(stream);
       source.disconnect();
-      await unlessStuck(milestones.stopped.promise).finally(() => worklet.port.close());
+      await withMicrophoneTimeout(milestones.stopped.promise).finally(() => worklet.port.close());
     }
 
-    await unlessStuck(milestones.started.promise).catch(async (error: unknown) => {
+    await withMicrophoneTimeout(milestones.started.promise).catch(async (error: unknown) => {
       await turnOff();
       throw error;
     });

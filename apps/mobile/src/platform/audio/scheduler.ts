@@ -63,13 +63,13 @@ export function createScheduler<Buffer extends { getChannelData(channel: number)
     sources.set(source, { endSample: Math.max(startSample, contextSample()) + samples.length, stopped: false });
   }
 
-  function handOver() {
+  function scheduleWaiting() {
     if (pausedAtSample !== undefined) return;
     releaseFinished();
     for (const { samples, startSample } of waiting.splice(0, MOST_SOURCES - sources.size)) {
       startSource(samples, startSample + skippedSamples);
     }
-    if (waiting.length > 0) topUp.set(TOP_UP_PAUSE_MS, handOver);
+    if (waiting.length > 0) topUp.set(TOP_UP_PAUSE_MS, scheduleWaiting);
   }
 
   return {
@@ -85,7 +85,7 @@ export function createScheduler<Buffer extends { getChannelData(channel: number)
 
     play(samples: Float32Array, atMs: number) {
       waiting.push({ samples, startSample: Math.round((atMs * SAMPLE_RATE) / 1000) });
-      handOver();
+      scheduleWaiting();
     },
 
     silence() {
@@ -104,7 +104,7 @@ export function createScheduler<Buffer extends { getChannelData(channel: number)
     resume() {
       skippedSamples = contextSample() - position();
       pausedAtSample = undefined;
-      handOver();
+      scheduleWaiting();
     },
   };
 }

@@ -2,10 +2,10 @@ import type { Speaker } from "@pushtalk/client";
 import { createAlarm, systemClock } from "@pushtalk/protocol";
 import type { AudioBuffer, AudioNode } from "react-native-audio-api";
 import { createScheduler } from "./scheduler";
-import { getPhoneContext, giveAudioBack, interrupt, takeAudio, watchInterruptions } from "./audioFocus";
+import { getPhoneContext, releaseAudioFocus, interrupt, requestAudioFocus, watchInterruptions } from "./audioFocus";
 
 /** The wait is long enough that other apps' music does not get louder between a question and its answer. */
-const restAfterMs = 3_000;
+const idleAfterMs = 3_000;
 /** The wait is long enough for a Bluetooth headset to wake up. */
 const stalledAfterMs = 2_000;
 const startCheckPauseMs = 5;
@@ -37,7 +37,7 @@ function watchForStall() {
 
 function start() {
   watchForStall();
-  takeAudio("speaker").then(
+  requestAudioFocus("speaker").then(
     () => stallCheck.pending && resumeOnceRendering(),
     // If the system refuses, that is reported as an interruption.
     () => {},
@@ -48,11 +48,11 @@ function stop() {
   for (const alarm of [rest, startCheck, stallCheck]) alarm.clear();
   scheduler.silence();
   scheduler.pause();
-  giveAudioBack("speaker");
+  releaseAudioFocus("speaker");
 }
 
-function restWhenQuiet() {
-  rest.set(restAfterMs, () => (scheduler.isPlaying() ? restWhenQuiet() : stop()));
+function releaseWhenQuiet() {
+  rest.set(idleAfterMs, () => (scheduler.isPlaying() ? releaseWhenQuiet() : stop()));
 }
 
 watchInterruptions((interrupted) => interrupted && stallCheck.pending && stop());
@@ -64,7 +64,7 @@ export const speaker: Speaker = {
   play(samples, atMs) {
     if (!stallCheck.pending) start();
     scheduler.play(samples, atMs);
-    restWhenQuiet();
+    releaseWhenQuiet();
   },
 
   watchBlocked(listener) {

@@ -3,7 +3,7 @@ import { type UserId } from "@pushtalk/protocol";
 import pLimit from "p-limit";
 import type { z } from "zod";
 import { create } from "zustand";
-import { ACKNOWLEDGE, cardOf, targetSchema } from "./card";
+import { ACKNOWLEDGE, contentOf, targetSchema } from "./content";
 import { tray } from "./tray";
 
 export { tray };
@@ -22,8 +22,8 @@ const queue = (work: () => Promise<unknown>) =>
 
 export const notifier: Notifier = {
   show(alert) {
-    const card = readerId && cardOf(alert, readerId);
-    if (card) queue(() => tray.present(card));
+    const content = readerId && contentOf(alert, readerId);
+    if (content) queue(() => tray.present(content));
   },
   dismiss: (id) => queue(() => tray.dismiss(id)),
   dismissAll: () => queue(() => tray.dismissAll()),

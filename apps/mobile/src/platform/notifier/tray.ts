@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { i18n } from "@/i18n";
-import { ACKNOWLEDGE, type Channel, type Tray } from "./card";
+import { ACKNOWLEDGE, type Channel, type Tray } from "./content";
 
 const { AndroidImportance } = Notifications;
 

@@ -1,5 +1,5 @@
 import { i18n } from "@/i18n";
-import { ACKNOWLEDGE, type Tray } from "./card";
+import { ACKNOWLEDGE, type Tray } from "./content";
 
 // A service worker shows notifications, because mobile browsers refuse `new Notification` and only a worker's can have
 // a button.

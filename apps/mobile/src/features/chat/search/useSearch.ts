@@ -5,14 +5,14 @@ import { failureOf, useErrorText } from "@/i18n/useErrorText";
 
 const typingPauseMs = 250;
 
-interface Ask {
+interface SearchRequest {
   query: string;
   /** These are the results of the earlier pages. */
   earlier: Message[];
 }
 
 interface Answer {
-  ask: Ask;
+  request: SearchRequest;
   messages: Message[];
   hasMore: boolean;
   failure?: ReturnType<typeof failureOf>;
@@ -22,37 +22,38 @@ interface Answer {
 export function useSearch(groupId: GroupId) {
   const { chat } = useAccount();
   const errorText = useErrorText();
-  const [ask, setAsk] = useState<Ask>({ query: "", earlier: [] });
+  const [request, setRequest] = useState<SearchRequest>({ query: "", earlier: [] });
   const [answer, setAnswer] = useState<Answer>();
-  const hasWords = searchWordsOf(ask.query).length > 0;
+  const hasWords = searchWordsOf(request.query).length > 0;
 
   useEffect(() => {
     if (!hasWords) return;
-    const { query, earlier } = ask;
+    const { query, earlier } = request;
     let wanted = true;
     const fetchPage = () =>
       void chat.search(groupId, query, earlier.at(-1)?.seq).then(
-        ({ messages, hasMore }) => wanted && setAnswer({ ask, messages: [...earlier, ...messages], hasMore }),
-        (error: unknown) => wanted && setAnswer({ ask, messages: earlier, hasMore: true, failure: failureOf(error) }),
+        ({ messages, hasMore }) => wanted && setAnswer({ request, messages: [...earlier, ...messages], hasMore }),
+        (error: unknown) =>
+          wanted && setAnswer({ request, messages: earlier, hasMore: true, failure: failureOf(error) }),
       );
     const timer = setTimeout(fetchPage, earlier.length > 0 ? 0 : typingPauseMs);
     return () => {
       wanted = false;
       clearTimeout(timer);
     };
-  }, [chat, groupId, ask, hasWords]);
+  }, [chat, groupId, request, hasWords]);
 
-  const busy = answer?.ask !== ask;
+  const busy = answer?.request !== request;
   return {
-    query: ask.query,
-    setQuery: (query: string) => setAsk({ query, earlier: [] }),
+    query: request.query,
+    setQuery: (query: string) => setRequest({ query, earlier: [] }),
     hasWords,
-    found: answer && { query: answer.ask.query, messages: answer.messages, hasMore: answer.hasMore },
+    found: answer && { query: answer.request.query, messages: answer.messages, hasMore: answer.hasMore },
     next: {
       busy,
       error: !busy && answer.failure ? errorText(answer.failure) : undefined,
       run() {
-        if (!busy) setAsk({ query: ask.query, earlier: answer.messages });
+        if (!busy) setRequest({ query: request.query, earlier: answer.messages });
       },
     },
   };

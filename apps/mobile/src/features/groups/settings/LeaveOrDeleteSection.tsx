@@ -5,35 +5,35 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, ListRow, space } from "@/ui";
-import { useKnowingExit } from "../useLostGroups";
+import { useExitGroup } from "../useLostGroups";
 import { ConfirmAction } from "./ConfirmAction";
 
 const glyphs = { leave: LogOut, delete: Trash };
-type Way = keyof typeof glyphs;
+type ExitKind = keyof typeof glyphs;
 
 export function LeaveOrDeleteSection({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const [asked, setAsked] = useState<Way>();
-  const ways: Way[] = canDeleteGroup(group) ? ["leave", "delete"] : ["leave"];
+  const [asked, setAsked] = useState<ExitKind>();
+  const kinds: ExitKind[] = canDeleteGroup(group) ? ["leave", "delete"] : ["leave"];
   return (
     <View style={styles.section}>
-      {ways.map((way) => (
+      {kinds.map((kind) => (
         <ListRow
-          key={way}
-          title={t(`groups.${way}`)}
+          key={kind}
+          title={t(`groups.${kind}`)}
           titleColor="errorText"
-          leading={<Icon glyph={glyphs[way]} color="errorText" />}
-          onPress={() => setAsked(way)}
+          leading={<Icon glyph={glyphs[kind]} color="errorText" />}
+          onPress={() => setAsked(kind)}
         />
       ))}
-      {asked && <ConfirmExit group={group} way={asked} onClose={() => setAsked(undefined)} />}
+      {asked && <ConfirmExit group={group} kind={asked} onClose={() => setAsked(undefined)} />}
     </View>
   );
 }
 
-function ConfirmExit({ group, way, onClose }: { group: Group; way: Way; onClose: () => void }) {
-  const exit = useKnowingExit(group.id, way);
-  return <ConfirmAction question={way} name={group.name} action={exit} onClose={onClose} />;
+function ConfirmExit({ group, kind, onClose }: { group: Group; kind: ExitKind; onClose: () => void }) {
+  const exit = useExitGroup(group.id, kind);
+  return <ConfirmAction question={kind} name={group.name} action={exit} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({ section: { marginTop: space.xl } });

@@ -6,18 +6,18 @@ import { createPortal } from "react-dom";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { size, useColors } from "@/ui";
-import { CLOSE_ZOOM, FRAME_PADDING, whoIsOn } from "./framing";
+import { CLOSE_ZOOM, FRAME_PADDING, memberIdsKey } from "./framing";
 import { googleKeys } from "./googleKeys";
 import { useGoogleTiles } from "./googleTiles";
-import { type LabelledPin, layerOf, shareLabels } from "./labels";
+import { type LabelledMarker, layerOf, shareLabels } from "./labels";
 import { MapNote } from "./MapNote";
-import { PIN, PinView } from "./PinView";
+import { MARKER_SIZE, MarkerView } from "./MarkerView";
 import type { CanvasProps } from "./types";
 
 const MAX_ZOOM = 20;
 const WORLD_PX_AT_ZOOM_0 = 256;
 
-export function LeafletMap({ pins, focus }: CanvasProps) {
+export function LeafletMap({ markers, focus }: CanvasProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const frame = useRef<HTMLDivElement>(null);
@@ -28,9 +28,9 @@ export function LeafletMap({ pins, focus }: CanvasProps) {
   const tilesFailed = useGoogleTiles(map, browserKey);
 
   const frameAll = useEffectEvent(() => {
-    if (movedByUser.current || focus || pins.length === 0) return;
+    if (movedByUser.current || focus || markers.length === 0) return;
     const padding = L.point(FRAME_PADDING.x, FRAME_PADDING.y);
-    map?.fitBounds(L.latLngBounds(pins), { padding, maxZoom: CLOSE_ZOOM, animate: false });
+    map?.fitBounds(L.latLngBounds(markers), { padding, maxZoom: CLOSE_ZOOM, animate: false });
   });
 
   useEffect(() => {
@@ -68,14 +68,14 @@ export function LeafletMap({ pins, focus }: CanvasProps) {
     return () => void buttons.remove();
   }, [map, t]);
 
-  const who = whoIsOn(pins);
-  const someoneLeftView = !!map && pins.some((pin) => !map.getBounds().contains(pin));
-  useEffect(() => frameAll(), [map, who, someoneLeftView]);
+  const memberIds = memberIdsKey(markers);
+  const someoneLeftView = !!map && markers.some((marker) => !map.getBounds().contains(marker));
+  useEffect(() => frameAll(), [map, memberIds, someoneLeftView]);
   useEffect(() => {
     if (focus) map?.setView(focus, Math.max(map.getZoom(), CLOSE_ZOOM));
   }, [map, focus]);
 
-  const takeOver = () => {
+  const noteMovedByUser = () => {
     movedByUser.current = true;
   };
   const style = {
@@ -92,44 +92,44 @@ export function LeafletMap({ pins, focus }: CanvasProps) {
     <>
       {!browserKey && <MapNote>{t("location.needsKey", { setting: "EXPO_PUBLIC_GOOGLE_MAPS_KEY" })}</MapNote>}
       {tilesFailed && <MapNote>{t("location.tilesFailed")}</MapNote>}
-      {pins.length === 0 && <MapNote>{t("location.nobodyYetHint")}</MapNote>}
+      {markers.length === 0 && <MapNote>{t("location.nobodyYetHint")}</MapNote>}
       <View style={{ flex: 1 }}>
         <div
           ref={frame}
           role="region"
           aria-label={t("tabs.Map")}
           style={style}
-          onPointerDownCapture={takeOver}
-          onWheelCapture={takeOver}
-          onKeyDownCapture={takeOver}
+          onPointerDownCapture={noteMovedByUser}
+          onWheelCapture={noteMovedByUser}
+          onKeyDownCapture={noteMovedByUser}
         />
       </View>
       {map &&
-        shareLabels(pins, focus?.userId, (WORLD_PX_AT_ZOOM_0 * 2 ** zoom) / 360).map((pin) => (
-          <LeafletPin key={pin.userId} map={map} {...pin} />
+        shareLabels(markers, focus?.userId, (WORLD_PX_AT_ZOOM_0 * 2 ** zoom) / 360).map((marker) => (
+          <LeafletMarker key={marker.userId} map={map} {...marker} />
         ))}
     </>
   );
 }
 
-type LeafletPinProps = LabelledPin & { map: L.Map };
+type LeafletMarkerProps = LabelledMarker & { map: L.Map };
 
 /** Leaflet places an empty box and React fills it, so a name never becomes HTML. */
-const LeafletPin = memo(function LeafletPin({ map, userId: _id, lat, lng, ...look }: LeafletPinProps) {
+const LeafletMarker = memo(function LeafletMarker({ map, userId: _id, lat, lng, ...appearance }: LeafletMarkerProps) {
   const [box] = useState(() => document.createElement("div"));
-  const [marker] = useState(() => {
-    const iconAnchor = L.point(PIN.width / 2, PIN.disc / 2);
-    const icon = L.divIcon({ html: box, className: "", iconSize: [PIN.width, PIN.height], iconAnchor });
+  const [leafletMarker] = useState(() => {
+    const iconAnchor = L.point(MARKER_SIZE.width / 2, MARKER_SIZE.disc / 2);
+    const icon = L.divIcon({ html: box, className: "", iconSize: [MARKER_SIZE.width, MARKER_SIZE.height], iconAnchor });
     return L.marker([lat, lng], { icon, interactive: false, keyboard: false });
   });
 
   useEffect(() => {
-    marker.addTo(map);
-    return () => void marker.remove();
-  }, [map, marker]);
-  useEffect(() => void marker.setLatLng([lat, lng]), [marker, lat, lng]);
-  const layer = layerOf(look);
-  useEffect(() => void marker.setZIndexOffset(layer * 10_000), [marker, layer]);
+    leafletMarker.addTo(map);
+    return () => void leafletMarker.remove();
+  }, [map, leafletMarker]);
+  useEffect(() => void leafletMarker.setLatLng([lat, lng]), [leafletMarker, lat, lng]);
+  const layer = layerOf(appearance);
+  useEffect(() => void leafletMarker.setZIndexOffset(layer * 10_000), [leafletMarker, layer]);
 
-  return createPortal(<PinView {...look} />, box);
+  return createPortal(<MarkerView {...appearance} />, box);
 });

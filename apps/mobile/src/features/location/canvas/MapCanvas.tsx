@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { googleKeys } from "./googleKeys";
 import { MapNote } from "./MapNote";
 import { PhoneMap } from "./PhoneMap";
-import { PinList } from "./PinList";
+import { MarkerList } from "./MarkerList";
 import type { CanvasProps } from "./types";
 
 /** Without its key Google's map crashes the app, so the markers become a list. */
@@ -14,7 +14,7 @@ export function MapCanvas(props: CanvasProps) {
   return (
     <>
       <MapNote>{t("location.needsKey", { setting: `GOOGLE_MAPS_${system.toUpperCase()}_KEY` })}</MapNote>
-      <PinList {...props} />
+      <MarkerList {...props} />
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { lazy, Suspense } from "react";
 import { Loading } from "@/ui";
-import { PinList } from "./PinList";
+import { MarkerList } from "./MarkerList";
 import type { CanvasProps } from "./types";
 
 // A page that went offline before it ever showed a map cannot fetch Leaflet.
 const Canvas = lazy(() =>
   import("./LeafletMap").then(
     ({ LeafletMap }) => ({ default: LeafletMap }),
-    () => ({ default: PinList }),
+    () => ({ default: MarkerList }),
   ),
 );
 

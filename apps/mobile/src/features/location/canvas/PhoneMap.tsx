@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import MapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { useScheme } from "@/ui";
-import { CLOSE_ZOOM, FRAME_PADDING, whoIsOn } from "./framing";
-import { type LabelledPin, layerOf, shareLabels } from "./labels";
+import { CLOSE_ZOOM, FRAME_PADDING, memberIdsKey } from "./framing";
+import { type LabelledMarker, layerOf, shareLabels } from "./labels";
 import { MapNote } from "./MapNote";
-import { PIN, PinView } from "./PinView";
+import { MARKER_SIZE, MarkerView } from "./MarkerView";
 import type { CanvasProps } from "./types";
 
-const ANCHOR = { x: 0.5, y: PIN.disc / 2 / PIN.height };
+const ANCHOR = { x: 0.5, y: MARKER_SIZE.disc / 2 / MARKER_SIZE.height };
 const REDRAW_MS = 400;
 /** This is about 300 m. The map never frames a smaller area, or it would zoom all the way in on a single marker. */
 const LEAST_MARGIN_DEG = 0.0015;
 
-export function PhoneMap({ pins, focus }: CanvasProps) {
+export function PhoneMap({ markers, focus }: CanvasProps) {
   const { t } = useTranslation();
   const scheme = useScheme();
   const map = useRef<MapView>(null);
@@ -27,17 +27,17 @@ export function PhoneMap({ pins, focus }: CanvasProps) {
   const [spanDeg, setSpanDeg] = useState(2 * LEAST_MARGIN_DEG);
 
   const frameAll = useEffectEvent(() => {
-    if (movedByUser.current || focus || pins.length === 0) return;
-    const corners = pins.flatMap(({ lat, lng }) =>
+    if (movedByUser.current || focus || markers.length === 0) return;
+    const corners = markers.flatMap(({ lat, lng }) =>
       [-LEAST_MARGIN_DEG, LEAST_MARGIN_DEG].map((margin) => ({ latitude: lat + margin, longitude: lng + margin })),
     );
     const { x, y } = FRAME_PADDING;
     map.current?.fitToCoordinates(corners, { edgePadding: { left: x, right: x, top: y, bottom: y }, animated: false });
   });
-  const who = whoIsOn(pins);
+  const memberIds = memberIdsKey(markers);
   useEffect(() => {
     if (usable) frameAll();
-  }, [usable, who]);
+  }, [usable, memberIds]);
 
   useEffect(() => {
     if (!usable || !focus) return;
@@ -46,7 +46,7 @@ export function PhoneMap({ pins, focus }: CanvasProps) {
 
   return (
     <>
-      {pins.length === 0 && <MapNote>{t("location.nobodyYetHint")}</MapNote>}
+      {markers.length === 0 && <MapNote>{t("location.nobodyYetHint")}</MapNote>}
       <MapView
         ref={map}
         provider={PROVIDER_GOOGLE}
@@ -63,18 +63,18 @@ export function PhoneMap({ pins, focus }: CanvasProps) {
           if (isGesture) movedByUser.current = true;
         }}
       >
-        {shareLabels(pins, focus?.userId, width / spanDeg).map((pin) => (
-          <PhoneMarker key={pin.userId} {...pin} />
+        {shareLabels(markers, focus?.userId, width / spanDeg).map((marker) => (
+          <PhoneMarker key={marker.userId} {...marker} />
         ))}
       </MapView>
     </>
   );
 }
 
-const PhoneMarker = memo(function PhoneMarker({ userId: _id, lat, lng, ...look }: LabelledPin) {
+const PhoneMarker = memo(function PhoneMarker({ userId: _id, lat, lng, ...appearance }: LabelledMarker) {
   // While it tracks changes, Google Maps redraws the marker on every frame. So tracking is on only briefly after a
   // change.
-  const wanted = JSON.stringify([look, useScheme()]);
+  const wanted = JSON.stringify([appearance, useScheme()]);
   const [drawn, setDrawn] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setDrawn(wanted), REDRAW_MS);
@@ -85,10 +85,10 @@ const PhoneMarker = memo(function PhoneMarker({ userId: _id, lat, lng, ...look }
     <Marker
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={ANCHOR}
-      zIndex={layerOf(look)}
+      zIndex={layerOf(appearance)}
       tracksViewChanges={drawn !== wanted}
     >
-      <PinView {...look} />
+      <MarkerView {...appearance} />
     </Marker>
   );
 });

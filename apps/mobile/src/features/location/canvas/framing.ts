@@ -1,4 +1,4 @@
-import type { Pin } from "./types";
+import type { MemberMarker } from "./types";
 
 /** This zoom level shows streets and buildings. */
 export const CLOSE_ZOOM = 16;
@@ -9,8 +9,8 @@ export const FRAME_PADDING = { x: 72, y: 64 };
 /**
  * This key changes when a marker appears or disappears. The map then fits them all again, unless the user has moved it.
  */
-export const whoIsOn = (pins: Pin[]) =>
-  pins
+export const memberIdsKey = (markers: MemberMarker[]) =>
+  markers
     .map(({ userId }) => userId)
     .sort()
     .join();

@@ -8,7 +8,8 @@ const RETRY_MS = 30_000;
 /** Google's tile token lasts two weeks, so renewing it daily is well in time. */
 const RENEW_MS = 24 * 3_600_000;
 
-const sessionSchema = z.object({ session: z.string() });
+/** Google's API calls the tile token a session. */
+const tokenReplySchema = z.object({ session: z.string() });
 const viewportSchema = z.object({ copyright: z.string() });
 
 /** Draws Google's map tiles under the markers, if there is a key. Returns whether loading them has failed. */
@@ -23,12 +24,12 @@ export function useGoogleTiles(map: L.Map | undefined, key: string | undefined) 
     let hide: (() => void) | undefined;
 
     const open = async () => {
-      const session = await createSession(key, language, closing.signal).catch(() => undefined);
+      const token = await fetchTileToken(key, language, closing.signal).catch(() => undefined);
       if (closing.signal.aborted) return;
       hide?.();
-      hide = session ? showTiles(map, new URLSearchParams({ session, key }).toString()) : undefined;
-      setFailed(!session);
-      timer = setTimeout(() => void open(), session ? RENEW_MS : RETRY_MS);
+      hide = token ? showTiles(map, new URLSearchParams({ session: token, key }).toString()) : undefined;
+      setFailed(!token);
+      timer = setTimeout(() => void open(), token ? RENEW_MS : RETRY_MS);
     };
     void open();
 
@@ -42,7 +43,7 @@ export function useGoogleTiles(map: L.Map | undefined, key: string | undefined) 
   return failed;
 }
 
-async function createSession(key: string, language: string, signal: AbortSignal) {
+async function fetchTileToken(key: string, language: string, signal: AbortSignal) {
   const { region = "US" } = new Intl.Locale(language).maximize();
   const reply = await fetch(`${API}/v1/createSession?key=${encodeURIComponent(key)}`, {
     method: "POST",
@@ -50,7 +51,7 @@ async function createSession(key: string, language: string, signal: AbortSignal)
     body: JSON.stringify({ mapType: "roadmap", language, region }),
     signal,
   });
-  return sessionSchema.parse(await reply.json()).session;
+  return tokenReplySchema.parse(await reply.json()).session;
 }
 
 /** Google requires its name on the map, and the copyright line of whatever is in view. */

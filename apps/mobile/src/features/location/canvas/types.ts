@@ -1,7 +1,7 @@
 import type { UserId } from "@pushtalk/protocol";
 
 /** Describes one member's marker, with its text in the reader's language. */
-export interface Pin {
+export interface MemberMarker {
   userId: UserId;
   lat: number;
   lng: number;
@@ -12,9 +12,9 @@ export interface Pin {
 }
 
 /** The map moves once for each new object, so choosing the same member again centres it again. */
-export type Focus = Pick<Pin, "userId" | "lat" | "lng">;
+export type Focus = Pick<MemberMarker, "userId" | "lat" | "lng">;
 
 export interface CanvasProps {
-  pins: Pin[];
+  markers: MemberMarker[];
   focus: Focus | undefined;
 }

@@ -7,19 +7,19 @@ import { useAccount } from "@/client";
 import { useAppVisible } from "@/platform/useAppVisible";
 import type { ChatLine } from "./chatLines";
 import { ListCell } from "./ListCell";
-import { contextPx, createReadingPlace, type Place, type Rows } from "./readingPlace";
+import { contextPx, createReadTracker, type ScrollState, type Rows } from "./readTracker";
 import type { ChatEntry } from "./useChatEntries";
-import type { Landing } from "./useLanding";
+import type { ScrollTarget } from "./useScrollTarget";
 
 type Line = ChatLine<ChatEntry>;
 
-interface ReadingListProps extends FlashListProps<Line> {
+interface ReadTrackingListProps extends FlashListProps<Line> {
   data: Line[];
   group: Group;
-  landing: Landing;
+  scrollTarget: ScrollTarget;
   lacksUnread: boolean;
   hasNewer: boolean;
-  onMoved: (place: Place) => void;
+  onMoved: (state: ScrollState) => void;
 }
 
 /** FlashList's automatic scrolling to new messages is off, since it would pass messages that nobody has seen. */
@@ -29,7 +29,14 @@ const belowContext = { viewOffset: -contextPx };
 const atVeryEnd = { viewOffset: 100_000 };
 
 /** Opens at its scroll target, follows new messages, and marks as read only those that it has shown. */
-export function ReadingList({ group, landing, lacksUnread, hasNewer, onMoved, ...props }: ReadingListProps) {
+export function ReadTrackingList({
+  group,
+  scrollTarget,
+  lacksUnread,
+  hasNewer,
+  onMoved,
+  ...props
+}: ReadTrackingListProps) {
   const { chat, userId } = useAccount();
   const focused = useIsFocused();
   const visible = useAppVisible();
@@ -48,25 +55,25 @@ export function ReadingList({ group, landing, lacksUnread, hasNewer, onMoved, ..
     visible,
   };
 
-  const [readAtLanding] = useState(readSeq);
+  const [initialReadSeq] = useState(readSeq);
   const targetIndex =
-    landing.at === "message"
-      ? lines.findIndex(({ entry }) => !entry.unsent && entry.seq === landing.seq)
-      : rows.firstUnreadAfter(landing.at === "unread" ? readAtLanding : Infinity);
+    scrollTarget.at === "message"
+      ? lines.findIndex(({ entry }) => !entry.unsent && entry.seq === scrollTarget.seq)
+      : rows.firstUnreadAfter(scrollTarget.at === "unread" ? initialReadSeq : Infinity);
   const startIndex = targetIndex >= 0 ? targetIndex : lines.length - 1;
 
-  const [place] = useState(() =>
-    createReadingPlace({
+  const [tracker] = useState(() =>
+    createReadTracker({
       rows,
       startIndex,
-      following: landing.at !== "message",
+      following: scrollTarget.at !== "message",
       onSeen: (seq) => chat.markRead(group.id, seq),
       onMoved,
     }),
   );
-  useLayoutEffect(() => place.update(rows));
-  useEffect(() => place.glance(), [place, focused, visible, readSeq]);
-  useEffect(() => place.stop, [place]);
+  useLayoutEffect(() => tracker.update(rows));
+  useEffect(() => tracker.checkViewport(), [tracker, focused, visible, readSeq]);
+  useEffect(() => tracker.stop, [tracker]);
 
   return (
     <FlashList
@@ -76,8 +83,8 @@ export function ReadingList({ group, landing, lacksUnread, hasNewer, onMoved, ..
       initialScrollIndex={startIndex}
       initialScrollIndexParams={targetIndex >= 0 ? belowContext : atVeryEnd}
       maintainVisibleContentPosition={anchored}
-      onCommitLayoutEffect={() => place.laidOut(list.current)}
-      onScroll={({ nativeEvent }) => place.scrolled(nativeEvent)}
+      onCommitLayoutEffect={() => tracker.laidOut(list.current)}
+      onScroll={({ nativeEvent }) => tracker.scrolled(nativeEvent)}
     />
   );
 }

@@ -13,12 +13,12 @@ type Target =
   { at: "unread"; seeking: boolean } | { at: "end" } | { at: "message"; seq: number };
 
 /** Says where the list opens. Each new `count` remounts the list there. */
-export type Landing = Target & { count: number };
+export type ScrollTarget = Target & { count: number };
 
 const highlightMs = 2500;
 
 /** Decides where a group's list opens, and handles its jump requests. */
-export function useLanding({ id: groupId, readSeq }: Group, hasUnread: boolean) {
+export function useScrollTarget({ id: groupId, readSeq }: Group, hasUnread: boolean) {
   const { excerpts, history } = useAccount().chat;
   const errorText = useErrorText();
   const focused = useIsFocused();
@@ -31,9 +31,9 @@ export function useLanding({ id: groupId, readSeq }: Group, hasUnread: boolean) 
     at: "unread",
     seeking: hasUnread && !request && !covers(excerpt ?? timeline, readSeq + 1),
   };
-  const [landing, setLanding] = useState<Landing>({ ...firstUnread, count: 0 });
-  const [faded, setFaded] = useState<Landing>();
-  const land = (target: Target) => setLanding(({ count }) => ({ ...target, count: count + 1 }));
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget>({ ...firstUnread, count: 0 });
+  const [faded, setFaded] = useState<ScrollTarget>();
+  const scrollTo = (target: Target) => setScrollTarget(({ count }) => ({ ...target, count: count + 1 }));
 
   // This is decided during rendering, so that the list is never drawn at a target that is out of date.
   const now = { focused, loaded: timeline.cursor !== null, fromSeq: timeline.fromSeq };
@@ -42,43 +42,43 @@ export function useLanding({ id: groupId, readSeq }: Group, hasUnread: boolean) 
     const replaced = before.loaded !== now.loaded || (before.fromSeq < now.fromSeq && !excerpt);
     const opened = focused && !before.focused && !request && (hasUnread || !before.shown);
     setBefore({ ...now, shown: focused || (before.shown && !replaced) });
-    if (replaced || opened) land(firstUnread);
+    if (replaced || opened) scrollTo(firstUnread);
   }
 
-  const landOnceRevealed = (seq: number, target: Target) =>
-    excerpts.reveal(groupId, seq).then((revealed) => revealed && land(target));
-  const seekUnread = () => landOnceRevealed(readSeq + 1, { at: "unread", seeking: false });
-  const sayWhy = (error: unknown) => showToast(errorText(failureOf(error)));
+  const scrollOnceLoaded = (seq: number, target: Target) =>
+    excerpts.reveal(groupId, seq).then((revealed) => revealed && scrollTo(target));
+  const seekUnread = () => scrollOnceLoaded(readSeq + 1, { at: "unread", seeking: false });
+  const showError = (error: unknown) => showToast(errorText(failureOf(error)));
 
   // A failure shows no error, because the list then shows the stored messages with a button that tries again.
   const seekQuietly = useEffectEvent(() => void (hasUnread && seekUnread().catch(() => {})));
   useEffect(() => {
-    if (landing.at === "unread" && landing.seeking && focused && online) seekQuietly();
-  }, [landing, focused, online]);
+    if (scrollTarget.at === "unread" && scrollTarget.seeking && focused && online) seekQuietly();
+  }, [scrollTarget, focused, online]);
 
   useEffect(() => {
     if (!request || !focused) return;
     useJumpRequest.setState({ request: undefined });
-    landOnceRevealed(request.seq, { at: "message", seq: request.seq }).catch(sayWhy);
+    scrollOnceLoaded(request.seq, { at: "message", seq: request.seq }).catch(showError);
   });
 
   useEffect(() => {
-    if (landing.at !== "message") return;
-    const timer = setTimeout(() => setFaded(landing), highlightMs);
+    if (scrollTarget.at !== "message") return;
+    const timer = setTimeout(() => setFaded(scrollTarget), highlightMs);
     return () => clearTimeout(timer);
-  }, [landing]);
+  }, [scrollTarget]);
 
   useEffect(() => excerpts.close, [excerpts]);
 
-  function landAtEnd() {
+  function scrollToEnd() {
     excerpts.close();
-    land({ at: "end" });
+    scrollTo({ at: "end" });
   }
 
   return {
-    landing,
-    highlightedSeq: landing.at === "message" && faded !== landing ? landing.seq : undefined,
-    landAtEnd,
-    landOnUnread: () => (hasUnread ? void seekUnread().catch(sayWhy) : landAtEnd()),
+    scrollTarget,
+    highlightedSeq: scrollTarget.at === "message" && faded !== scrollTarget ? scrollTarget.seq : undefined,
+    scrollToEnd,
+    scrollToUnread: () => (hasUnread ? void seekUnread().catch(showError) : scrollToEnd()),
   };
 }

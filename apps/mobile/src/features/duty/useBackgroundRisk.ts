@@ -7,7 +7,7 @@ import { useAppVisible } from "@/platform/useAppVisible";
 import { useOnDuty } from "./useOnDuty";
 
 /** Returns the reason why this phone may stop playing talk while its screen is off, if there is one. */
-export function usePocketRisk() {
+export function useBackgroundRisk() {
   const { groups, location } = useAccount();
   const onDuty = useOnDuty();
   const visible = useAppVisible();

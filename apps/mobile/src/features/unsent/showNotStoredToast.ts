@@ -2,4 +2,4 @@ import { i18n } from "@/i18n";
 import { showToast } from "@/ui";
 
 /** Tells the user that an action could not be queued, which happens only when the device's storage is full. */
-export const sayNotStored = () => showToast(i18n.t("unsent.notStored"));
+export const showNotStoredToast = () => showToast(i18n.t("unsent.notStored"));

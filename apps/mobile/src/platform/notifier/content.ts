@@ -24,10 +24,10 @@ export const targetSchema = z.object({
   opensChat: z.boolean().optional(),
 });
 
-export type Card = ReturnType<typeof cardOf>;
+export type NotificationContent = ReturnType<typeof contentOf>;
 
 /** Turns an alert into a notification's content, in the user's language. */
-export function cardOf({ id, kind, groupId, groupName, senderName, body, message }: Alert, userId: UserId) {
+export function contentOf({ id, kind, groupId, groupName, senderName, body, message }: Alert, userId: UserId) {
   const name = senderName ?? i18n.t("notifications.someone");
   const isUnsent = kind === "unsent";
   return {
@@ -50,7 +50,7 @@ export interface Tray {
   /** Gives `undefined` where notifications are impossible, as on a plain-http page. */
   permission(): Promise<Permission | undefined>;
   requestPermission(): Promise<unknown>;
-  present(card: Card): Promise<unknown>;
+  present(content: NotificationContent): Promise<unknown>;
   dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;
   /** The listener also gets the tap that launched the app. */

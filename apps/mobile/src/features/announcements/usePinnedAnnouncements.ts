@@ -11,7 +11,7 @@ const hourMs = 3600 * secondMs;
 /**
  * Returns the pinned announcements, newest first. They expire by the server's clock, since the device's may be wrong.
  */
-export function usePins() {
+export function usePinnedAnnouncements() {
   const { chat, connection } = useAccount();
   const { groupId } = useConversation();
   const { pins } = useStore(chat.history.store, (all) => all[groupId] ?? EMPTY_TIMELINE);

@@ -1,9 +1,9 @@
 import { PlaybackNotificationManager as Player } from "react-native-audio-api";
-import { keepSession } from "../audio/audioFocus";
+import { keepAudioExclusive } from "../audio/audioFocus";
 
 /** A headset's button goes to the phone's current media player, so the app poses as a paused one. */
 export async function takeHeadsetButton(title: string, artist: string) {
-  await keepSession(true);
+  await keepAudioExclusive(true);
   await Player.show({ title, artist, state: "paused" });
   await Player.enableControl("play", true);
   await Player.enableControl("pause", true);
@@ -11,7 +11,7 @@ export async function takeHeadsetButton(title: string, artist: string) {
 
 export async function releaseHeadsetButton() {
   await Player.hide();
-  await keepSession(false);
+  await keepAudioExclusive(false);
 }
 
 /** A press arrives as either play or pause, and the system never reports the release. */

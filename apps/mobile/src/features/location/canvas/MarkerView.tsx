@@ -4,16 +4,16 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { radius, space, Text, themedStyles, useColors } from "@/ui";
-import type { LabelledPin } from "./labels";
-import type { Pin } from "./types";
+import type { LabelledMarker } from "./labels";
+import type { MemberMarker } from "./types";
 
 /** The member's position is at the centre of the disc. */
-export const PIN = { width: 144, height: 68, disc: 28 };
+export const MARKER_SIZE = { width: 144, height: 68, disc: 28 };
 
-export type PinLook = Omit<LabelledPin, "userId" | "lat" | "lng">;
+export type MarkerAppearance = Omit<LabelledMarker, "userId" | "lat" | "lng">;
 
 /** Puts into words what the disc's colour and arrow show. */
-export function usePinDetails({ age, stale, headingDeg }: Pick<Pin, "age" | "stale" | "headingDeg">) {
+export function useMarkerDetails({ age, stale, headingDeg }: Pick<MemberMarker, "age" | "stale" | "headingDeg">) {
   const { t } = useTranslation();
   const details = [
     age,
@@ -23,13 +23,13 @@ export function usePinDetails({ age, stale, headingDeg }: Pick<Pin, "age" | "sta
   return details.filter(Boolean).join(", ");
 }
 
-export function PinDisc({ stale, headingDeg }: Pick<Pin, "stale" | "headingDeg">) {
+export function MarkerDisc({ stale, headingDeg }: Pick<MemberMarker, "stale" | "headingDeg">) {
   const styles = useStyles();
   const { onFill } = useColors();
   const Mark = headingDeg === null ? Circle : Navigation2;
   return (
     <View
-      testID="pin-disc"
+      testID="marker-disc"
       aria-hidden
       style={[styles.disc, stale && styles.stale, { transform: [{ rotate: `${headingDeg ?? 0}deg` }] }]}
     >
@@ -38,13 +38,20 @@ export function PinDisc({ stale, headingDeg }: Pick<Pin, "stale" | "headingDeg">
   );
 }
 
-export const PinView = memo(function PinView({ name, age, stale, headingDeg, focused, standsFor }: PinLook) {
+export const MarkerView = memo(function MarkerView({
+  name,
+  age,
+  stale,
+  headingDeg,
+  focused,
+  labelCount,
+}: MarkerAppearance) {
   const styles = useStyles();
-  const details = usePinDetails({ age, stale, headingDeg });
+  const details = useMarkerDetails({ age, stale, headingDeg });
   return (
-    <View role="img" aria-label={`${name}, ${details}`} collapsable={false} style={styles.pin}>
-      <PinDisc stale={stale} headingDeg={headingDeg} />
-      {standsFor > 0 && (
+    <View role="img" aria-label={`${name}, ${details}`} collapsable={false} style={styles.marker}>
+      <MarkerDisc stale={stale} headingDeg={headingDeg} />
+      {labelCount > 0 && (
         <View style={[styles.label, focused && styles.focused]}>
           <View style={styles.names}>
             <Text
@@ -56,9 +63,9 @@ export const PinView = memo(function PinView({ name, age, stale, headingDeg, foc
             >
               {name}
             </Text>
-            {standsFor > 1 && (
+            {labelCount > 1 && (
               <Text variant="tag" color="link" allowFontScaling={false}>
-                +{standsFor - 1}
+                +{labelCount - 1}
               </Text>
             )}
           </View>
@@ -72,10 +79,10 @@ export const PinView = memo(function PinView({ name, age, stale, headingDeg, foc
 });
 
 const useStyles = themedStyles((colors) => ({
-  pin: { width: PIN.width, height: PIN.height, alignItems: "center", gap: 2 },
+  marker: { width: MARKER_SIZE.width, height: MARKER_SIZE.height, alignItems: "center", gap: 2 },
   disc: {
-    width: PIN.disc,
-    height: PIN.disc,
+    width: MARKER_SIZE.disc,
+    height: MARKER_SIZE.disc,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.round,
@@ -85,7 +92,7 @@ const useStyles = themedStyles((colors) => ({
   },
   stale: { backgroundColor: colors.unusable },
   label: {
-    maxWidth: PIN.width,
+    maxWidth: MARKER_SIZE.width,
     paddingHorizontal: space.xs,
     paddingVertical: 1,
     borderRadius: space.xs,

@@ -5,11 +5,11 @@ import { size } from "@/ui";
 /** This much stays in view above the row that the list scrolls to. It must be less than the height of `ListTop`. */
 export const contextPx = 80;
 /** A list that is within this distance of its end counts as being at the end. */
-const slackPx = 8;
+const endTolerancePx = 8;
 /** While the list moves, a row is seen only if it is still on screen after this long. */
-const glanceMs = 200;
+const seenAfterMs = 200;
 /** New messages never push a row off the screen that was read more recently than this. */
-const lingerMs = 1_000;
+const keepOnScreenMs = 1_000;
 
 /** Describes what the list holds at the moment. */
 export interface Rows {
@@ -27,7 +27,7 @@ export interface Rows {
   visible: boolean;
 }
 
-export interface Place {
+export interface ScrollState {
   /** The list is away from its end, so it does not scroll to new messages. */
   away: boolean;
   /** The list has jumped past unread messages without showing them, so nothing is marked as read. */
@@ -40,7 +40,7 @@ interface Options {
   startIndex: number;
   following: boolean;
   onSeen(seq: number): void;
-  onMoved(place: Place): void;
+  onMoved(scrollState: ScrollState): void;
 }
 
 type List = Pick<
@@ -57,16 +57,16 @@ type List = Pick<
 /**
  * Reports which messages have been seen, and scrolls to new ones unless that would push an unread one off the screen.
  */
-export function createReadingPlace({ rows, startIndex, following, ...tell }: Options) {
+export function createReadTracker({ rows, startIndex, following, ...callbacks }: Options) {
   let list: List | undefined;
   /** Rows up to this `seq` may be pushed off the screen. */
   let passedSeq = rows.readSeq;
   let skipped = hasUnreadAbove(startIndex);
   let lastEnd: number | undefined;
   let lastOffset = 0;
-  let glancing = false;
+  let isChecking = false;
   /** Until it has settled at its target, the list scrolls by estimated heights, and may touch its end on the way. */
-  let landed = false;
+  let hasSettled = false;
   if (skipped && !rows.lacksUnread) passedSeq = lastSeq();
 
   function lastSeq() {
@@ -78,7 +78,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     return rows.lacksUnread || (first >= 0 && first < index);
   }
 
-  const report = () => tell.onMoved({ away: !following, skipped: skipped || rows.lacksUnread });
+  const report = () => callbacks.onMoved({ away: !following, skipped: skipped || rows.lacksUnread });
 
   function startFollowing() {
     following = true;
@@ -87,7 +87,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
   }
 
   function markSeen(seq: number) {
-    if (rows.visible && !skipped && !rows.lacksUnread) tell.onSeen(seq);
+    if (rows.visible && !skipped && !rows.lacksUnread) callbacks.onSeen(seq);
   }
 
   /** Measures the list, if it is drawn. Every position is an offset in its content. */
@@ -113,7 +113,7 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     const held = rows.firstUnreadAfter(passedSeq);
     const limit = held < 0 ? Infinity : topOf(held) - contextPx;
     // It scrolls only when the end has moved, because otherwise a user who scrolls up slowly would be pulled back.
-    if (end !== lastEnd) drawn.scrollToOffset({ offset: Math.min(limit, end + slackPx), animated: false });
+    if (end !== lastEnd) drawn.scrollToOffset({ offset: Math.min(limit, end + endTolerancePx), animated: false });
     lastEnd = end;
     following = end <= limit && !rows.hasNewer;
     if (!following) report();
@@ -121,11 +121,11 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     else if (drawn.getLayout(rows.count - 1)?.isHeightMeasured) markSeen(lastSeq());
   }
 
-  function look() {
+  function readViewport() {
     const view = measure();
     if (!view) return undefined;
     const { drawn, height, offset, end, topOf, heightOf } = view;
-    const atEnd = offset >= end - slackPx && !rows.hasNewer;
+    const atEnd = offset >= end - endTolerancePx && !rows.hasNewer;
     // A row counts as seen once its last line is clear of the "jump to latest" button at the bottom edge.
     const edge = offset + height - size.touch;
     const { startIndex: first, endIndex } = drawn.computeVisibleIndices();
@@ -135,19 +135,19 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
   }
 
   /** Checks the viewport twice and trusts only what both checks saw, since the offset lags while rows are measured. */
-  function glance() {
-    const before = !glancing && look();
+  function checkViewport() {
+    const before = !isChecking && readViewport();
     if (!before) return;
-    glancing = true;
+    isChecking = true;
     // Waiting for the next frame lets any pending scroll events arrive first.
-    setTimeout(() => requestAnimationFrame(() => lookAgain(before)), glanceMs);
+    setTimeout(() => requestAnimationFrame(() => finishCheck(before)), seenAfterMs);
   }
 
-  function lookAgain(before: NonNullable<ReturnType<typeof look>>) {
-    glancing = false;
-    const now = look();
+  function finishCheck(before: NonNullable<ReturnType<typeof readViewport>>) {
+    isChecking = false;
+    const now = readViewport();
     if (!now) return;
-    landed = true;
+    hasSettled = true;
     skipped &&= before.pastUnread || now.pastUnread;
     if (following) {
       if (!now.atEnd) lastEnd = undefined;
@@ -155,13 +155,13 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     } else if (before.atEnd && now.atEnd) startFollowing();
     else markSeen(Math.min(before.seenSeq, now.seenSeq));
     report();
-    if (JSON.stringify(now) !== JSON.stringify(before)) glance();
+    if (JSON.stringify(now) !== JSON.stringify(before)) checkViewport();
   }
 
   return {
     update(next: Rows) {
       const { readSeq } = next;
-      if (readSeq > rows.readSeq) setTimeout(() => (passedSeq = Math.max(passedSeq, readSeq)), lingerMs);
+      if (readSeq > rows.readSeq) setTimeout(() => (passedSeq = Math.max(passedSeq, readSeq)), keepOnScreenMs);
       rows = next;
     },
 
@@ -169,24 +169,24 @@ export function createReadingPlace({ rows, startIndex, following, ...tell }: Opt
     laidOut(drawn: List | null) {
       list = drawn ?? undefined;
       follow();
-      glance();
+      checkViewport();
     },
 
     scrolled({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent) {
       if (!rows.focused) return;
-      if (following && y < lastOffset && contentSize.height - layoutMeasurement.height - y > slackPx) {
+      if (following && y < lastOffset && contentSize.height - layoutMeasurement.height - y > endTolerancePx) {
         following = false;
         report();
-      } else if (!following && landed && look()?.atEnd) {
+      } else if (!following && hasSettled && readViewport()?.atEnd) {
         startFollowing();
         report();
       }
       lastOffset = y;
-      glance();
+      checkViewport();
     },
 
     /** Call this when something outside the list has changed, such as the app coming to the foreground. */
-    glance,
+    checkViewport,
     stop: () => void (list = undefined),
   };
 }

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useFormat } from "@/i18n/useFormat";
 import { useNow } from "@/platform/useNow";
-import type { Pin } from "./canvas/types";
+import type { MemberMarker } from "./canvas/types";
 
 const TICK_MS = 1_000;
 const HIDDEN_TICK_MS = 3_600_000;
@@ -19,7 +19,7 @@ export function useShownFixes(group: Group) {
 }
 
 /** Returns the group's markers. Their ages follow the server's clock, since the device's may be wrong. */
-export function usePins(group: Group, onScreen: boolean): Pin[] {
+export function useMarkers(group: Group, onScreen: boolean): MemberMarker[] {
   const { t } = useTranslation();
   const format = useFormat();
   const { members, connection, userId: ownId } = useAccount();

@@ -6,7 +6,7 @@ import { phone } from "@/testing/fakeAudioApi";
 import { android } from "@/testing/fakeDutyService";
 import { ana, nightShift, serverUrl } from "@/testing/fixtures";
 import { standInPorts } from "@/testing/standInPorts";
-import { connectPocket } from ".";
+import { connectBackground } from ".";
 import { speaker } from "../audio/speaker";
 
 jest.mock("react-native-audio-api", () => require("@/testing/fakeAudioApi"));
@@ -33,7 +33,7 @@ async function start(state = "active") {
   const ports = standInPorts();
   await ports.secrets.set("login", JSON.stringify({ serverUrl, token: "token", user: ana }));
   client = createClient(ports);
-  connectPocket(client);
+  connectBackground(client);
   await client.start();
   const { account } = client.auth.getState();
   account.groups.store.setState({ list: [nightShift], activeId: nightShift.id, loaded: true });
@@ -58,7 +58,7 @@ test("the headset button toggles talk only once it is chosen, and only on duty",
   phone.pressHeadsetButton();
   talk.preferences.setState({ headsetButton: true });
   await settle();
-  expect(phone.sessionActive && !phone.options.iosOptions.includes("mixWithOthers")).toBe(Platform.OS === "ios");
+  expect(phone.audioActive && !phone.options.iosOptions.includes("mixWithOthers")).toBe(Platform.OS === "ios");
   await goTo("background");
   phone.pressHeadsetButton();
   duty.set(false);

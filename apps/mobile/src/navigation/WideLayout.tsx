@@ -16,7 +16,7 @@ import { themedStyles } from "@/ui";
 import { StackScene } from "./StackScene";
 
 /** Replaces the tabs on a wide screen, where Map, Talk and Chat all fit at once. */
-export function Desk({ tab }: { tab: string | undefined }) {
+export function WideLayout({ tab }: { tab: string | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasGroup = !!useActiveGroup();

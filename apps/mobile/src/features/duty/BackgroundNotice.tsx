@@ -4,7 +4,7 @@ import { Linking, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { Button, Notice, space } from "@/ui";
-import { usePocketRisk } from "./usePocketRisk";
+import { useBackgroundRisk } from "./useBackgroundRisk";
 
 const useChoice = create(
   persist(() => ({ dismissed: false }), {
@@ -18,9 +18,9 @@ const openBatterySettings = () =>
   void Linking.sendIntent("android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS").catch(() => Linking.openSettings());
 
 /** Warns that the system may stop the app while the screen is off. The notice on Profile cannot be dismissed. */
-export function PocketNotice({ dismissible = false }: { dismissible?: boolean }) {
+export function BackgroundNotice({ dismissible = false }: { dismissible?: boolean }) {
   const { t } = useTranslation();
-  const risk = usePocketRisk();
+  const risk = useBackgroundRisk();
   const { dismissed } = useChoice();
   if (!risk || (dismissible && dismissed)) return null;
   return (

@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import { AppRegistry, AppState } from "react-native";
 import { i18n } from "@/i18n";
 import { microphone } from "../audio/microphone";
-import { untilResting } from "../audio/audioFocus";
+import { untilAudioIdle } from "../audio/audioFocus";
 import { dutyService } from "./dutyService";
 import { releaseHeadsetButton, takeHeadsetButton, watchHeadsetButton } from "./headset";
 
@@ -11,7 +11,7 @@ import { releaseHeadsetButton, takeHeadsetButton, watchHeadsetButton } from "./h
 AppRegistry.registerHeadlessTask("pushtalk.duty", () => () => new Promise(() => {}));
 
 /** Returns the notification text and headset setting that the phone needs now, or null while off duty. */
-function shiftOf(account: Account | undefined) {
+function dutyStateOf(account: Account | undefined) {
   const group = account && activeGroupOf(account.groups.store.getState());
   if (!group || !account.duty.isOn()) return null;
   const { muted } = account.talk.receiver.store.getState();
@@ -27,43 +27,43 @@ function shiftOf(account: Account | undefined) {
   };
 }
 
-type Shift = ReturnType<typeof shiftOf>;
+type DutyState = ReturnType<typeof dutyStateOf>;
 
 const isOnScreen = () => AppState.currentState === "active";
 
 /** Keeps the phone working with its screen off for as long as the user is on duty. Call it before the client starts. */
-export function connectPocket(client: Client) {
+export function connectBackground(client: Client) {
   const serviceMutex = pLimit(1);
   const headsetMutex = pLimit(1);
   let account: Account | undefined;
   let subscriptions: (() => void)[] = [];
-  let shift: Shift = null;
+  let dutyState: DutyState = null;
   let service: { microphone: boolean } | undefined;
   let hasHeadsetButton = false;
 
-  async function followService() {
+  async function syncService() {
     if (!dutyService) return;
-    if (shift) {
+    if (dutyState) {
       const allowed = (await microphone.permission()) === "granted";
       // Android lets a service start, or gain the microphone, only while the app is on screen.
       if (isOnScreen()) service = { microphone: allowed };
-      if (shift && service) dutyService.show(shift.words, service.microphone);
+      if (dutyState && service) dutyService.show(dutyState.words, service.microphone);
     } else if (service) {
       // The service stops only after the microphone and speaker have closed, because they need timers, which stop with
       // it.
-      void untilResting().then(() => {
-        if (shift) return;
+      void untilAudioIdle().then(() => {
+        if (dutyState) return;
         service = undefined;
         dutyService?.stop();
       });
     }
   }
 
-  async function followHeadset() {
-    if (shift?.headsetButton) {
+  async function syncHeadset() {
+    if (dutyState?.headsetButton) {
       if (!isOnScreen()) return;
       hasHeadsetButton = true;
-      await takeHeadsetButton(shift.words.title, i18n.t("duty.headsetPress"));
+      await takeHeadsetButton(dutyState.words.title, i18n.t("duty.headsetPress"));
     } else if (hasHeadsetButton) {
       hasHeadsetButton = false;
       await releaseHeadsetButton();
@@ -72,14 +72,14 @@ export function connectPocket(client: Client) {
 
   /** What fails here is tried again the next time that the app is opened. */
   function apply() {
-    serviceMutex(followService).catch(console.warn);
-    headsetMutex(followHeadset).catch(console.warn);
+    serviceMutex(syncService).catch(console.warn);
+    headsetMutex(syncHeadset).catch(console.warn);
   }
 
-  function follow() {
-    const before = shift;
-    shift = shiftOf(account);
-    if (JSON.stringify(shift) !== JSON.stringify(before)) apply();
+  function refresh() {
+    const before = dutyState;
+    dutyState = dutyStateOf(account);
+    if (JSON.stringify(dutyState) !== JSON.stringify(before)) apply();
   }
 
   client.auth.subscribe((auth) => {
@@ -91,16 +91,16 @@ export function connectPocket(client: Client) {
       account.talk.receiver.store,
       account.talk.preferences,
     ];
-    subscriptions = inputs?.map((store) => store.subscribe(follow)) ?? [];
-    follow();
+    subscriptions = inputs?.map((store) => store.subscribe(refresh)) ?? [];
+    refresh();
   });
-  i18n.on("languageChanged", follow);
+  i18n.on("languageChanged", refresh);
 
   // The system may start the app for a location update, and then no screen exists to report that it is hidden.
   client.setVisible(AppState.currentState !== "background");
   AppState.addEventListener("change", () => isOnScreen() && apply());
 
-  watchHeadsetButton(() => shift?.headsetButton && account?.talk.button.toggle());
+  watchHeadsetButton(() => dutyState?.headsetButton && account?.talk.button.toggle());
   dutyService?.addListener("action", ({ name }) => {
     if (name === "offDuty") account?.duty.set(false);
     else account?.talk.receiver.setMuted(!account.talk.receiver.store.getState().muted);
