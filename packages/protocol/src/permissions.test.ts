@@ -1,6 +1,7 @@
 import { expect, test } from "bun:test";
-import * as rules from "./permissions";
+import * as permissions from "./permissions";
 
+const rules = { ...permissions };
 const admin = { userId: "me", role: "admin" };
 const member = { userId: "me", role: "member" };
 

@@ -12,7 +12,7 @@ export const useTypedServer = create(
   persist(() => ({ address: "" }), { name: "pushtalk.server", storage: createJSONStorage(() => AsyncStorage) }),
 );
 
-/** A browser's address is not checked here, because the user did not type it into the form. */
+/** A release on a phone requires https. In a browser the server has already chosen the scheme, so any is accepted. */
 const isSafe = (address: string) => !address.startsWith("http:") || __DEV__ || !!fixedServerAddress;
 
 /** Takes an address as people type or paste it, and gives its origin. Without a scheme it means https. */

@@ -14,7 +14,7 @@ const startCheckPauseMs = 5;
 const scheduler = createScheduler<AudioBuffer, AudioNode>(getPhoneContext, { nudgeSamples: 0.5, paused: true });
 const rest = createAlarm(systemClock);
 const startCheck = createAlarm(systemClock);
-/** This timer is pending for as long as the speaker has the audio focus, or is asking for it. */
+/** This alarm stays set for as long as the speaker has the audio focus, or is asking for it. */
 const stallCheck = createAlarm(systemClock);
 
 const renderedSec = () => getPhoneContext().currentTime;
