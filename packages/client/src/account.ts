@@ -4,6 +4,7 @@ import { openInbox } from "./announcements/inbox";
 import { createReceipts } from "./announcements/receipts";
 import { openChat } from "./chat/chat";
 import { createApi } from "./connection/api";
+import { watchCompatibility } from "./connection/compatibility";
 import { createConnection } from "./connection/connection";
 import { connectAsNeeded } from "./connection-policy";
 import type { AppStore, AccountContext } from "./context";
@@ -41,7 +42,8 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const connection = createConnection(clock, serverUrl, token);
   const api = createApi(serverUrl, ports.clock, { token, onRevoked });
   const duty = await openDuty(userData);
-  const actions = await openActionQueue({ ports, clock, connection, userData });
+  const compatibility = watchCompatibility({ ports, clock, connection, api });
+  const actions = await openActionQueue({ ports, clock, connection, userData }, compatibility);
   const context: AccountContext = {
     ports,
     userId: user.id,
@@ -90,6 +92,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   return {
     userId: user.id,
     connection,
+    compatibility,
     actions,
     duty,
     profile,

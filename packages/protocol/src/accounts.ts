@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { userIdSchema } from "./ids";
 import { ACCOUNT_LIMITS } from "./limits";
+import { openEnum } from "./open-enum";
 import { boundedName, countCharacters, problem, storableText, timeSchema, withoutInvisible } from "./text";
 
 export const languageSchema = z.enum(["en", "id"]);
@@ -59,7 +60,7 @@ export const userSchema = z
     email: z.string(),
     displayName: z.string(),
     emailVerified: z.boolean(),
-    language: languageSchema,
+    language: openEnum(languageSchema),
     batterySaver: z.boolean(),
     pushToken: z.string().nullable(),
     createdAt: timeSchema,

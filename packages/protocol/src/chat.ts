@@ -1,13 +1,16 @@
 import { z } from "zod";
 import { clientIdSchema, groupIdSchema, messageIdSchema, userIdSchema } from "./ids";
 import { CHAT_LIMITS } from "./limits";
+import { isKnown, openEnum } from "./open-enum";
 import { boundedText, firstCharacters, timeSchema } from "./text";
 
 export const messageBodySchema = boundedText(CHAT_LIMITS.body, "message_length");
 
 export const messageEditSchema = z.object({ body: messageBodySchema });
 
-const systemKeySchema = z.enum([
+export const messageKindSchema = z.enum(["text", "announcement", "system"]);
+
+export const systemKeySchema = z.enum([
   "joined",
   "left",
   "removed",
@@ -23,7 +26,7 @@ const systemKeySchema = z.enum([
 
 /** The message's sender is who did it, and the subject is to whom. */
 const systemLineSchema = z.object({
-  key: systemKeySchema,
+  key: openEnum(systemKeySchema),
   value: z.string().nullable(),
   subjectId: userIdSchema.nullable(),
   subjectName: z.string().nullable(),
@@ -35,6 +38,7 @@ export const quoteSchema = z.object({
   rev: z.int(),
   senderId: userIdSchema.nullable(),
   senderName: z.string().nullable(),
+  kind: openEnum(messageKindSchema).optional(),
   body: z.string().describe("The beginning of the original; empty once that is deleted"),
 });
 
@@ -47,7 +51,7 @@ export const messageSchema = z
     clientId: clientIdSchema,
     senderId: userIdSchema.nullable(),
     senderName: z.string().nullable(),
-    kind: z.enum(["text", "announcement", "system"]),
+    kind: openEnum(messageKindSchema),
     body: z.string().describe("Empty once deleted. In a system line, its key"),
     system: systemLineSchema.nullable(),
     replyToId: messageIdSchema.nullable(),
@@ -84,11 +88,15 @@ export const newMessageSchema = z.object({
 });
 
 export type Message = z.infer<typeof messageSchema>;
+export type MessageKind = z.infer<typeof messageKindSchema>;
 export type MessagePage = z.infer<typeof messagePageSchema>;
 export type NewMessage = z.infer<typeof newMessageSchema>;
 export type Quote = z.infer<typeof quoteSchema>;
 export type SystemKey = z.infer<typeof systemKeySchema>;
 
-export function quoteOf({ id, seq, rev, senderId, senderName, body }: Quote): Quote {
-  return { id, seq, rev, senderId, senderName, body: firstCharacters(body, CHAT_LIMITS.quoteLength) };
+/** A later release has added its kind, so its body may not be text to show. */
+export const isOfUnknownKind = ({ kind = "text" }: Pick<Quote, "kind">) => !isKnown(messageKindSchema, kind);
+
+export function quoteOf({ id, seq, rev, senderId, senderName, kind, body }: Quote): Quote {
+  return { id, seq, rev, senderId, senderName, kind, body: firstCharacters(body, CHAT_LIMITS.quoteLength) };
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { openEnum } from "./open-enum";
 import { talkEndReasonSchema } from "./talk";
 
 export const ERROR_STATUS = {
@@ -21,13 +22,15 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUS) as [ErrorCode, ...ErrorCode[]]);
+
 export const errorDetailSchema = z
   .object({
-    code: z.enum(Object.keys(ERROR_STATUS) as [ErrorCode, ...ErrorCode[]]),
+    code: openEnum(errorCodeSchema),
     message: z.string(),
     retryAfterSec: z.int().optional(),
     fields: z.record(z.string(), z.string()).optional().describe("With `invalid`: what is wrong with each field"),
-    reason: talkEndReasonSchema.optional().describe("With `ended`: why the talk is over"),
+    reason: openEnum(talkEndReasonSchema).optional().describe("With `ended`: why the talk is over"),
     nextSeq: z.int().optional().describe("With `ended`: how many packets the talk got to"),
   })
   .meta({ id: "Error" });
@@ -40,7 +43,7 @@ export type ErrorDetail = z.infer<typeof errorDetailSchema>;
 export class Refusal extends Error {
   readonly detail: ErrorDetail;
 
-  constructor(code: ErrorCode, message: string, more?: Omit<ErrorDetail, "code" | "message">) {
+  constructor(code: ErrorDetail["code"], message: string, more?: Omit<ErrorDetail, "code" | "message">) {
     super(message);
     this.detail = { ...more, code, message };
   }

@@ -14,10 +14,15 @@ import {
 } from "./ids";
 import { CHAT_LIMITS, TALK_LIMITS } from "./limits";
 import { type Fix, newFixSchema, sentAtSchema } from "./location";
+import { FIRST_PROTOCOL } from "./server-info";
 import { type AudioPacket, audioPacketSchema, type Talk, type TalkEnding, type TalkMode } from "./talk";
 import { counterSchema } from "./text";
 
-export const handshakeSchema = z.object({ token: z.string().max(200), groupId: groupIdSchema.nullish() });
+export const handshakeSchema = z.object({
+  token: z.string().max(200),
+  groupId: groupIdSchema.nullish(),
+  protocol: z.int().min(FIRST_PROTOCOL).default(FIRST_PROTOCOL),
+});
 
 const groupId = groupIdSchema.optional();
 const talkTarget = z.object({ sessionId: sessionIdSchema, groupId });

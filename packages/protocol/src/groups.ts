@@ -2,6 +2,7 @@ import { z } from "zod";
 import { messageSchema } from "./chat";
 import { clientIdSchema, groupIdSchema, userIdSchema } from "./ids";
 import { GROUP_LIMITS } from "./limits";
+import { openEnum } from "./open-enum";
 import { audioQualitySchema } from "./talk";
 import { boundedName, problem, steadyTimeSchema, timeSchema } from "./text";
 
@@ -10,7 +11,7 @@ export const GPS_INTERVALS_SEC = [5, 10, 30, 60, 300] as const;
 /** No O, 0, I or 1, which people misread. */
 export const CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
 
-const roleSchema = z.enum(["admin", "member"]);
+export const roleSchema = z.enum(["admin", "member"]);
 const groupNameSchema = boundedName(GROUP_LIMITS.name, "group_name_length");
 const gpsIntervalSchema = z.literal(GPS_INTERVALS_SEC);
 
@@ -30,14 +31,14 @@ export const groupCreationSchema = newGroupSchema.extend({
 });
 
 const membershipFields = {
-  role: roleSchema,
+  role: openEnum(roleSchema),
   sharingLocation: z.boolean(),
   notifyChat: z.boolean(),
   notifyAnnouncements: z.boolean(),
 };
 
 export const groupChangeSchema = newGroupSchema.extend({ allowEmergency: z.boolean() }).partial();
-export const memberChangeSchema = z.object(membershipFields).partial();
+export const memberChangeSchema = z.object({ ...membershipFields, role: roleSchema }).partial();
 
 /** A group as one member sees it, with their own membership. */
 export const groupSchema = z
@@ -45,8 +46,9 @@ export const groupSchema = z
     id: groupIdSchema,
     name: z.string(),
     code: z.string().nullable().describe("Null for non-admins"),
-    gpsIntervalSec: gpsIntervalSchema,
-    audioQuality: audioQualitySchema,
+    // A later release may offer other intervals, and any of them can be followed.
+    gpsIntervalSec: z.number().meta({ enum: [...GPS_INTERVALS_SEC] }),
+    audioQuality: openEnum(audioQualitySchema),
     allowEmergency: z.boolean(),
     createdBy: userIdSchema.nullable(),
     createdAt: timeSchema,

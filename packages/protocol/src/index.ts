@@ -11,6 +11,7 @@ export * from "./keyed-mutex";
 export * from "./limits";
 export * from "./location";
 export * from "./mentions";
+export * from "./open-enum";
 export * from "./permissions";
 export * from "./search";
 export * from "./server-info";

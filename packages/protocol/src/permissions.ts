@@ -2,13 +2,14 @@
 // Reading, writing, talking and leaving are open to every member, so they need no rule.
 
 import type { Message } from "./chat";
-import type { Group, Role } from "./groups";
+import type { Group } from "./groups";
 import type { UserId } from "./ids";
 
 /** The member who wants to act, with their role in the group. */
 export interface Actor {
   userId: UserId;
-  role: Role;
+  /** A role that this release does not know may do what a member may. */
+  role: Group["role"];
 }
 
 export type PermissionRule = (actor: Actor) => boolean;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { SAMPLE_RATE } from "./audio-packet";
 import { groupIdSchema, sessionIdSchema, userIdSchema } from "./ids";
+import { openEnum, type UnknownValue } from "./open-enum";
 import { counterSchema, steadyTimeSchema, timeSchema } from "./text";
 
 export const audioQualitySchema = z.enum(["low", "standard", "high"]);
@@ -8,7 +9,7 @@ export type AudioQuality = z.infer<typeof audioQualitySchema>;
 
 export const BITRATE_BPS: Record<AudioQuality, number> = { low: 12_000, standard: 24_000, high: 48_000 };
 
-const talkModeSchema = z.enum(["ptt", "broadcast"]);
+export const talkModeSchema = z.enum(["ptt", "broadcast"]);
 export const talkEndReasonSchema = z.enum(["released", "time_limit", "silence", "preempted", "cut_off", "removed"]);
 
 export const talkSchema = z
@@ -17,9 +18,9 @@ export const talkSchema = z
     groupId: groupIdSchema,
     speakerId: userIdSchema.nullable(),
     speakerName: z.string().nullable(),
-    mode: talkModeSchema,
+    mode: openEnum(talkModeSchema),
     emergency: z.boolean(),
-    quality: audioQualitySchema,
+    quality: openEnum(audioQualitySchema),
     codec: z.literal("opus"),
     sampleRate: z.literal(SAMPLE_RATE),
     startedAt: timeSchema,
@@ -40,7 +41,7 @@ export type AudioPacket = z.infer<typeof audioPacketSchema>;
 
 export interface TalkEnding {
   sessionId: Talk["id"];
-  reason: TalkEndReason;
+  reason: TalkEndReason | UnknownValue;
   /** Of the audio that the server relayed, so that a listener can tell whether it got all of it. */
   durationMs: number;
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ErrorCode } from "@pushtalk/protocol";
+import type { ErrorDetail } from "@pushtalk/protocol";
 import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
@@ -12,7 +12,7 @@ interface FormOptions<Typed extends FieldValues, Parsed> {
   defaults: DefaultValues<Typed>;
   onSubmit: (values: Parsed) => Promise<unknown>;
   /** Gives this form's own text for a refusal, and the field to show it beside. */
-  refusals?: Partial<Record<ErrorCode, { text: StringKey; field?: Path<Typed> }>>;
+  refusals?: Partial<Record<ErrorDetail["code"], { text: StringKey; field?: Path<Typed> }>>;
 }
 
 /** Checks a form with the same schema as the server. What was typed is kept, whatever goes wrong. */

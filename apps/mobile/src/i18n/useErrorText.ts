@@ -1,4 +1,4 @@
-import { Refusal, type ErrorDetail } from "@pushtalk/protocol";
+import { errorCodeSchema, type ErrorDetail, isKnown, Refusal } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "./useFormat";
 
@@ -13,5 +13,8 @@ export function failureOf(error: unknown): Failure {
 export function useErrorText() {
   const { t } = useTranslation();
   const { duration } = useFormat();
-  return ({ code, retryAfterSec = 1 }: Failure) => t(`errors.${code}`, { wait: duration(retryAfterSec) });
+  return ({ code, retryAfterSec = 1 }: Failure) =>
+    isKnown(errorCodeSchema, code)
+      ? t(`errors.${code}`, { wait: duration(retryAfterSec) })
+      : t("common.refusedUnknown");
 }

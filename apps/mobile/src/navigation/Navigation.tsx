@@ -1,3 +1,4 @@
+import { isKnown, languageSchema } from "@pushtalk/protocol";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
@@ -63,7 +64,9 @@ export function Navigation() {
 function SignedInScreens() {
   const { emailVerified, language } = useUser();
   const lostGroups = useLostGroups();
-  useEffect(() => chooseLanguage(language), [language]);
+  useEffect(() => {
+    if (isKnown(languageSchema, language)) chooseLanguage(language);
+  }, [language]);
   return (
     <UnderHeader
       value={

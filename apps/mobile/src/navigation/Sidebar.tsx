@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useActiveGroup, useGroups, useUser } from "@/client";
+import { useGroupText } from "@/features/groups/useGroupText";
 import { useOpenGroup } from "@/features/groups/useOpenGroup";
 import { NotificationPrompt } from "@/features/notifications/NotificationPrompt";
 import { Avatar, Badge, Icon, opacity, radius, size, space, Text, themedStyles } from "@/ui";
@@ -18,6 +19,7 @@ export function Sidebar() {
   const user = useUser();
   const groups = useGroups();
   const activeId = useActiveGroup()?.id;
+  const { roleOf } = useGroupText();
   const openGroup = useOpenGroup();
 
   return (
@@ -32,7 +34,7 @@ export function Sidebar() {
           <Row
             key={id}
             title={name}
-            detail={`${t(`groups.role_${role}`)} · ${t("groups.online", { count: onlineCount })}`}
+            detail={`${roleOf(role)} · ${t("groups.online", { count: onlineCount })}`}
             leading={<Avatar name={name} seed={id} />}
             trailing={<Badge count={unreadCount} label={t("groups.unread", { count: unreadCount })} />}
             current={id === activeId}

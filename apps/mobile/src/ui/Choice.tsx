@@ -7,7 +7,7 @@ interface ChoiceProps<Value> {
   label: string;
   hint?: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
   disabled?: boolean;
 }

@@ -65,7 +65,7 @@ test("a backup taken under load restores whole, and a device that had seen more 
   for (const body of ["a", "b", "c"]) await say(socket, body);
   link.retarget(restored.url);
   link.drop();
-  await until(() => seen().at(-1).body === "c");
+  await until(() => seen().at(-1)?.body === "c");
   expect(seen()).toEqual((await aniThere.must("GET", `/groups/${group.id}/messages?limit=200`)).messages);
   expect(await run("backup", newPath(), place)).toBe("done");
 }, 120_000);

@@ -1,4 +1,11 @@
-import { DELETED_USER_NAME, type GroupId, type Language, type Message, type NamedReceipt } from "@pushtalk/protocol";
+import {
+  DELETED_USER_NAME,
+  type GroupId,
+  type Language,
+  type Message,
+  type MessageKind,
+  type NamedReceipt,
+} from "@pushtalk/protocol";
 import { stringify } from "csv-stringify/sync";
 import { sql } from "drizzle-orm";
 import { namedReceiptsOf } from "../announcements/receipts";
@@ -24,8 +31,9 @@ const FORMS = {
 
 export interface ExportRow extends Pick<
   Message,
-  "seq" | "kind" | "body" | "senderName" | "createdAt" | "editedAt" | "deletedAt"
+  "seq" | "body" | "senderName" | "createdAt" | "editedAt" | "deletedAt"
 > {
+  kind: MessageKind;
   /** Who or what a system line is about. */
   subject: string | null;
   replyToSeq: number | null;

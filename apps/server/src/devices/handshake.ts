@@ -26,7 +26,7 @@ async function identify(context: HandshakeContext, socket: DeviceSocket): Promis
       ? notSignedIn()
       : Refusal.invalid(handshake.error);
   }
-  const { token, groupId } = handshake.data;
+  const { token, groupId, protocol } = handshake.data;
   const access = await context.access.forToken(token);
   if (!access) throw notSignedIn();
   if (context.devices.inRoom(rooms.user(access.userId)).length >= SOCKETS_PER_USER) {
@@ -37,6 +37,7 @@ async function identify(context: HandshakeContext, socket: DeviceSocket): Promis
   if (groupId && !access.groups.has(groupId)) throw notFound("group");
   return {
     ...access,
+    protocol,
     activeGroupId: groupId ?? null,
     watchesPresence: true,
     watchesMap: true,

@@ -16,6 +16,8 @@ export interface Access {
 }
 
 export interface DeviceState extends Access {
+  /** The protocol that it speaks, which may be older or newer than the server's. */
+  protocol: number;
   /** The group whose voice, presence and fixes it gets. */
   activeGroupId: GroupId | null;
   watchesPresence: boolean;

@@ -18,7 +18,7 @@ const related = {
   quoted: sql<Quote | null>`(
     select json_build_object(
       'id', original.id, 'seq', original.seq, 'rev', original.rev, 'body', original.body, 'senderId', original.sender_id,
-      'senderName', (select display_name from users where users.id = original.sender_id)
+      'kind', original.kind, 'senderName', (select display_name from users where users.id = original.sender_id)
     ) from messages as original where original.id = messages.reply_to_id
   )`,
 };

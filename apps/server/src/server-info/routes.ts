@@ -1,5 +1,5 @@
 import { createRoute } from "@hono/zod-openapi";
-import { PROTOCOL_VERSION, serverInfoSchema } from "@pushtalk/protocol";
+import { MIN_CLIENT_PROTOCOL, PROTOCOL_VERSION, serverInfoSchema } from "@pushtalk/protocol";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { version } from "../../package.json";
@@ -27,7 +27,7 @@ export const serverInfoRoutes = (context: Context<"db" | "store">) =>
         summary: "See which release this is, and which protocol it speaks",
         responses: replies("It needs no login", serverInfoSchema),
       }),
-      (c) => c.json({ version, protocol: PROTOCOL_VERSION }, 200),
+      (c) => c.json({ version, protocol: PROTOCOL_VERSION, minClientProtocol: MIN_CLIENT_PROTOCOL }, 200),
     )
     .openapi(
       createRoute({

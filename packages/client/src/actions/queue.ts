@@ -1,5 +1,6 @@
 import { createAlarm, Refusal } from "@pushtalk/protocol";
 import { shallow } from "zustand/vanilla/shallow";
+import type { Compatibility } from "../connection/compatibility";
 import { syncJob } from "../connection/sync-job";
 import type { AccountContext } from "../context";
 import { type Action, ACTION_RULES, type ActionKind, type Deliver, laneOf, type Payload } from "./kinds";
@@ -16,7 +17,10 @@ export type ActionQueue = Awaited<ReturnType<typeof openActionQueue>>;
  * until the server accepts it. If the server refuses it for good, it stays as failed until the user retries or discards
  * it.
  */
-export async function openActionQueue(context: Pick<AccountContext, "ports" | "clock" | "connection" | "userData">) {
+export async function openActionQueue(
+  context: Pick<AccountContext, "ports" | "clock" | "connection" | "userData">,
+  compatibility: Compatibility,
+) {
   const { clock, connection } = context;
   const stored = await openStoredActions(context.userData, context.ports);
   const senders: { [Kind in ActionKind]?: Deliver<Kind> } = {};
@@ -51,6 +55,9 @@ export async function openActionQueue(context: Pick<AccountContext, "ports" | "c
       await send(first.payload, ...rest.map(({ payload }) => payload));
     } catch (error) {
       if (!isFinal(error)) throw error;
+      // The other side's release may lack the call. The action then waits for the connect that follows the update.
+      if (error.code === "not_found" && ACTION_RULES[first.kind].automatic && (await compatibility.isMismatched()))
+        throw error;
       if (!ACTION_RULES[first.kind].automatic)
         return ids.forEach((id) => stored.update(id, { status: "failed", refusal: error.detail }));
     }

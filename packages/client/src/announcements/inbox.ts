@@ -84,7 +84,11 @@ export async function openInbox(context: AccountContext, groups: Groups, history
   followQueue();
 
   const refresh = syncJob(context, async () => {
+    const whenAsked = store.getState();
     const inbox = await bodyOf(api.me.announcements.$get());
+    // A restore has lost these taps, and the user is not asked twice.
+    const lost = inbox.waiting.filter(({ message }) => whenAsked[message.id] === "acknowledged");
+    for (const { message } of lost) await queue.add({ groupId: message.groupId, id: message.id });
     advance(inbox.acknowledged, "acknowledged");
     receive(inbox.waiting.map(({ message }) => message));
     // A notification needs the group's name and switches.

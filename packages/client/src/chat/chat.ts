@@ -23,7 +23,7 @@ export async function openChat(context: AccountContext, groups: Groups, members:
 
   return {
     history,
-    outbox: createOutbox(context, history),
+    outbox: createOutbox(context, groups, history),
     drafts,
     typing: followTyping(context, history),
     excerpts: createExcerpts(context, history),

@@ -2,7 +2,8 @@ import { CHAT_LIMITS, createAlarm, type GroupId, type Message, type MessagePage 
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { AccountContext } from "../context";
-import { applyChanges, EMPTY_TIMELINE, restartFrom, type Timeline, withOlderPage } from "./timeline";
+import type { Groups } from "../groups/groups";
+import { applyChanges, restartFrom, type Timeline, withOlderPage } from "./timeline";
 
 /** Events from two nodes can cross, so a gap gets a moment to close by itself. */
 const GAP_WAIT_MS = 250;
@@ -23,13 +24,12 @@ interface TimelineSlot {
   set(timeline: Timeline, changes: readonly Message[]): void;
   /** Changes have been skipped, so whatever else was kept of the history may be stale. */
   discarded(): void;
-  readSeq(): number;
 }
 
 export type GroupSync = ReturnType<typeof createGroupSync>;
 
 /** Keeps one group's timeline equal to the server's history, by the group's change counter alone. */
-export function createGroupSync(context: AccountContext, groupId: GroupId, slot: TimelineSlot) {
+export function createGroupSync(context: AccountContext, groups: Groups, groupId: GroupId, slot: TimelineSlot) {
   const groupCalls = context.api.groups[":id"];
   const param = { id: groupId };
   const gap = createAlarm(context.clock);
@@ -39,7 +39,13 @@ export function createGroupSync(context: AccountContext, groupId: GroupId, slot:
   let stopped = false;
   let loadingOlder: Promise<void> | undefined;
 
+  function expectRev(rev: number) {
+    knownRev = Math.max(knownRev, rev);
+    groups.epoch.noteRev(groupId, rev);
+  }
+
   function store(timeline: Timeline, changes: readonly Message[]) {
+    if (stopped) return;
     let { cursor } = timeline;
     if (cursor !== null) {
       while (early.has(cursor + 1)) cursor++;
@@ -53,7 +59,7 @@ export function createGroupSync(context: AccountContext, groupId: GroupId, slot:
   /** Starting from the newest page skips changes, and the mentions among them must still notify. */
   async function fetchSkippedMentions(newest: MessagePage, cursor: number | null) {
     if (!newest.hasMore) return [];
-    const query = { since: String(Math.max(cursor ?? 0, slot.readSeq())) };
+    const query = { since: String(Math.max(cursor ?? 0, groups.find(groupId)?.readSeq ?? 0)) };
     return (await bodyOf(groupCalls.mentions.$get({ param, query }))).messages;
   }
 
@@ -66,8 +72,10 @@ export function createGroupSync(context: AccountContext, groupId: GroupId, slot:
         ? { limit: CHAT_LIMITS.cachedPerGroup }
         : { since: cursor, limit: CHAT_LIMITS.largestPageSize };
       const page = await fetchPage(context, groupId, query);
-      if (page.rev < wantedRev) startOver();
-      knownRev = Math.max(knownRev, page.rev);
+      if (stopped) return;
+      // The list of groups shows whether the history was replaced, and then starts the next catch-up.
+      if (page.rev < wantedRev) return void groups.refresh();
+      expectRev(page.rev);
       // The cursor may have moved, either way, while the page travelled.
       const cursorNow = slot.get().cursor ?? -1;
       if (afresh) {
@@ -85,13 +93,6 @@ export function createGroupSync(context: AccountContext, groupId: GroupId, slot:
     }
   });
 
-  /** The server's counter has gone back, as after a restore: what the device holds is no longer its history. */
-  function startOver() {
-    knownRev = 0;
-    early.clear();
-    slot.set(EMPTY_TIMELINE, []);
-  }
-
   /** A page read at an older number may lack changes that went by while it travelled, so they are fetched again. */
   function rewindTo(rev: number) {
     const timeline = slot.get();
@@ -104,7 +105,7 @@ export function createGroupSync(context: AccountContext, groupId: GroupId, slot:
     const { fromSeq } = slot.get();
     if (fromSeq === 0) return;
     const page = await fetchPage(context, groupId, { before: fromSeq });
-    if (slot.get().fromSeq !== fromSeq) return;
+    if (stopped || slot.get().fromSeq !== fromSeq) return;
     store(withOlderPage(slot.get(), page), []);
     rewindTo(page.rev);
   }
@@ -116,7 +117,7 @@ export function createGroupSync(context: AccountContext, groupId: GroupId, slot:
     receive(messages: readonly Message[]) {
       for (const { rev } of messages) {
         early.add(rev);
-        knownRev = Math.max(knownRev, rev);
+        expectRev(rev);
       }
       store(applyChanges(slot.get(), messages), messages);
       if (isBehind() && !gap.pending) gap.set(GAP_WAIT_MS, () => void catchUp());
@@ -124,10 +125,7 @@ export function createGroupSync(context: AccountContext, groupId: GroupId, slot:
 
     /** With the server's counter. Settles once the timeline has caught up, or has failed to. */
     compare(serverRev: number) {
-      // A lower number is mostly just older news. Asking for the higher one shows whether it is more than that.
-      const cursor = slot.get().cursor ?? 0;
-      knownRev = Math.max(knownRev, serverRev, cursor);
-      rewindTo(serverRev);
+      expectRev(serverRev);
       return catchUp();
     },
 

@@ -4,18 +4,30 @@ import { z } from "zod";
 import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import { openPerGroup } from "../groups/per-group";
+import { readableItems } from "../storage/json-storage";
 import { batchBursts } from "./bursts";
 import { createGroupSync, type GroupSync } from "./group-sync";
 import { EMPTY_TIMELINE, isNewMention, isUnread, keepNewest, latestOf, type Timeline, withNames } from "./timeline";
 
+const cachedMessages = readableItems(messageSchema);
+
 const savedSchema = z.object({
-  timeline: z.object({
-    messages: z.array(messageSchema),
-    fromSeq: z.int(),
-    toSeq: z.null(),
-    cursor: z.int().nullable(),
-    pins: z.array(messageSchema),
-  }),
+  /** The timeline and the list of groups are stored apart, and the app may end between the two writes. */
+  historyEpoch: z.string().optional(),
+  timeline: z
+    .object({
+      messages: z.array(z.unknown()),
+      fromSeq: z.int(),
+      toSeq: z.null(),
+      cursor: z.int().nullable(),
+      pins: z.array(z.unknown()),
+    })
+    .transform((saved): Timeline => {
+      const [messages, pins] = [cachedMessages.parse(saved.messages), cachedMessages.parse(saved.pins)];
+      const isWhole = messages.length === saved.messages.length && pins.length === saved.pins.length;
+      // Catching up from the start brings back what could not be read.
+      return { ...saved, messages, pins, cursor: isWhole ? saved.cursor : 0 };
+    }),
 });
 
 const SAVE_PAUSE_MS = 200;
@@ -43,11 +55,15 @@ export type History = Awaited<ReturnType<typeof openHistory>>;
 
 /** The timelines of all the user's groups, kept in step with the server and cached for offline reading. */
 export async function openHistory(context: AccountContext, groups: Groups) {
-  const timelines = await openPerGroup<Timeline, { timeline: Timeline }>(context, groups, {
+  const { epoch } = groups;
+  const timelines = await openPerGroup<Timeline, z.output<typeof savedSchema>>(context, groups, {
     folder: "messages/",
     savedSchema,
-    toSaved: (timeline) => ({ timeline: cutToFit(timeline, CACHE_CHARACTERS / groups.store.getState().list.length) }),
-    fromSaved: ({ timeline }) => timeline,
+    toSaved: (timeline) => ({
+      historyEpoch: epoch.current(),
+      timeline: cutToFit(timeline, CACHE_CHARACTERS / groups.store.getState().list.length),
+    }),
+    fromSaved: ({ historyEpoch, timeline }) => (historyEpoch === epoch.current() ? timeline : EMPTY_TIMELINE),
     savePauseMs: SAVE_PAUSE_MS,
   });
   const events = createNanoEvents<HistoryEvents>();
@@ -57,6 +73,7 @@ export async function openHistory(context: AccountContext, groups: Groups) {
   let browsed: GroupId | undefined;
 
   const timelineOf = (groupId: GroupId) => timelines.get(groupId) ?? EMPTY_TIMELINE;
+  for (const { id } of groups.store.getState().list) epoch.noteRev(id, timelineOf(id).cursor ?? 0);
 
   function set(groupId: GroupId, timeline: Timeline, versions: readonly Message[]) {
     const group = groups.find(groupId);
@@ -77,9 +94,8 @@ export async function openHistory(context: AccountContext, groups: Groups) {
       get: () => timelineOf(groupId),
       set: set.bind(undefined, groupId),
       discarded: () => events.emit("discarded", groupId),
-      readSeq: () => groups.find(groupId)?.readSeq ?? 0,
     };
-    const sync = syncs.get(groupId) ?? createGroupSync(context, groupId, slot);
+    const sync = syncs.get(groupId) ?? createGroupSync(context, groups, groupId, slot);
     syncs.set(groupId, sync);
     return sync;
   }
@@ -91,22 +107,29 @@ export async function openHistory(context: AccountContext, groups: Groups) {
     }
   }
 
+  function discard(groupId: GroupId) {
+    syncs.get(groupId)?.stop();
+    syncs.delete(groupId);
+    timelines.forget(groupId);
+    events.emit("discarded", groupId);
+  }
+
   // A hidden app may be ended without another word.
   const stopWatchingApp = context.app.subscribe(timelines.save);
-  context.connection.on("msg", batchBursts<Message>(context.clock, receive));
+  const receiveLive = batchBursts<Message>(context.clock, receive);
+  context.connection.on("msg", (message) => epoch.whenConfirmed(() => receiveLive(message)));
   groups.onFetched((fetched) => {
     for (const group of fetched) void syncOf(group.id).compare(group.rev);
   });
-  groups.onGone((groupId) => {
-    syncs.get(groupId)?.stop();
-    syncs.delete(groupId);
-    events.emit("discarded", groupId);
+  groups.onGone(discard);
+  epoch.onReplaced(() => {
+    for (const { id } of groups.store.getState().list) discard(id);
   });
 
   return {
     store: timelines.store,
     timelineOf,
-    receive: (message: Message) => receive([message]),
+    receive: (message: Message) => epoch.whenConfirmed(() => receive([message])),
     close() {
       stopWatchingApp();
       timelines.save();

@@ -2,8 +2,9 @@ import { type GroupId, type Message, newMessageSchema, parseOrRefuse } from "@pu
 import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Action } from "../actions/kinds";
-import { isRefusal } from "../connection/api";
+import { isRefusal, unreachable } from "../connection/api";
 import type { AccountContext } from "../context";
+import type { Groups } from "../groups/groups";
 import type { History } from "./history";
 
 export type OutboxEntry = Action<"message">;
@@ -11,10 +12,13 @@ export type OutboxEntry = Action<"message">;
 type Written = Omit<z.input<typeof newMessageSchema>, "clientId" | "groupId">;
 
 /** Holds the user's unsent messages. Each leaves the queue only when the server's copy is seen. */
-export function createOutbox({ actions, connection, ports, userId }: AccountContext, history: History) {
+export function createOutbox({ actions, connection, ports, userId }: AccountContext, groups: Groups, history: History) {
   const queue = actions.register("message", async (draft) => {
     try {
-      history.receive((await connection.request("msg.send", draft)).message);
+      const { message } = await connection.request("msg.send", draft);
+      // It stays in the queue, and so on screen, until the timeline can take it.
+      if (!(await groups.epoch.confirmed())) throw unreachable();
+      history.receive(message);
     } catch (error) {
       // A missing answer may mean that the socket has died unnoticed, so it is tested.
       if (isRefusal(error, "unavailable") && connection.isOnline()) connection.check();

@@ -5,7 +5,10 @@ import type { History } from "./history";
 
 /** Keeps the read position the same on all of a user's devices. Returns the action that moves it up to a message. */
 export function followReading({ connection }: AccountContext, groups: Groups, history: History) {
-  connection.on("msg.read", ({ groupId, readSeq }) => groups.advanceReading(groupId, readSeq));
+  const { epoch } = groups;
+  connection.on("msg.read", ({ groupId, readSeq }) =>
+    epoch.whenConfirmed(() => groups.advanceReading(groupId, readSeq)),
+  );
 
   // What was read offline reaches the server here.
   groups.onFetched((fetched) => {
@@ -20,6 +23,7 @@ export function followReading({ connection }: AccountContext, groups: Groups, hi
     const seq = Math.min(seenSeq, history.timelineOf(groupId).cursor ?? 0);
     if (seq <= (groups.find(groupId)?.readSeq ?? Infinity)) return;
     groups.advanceReading(groupId, seq);
-    connection.send("msg.read", { groupId, seq });
+    // It is looked up again, since by then the position may have gone with its history.
+    epoch.whenConfirmed(() => connection.send("msg.read", { groupId, seq: groups.find(groupId)?.readSeq ?? 0 }));
   };
 }

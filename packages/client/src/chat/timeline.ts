@@ -111,7 +111,8 @@ export const isUnread = (message: Message, readSeq: number, userId: UserId) =>
 
 /** Whether a change calls on the user: an unread mention, or one that an edit has put into a message that they have read. */
 export function isNewMention(change: Message, before: Timeline, readSeq: number, userId: UserId) {
-  if (change.kind !== "text" || change.senderId === userId || !change.mentions.includes(userId)) return false;
+  if (change.kind === "announcement" || change.kind === "system") return false;
+  if (change.senderId === userId || !change.mentions.includes(userId)) return false;
   if (change.seq > readSeq) return true;
   if (change.rev <= readSeq || before.cursor === null) return false;
   const known = before.messages.find(({ id }) => id === change.id);

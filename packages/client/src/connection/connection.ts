@@ -4,6 +4,7 @@ import {
   createAlarm,
   type EventInput,
   type GroupId,
+  PROTOCOL_VERSION,
   type Refusal,
   type ServerEvents,
 } from "@pushtalk/protocol";
@@ -75,7 +76,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     const startedAt = clock.elapsed();
     socket = openSocket(clock, {
       serverUrl,
-      auth: { token, groupId },
+      auth: { token, groupId, protocol: PROTOCOL_VERSION },
       openWithinMs,
       onEvent: (event, payload) => events.emit("serverEvent", event, payload),
       onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && void checkClock(),

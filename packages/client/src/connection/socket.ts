@@ -15,7 +15,7 @@ import { unreachable } from "./api";
 
 interface SocketOptions {
   serverUrl: string;
-  auth: { token: string; groupId: GroupId | undefined };
+  auth: { token: string; groupId: GroupId | undefined; protocol: number };
   openWithinMs: number;
   onOpen(): void;
   onEvent(event: string, payload: unknown): void;

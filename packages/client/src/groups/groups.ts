@@ -16,10 +16,16 @@ import { createStore } from "zustand/vanilla";
 import { bodyOf } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { AccountContext } from "../context";
+import { readableItems } from "../storage/json-storage";
 import { groupCreator } from "./creation";
+import { createHistoryEpoch } from "./history-epoch";
 import { queueSwitches, type Switches } from "./switches";
 
-const savedSchema = z.object({ list: z.array(groupSchema), activeId: groupIdSchema.optional() });
+const savedSchema = z.object({
+  list: readableItems(groupSchema),
+  activeId: groupIdSchema.optional(),
+  historyEpoch: z.string().optional(),
+});
 
 interface GroupsState {
   list: Group[];
@@ -41,6 +47,8 @@ export type Groups = Awaited<ReturnType<typeof openGroups>>;
 export async function openGroups(context: AccountContext) {
   const { api, cache, connection, duty } = context;
   const saved = await cache.read("groups", savedSchema);
+  const epoch = createHistoryEpoch(connection, saved?.historyEpoch);
+  for (const { id, rev, readSeq } of saved?.list ?? []) epoch.noteRev(id, Math.max(rev, readSeq));
   const unsentSwitches = queueSwitches(context);
   const withUnsentSwitches = (group: Group) => ({ ...group, ...unsentSwitches.of(group.id) });
   const store = createStore<GroupsState>(() => ({
@@ -58,7 +66,7 @@ export async function openGroups(context: AccountContext) {
     const before = store.getState().list;
     const activeId = (list.find((group) => group.id === wantedId) ?? list[0])?.id;
     store.setState({ list, activeId, loaded: true });
-    cache.writeInBackground("groups", { list, activeId });
+    cache.writeInBackground("groups", { list, activeId, historyEpoch: epoch.current() });
     for (const { id } of before) if (!find(id)) events.emit("gone", id);
   }
 
@@ -66,26 +74,26 @@ export async function openGroups(context: AccountContext) {
     store.getState().list.map((group) => (group.id === id ? { ...group, ...change } : group));
 
   /** The device may know of reading and switches that the server does not yet. */
-  function withLocalChanges(group: Group, whenAsked?: Group[]) {
-    // Read past the server's counter even before asking: its history has gone back, as after a restore.
-    const wentBack = whenAsked?.some(({ id, readSeq }) => id === group.id && readSeq > group.rev);
-    const ownReadSeq = wentBack ? 0 : (find(group.id)?.readSeq ?? 0);
-    return { ...withUnsentSwitches(group), readSeq: Math.max(group.readSeq, ownReadSeq) };
-  }
+  const withLocalChanges = (group: Group) => ({
+    ...withUnsentSwitches(group),
+    readSeq: Math.max(group.readSeq, find(group.id)?.readSeq ?? 0),
+  });
 
   const refresh = syncJob(context, async () => {
     const changesBefore = ownChanges;
-    const whenAsked = store.getState().list;
-    const { groups } = await bodyOf(api.groups.$get());
+    const check = epoch.beginCheck();
+    const list = await bodyOf(api.groups.$get());
     if (ownChanges !== changesBefore) return void refresh();
-    show(groups.map((group) => withLocalChanges(group, whenAsked)));
-    events.emit("fetched", groups);
+    const isReplaced = check.adopt(list);
+    // A read position is a number of the history, and goes with it.
+    show(list.groups.map(isReplaced ? withUnsentSwitches : withLocalChanges));
+    if (check.confirm()) events.emit("fetched", list.groups);
   });
 
   function adopt(group: Group, activeId?: GroupId) {
     ownChanges++;
     show(find(group.id) ? withChange(group.id, withLocalChanges(group)) : [...store.getState().list, group], activeId);
-    events.emit("fetched", [group]);
+    epoch.whenConfirmed(() => events.emit("fetched", [group]));
     return group;
   }
 
@@ -122,6 +130,7 @@ export async function openGroups(context: AccountContext) {
     find,
     active: () => activeGroupOf(store.getState()),
     refresh,
+    epoch,
     /** With groups just as the server sent them. */
     onFetched: (listener: GroupsEvents["fetched"]) => events.on("fetched", listener),
     /** The user is no longer in it. */

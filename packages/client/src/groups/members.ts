@@ -4,6 +4,7 @@ import { z } from "zod";
 import { bodyOf, isRefusal } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { AccountContext } from "../context";
+import { readableItems } from "../storage/json-storage";
 import type { Groups } from "./groups";
 import { openPerGroup } from "./per-group";
 
@@ -18,7 +19,7 @@ export async function openMembers(context: AccountContext, groups: Groups) {
   const { api, connection, app } = context;
   const lists = await openPerGroup(context, groups, {
     folder: "members/",
-    savedSchema: z.object({ members: z.array(memberSchema) }),
+    savedSchema: z.object({ members: readableItems(memberSchema) }),
     toSaved: (members: Member[]) => ({ members }),
     fromSaved: ({ members }) => members,
   });

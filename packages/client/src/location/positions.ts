@@ -5,6 +5,7 @@ import { syncJob } from "../connection/sync-job";
 import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import { openPerGroup } from "../groups/per-group";
+import { readableItems } from "../storage/json-storage";
 
 /** Fixes come in bursts, and the map draws once for each burst. */
 const DRAW_PAUSE_MS = 50;
@@ -19,7 +20,7 @@ export async function openPositions(context: AccountContext, groups: Groups) {
   const { api, connection, clock, app } = context;
   const positions = await openPerGroup(context, groups, {
     folder: "positions/",
-    savedSchema: z.object({ fixes: z.array(fixSchema) }),
+    savedSchema: z.object({ fixes: readableItems(fixSchema) }),
     toSaved: (fixes: Fix[]) => ({ fixes }),
     fromSaved: ({ fixes }) => fixes,
     savePauseMs: SAVE_PAUSE_MS,

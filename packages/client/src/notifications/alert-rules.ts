@@ -83,8 +83,10 @@ export async function watchForAlerts(
     cache.writeInBackground("alerts", seen);
     raise("chat", chatAlertId(groupId), lastChat, lastChat);
   });
-  // The group's message numbers may begin again, as they do after a restore.
-  history.onDiscarded((groupId) => delete seen.chatSeqs[groupId]);
+  groups.epoch.onReplaced(() => {
+    seen.chatSeqs = {};
+    cache.writeInBackground("alerts", seen);
+  });
   inbox.onWaiting(({ message, remindedAt }) => announce(message, remindedAt));
   connection.on("emergency", ({ id, groupId, speakerName }) =>
     raise("emergency", id, { groupId, senderName: speakerName, body: "" }),

@@ -29,6 +29,7 @@ export async function openNotifications(context: AccountContext, profile: Profil
     notifier.show(alert);
   });
   inbox.onSettled(dismiss);
+  groups.epoch.onReplaced(() => dismissWhere(({ kind }) => kind === "chat"));
   history.onChanged((groupId, messages) => {
     for (const { id, deletedAt, rev, mentions } of messages) {
       const { kind, message } = shown.get(id) ?? {};

@@ -1,6 +1,18 @@
 import { createKeyedMutex } from "@pushtalk/protocol";
-import type { z } from "zod";
+import { z } from "zod";
 import type { Ports, Storage } from "../ports";
+
+/**
+ * For a cached list, in which an item that cannot be read costs only itself. Fields that this release does not know
+ * stay on the others, for the release that does.
+ */
+export const readableItems = <Item extends object>(schema: z.ZodType<Item>) =>
+  z.array(z.unknown()).transform((items) =>
+    items.flatMap((item): Item[] => {
+      const { success, data } = schema.safeParse(item);
+      return success ? [{ ...(item as object), ...data }] : [];
+    }),
+  );
 
 export type JsonStorage = ReturnType<typeof createJsonStorage>;
 

@@ -1,4 +1,11 @@
-import { type ErrorDetail, PACKET_MS, type SessionId, type TalkEndReason } from "@pushtalk/protocol";
+import {
+  type ErrorDetail,
+  isKnown,
+  PACKET_MS,
+  type SessionId,
+  type TalkEndReason,
+  talkEndReasonSchema,
+} from "@pushtalk/protocol";
 import type { Cue } from "../ports";
 import type { TalkKind, UplinkOutcome } from "./uplink";
 
@@ -19,7 +26,7 @@ export type TalkNotice =
       type: "cut_short";
       sessionId: SessionId;
       kind: TalkKind;
-      why: Exclude<TalkEndReason, "released"> | "link_lost";
+      why: Exclude<TalkEndReason, "released"> | "link_lost" | "unknown";
       deliveredMs: number;
       spokenMs: number;
     };
@@ -31,7 +38,8 @@ export function noticeOf(
   if (outcome.type === "refused") {
     return outcome.error.code === "busy" ? { type: "busy" } : { type: "refused", error: outcome.error };
   }
-  const reason = outcome.type === "lost" ? "link_lost" : outcome.reason;
+  const reason =
+    outcome.type === "lost" ? "link_lost" : isKnown(talkEndReasonSchema, outcome.reason) ? outcome.reason : "unknown";
   // The last packet may be short, and a broadcast skips to live by design.
   const isWhole = talk.kind === "broadcast" || outcome.deliveredMs > talk.spokenMs - PACKET_MS;
   if (reason === "released" && isWhole) return { type: "sent", sessionId: talk.sessionId, kind: talk.kind };

@@ -2,11 +2,14 @@ import {
   type AudioPacket,
   createAlarm,
   FRAME_MS,
+  isKnown,
   type RelayedPacket,
   type SessionId,
   type Talk,
   TALK_LIMITS,
   type TalkEnding,
+  type TalkMode,
+  talkModeSchema,
   toIsoTime,
   unpackFrames,
 } from "@pushtalk/protocol";
@@ -87,8 +90,8 @@ export function createReceiver(context: AccountContext, groups: Groups, output: 
     if (store.getState().replayingId) output.flush();
   }
 
-  function watchForSilence(talk: Talk) {
-    silence.set(TALK_LIMITS[talk.mode].silenceMs + SILENCE_GRACE_MS, () => {
+  function watchForSilence(talk: Talk, mode: TalkMode) {
+    silence.set(TALK_LIMITS[mode].silenceMs + SILENCE_GRACE_MS, () => {
       set("live", null);
       clearAudible(talk);
       connection.check();
@@ -127,7 +130,7 @@ export function createReceiver(context: AccountContext, groups: Groups, output: 
     if (talk) wallOffsetMs = wallOffsetOf(talk);
     set("live", current?.talk ?? null);
     // A speaker's own devices get no audio, nor does someone who is not listening to a broadcast.
-    if (talk?.mode === "ptt" && talk.speakerId !== userId) watchForSilence(talk);
+    if (talk?.mode === "ptt" && talk.speakerId !== userId) watchForSilence(talk, "ptt");
   }
 
   function hear({ sessionId, seq, payload, at }: RelayedPacket) {
@@ -135,13 +138,14 @@ export function createReceiver(context: AccountContext, groups: Groups, output: 
     const frames = unpackFrames(payload);
     if (reception?.talk.id !== sessionId || seq < reception.nextSeq || !frames) return;
     const { talk } = reception;
+    if (!isKnown(talkModeSchema, talk.mode)) return;
     if (talk.mode === "broadcast" && !listensToBroadcast) return;
     const durationMs = frames.length * FRAME_MS;
     reception.nextSeq = seq + 1;
     reception.receivedMs += durationMs;
     if (talk.mode === "ptt") reception.packets.push({ seq, payload });
     set("live", talk);
-    watchForSilence(talk);
+    watchForSilence(talk, talk.mode);
 
     const { muted, blocked } = store.getState();
     const stale = connection.steadyTime.latenessMs(at - wallOffsetMs) > STALE_MS;

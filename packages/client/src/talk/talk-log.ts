@@ -122,6 +122,12 @@ export function createTalkLog(
     archive.store.getState().entries.forEach(reportIfHeard);
     void refresh();
   });
+  groups.epoch.onReplaced(({ isCertain }) => {
+    // Audio cannot be fetched again, so a doubt is not enough to drop it.
+    if (isCertain) archive.dropWhere(() => true);
+    listedUpTo.clear();
+    void refresh();
+  });
   groups.onGone((groupId) => archive.dropWhere(({ talk }) => talk.groupId === groupId));
 
   return {

@@ -1,7 +1,9 @@
 import {
   type AudioPacket,
+  audioQualitySchema,
   BITRATE_BPS,
   type Group,
+  isKnown,
   PACKET_MS,
   type SessionId,
   sessionIdSchema,
@@ -94,7 +96,8 @@ export function createTransmitter(context: AccountContext, output: Output, codec
     let spokenMs = 0;
     const packets: AudioPacket[] = [];
     spoken = [{ sessionId, packets }, ...spoken.slice(0, 2)];
-    const packetizer = createPacketizer(encoder, BITRATE_BPS[group.audioQuality], (payload, lastFrame) => {
+    const quality = isKnown(audioQualitySchema, group.audioQuality) ? group.audioQuality : "standard";
+    const packetizer = createPacketizer(encoder, BITRATE_BPS[quality], (payload, lastFrame) => {
       if (spokenMs >= limitMs) return;
       uplink?.add(payload);
       if (kind !== "broadcast") packets.push({ seq: packets.length, payload });

@@ -7,7 +7,6 @@ import {
   Refusal,
   type SessionId,
   TALK_LIMITS,
-  type TalkEndReason,
   type TalkEnding,
 } from "@pushtalk/protocol";
 import type { AccountContext } from "../context";
@@ -15,7 +14,7 @@ import type { AccountContext } from "../context";
 export type TalkKind = "ptt" | "emergency" | "broadcast";
 
 export type UplinkOutcome =
-  | { type: "ended"; reason: TalkEndReason; deliveredMs: number }
+  | { type: "ended"; reason: TalkEnding["reason"]; deliveredMs: number }
   | { type: "refused"; error: ErrorDetail }
   /** The server was not reached again. At least this much had got through. */
   | { type: "lost"; deliveredMs: number };

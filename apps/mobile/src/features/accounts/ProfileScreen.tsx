@@ -1,3 +1,4 @@
+import { isKnown, languageSchema } from "@pushtalk/protocol";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LogOut from "lucide-react-native/icons/log-out";
 import MailCheck from "lucide-react-native/icons/mail-check";
@@ -77,7 +78,7 @@ export function ProfileScreen() {
           <Choice
             label={t("accounts.language")}
             options={languageOptions}
-            value={user.language}
+            value={isKnown(languageSchema, user.language) ? user.language : undefined}
             onChange={(language) => void profile.change({ language }).catch(showNotStoredToast)}
           />
           <Choice

@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useConversation } from "@/features/chat/conversationContext";
+import { useMessageText } from "@/features/chat/useMessageText";
 import { Icon, opacity, radius, space, Text, themedStyles } from "@/ui";
 import { PinCard } from "./PinCard";
 import { usePinnedAnnouncements } from "./usePinnedAnnouncements";
@@ -12,6 +13,7 @@ import { usePinnedAnnouncements } from "./usePinnedAnnouncements";
 /** Sits above the messages, and shows the one pinned announcement or a bar that opens a list of several. */
 export function PinBar() {
   const { t } = useTranslation();
+  const { bodyOf } = useMessageText();
   const styles = useStyles();
   const { showSheet } = useConversation();
   const ackStatuses = useStore(useAccount().announcements.inbox.store);
@@ -41,7 +43,7 @@ export function PinBar() {
           </Text>
         </View>
         <Text variant="detail" numberOfLines={1}>
-          {(awaiting[0] ?? newest).body}
+          {bodyOf(awaiting[0] ?? newest)}
         </Text>
       </View>
       {awaiting.length > 0 && (

@@ -1,4 +1,4 @@
-import { canUnpin, type Message } from "@pushtalk/protocol";
+import { canUnpin, isOfUnknownKind, type Message } from "@pushtalk/protocol";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import { useTranslation } from "react-i18next";
@@ -18,7 +18,8 @@ export function PinCard({ pin, lines }: { pin: Message; lines?: number }) {
   const { chat } = useAccount();
   const { actor, showSheet } = useConversation();
   const { day, time } = useFormat();
-  const name = useMessageText().nameOf(pin.senderName);
+  const { nameOf, bodyOf } = useMessageText();
+  const name = nameOf(pin.senderName);
   const unpin = useAction(() => chat.unpin(pin));
 
   const open = () => {
@@ -37,7 +38,7 @@ export function PinCard({ pin, lines }: { pin: Message; lines?: number }) {
             </Text>
           </View>
           <Text variant="detail" numberOfLines={lines}>
-            {pin.body}
+            {bodyOf(pin)}
           </Text>
           {pin.expiresAt && (
             <Text variant="small" color="muted">
@@ -49,7 +50,7 @@ export function PinCard({ pin, lines }: { pin: Message; lines?: number }) {
           <IconButton icon={PinOff} label={t("announcements.unpin")} disabled={unpin.busy} onPress={unpin.run} />
         )}
       </View>
-      {pin.needsAck && <AckControls message={pin} />}
+      {pin.needsAck && !isOfUnknownKind(pin) && <AckControls message={pin} />}
       {!!unpin.error && <Notice tone="error" message={unpin.error} />}
     </View>
   );

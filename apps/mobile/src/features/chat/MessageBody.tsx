@@ -1,3 +1,4 @@
+import { isOfUnknownKind } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -16,9 +17,9 @@ export function MessageBody({ entry, onMenu }: { entry: ChatEntry; onMenu: (() =
   const { bodyOf } = useMessageText();
   const people = useStore(members.store, (all) => all[groupId]);
 
-  if (entry.deletedAt) {
+  if (entry.deletedAt || isOfUnknownKind(entry)) {
     return (
-      <Text color="muted" style={styles.deleted}>
+      <Text color="muted" style={styles.standIn}>
         {bodyOf(entry)}
       </Text>
     );
@@ -41,5 +42,5 @@ export function MessageBody({ entry, onMenu }: { entry: ChatEntry; onMenu: (() =
 }
 
 const styles = StyleSheet.create({
-  deleted: { fontStyle: "italic" },
+  standIn: { fontStyle: "italic" },
 });

@@ -1,3 +1,4 @@
+import { isOfUnknownKind } from "@pushtalk/protocol";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -53,7 +54,7 @@ function MemberMessage({
   const { time } = useFormat();
   const { nameOf } = useMessageText();
   const { groupId, showSheet } = useConversation();
-  const message = entry.unsent || entry.deletedAt ? undefined : entry;
+  const message = entry.unsent || entry.deletedAt || isOfUnknownKind(entry) ? undefined : entry;
   const quote = !entry.deletedAt && entry.replyTo;
   const isAnnouncement = entry.kind === "announcement" && !entry.deletedAt;
   const onMenu = message && (() => showSheet({ kind: "menu", message }));

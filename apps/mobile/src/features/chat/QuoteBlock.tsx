@@ -1,11 +1,11 @@
-import type { Quote } from "@pushtalk/protocol";
+import { isOfUnknownKind, type Quote } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { space, Text, themedStyles } from "@/ui";
 import { useMessageText } from "./useMessageText";
 
 interface QuoteBlockProps {
-  quote: Pick<Quote, "senderName" | "body">;
+  quote: Pick<Quote, "senderName" | "kind" | "body">;
   /** This is shown in place of the sender's name. */
   title?: string;
 }
@@ -20,7 +20,7 @@ export function QuoteBlock({ quote, title }: QuoteBlockProps) {
         {title ?? nameOf(quote.senderName)}
       </Text>
       <Text variant="detail" color="muted" numberOfLines={2}>
-        {quote.body.replace(/\s+/g, " ") || t("chat.deleted")}
+        {isOfUnknownKind(quote) ? t("common.updateToSee") : quote.body.replace(/\s+/g, " ") || t("chat.deleted")}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
-import { audioQualitySchema, type Message } from "@pushtalk/protocol";
+import { isKnown, isOfUnknownKind, type Message, systemKeySchema } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
+import { useGroupText } from "@/features/groups/useGroupText";
 import { useFormat } from "@/i18n/useFormat";
 
 type SystemLine = NonNullable<Message["system"]>;
@@ -8,12 +9,13 @@ type SystemLine = NonNullable<Message["system"]>;
 export function useMessageText() {
   const { t } = useTranslation();
   const { duration } = useFormat();
+  const { qualityOf } = useGroupText();
 
   const nameOf = (name: string | null) => name ?? t("common.deletedUser");
 
   const valueOf = ({ key, value }: SystemLine) => {
     if (key === "gps_interval") return duration(Number(value));
-    if (key === "audio_quality") return t(`groups.quality_${audioQualitySchema.parse(value)}`);
+    if (key === "audio_quality") return qualityOf(value);
     return value ?? "";
   };
 
@@ -25,7 +27,9 @@ export function useMessageText() {
     kind,
   }: Pick<Message, "kind" | "system" | "senderName" | "deletedAt" | "body">) => {
     if (deletedAt) return t(kind === "announcement" ? "announcements.withdrawn" : "chat.deleted");
+    if (isOfUnknownKind({ kind })) return t("common.updateToSee");
     if (!system) return body;
+    if (!isKnown(systemKeySchema, system.key)) return t("common.updateToSee");
     const values = { name: nameOf(senderName), subject: nameOf(system.subjectName), value: valueOf(system) };
     return t(`chat.system_${system.key}`, values);
   };

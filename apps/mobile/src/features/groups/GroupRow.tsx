@@ -5,6 +5,7 @@ import { useMessageText } from "@/features/chat/useMessageText";
 import { useFormat } from "@/i18n/useFormat";
 import { Avatar, Badge, ListRow, space, Text, themedStyles } from "@/ui";
 import { SettingsButton } from "./SettingsButton";
+import { useGroupText } from "./useGroupText";
 
 interface GroupRowProps {
   group: Group;
@@ -14,6 +15,7 @@ interface GroupRowProps {
 
 export function GroupRow({ group, active, onPress }: GroupRowProps) {
   const { t } = useTranslation();
+  const { roleOf } = useGroupText();
   const styles = useStyles();
   const { previewOf } = useMessageText();
   const { timeOrDay } = useFormat();
@@ -46,7 +48,7 @@ export function GroupRow({ group, active, onPress }: GroupRowProps) {
                 {t("groups.active")} ·{" "}
               </Text>
             )}
-            {t(`groups.role_${role}`)} · {t("groups.online", { count: onlineCount })}
+            {roleOf(role)} · {t("groups.online", { count: onlineCount })}
           </Text>
         </ListRow>
       </View>

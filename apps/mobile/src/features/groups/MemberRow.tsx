@@ -2,6 +2,7 @@ import type { Member } from "@pushtalk/protocol";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { Avatar, Icon, ListRow, Text } from "@/ui";
+import { useGroupText } from "./useGroupText";
 
 interface MemberRowProps {
   member: Member;
@@ -11,11 +12,12 @@ interface MemberRowProps {
 
 export function MemberRow({ member, isMe, onPress }: MemberRowProps) {
   const { t } = useTranslation();
+  const { roleOf } = useGroupText();
   const { userId, displayName, role, online } = member;
   return (
     <ListRow
       title={isMe ? t("groups.you", { name: displayName }) : displayName}
-      subtitle={t(`groups.role_${role}`)}
+      subtitle={roleOf(role)}
       onPress={onPress}
       leading={<Avatar name={displayName} seed={userId} online={online} />}
       trailing={

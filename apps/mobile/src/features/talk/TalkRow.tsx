@@ -1,3 +1,4 @@
+import { isKnown, talkModeSchema } from "@pushtalk/protocol";
 import { listeningStatusOf, type TalkEntry } from "@pushtalk/client";
 import Play from "lucide-react-native/icons/play";
 import Radio from "lucide-react-native/icons/radio";
@@ -22,7 +23,9 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
   const missed = listeningStatus === "missed" || listeningStatus === "partly_missed";
   const name = listeningStatus === "own" ? t("talk.you") : (speakerName ?? t("common.deletedUser"));
   const isBroadcast = mode === "broadcast";
-  const kind = emergency ? t("talk.emergency") : isBroadcast && t("talk.broadcast");
+  const isReplayable = mode === "ptt";
+  const modeText = isKnown(talkModeSchema, mode) ? isBroadcast && t("talk.broadcast") : t("common.updateToSee");
+  const kind = emergency ? t("talk.emergency") : modeText;
 
   async function replay() {
     if (playing) return talk.receiver.stopReplay();
@@ -34,15 +37,15 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
   return (
     <View style={styles.row}>
       <Pressable
-        role={isBroadcast ? undefined : "button"}
-        aria-label={isBroadcast ? undefined : playing ? t("talk.stopPlaying") : t("talk.play", { name, time })}
-        disabled={isBroadcast}
+        role={isReplayable ? "button" : undefined}
+        aria-label={!isReplayable ? undefined : playing ? t("talk.stopPlaying") : t("talk.play", { name, time })}
+        disabled={!isReplayable}
         onPress={() => void replay()}
         style={({ pressed }) => [styles.replay, pressed && styles.pressed]}
       >
         <View style={[styles.disc, (missed || playing) && styles.filled]}>
           <Icon
-            glyph={isBroadcast ? Radio : playing ? Square : Play}
+            glyph={!isReplayable ? Radio : playing ? Square : Play}
             color={missed || playing ? "onFill" : "secondary"}
             size={16}
           />
@@ -58,7 +61,12 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
       </Pressable>
       {listeningStatus === "own" && <HeardBy entry={entry} />}
       {missed && (
-        <Text variant="tag" color="errorText" style={styles.missed} onPress={() => void replay()}>
+        <Text
+          variant="tag"
+          color="errorText"
+          style={styles.missed}
+          onPress={isReplayable ? () => void replay() : undefined}
+        >
           {t(`talk.${listeningStatus}`)}
         </Text>
       )}

@@ -67,6 +67,7 @@ test.each([
   [{ live: budisTalk }, "Budi is talking", "Mute"],
   [{ live: { ...budisTalk, emergency: true } }, "Emergency: Budi", "Mute"],
   [{ live: { ...budisTalk, mode: "broadcast" } }, "Budi is broadcasting", "Listen"],
+  [{ live: { ...budisTalk, mode: "whisper" } }, "Budi is talking · Update the app to see this", "Mute"],
   [talking("ptt"), "You're talking", "Stop"],
   [talking("broadcast"), "You're live", "Stop"],
 ])("the on-air bar, state %#, leads to Talk", async (state, words, control) => {
@@ -86,6 +87,7 @@ test("an open microphone shows on a screen that covers the tabs", async () => {
 
 test.each([
   [cutShort("cut_off"), /An admin cut you off/],
+  [cutShort("unknown"), /Update the app to see why/],
   [{ unheardId: sessionId }, "Nobody heard that"],
 ])("bad news %# shows on another tab until it is closed", async (state, words) => {
   const show = await openOn("Chat");

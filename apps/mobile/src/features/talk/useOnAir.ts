@@ -1,5 +1,5 @@
 import type { TalkKind } from "@pushtalk/client";
-import type { Talk } from "@pushtalk/protocol";
+import { isKnown, type Talk, talkModeSchema } from "@pushtalk/protocol";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
@@ -23,6 +23,7 @@ export function useOnAir(): OnAir | undefined {
   const talk = audible ?? live;
   if (!talk || transmitter.isOwn(talk.id)) return undefined;
   const key = talk.emergency ? "isEmergency" : talk.mode === "broadcast" ? "isBroadcasting" : "isTalking";
-  const words = t(`talk.${key}`, { name: talk.speakerName ?? t("common.deletedUser") });
+  const said = t(`talk.${key}`, { name: talk.speakerName ?? t("common.deletedUser") });
+  const words = isKnown(talkModeSchema, talk.mode) ? said : `${said} · ${t("common.updateToSee")}`;
   return { side: "other", talk, holdsFloor: talk.id === live?.id, words };
 }

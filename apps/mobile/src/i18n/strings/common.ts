@@ -18,6 +18,10 @@ export const common = defineStrings({
     minutes: "{{count}} min",
     deletedUser: DELETED_USER_NAME.en,
     offline: "You're offline. Reconnecting…",
+    outdated_app: "This app is too old for its server. Update the app.",
+    outdated_server: "The server is too old for this app. Ask your admin to update it.",
+    updateToSee: "Update the app to see this",
+    refusedUnknown: "The server refused that. Update the app to see why.",
     notLoaded: "Not loaded yet",
   },
   id: {
@@ -36,6 +40,10 @@ export const common = defineStrings({
     minutes: "{{count}} mnt",
     deletedUser: DELETED_USER_NAME.id,
     offline: "Anda sedang offline. Menyambung ulang…",
+    outdated_app: "Versi aplikasi ini terlalu lama untuk servernya. Perbarui aplikasi.",
+    outdated_server: "Versi server terlalu lama untuk aplikasi ini. Minta admin memperbaruinya.",
+    updateToSee: "Perbarui aplikasi untuk melihat ini",
+    refusedUnknown: "Server menolaknya. Perbarui aplikasi untuk melihat sebabnya.",
     notLoaded: "Belum dimuat",
   },
 });

@@ -1,5 +1,5 @@
 import type { Alert, Permission } from "@pushtalk/client";
-import { groupIdSchema, messageIdSchema, type UserId, userIdSchema } from "@pushtalk/protocol";
+import { groupIdSchema, isOfUnknownKind, messageIdSchema, type UserId, userIdSchema } from "@pushtalk/protocol";
 import { z } from "zod";
 import { i18n } from "@/i18n";
 
@@ -30,12 +30,14 @@ export type NotificationContent = ReturnType<typeof contentOf>;
 export function contentOf({ id, kind, groupId, groupName, senderName, body, message }: Alert, userId: UserId) {
   const name = senderName ?? i18n.t("notifications.someone");
   const isUnsent = kind === "unsent";
+  const isUnreadable = !!message && isOfUnknownKind(message);
+  const text = isUnreadable ? i18n.t("common.updateToSee") : body;
   return {
     id,
     channel: CHANNELS[kind],
     title: i18n.t(`notifications.${kind}`, { group: groupName }),
-    body: isUnsent ? body : i18n.t(message ? "notifications.said" : "notifications.callsForHelp", { name, body }),
-    needsAck: message?.needsAck ?? false,
+    body: isUnsent ? body : i18n.t(message ? "notifications.said" : "notifications.callsForHelp", { name, body: text }),
+    needsAck: !!message?.needsAck && !isUnreadable,
     target: {
       userId,
       groupId,

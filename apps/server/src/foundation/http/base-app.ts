@@ -1,4 +1,4 @@
-import { ERROR_STATUS } from "@pushtalk/protocol";
+import { ERROR_STATUS, errorCodeSchema, isKnown } from "@pushtalk/protocol";
 import { bodyLimit } from "hono/body-limit";
 import { compress } from "hono/compress";
 import { notFound, tooLarge, toRefusal } from "../errors";
@@ -14,7 +14,7 @@ export function createBaseApp() {
   app.onError((error, c) => {
     const { detail } = toRefusal(error, c.env.context.log);
     if (detail.retryAfterSec) c.header("Retry-After", String(detail.retryAfterSec));
-    return c.json({ error: detail }, ERROR_STATUS[detail.code]);
+    return c.json({ error: detail }, isKnown(errorCodeSchema, detail.code) ? ERROR_STATUS[detail.code] : 500);
   });
   app.notFound((c) => c.json({ error: notFound("page or call").detail }, 404));
 

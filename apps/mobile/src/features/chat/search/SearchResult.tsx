@@ -9,8 +9,9 @@ import { snippetOf } from "./snippet";
 export function SearchResult({ message, query, onPress }: { message: Message; query: string; onPress: () => void }) {
   const styles = useStyles();
   const { day, time } = useFormat();
-  const name = useMessageText().nameOf(message.senderName);
-  const text = snippetOf(message.body, query);
+  const { nameOf, bodyOf } = useMessageText();
+  const name = nameOf(message.senderName);
+  const text = snippetOf(bodyOf(message), query);
   return (
     <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
       <Avatar name={name} seed={message.senderId} />
