@@ -23,15 +23,14 @@ import { queueSwitches, type Switches } from "./switches";
 
 const savedSchema = z.object({
   list: readableItems(groupSchema),
-  activeId: groupIdSchema.optional(),
   historyEpoch: z.string().optional(),
 });
 
 interface GroupsState {
   list: Group[];
-  /** Whether the list has ever come from the server. */
+  /** This is true once the list has come from the server at least once. */
   loaded: boolean;
-  /** The group whose voice, presence and map the device follows. */
+  /** The device follows this group's voice, presence and map. */
   activeId: GroupId | undefined;
 }
 
@@ -45,15 +44,16 @@ interface GroupsEvents {
 export type Groups = Awaited<ReturnType<typeof openGroups>>;
 
 export async function openGroups(context: AccountContext) {
-  const { api, cache, connection, duty } = context;
+  const { api, cache, userData, connection, duty } = context;
   const saved = await cache.read("groups", savedSchema);
+  const lastActiveId = await userData.read("activeGroup", groupIdSchema.nullable());
   const epoch = createHistoryEpoch(connection, saved?.historyEpoch);
   for (const { id, rev, readSeq } of saved?.list ?? []) epoch.noteRev(id, Math.max(rev, readSeq));
   const unsentSwitches = queueSwitches(context);
   const withUnsentSwitches = (group: Group) => ({ ...group, ...unsentSwitches.of(group.id) });
   const store = createStore<GroupsState>(() => ({
     list: saved?.list.map(withUnsentSwitches) ?? [],
-    activeId: saved?.activeId,
+    activeId: saved && (lastActiveId ?? saved.list[0]?.id),
     loaded: !!saved,
   }));
   const events = createNanoEvents<GroupsEvents>();
@@ -62,11 +62,12 @@ export async function openGroups(context: AccountContext) {
 
   const find = (id: GroupId) => store.getState().list.find((group) => group.id === id);
 
-  function show(list: Group[], wantedId = store.getState().activeId) {
+  function show(list: Group[], wantedId = store.getState().activeId ?? lastActiveId) {
     const before = store.getState().list;
     const activeId = (list.find((group) => group.id === wantedId) ?? list[0])?.id;
+    if (activeId !== store.getState().activeId) userData.writeInBackground("activeGroup", activeId ?? null);
     store.setState({ list, activeId, loaded: true });
-    cache.writeInBackground("groups", { list, activeId, historyEpoch: epoch.current() });
+    cache.writeInBackground("groups", { list, historyEpoch: epoch.current() });
     for (const { id } of before) if (!find(id)) events.emit("gone", id);
   }
 
@@ -115,7 +116,7 @@ export async function openGroups(context: AccountContext) {
   unsentSwitches.onChanged((_unsent, before) => {
     ownChanges++;
     if (store.getState().loaded) show(store.getState().list.map(withUnsentSwitches));
-    // A refused switch that is discarded gives way to what the server has.
+    // Once a refused switch is discarded, the server's value must show again.
     if (before.some(({ status }) => status === "failed")) void refresh();
   });
   connection.onCatchUp(() => void refresh());
@@ -131,16 +132,16 @@ export async function openGroups(context: AccountContext) {
     active: () => activeGroupOf(store.getState()),
     refresh,
     epoch,
-    /** With groups just as the server sent them. */
+    /** Fires with the groups exactly as the server sent them. */
     onFetched: (listener: GroupsEvents["fetched"]) => events.on("fetched", listener),
-    /** The user is no longer in it. */
+    /** Fires when the user is no longer in a group. */
     onGone: (listener: GroupsEvents["gone"]) => events.on("gone", listener),
     onActiveChanged,
 
-    /** What the device has of the active group may be out of date. */
+    /** Fires whenever what the device has of the active group may be out of date. */
     onActiveStale(listener: () => void) {
       connection.onCatchUp(listener);
-      // On duty, another group means another socket, which catches up as it opens.
+      // On duty, a change of group opens a new socket, which calls the listener through `onCatchUp`.
       onActiveChanged(() => duty.isOn() || listener());
     },
 
@@ -173,7 +174,7 @@ export async function openGroups(context: AccountContext) {
       forget(id);
     },
 
-    /** Works offline. The promise says whether the server has them yet, or throws a `StorageFullError`. */
+    /** This works offline. The promise says whether the server has the switches yet, or throws a `StorageFullError`. */
     setSwitches: unsentSwitches.submit,
 
     isSwitchUnsent: (id: GroupId, name: keyof Switches) => unsentSwitches.of(id)[name] !== undefined,

@@ -154,3 +154,27 @@ test("what a newer app stored is left as it is, even when the server ends the lo
   await until(() => ani.ports.secrets.items.size === 0 && ![...items.keys()].some((key) => key.startsWith("v1|")));
   expect(Object.fromEntries(items)).toMatchObject(newer);
 });
+
+test("the active group that format 1 kept in its cache stays active", async () => {
+  const { storage, start, keyOf } = await formatOneDevice();
+  const { list, activeId } = JSON.parse(storage.items.get(keyOf("groups")));
+  const first = { ...list[0], id: crypto.randomUUID() };
+  storage.items.set(keyOf("groups"), JSON.stringify({ list: [first, ...list], activeId }));
+  expect((await start()).groups.active().id).toBe(activeId);
+});
+
+test("the active group is the user's choice, and outlasts the loss of the cache", async () => {
+  const ani = await openDevice(await registerPerson(server, "Ani"));
+  for (const name of ["Day Shift", "Night Shift"])
+    await ani.account.groups.create({ name, gpsIntervalSec: 10, audioQuality: "low" });
+  const [, chosen] = ani.account.groups.store.getState().list;
+  ani.account.groups.activate(chosen.id);
+  await ani.restart();
+  ani.close();
+
+  const { items } = ani.ports.storage;
+  for (const key of items.keys()) if (key.startsWith("v1|")) items.delete(key);
+  await ani.restart();
+  await ani.ready();
+  expect(ani.account.groups.active().id).toBe(chosen.id);
+});

@@ -58,6 +58,8 @@ async function gatherUserData({ cache, userData }: AccountStorage) {
     await queue(`profile-${name}`, "profile", { [name]: value });
   if (changes) await cache.write("profile", profile);
 
+  await keep("activeGroup", (await cache.read("groups", fields))?.activeId);
+
   for (const name of [...(await cache.names("draft/")), "duty", "talk"]) {
     await keep(name, await cache.read(name, z.unknown()));
     await cache.remove(name);
