@@ -7,8 +7,9 @@ import { boundedName, countCharacters, problem, storableText, timeSchema, withou
 export const languageSchema = z.enum(["en", "id"]);
 
 /**
- * RFC 5321's mailbox, without its quoted form and address literals, so it holds nothing that parts one recipient from
- * the next. `=?` is left out too: it begins an encoded word, which some mail systems decode into another address.
+ * Matches RFC 5321's mailbox without its quoted form and address literals, so an address can never be read as two
+ * recipients. `=?` is refused too, because it begins an encoded word, which some mail systems decode into another
+ * address.
  */
 const EMAIL =
   /^(?!.*=\?)[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
@@ -21,7 +22,7 @@ export const emailSchema = z
   .max(ACCOUNT_LIMITS.emailLength, { message: problem("email_invalid"), abort: true })
   .regex(EMAIL, problem("email_invalid"));
 
-/** What stands in for the name of someone whose account is gone. */
+/** This stands in for the name of someone whose account is gone. */
 export const DELETED_USER_NAME: Record<Language, string> = { en: "Deleted user", id: "Pengguna terhapus" };
 
 const plainLettersOf = (name: string) =>

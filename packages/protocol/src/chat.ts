@@ -24,7 +24,7 @@ export const systemKeySchema = z.enum([
   "emergency",
 ]);
 
-/** The message's sender is who did it, and the subject is to whom. */
+/** The message's sender is the person who acted, and the subject is the person who was affected. */
 const systemLineSchema = z.object({
   key: openEnum(systemKeySchema),
   value: z.string().nullable(),
@@ -79,7 +79,7 @@ export const newMessageSchema = z.object({
   kind: z.enum(["text", "announcement"]).default("text"),
   replyToId: messageIdSchema.nullish(),
   needsAck: z.boolean().default(false),
-  /** How long an announcement stays pinned. A span, since the sender's clock may be wrong. */
+  /** An announcement stays pinned for this long. It is a duration, since the sender's clock may be wrong. */
   pinForSec: z
     .int()
     .min(1)

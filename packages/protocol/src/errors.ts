@@ -39,7 +39,10 @@ export const errorReplySchema = z.object({ error: errorDetailSchema });
 
 export type ErrorDetail = z.infer<typeof errorDetailSchema>;
 
-/** A "no" with its reason. The server throws it to answer, and the client throws it when so answered. */
+/**
+ * A refusal is an error that the server reports on purpose. The server throws it to answer, and the client throws it on
+ * receiving that answer.
+ */
 export class Refusal extends Error {
   readonly detail: ErrorDetail;
 

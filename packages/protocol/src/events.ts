@@ -66,7 +66,10 @@ export type Acknowledgement<Reply> = ({ ok: true } & Reply) | { ok: false; error
 
 export interface RelayedPacket extends AudioPacket {
   sessionId: SessionId;
-  /** When the server relayed it, in ms since 1970. It tells a listener's own stall from the speaker's. */
+  /**
+   * The server relayed the packet at this time, in ms since 1970. It lets a listener tell their own stall from the
+   * speaker's.
+   */
   at: number;
 }
 
@@ -74,7 +77,7 @@ export interface ServerEvents {
   resync(): void;
   presence(presence: { listenerCount: number; onlineCount: number }): void;
   "group.online"(change: { groupId: GroupId; onlineCount: number }): void;
-  /** Its settings changed, or the user's place in it did. It may be new to them, or gone. */
+  /** The group's settings or the user's membership changed. The user may have just joined or left it. */
   "group.changed"(change: { groupId: GroupId }): void;
   "members.changed"(change: { groupId: GroupId }): void;
   "me.changed"(): void;
@@ -90,6 +93,6 @@ export interface ServerEvents {
   emergency(talk: Talk): void;
   fix(fix: Fix): void;
   "fix.hidden"(marker: { userId: UserId; groupId: GroupId; hiddenAt: string }): void;
-  /** Which of the user's devices reports their position may have changed. */
+  /** A different one of the user's devices may now be reporting their position. */
   "reporter.changed"(change: { hasReporter: boolean }): void;
 }

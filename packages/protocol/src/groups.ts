@@ -8,7 +8,7 @@ import { boundedName, problem, steadyTimeSchema, timeSchema } from "./text";
 
 export const GPS_INTERVALS_SEC = [5, 10, 30, 60, 300] as const;
 
-/** No O, 0, I or 1, which people misread. */
+/** Codes have no O, 0, I or 1, because people misread them. */
 export const CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
 
 export const roleSchema = z.enum(["admin", "member"]);
@@ -40,7 +40,7 @@ const membershipFields = {
 export const groupChangeSchema = newGroupSchema.extend({ allowEmergency: z.boolean() }).partial();
 export const memberChangeSchema = z.object({ ...membershipFields, role: roleSchema }).partial();
 
-/** A group as one member sees it, with their own membership. */
+/** This is a group as one member sees it, with their own membership. */
 export const groupSchema = z
   .object({
     id: groupIdSchema,

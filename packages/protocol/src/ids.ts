@@ -11,7 +11,7 @@ export const sessionIdSchema = uuid().brand<"SessionId">();
 export type UserId = z.infer<typeof userIdSchema>;
 export type GroupId = z.infer<typeof groupIdSchema>;
 export type MessageId = z.infer<typeof messageIdSchema>;
-/** Made by the sender's device, so that a repeated send is stored once. */
+/** The sender's device makes this id, so that a repeated send is stored once. */
 export type ClientId = z.infer<typeof clientIdSchema>;
-/** Names one talk or broadcast. */
+/** A session is one talk or broadcast. */
 export type SessionId = z.infer<typeof sessionIdSchema>;

@@ -3,7 +3,7 @@ import { groupIdSchema, userIdSchema } from "./ids";
 import { LOCATION_LIMITS } from "./limits";
 import { timeSchema } from "./text";
 
-/** Platforms say "unknown" with -1, NaN or nothing. None of those may cost the fix. */
+/** Platforms give -1, NaN or nothing for an unknown reading, and the fix must still be accepted. */
 const reading = (max: number) =>
   z
     .union([z.number(), z.nan()])
@@ -21,7 +21,7 @@ export const newFixSchema = z.object({
   speedMps: reading(1_000),
   batteryPct: reading(100).transform((percent) => percent && Math.round(percent)),
   recordedAt: timeSchema,
-  /** A browser gives way to a phone, which is what a fix counts as from without this. */
+  /** A phone's fixes take priority over a browser's. A fix without this field counts as a phone's. */
   device: deviceKindSchema.optional(),
 });
 
@@ -43,7 +43,7 @@ export const fixSchema = z
   })
   .meta({ id: "LocationFix" });
 
-/** Whose fixes are shown for the user: the asking login's, another's, or nobody's. */
+/** Says whether the user's marker comes from the login that asks, from another login, or from none. */
 export const reporterSchema = z.enum(["this", "other", "none"]);
 
 export type DeviceKind = z.infer<typeof deviceKindSchema>;
@@ -51,6 +51,6 @@ export type Reporter = z.infer<typeof reporterSchema>;
 export type NewFix = z.infer<typeof newFixSchema>;
 export type Fix = z.infer<typeof fixSchema>;
 
-/** When its marker turns grey, by the server's clock. */
+/** Gives the time at which the fix's marker turns grey, by the server's clock. */
 export const staleAt = (fix: Fix, gpsIntervalSec: number) =>
   Date.parse(fix.recordedAt) + LOCATION_LIMITS.staleAfterIntervals * gpsIntervalSec * 1000;

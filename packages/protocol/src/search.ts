@@ -24,7 +24,7 @@ export function findMatches(text: string, query: string): TextRange[] {
     const match = wanted.find((beginning) => foldWord(word).startsWith(beginning));
     if (!match) return [];
     let matched = "";
-    // The match grows until one more character would make it too long, so that it includes a trailing accent.
+    // The match ends at the next letter beyond the query, so that it includes a trailing accent.
     for (const character of word) {
       if (fold(matched).length >= match.length && fold(character)) break;
       matched += character;

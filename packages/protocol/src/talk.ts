@@ -42,6 +42,6 @@ export type AudioPacket = z.infer<typeof audioPacketSchema>;
 export interface TalkEnding {
   sessionId: Talk["id"];
   reason: TalkEndReason | UnknownValue;
-  /** Of the audio that the server relayed, so that a listener can tell whether it got all of it. */
+  /** This is the length of the audio that the server relayed, so that a listener can tell whether it got all of it. */
   durationMs: number;
 }

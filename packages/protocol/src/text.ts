@@ -32,10 +32,7 @@ export const storableText = () => z.string().refine(isStorable, problem("text_un
  */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800\ufffc\u{1d159}]/gu;
 
-/**
- * Use this only for measuring and comparing. Stored text keeps these characters, since they shape emoji and many
- * scripts.
- */
+/** This is only for measuring and comparing. Stored text keeps them, since they shape emoji and many scripts. */
 export const withoutInvisible = (text: string) => text.replace(INVISIBLE, "");
 
 /** Accents alone count as nothing, because an accent shows only on another character. */

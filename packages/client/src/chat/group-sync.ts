@@ -5,7 +5,7 @@ import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import { applyChanges, restartFrom, type Timeline, withOlderPage } from "./timeline";
 
-/** Events from two nodes can cross, so a gap gets a moment to close by itself. */
+/** Events from two server nodes can arrive out of order, so a gap gets this long to fill before it is fetched. */
 const GAP_WAIT_MS = 250;
 /** Past this many changes, the newest page is cheaper than catching up. */
 const LONGEST_CATCH_UP = 1_000;
@@ -22,7 +22,7 @@ interface TimelineSlot {
   get(): Timeline;
   /** `changes` are messages that are new or changed since the device last knew. */
   set(timeline: Timeline, changes: readonly Message[]): void;
-  /** Changes have been skipped, so whatever else was kept of the history may be stale. */
+  /** This is called when changes were skipped, so anything else that was kept of the history may be stale. */
   discarded(): void;
 }
 
@@ -33,7 +33,7 @@ export function createGroupSync(context: AccountContext, groups: Groups, groupId
   const groupCalls = context.api.groups[":id"];
   const param = { id: groupId };
   const gap = createAlarm(context.clock);
-  /** Numbers that arrived ahead of the cursor. */
+  /** Holds the `rev` of each change that arrived ahead of the cursor. */
   const early = new Set<number>();
   let knownRev = 0;
   let stopped = false;
@@ -67,8 +67,8 @@ export function createGroupSync(context: AccountContext, groups: Groups, groupId
     while (isBehind()) {
       const { cursor } = slot.get();
       const wantedRev = knownRev;
-      const afresh = cursor === null || wantedRev - cursor > LONGEST_CATCH_UP;
-      const query = afresh
+      const fromNewestPage = cursor === null || wantedRev - cursor > LONGEST_CATCH_UP;
+      const query = fromNewestPage
         ? { limit: CHAT_LIMITS.cachedPerGroup }
         : { since: cursor, limit: CHAT_LIMITS.largestPageSize };
       const page = await fetchPage(context, groupId, query);
@@ -76,9 +76,9 @@ export function createGroupSync(context: AccountContext, groups: Groups, groupId
       // The list of groups shows whether the history was replaced, and then starts the next catch-up.
       if (page.rev < wantedRev) return void groups.refresh();
       expectRev(page.rev);
-      // The cursor may have moved, either way, while the page travelled.
+      // The cursor may have moved forward or back while the page was being fetched.
       const cursorNow = slot.get().cursor ?? -1;
-      if (afresh) {
+      if (fromNewestPage) {
         const [pins, mentions] = await Promise.all([
           bodyOf(groupCalls.pins.$get({ param })),
           fetchSkippedMentions(page, cursor),
@@ -93,7 +93,7 @@ export function createGroupSync(context: AccountContext, groups: Groups, groupId
     }
   });
 
-  /** A page read at an older number may lack changes that went by while it travelled, so they are fetched again. */
+  /** A page that was read at an older `rev` may lack changes made since, so those are fetched again. */
   function rewindTo(rev: number) {
     const timeline = slot.get();
     if (timeline.cursor === null || rev >= timeline.cursor) return;
@@ -123,7 +123,7 @@ export function createGroupSync(context: AccountContext, groups: Groups, groupId
       if (isBehind() && !gap.pending) gap.set(GAP_WAIT_MS, () => void catchUp());
     },
 
-    /** With the server's counter. Settles once the timeline has caught up, or has failed to. */
+    /** Compares the timeline with the server's counter, and settles once it has caught up or has failed to. */
     compare(serverRev: number) {
       expectRev(serverRev);
       return catchUp();

@@ -31,12 +31,12 @@ const savedSchema = z.object({
 });
 
 const SAVE_PAUSE_MS = 200;
-/** Shared by all groups. Devices allow about 5 MB, and the outbox must always fit beside it. */
+/** All groups share this budget. Devices allow about 5 MB, and the outbox must always fit beside it. */
 const CACHE_CHARACTERS = 3_500_000;
-/** How many messages stay in memory for a group that is not on screen. */
+/** This many messages stay in memory for a group that is not on screen. */
 const IDLE_MESSAGES = 2 * CHAT_LIMITS.cachedPerGroup;
 
-/** As many of the newest messages as are cached and fit. */
+/** Keeps as many of the newest messages as fit in the cache. */
 function cutToFit(whole: Timeline, characters: number) {
   let timeline = keepNewest(whole, CHAT_LIMITS.cachedPerGroup);
   while (timeline.messages.length > 1 && JSON.stringify(timeline.messages).length > characters) {
@@ -53,7 +53,7 @@ interface HistoryEvents {
 
 export type History = Awaited<ReturnType<typeof openHistory>>;
 
-/** The timelines of all the user's groups, kept in step with the server and cached for offline reading. */
+/** Keeps the timelines of all the user's groups in step with the server, and caches them for offline reading. */
 export async function openHistory(context: AccountContext, groups: Groups) {
   const { epoch } = groups;
   const timelines = await openPerGroup<Timeline, z.output<typeof savedSchema>>(context, groups, {
@@ -79,7 +79,7 @@ export async function openHistory(context: AccountContext, groups: Groups) {
     const group = groups.find(groupId);
     if (!group) return;
     const changes = latestOf(versions);
-    // Before the store changes, since a chat on screen marks them as read at once.
+    // These are found before the store changes, since a chat on screen marks them as read at once.
     const unread = changes.filter((message) => isUnread(message, group.readSeq, context.userId));
     const mentions = changes.filter((change) =>
       isNewMention(change, timelineOf(groupId), group.readSeq, context.userId),
@@ -114,7 +114,7 @@ export async function openHistory(context: AccountContext, groups: Groups) {
     events.emit("discarded", groupId);
   }
 
-  // A hidden app may be ended without another word.
+  // The cache is saved when the app is hidden, because the system may then end it without warning.
   const stopWatchingApp = context.app.subscribe(timelines.save);
   const receiveLive = batchBursts<Message>(context.clock, receive);
   context.connection.on("msg", (message) => epoch.whenConfirmed(() => receiveLive(message)));
@@ -136,7 +136,7 @@ export async function openHistory(context: AccountContext, groups: Groups) {
     },
 
     onChanged: (listener: HistoryEvents["changed"]) => events.on("changed", listener),
-    /** It may tell of one message more than once. */
+    /** This may fire more than once for one message. */
     onMentioned: (listener: HistoryEvents["mentioned"]) => events.on("mentioned", listener),
     onDiscarded: (listener: HistoryEvents["discarded"]) => events.on("discarded", listener),
     rewindTo: (groupId: GroupId, rev: number) => syncOf(groupId).rewindTo(rev),

@@ -9,33 +9,35 @@ import {
   type UserId,
 } from "@pushtalk/protocol";
 
-/** A run of a group's history with no holes in it, oldest first. */
+/** A range is a part of a group's history with no gaps in it, oldest first. */
 export interface MessageRange {
   messages: Message[];
-  /** The `seq` range that is complete. From 0 means from the very start, and up to null means up to now. */
+  /**
+   * Every message between these two is present. A `fromSeq` of 0 is the very start, and a null `toSeq` is the present.
+   */
   fromSeq: number;
   toSeq: number | null;
 }
 
-/** The range that reaches up to now. */
+/** A timeline is the range that reaches up to the present. */
 export interface Timeline extends MessageRange {
-  /** Every change up to this `rev` is in it. Null until the first page has come. */
+  /** Every change up to this `rev` has been applied. It is null until the first page has come. */
   cursor: number | null;
-  /** The pinned announcements, however old, newest first. Some may have expired. */
+  /** These are the pinned announcements of any age, newest first. Some may have expired. */
   pins: Message[];
 }
 
 export const EMPTY_TIMELINE: Timeline = { messages: [], fromSeq: 0, toSeq: null, cursor: null, pins: [] };
 
-export const freshQuote = (quote: Quote, news: Quote | null | undefined) =>
-  news && news.rev > quote.rev ? quoteOf(news) : quote;
+export const freshQuote = (quote: Quote, update: Quote | null | undefined) =>
+  update && update.rev > quote.rev ? quoteOf(update) : quote;
 
-function withQuote(message: Message, news: Quote | null | undefined): Message {
-  const replyTo = message.replyTo && freshQuote(message.replyTo, news);
+function withQuote(message: Message, update: Quote | null | undefined): Message {
+  const replyTo = message.replyTo && freshQuote(message.replyTo, update);
   return replyTo === message.replyTo ? message : { ...message, replyTo };
 }
 
-/** Takes in new or changed messages, in any order and any number of times. Those out of range still mend quotes. */
+/** Merges new or changed messages, in any order and any number of times. Those out of range still update quotes. */
 export function mergeMessages<Target extends MessageRange>(range: Target, changes: readonly Message[]): Target {
   const byId = new Map(range.messages.map((message) => [message.id, message]));
   for (const change of changes) {
@@ -50,19 +52,19 @@ export function mergeMessages<Target extends MessageRange>(range: Target, change
   return { ...range, messages };
 }
 
-/** The latest version of each message, oldest message first. */
+/** Gives the latest version of each message, oldest message first. */
 export const latestOf = (changes: readonly Message[]) =>
   mergeMessages<MessageRange>({ messages: [], fromSeq: 0, toSeq: null }, changes).messages;
 
-/** Whether it has the message with this `seq`, or else the first one after it. */
+/** Says whether the range has the message with this `seq`, or else the first one after it. */
 export const covers = ({ messages, fromSeq }: MessageRange, seq: number) =>
   fromSeq <= seq && seq <= (messages.at(-1)?.seq ?? 0);
 
-/** As `mergeMessages`, for a timeline, whose pins follow too. */
+/** Merges changes into a timeline's messages and its pins. */
 export function applyChanges(timeline: Timeline, changes: readonly Message[]): Timeline {
   const merged = mergeMessages(timeline, changes);
   if (timeline.pins.length === 0 && !changes.some(({ pinned }) => pinned)) return merged;
-  // The timeline's own copies are among the candidates, so that a late repeat cannot pin again what was unpinned.
+  // The timeline's own copies are merged in too, so that a repeat of an old change cannot pin a message again.
   const all = latestOf([...timeline.pins, ...merged.messages, ...changes]);
   return { ...merged, pins: all.filter(({ pinned }) => pinned).reverse() };
 }
@@ -109,7 +111,10 @@ export function keepNewest(timeline: Timeline, count: number): Timeline {
 export const isUnread = (message: Message, readSeq: number, userId: UserId) =>
   message.seq > readSeq && message.senderId !== userId && message.kind !== "system" && !message.deletedAt;
 
-/** Whether a change calls on the user: an unread mention, or one that an edit has put into a message that they have read. */
+/**
+ * Says whether a change should notify. An unread mention does, and so does one that an edit added to a message already
+ * read.
+ */
 export function isNewMention(change: Message, before: Timeline, readSeq: number, userId: UserId) {
   if (change.kind === "announcement" || change.kind === "system") return false;
   if (change.senderId === userId || !change.mentions.includes(userId)) return false;
@@ -122,7 +127,7 @@ export function isNewMention(change: Message, before: Timeline, readSeq: number,
 const isLoaded = (timeline: Timeline | undefined): timeline is Timeline =>
   timeline !== undefined && timeline.cursor !== null;
 
-/** Counted on the device, so that it follows live messages and reading, offline too. */
+/** Unread messages are counted on the device, so that the count follows live messages and reading, offline too. */
 export function unreadCountOf(group: Group, timeline: Timeline | undefined, userId: UserId) {
   if (!isLoaded(timeline)) return group.unreadCount;
   const counted = timeline.messages.filter((message) => isUnread(message, group.readSeq, userId)).length;

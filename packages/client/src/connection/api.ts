@@ -3,7 +3,9 @@ import type { Api as Routes } from "@pushtalk/server";
 import { type ClientResponse, hc } from "hono/client";
 
 const REQUEST_TIMEOUT_MS = 30_000;
-/** A kept connection may have died with the last network. A read is harmless to repeat, so it does not wait that out. */
+/**
+ * A reused connection may have died with the last network. A read is safe to repeat, so it is retried after this long.
+ */
 const FIRST_ANSWER_MS = 3_000;
 const QUICK_READ_ATTEMPTS = 2;
 
@@ -38,7 +40,7 @@ async function exchange(clock: Clock, url: string, init: RequestInit | undefined
 
 export type Api = ReturnType<typeof hc<Routes>>;
 
-/** Hono's typed client. A call either succeeds or throws a `Refusal`. */
+/** Creates Hono's typed client, whose calls either succeed or throw a `Refusal`. */
 export function createApi(serverUrl: string, clock: Clock, login?: { token: string; onRevoked(): void }): Api {
   async function send(url: string | URL | Request, init?: RequestInit) {
     const attempt = (answerWithinMs: number) => exchange(clock, url as string, init, answerWithinMs);

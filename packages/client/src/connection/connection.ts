@@ -22,8 +22,8 @@ const LONGEST_PAUSE_MS = 8_000;
 const QUICK_RETRY_PAUSE_MS = 300;
 const FIRST_OPEN_WITHIN_MS = 2_000;
 const LONGEST_OPEN_WITHIN_MS = 15_000;
-const SIGN_OF_LIFE_MS = 1_200;
-/** These wait on no database, so silence after one means a half-dead socket, which is then replaced. */
+const SILENCE_LIMIT_MS = 1_200;
+/** The server answers these without its database, so silence after one means that the socket is dead. */
 const ANSWERED_AT_ONCE = new Set<ClientEvent>(["time", "ptt.start", "broadcast.start"]);
 const CLOCK_CHECK_MS = 5 * 60_000;
 const CLOCK_RECHECK_MS = 5_000;
@@ -40,7 +40,7 @@ export type Connection = ReturnType<typeof createConnection>;
 export function createConnection(clock: Clock, serverUrl: string, token: string) {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "closed" }));
   const serverTime = createServerTime(clock);
-  /** The server's steady clock, which ignores changes of its date. */
+  /** Follows the server's steady clock, which ignores changes of its date. */
   const steadyTime = createServerTime(clock);
   const events = createNanoEvents<ConnectionEvents>();
   const retry = createAlarm(clock);
@@ -49,13 +49,13 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   let socket: SocketAttempt | undefined;
   let groupId: GroupId | undefined;
   let failures = 0;
-  /** Attempts that ran out of time: the next one gets longer, in case the network is only slow. */
+  /** Counts the attempts that timed out. Each makes the next one wait longer, in case the network is only slow. */
   let timeouts = 0;
 
   const onlineSocket = () => (store.getState().status === "online" ? socket : undefined);
 
   function request<Event extends ClientEvent>(event: Event, payload: EventInput<Event>) {
-    const silenceLimitMs = ANSWERED_AT_ONCE.has(event) ? SIGN_OF_LIFE_MS + 2 * serverTime.roundTripMs() : undefined;
+    const silenceLimitMs = ANSWERED_AT_ONCE.has(event) ? SILENCE_LIMIT_MS + 2 * serverTime.roundTripMs() : undefined;
     return onlineSocket()?.request(event, payload, silenceLimitMs) ?? Promise.reject(unreachable());
   }
 
@@ -82,7 +82,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && void checkClock(),
       onOpen() {
         failures = timeouts = 0;
-        // Until it is measured: the handshake has taken at least two round trips.
+        // The handshake takes at least two round trips, which gives an estimate until one is measured.
         serverTime.guessRoundTrip((clock.elapsed() - startedAt) / 2);
         store.setState({ status: "online" });
         void checkClock();
@@ -107,7 +107,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     checkClock,
     isOnline: () => onlineSocket() !== undefined,
     onOpen: (listener: ConnectionEvents["opened"]) => events.on("opened", listener),
-    /** The server turned the handshake down for a reason that trying again will not mend. */
+    /** Fires when the server refuses the handshake for a reason that trying again will not fix. */
     onRefused: (listener: ConnectionEvents["refused"]) => events.on("refused", listener),
 
     on<Event extends keyof ServerEvents>(wanted: Event, listener: ServerEvents[Event]) {
@@ -123,10 +123,10 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       events.on("serverEvent", (event) => event === "resync" && listener());
     },
 
-    /** Dropped while offline. */
+    /** An event that is sent while offline is dropped. */
     send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => onlineSocket()?.send(event, payload),
 
-    /** After a change of network or a wake-up: tests the socket, or tries for one without waiting. */
+    /** Tests the socket, or reconnects without waiting. Call it after a change of network or a wake-up. */
     check() {
       if (store.getState().status === "closed") return;
       failures = 0;
@@ -134,8 +134,8 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       void checkClock();
     },
 
-    /** Something suggests that the server's clock has been set. It is measured again, at most once in a few seconds. */
-    doubtClock() {
+    /** Measures the server's clock again because it may have been set, at most once in a few seconds. */
+    recheckClock() {
       if (!recheck.pending) recheck.set(Math.max(0, CLOCK_RECHECK_MS - serverTime.ageMs()), () => void checkClock());
     },
 

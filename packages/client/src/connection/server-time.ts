@@ -1,12 +1,14 @@
 import type { Clock } from "@pushtalk/protocol";
 
-/** An answer that took longer may have waited in a stalled link, and says little about the time. */
+/** An answer that took longer than this may have waited in a stalled network, so it says little about the time. */
 const SLOW_TRIP_MS = 1_000;
 
-/** The server's clock as seen from here: behind by the quickest one-way trip, and blind to the device's own date. */
+/**
+ * Estimates the server's clock without trusting the device's date. The estimate is behind by the quickest one-way trip.
+ */
 export function createServerTime(clock: Clock) {
   let offsetMs: number | undefined;
-  /** The server's answer, and the device's two clocks when it asked. */
+  /** Holds the server's last answer, and the device's two clocks at the moment that it asked. */
   let anchor: { serverNow: number; elapsed: number; date: number } | undefined;
   let measuredAt = -Infinity;
   let roundTripMs = 0;
@@ -17,8 +19,8 @@ export function createServerTime(clock: Clock) {
     ageMs: () => clock.elapsed() - measuredAt,
 
     /**
-     * The latest that the server's clock can show now, once it has been measured. Elapsed time may stand still while
-     * a phone sleeps, and its date may be set back, so whichever has moved further counts.
+     * Gives the latest time that the server's clock can show now, once it has been measured. Elapsed time may stand
+     * still while a phone sleeps, and its date may be set back, so whichever has moved further counts.
      */
     latest: () => anchor && anchor.serverNow + Math.max(clock.elapsed() - anchor.elapsed, clock.now() - anchor.date),
 
@@ -36,7 +38,7 @@ export function createServerTime(clock: Clock) {
       anchor = { serverNow, ...asked };
     },
 
-    /** How much longer than the quickest trip an event took to get here. */
+    /** Gives how much longer than the quickest trip an event took to get here. */
     latenessMs(sentAt: number) {
       offsetMs = Math.max(offsetMs ?? -Infinity, sentAt - clock.elapsed());
       return clock.elapsed() + offsetMs - sentAt;

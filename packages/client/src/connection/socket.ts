@@ -20,7 +20,7 @@ interface SocketOptions {
   onOpen(): void;
   onEvent(event: string, payload: unknown): void;
   onHeartbeat(): void;
-  /** Called once, unless the socket is closed from here. */
+  /** This is called once, unless the socket's owner closes it first. */
   onDead(why: Refusal): void;
 }
 
@@ -29,8 +29,8 @@ const ANSWER_TIMEOUT_MS = 20_000;
 export type SocketAttempt = ReturnType<typeof openSocket>;
 
 /**
- * One attempt at a socket. It never reconnects and never buffers, and after its end it calls nothing back,
- * so an old socket cannot disturb a new one. Its timers are the clock port's, which run with the screen off.
+ * Makes one attempt at a socket. It never reconnects or buffers, and it calls nothing back after its end, so an old
+ * socket cannot disturb a new one. It uses the clock port's timers, which run with the screen off.
  */
 export function openSocket(clock: Clock, options: SocketOptions) {
   const manager = new Manager(options.serverUrl, {
@@ -43,10 +43,10 @@ export function openSocket(clock: Clock, options: SocketOptions) {
   const unanswered = new Set<() => void>();
   let stopHeartbeatWatch = () => {};
   let lastHeardAt = 0;
-  let over = false;
+  let closed = false;
 
   function close() {
-    over = true;
+    closed = true;
     opening.clear();
     stopHeartbeatWatch();
     socket.offAny().off().disconnect();
@@ -54,20 +54,20 @@ export function openSocket(clock: Clock, options: SocketOptions) {
   }
 
   function die(why = unreachable()) {
-    if (over) return;
+    if (closed) return;
     close();
     options.onDead(why);
   }
 
-  /** Gives the socket up once nothing at all has arrived for this long, until the returned function is called. */
+  /** Closes the socket if nothing at all arrives for this long. The returned function cancels the watch. */
   function dieIfSilentFor(limitMs: number) {
     const alarm = createAlarm(clock);
-    function judge() {
+    function check() {
       const leftMs = lastHeardAt + limitMs - clock.elapsed();
-      if (leftMs > 0) alarm.set(leftMs, judge);
+      if (leftMs > 0) alarm.set(leftMs, check);
       else die();
     }
-    alarm.set(limitMs, judge);
+    alarm.set(limitMs, check);
     return alarm.clear;
   }
 
@@ -85,7 +85,7 @@ export function openSocket(clock: Clock, options: SocketOptions) {
   manager.on("packet", () => (lastHeardAt = clock.elapsed()));
   manager.on("ping", () => {
     lastHeardAt = clock.elapsed();
-    if (!over) options.onHeartbeat();
+    if (!closed) options.onHeartbeat();
   });
   opening.set(options.openWithinMs, die);
   socket.connect();

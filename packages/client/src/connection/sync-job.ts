@@ -5,15 +5,15 @@ import { backoffMs } from "./backoff";
 
 const LONGEST_PAUSE_MS = 15_000;
 
-/** A refusal is the server's answer. Anything else is a fault of ours. */
+/** Reports faults only. A refusal is an ordinary answer from the server, unless it says that the server failed. */
 export function reportUnexpected({ ports }: Pick<AccountContext, "ports">, error: unknown) {
   if (!(error instanceof Refusal) || error.code === "internal") ports.reportFailure("sync", error);
 }
 
 /**
- * Makes a fetch or an upload safe to ask for at any time. Runs never overlap, and asking during one brings one more.
- * A failed run is tried again while the socket is up; otherwise the next connect asks anyway.
- * The promise says whether a run that began after the call succeeded.
+ * Makes a fetch or an upload safe to ask for at any time. Runs never overlap, and a call during a run queues one more.
+ * A failed run is retried while the socket is up, and otherwise waits for the next connection. The promise says whether
+ * a run that began after the call succeeded.
  */
 export function syncJob(
   context: Pick<AccountContext, "ports" | "clock" | "connection">,

@@ -4,21 +4,24 @@ import { createStore } from "zustand/vanilla";
 import type { AccountContext } from "../context";
 import type { Groups } from "./groups";
 
-interface Keeping<Value, Saved> {
+interface PerGroupOptions<Value, Saved> {
   folder: string;
-  /** What is stored beside the group's id. */
+  /** Describes what is stored beside the group's id. */
   savedSchema: z.ZodType<Saved>;
   toSaved(value: Value): Saved;
   fromSaved(saved: Saved): Value;
-  /** For values that change in bursts. Without it each change is saved at once. */
+  /** Set this for values that change in bursts. Without it each change is saved at once. */
   savePauseMs?: number;
 }
 
-/** A store with a value for each of the user's groups. It is cached on the device, and a value goes with its group. */
+/**
+ * Opens a store with a value for each of the user's groups. Values are saved on the device, and removed with their
+ * group.
+ */
 export async function openPerGroup<Value, Saved extends object>(
   { cache, clock }: AccountContext,
   groups: Groups,
-  { folder, savedSchema, toSaved, fromSaved, savePauseMs }: Keeping<Value, Saved>,
+  { folder, savedSchema, toSaved, fromSaved, savePauseMs }: PerGroupOptions<Value, Saved>,
 ) {
   const saved = await cache.readFolder(folder, z.object({ groupId: groupIdSchema }).and(savedSchema));
   const store = createStore<Partial<Record<GroupId, Value>>>(() =>
@@ -48,10 +51,10 @@ export async function openPerGroup<Value, Saved extends object>(
     store,
     get,
     forget,
-    /** Without waiting for the pause to end. */
+    /** Saves now, without waiting for the pause to end. */
     save,
 
-    /** Late news of a group that has gone is dropped. */
+    /** A value that arrives after the user has left its group is dropped. */
     set(groupId: GroupId, value: Value) {
       if (!groups.find(groupId)) return;
       store.setState({ [groupId]: value });

@@ -67,7 +67,7 @@ export async function openPositions(context: AccountContext, groups: Groups) {
   groups.onActiveStale(followWatching);
   connection.on("fix", (fix) => {
     const key = keyOf(fix);
-    if (Math.abs(connection.serverTime.now() - Date.parse(fix.recordedAt)) > LIVE_WITHIN_MS) connection.doubtClock();
+    if (Math.abs(connection.serverTime.now() - Date.parse(fix.recordedAt)) > LIVE_WITHIN_MS) connection.recheckClock();
     // Either this fix was sent just before the marker was hidden, or the server's clock has gone back. Fetching the
     // list settles which.
     if (fix.recordedAt <= (hiddenAt.get(key) ?? "")) return void refresh();

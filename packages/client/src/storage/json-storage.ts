@@ -16,7 +16,7 @@ export const readableItems = <Item extends object>(schema: z.ZodType<Item>) =>
 
 export type JsonStorage = ReturnType<typeof createJsonStorage>;
 
-/** One account's part of a storage, as JSON. Writes to a key keep their order. */
+/** Stores JSON under a prefix of a storage. Writes to a key keep their order. */
 export function createJsonStorage(storage: Storage, prefix: string, reportFailure: Ports["reportFailure"]) {
   const withLock = createKeyedMutex<string>();
   const touched = new Set<string>();
@@ -24,7 +24,7 @@ export function createJsonStorage(storage: Storage, prefix: string, reportFailur
 
   const report = (error: unknown) => reportFailure("storage", error);
 
-  /** Undefined if it is missing or unreadable. */
+  /** Gives undefined if the item is missing or unreadable. */
   async function read<Schema extends z.ZodType>(name: string, schema: Schema): Promise<z.output<Schema> | undefined> {
     try {
       const text = await withLock(name, () => storage.get(prefix + name));
@@ -66,7 +66,7 @@ export function createJsonStorage(storage: Storage, prefix: string, reportFailur
     /** Nobody waits for it, so a failure is only reported. */
     writeInBackground: (name: string, value: unknown) => void write(name, value).catch(report),
 
-    /** Nothing is written afterwards. */
+    /** Removes the items and ignores all later writes, so that work still under way cannot bring one back. */
     async wipe(isKept: (name: string) => boolean = () => false) {
       wiped = true;
       const all = new Set([...touched, ...(await names(""))]);
