@@ -1,5 +1,5 @@
 import { CHAT_LIMITS, createAlarm, type GroupId, type Message, type MessagePage } from "@pushtalk/protocol";
-import { bodyOf } from "../connection/api";
+import { bodyOf, isRefusal } from "../connection/api";
 import { syncJob } from "../connection/sync-job";
 import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
@@ -60,7 +60,13 @@ export function createGroupSync(context: AccountContext, groups: Groups, groupId
   async function fetchSkippedMentions(newest: MessagePage, cursor: number | null) {
     if (!newest.hasMore) return [];
     const query = { since: String(Math.max(cursor ?? 0, groups.find(groupId)?.readSeq ?? 0)) };
-    return (await bodyOf(groupCalls.mentions.$get({ param, query }))).messages;
+    try {
+      return (await bodyOf(groupCalls.mentions.$get({ param, query }))).messages;
+    } catch (error) {
+      // A server that has yet to be updated lacks this call, which must not keep the chat from loading.
+      if (isRefusal(error, "not_found")) return [];
+      throw error;
+    }
   }
 
   const catchUp = syncJob(context, async () => {

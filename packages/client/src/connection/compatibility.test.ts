@@ -21,9 +21,10 @@ const answerWith = (answers) =>
     async (url, init) => answers[new URL(url).pathname]?.() ?? realFetch(url, init),
   );
 
-/** Stands in for a newer server, by rewriting all that the real one sends. */
+/** Stands in for another release, by rewriting all that the real server sends. It has no list of mentions. */
 function rewriteWire(rewrite) {
   spyOn(globalThis, "fetch").mockImplementation(async (url, init) => {
+    if (new URL(url).pathname.endsWith("/mentions")) return refusal("not_found", 404);
     const response = await realFetch(url, init);
     return new Response(rewrite(await response.text()), {
       status: response.status,
@@ -34,6 +35,13 @@ function rewriteWire(rewrite) {
   spyOn(Socket.prototype, "onpacket").mockImplementation(function (packet) {
     onpacket.call(this, JSON.parse(rewrite(JSON.stringify(packet))));
   });
+}
+
+async function speak(ani) {
+  const sessionId = crypto.randomUUID();
+  await ani.ask("ptt.start", { sessionId });
+  await ani.ask("ptt.frame", { sessionId, seq: 0, payload: packFrames([Uint8Array.of(0xf8, 0xff, 0xfe)]) });
+  await ani.ask("ptt.stop", { sessionId });
 }
 
 async function pair(beforeOpening) {
@@ -82,6 +90,18 @@ describe("another protocol", () => {
     await until(() => outdatedOn(budi) === null && !actions.hasWaiting());
     expect(budi.ports.failures).toEqual([]);
   });
+
+  test("without the steady clock and the list of mentions, a talk still ends and a long chat still loads", async () => {
+    const { ani, budi, messages } = await pair(() =>
+      rewriteWire((text) =>
+        text.replaceAll('"steady', '"other').replace('"hasMore":false,"rev"', '"hasMore":true,"rev"'),
+      ),
+    );
+    await speak(ani);
+    await until(() => budi.account.talk.log.store.getState().entries[0]?.storedMs > 0);
+    expect(budi.account.talk.receiver.store.getState().live).toBeNull();
+    expect(messages()).toHaveLength(1);
+  });
 });
 
 describe("what a newer server adds", () => {
@@ -101,10 +121,7 @@ describe("what a newer server adds", () => {
     await until(() => messages().length === 2 && budi.account.members.store.getState()[group.id]);
     expect([...budi.ports.notifier.tray.values()]).toMatchObject([{ kind: "mention", message: { kind: "poll" } }]);
 
-    const sessionId = crypto.randomUUID();
-    await ani.ask("ptt.start", { sessionId });
-    await ani.ask("ptt.frame", { sessionId, seq: 0, payload: packFrames([Uint8Array.of(0xf8, 0xff, 0xfe)]) });
-    await ani.ask("ptt.stop", { sessionId });
+    await speak(ani);
     await until(() => budi.account.talk.log.store.getState().entries.length === 1);
 
     budi.link.cut();

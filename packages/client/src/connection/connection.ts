@@ -62,7 +62,8 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   async function checkClock() {
     recheck.clear();
     const answer = request("time", null);
-    const steadyAnswer = async () => ({ serverNow: (await answer).steadyNow });
+    // A server that has yet to be updated has no steady clock, and its talks must still end.
+    const steadyAnswer = () => answer.then(({ serverNow, steadyNow }) => ({ serverNow: steadyNow ?? serverNow }));
     await Promise.allSettled([serverTime.measure(() => answer), steadyTime.measure(steadyAnswer)]);
   }
 
