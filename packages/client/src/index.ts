@@ -17,6 +17,6 @@ export { activeGroupOf } from "./groups/groups";
 export type * from "./ports";
 export type { TalkNotice } from "./talk/notice";
 export type { TalkKind } from "./talk/uplink";
-export { audienceOf, isHeldByServer, listeningStatusOf, type TalkEntry } from "./talk/log-entry";
+export { audienceOf, isPlayable, listeningStatusOf, missedTalksOf, type TalkEntry } from "./talk/log-entry";
 export { type Draft, EMPTY_DRAFT } from "./chat/drafts";
 export type { PushGateway } from "./notifications/push-gateway";

@@ -1,4 +1,4 @@
-import type { Clock, DeviceKind, GroupId, Message } from "@pushtalk/protocol";
+import type { Cancel, Clock, DeviceKind, GroupId, Message } from "@pushtalk/protocol";
 
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
@@ -48,13 +48,28 @@ export interface Decoder {
   conceal(): Float32Array;
 }
 
-export type Cue = "go_ahead" | "busy" | "time_low" | "ended" | "link_lost" | "channel_free" | "unheard" | "emergency";
+export type Cue =
+  | "go_ahead"
+  | "busy"
+  | "time_low"
+  | "ended"
+  | "link_lost"
+  | "channel_free"
+  | "unheard"
+  | "emergency"
+  | "late"
+  | "missed";
 
 export interface AudioPorts {
   microphone: Microphone;
   speaker: Speaker;
   codec: { openEncoder(): Promise<Encoder>; openDecoder(): Promise<Decoder> };
   vibrate(cue: Cue): void;
+  /**
+   * Calls back once no other copy of the app on this device holds the name, as a second browser tab may. The returned
+   * function gives up the claim.
+   */
+  claimPlayback(name: string, onGranted: () => void): Cancel;
   /** Recorded talks are kept apart from `storage`, so that they can never crowd out the outbox. */
   recordings: Storage;
 }

@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   last_admin: 409,
   busy: 409,
   ended: 409,
+  late: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

@@ -29,6 +29,9 @@ const talkTarget = z.object({ sessionId: sessionIdSchema, groupId });
 /** `fromSeq` is what the server has confirmed, so that a talk goes on even if the server has since lost it. */
 const talkStart = (mode: TalkMode) =>
   talkTarget.extend({ fromSeq: counterSchema.max(TALK_LIMITS[mode].durationMs / PACKET_MS).default(0) });
+/** These let the server place a talk that reaches it late. */
+const whenSpoken = { steadyStartedAt: z.int().nonnegative(), follows: sessionIdSchema.optional() };
+const seqSchema = counterSchema.max(TALK_LIMITS.packetsPerTalk);
 const switchSchema = z.object({ on: z.boolean() });
 
 export const CLIENT_EVENTS = {
@@ -38,13 +41,26 @@ export const CLIENT_EVENTS = {
   "msg.read": z.object({ seq: counterSchema, groupId }),
   "msg.typing": z.object({ groupId }).nullish(),
   "msg.delivered": z.object({ messageIds: z.array(messageIdSchema).max(CHAT_LIMITS.largestPageSize) }),
-  "ptt.start": talkStart("ptt").extend({ emergency: z.boolean().default(false) }),
+  "ptt.start": talkStart("ptt").extend({
+    emergency: z.boolean().default(false),
+    ...z.object(whenSpoken).partial().shape,
+  }),
   "ptt.frame": talkTarget.extend(audioPacketSchema.shape),
   "ptt.stop": talkTarget,
   "broadcast.start": talkStart("broadcast"),
   "broadcast.stop": talkTarget,
   "broadcast.listen": switchSchema,
-  "talk.heard": talkTarget,
+  "talk.upload": talkTarget.extend({
+    ...whenSpoken,
+    emergency: z.boolean().default(false),
+    fromSeq: seqSchema,
+    payloads: z.array(z.string()).max(TALK_LIMITS.packetsPerRequest),
+    /** The speaker has let go, and the talk has this many packets in all. */
+    packetCount: seqSchema.optional(),
+  }),
+  "talk.list": z.object({ groupId, since: counterSchema.optional() }),
+  "talk.fetch": talkTarget.extend({ fromSeq: seqSchema, limit: z.int().min(1).max(TALK_LIMITS.packetsPerRequest) }),
+  "talk.heard": talkTarget.extend({ playedMs: counterSchema.optional() }),
   fix: newFixSchema.extend({ sentAt: sentAtSchema }),
   "map.watch": switchSchema.extend({ groupId }),
 };
@@ -58,6 +74,11 @@ interface Replies {
   "msg.send": { message: Message };
   "ptt.start": { nextSeq: number };
   "broadcast.start": { nextSeq: number };
+  /** The server has stored every packet before `storedSeq`. */
+  "talk.upload": { storedSeq: number };
+  /** `rev` is the cursor for the next call. */
+  "talk.list": { talks: Talk[]; rev: number; hasMore: boolean };
+  "talk.fetch": { packets: AudioPacket[] };
 }
 
 export type EventReply<Event extends ClientEvent> = Event extends keyof Replies ? Replies[Event] : void;
@@ -90,6 +111,10 @@ export interface ServerEvents {
   "ptt.frame"(packet: RelayedPacket): void;
   "ptt.busy"(holder: { speakerId: UserId; speakerName: string; mode: TalkMode }): void;
   "talk.heard"(report: { sessionId: SessionId; heardBy: UserId[] }): void;
+  /** The group's talk counter has moved. Late audio brings its packets along. */
+  "talk.changed"(change: { talk: Talk; packets?: AudioPacket[] }): void;
+  /** One of the user's devices has played this much of a talk. */
+  "talk.played"(report: { sessionId: SessionId; playedMs: number }): void;
   emergency(talk: Talk): void;
   fix(fix: Fix): void;
   "fix.hidden"(marker: { userId: UserId; groupId: GroupId; hiddenAt: string }): void;

@@ -44,7 +44,21 @@ export const TALK_LIMITS = {
   /** Audio may run this far ahead of the server's clock, because speech is recorded before the start arrives. */
   burstMs: 6 * SECOND_MS,
   broadcastBufferMs: 300,
-  heldOnServerMs: 10 * MINUTE_MS,
+  packetsPerTalk: 600,
+  /** A request or an answer carries at most this many packets, so that it cannot hold up a slow link for long. */
+  packetsPerRequest: 50,
+  /** A start that took longer than this to reach the server does not get the floor. */
+  staleStartMs: 2_500,
+  /** Audio leaves the spool this long after its last recipient has heard it. */
+  spooledAfterHeardMs: 10 * MINUTE_MS,
+  longestSpooledMs: 24 * HOUR_MS,
+  /** A listener who is further behind than this hears talk faster, at `catchUpSpeed`. */
+  catchUpAfterMs: 1_500,
+  catchUpSpeed: 1.4,
+  /** A talk that starts later than this begins with a tick. */
+  lateAfterMs: 5 * SECOND_MS,
+  /** A talk that is older than this does not start by itself, since a stale order can mislead. */
+  oldAfterMs: 5 * MINUTE_MS,
   keptOnDeviceMs: 24 * HOUR_MS,
   emergencies: 3,
   emergencyWindowMs: 5 * MINUTE_MS,

@@ -28,7 +28,15 @@ export const talkSchema = z
     endedAt: timeSchema.nullable(),
     durationMs: z.int().describe("Of the audio that reached the server"),
     listenerCount: z.int().describe("How many people's devices have played it"),
-    heardBy: z.array(userIdSchema),
+    heardBy: z.array(userIdSchema).describe("Whose devices have played all that the server has of it"),
+    rev: z.int().optional().describe("The group's talk counter at its last change. Absent until it is stored"),
+    packetCount: z.int().optional().describe("One more than the highest `seq` that reached the server"),
+    complete: z.boolean().optional().describe("No more audio will come. Otherwise its speaker may still send some"),
+    spooled: z.boolean().optional().describe("False once its audio can no longer be fetched"),
+    follows: sessionIdSchema
+      .optional()
+      .describe("An earlier talk of its speaker, which was still unsent when it began"),
+    recipientIds: z.array(userIdSchema).optional().describe("For its speaker: the other members when it was spoken"),
   })
   .meta({ id: "TalkSession" });
 
@@ -44,4 +52,5 @@ export interface TalkEnding {
   reason: TalkEndReason | UnknownValue;
   /** This is the length of the audio that the server relayed, so that a listener can tell whether it got all of it. */
   durationMs: number;
+  packetCount?: number;
 }

@@ -1,4 +1,4 @@
-import type { Cue, Microphone, Permission, Speaker } from "@pushtalk/client";
+import type { AudioPorts, Cue, Microphone, Permission, Speaker } from "@pushtalk/client";
 import { type Clock, createAlarm, SAMPLE_RATE } from "@pushtalk/protocol";
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
@@ -86,5 +86,22 @@ export function createTestSpeaker(clock: Clock, rate = 1) {
         samples.forEach((sample, index) => (mix[offset + index] = (mix[offset + index] ?? 0) + sample));
       return mix;
     },
+  };
+}
+
+/** Clients that share this stand for the tabs of one browser. Each name goes to its claimants in turn. */
+export function createPlaybackClaims(): AudioPorts["claimPlayback"] {
+  let claims: { name: string; onGranted(): void }[] = [];
+  const holderOf = (name: string) => claims.find((claim) => claim.name === name);
+
+  return (name, onGranted) => {
+    const claim = { name, onGranted };
+    claims.push(claim);
+    if (holderOf(name) === claim) onGranted();
+    return () => {
+      const wasHolder = holderOf(name) === claim;
+      claims = claims.filter((other) => other !== claim);
+      if (wasHolder) holderOf(name)?.onGranted();
+    };
   };
 }

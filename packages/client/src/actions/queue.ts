@@ -85,7 +85,7 @@ export async function openActionQueue(
     return Promise.all(runs);
   }
 
-  connection.onCatchUp(() => void stored.reload().then(() => send(waiting())));
+  connection.onEventsMissed(() => void stored.reload().then(() => send(waiting())));
   watchExpiry();
 
   return {

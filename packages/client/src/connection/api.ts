@@ -9,7 +9,11 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const FIRST_ANSWER_MS = 3_000;
 const QUICK_READ_ATTEMPTS = 2;
 
-export const unreachable = () => new Refusal("unavailable", "The server cannot be reached.");
+class Unreachable extends Refusal {}
+
+export const unreachable = (): Refusal => new Unreachable("unavailable", "The server cannot be reached.");
+/** No answer came. A server that answers "unavailable" is a different case, since the link to it works. */
+export const isUnreachable = (error: unknown) => error instanceof Unreachable;
 
 export const isRefusal = (error: unknown, code: Refusal["code"]) => error instanceof Refusal && error.code === code;
 export const isWorthRetrying = (error: unknown): error is Refusal => error instanceof Refusal && error.worthRetrying;

@@ -12,6 +12,7 @@ import { createNanoEvents } from "nanoevents";
 import { createStore } from "zustand/vanilla";
 import { unreachable } from "./api";
 import { backoffMs } from "./backoff";
+import { createCatchUp } from "./catch-up";
 import { type SocketAttempt, openSocket } from "./socket";
 import { createServerTime } from "./server-time";
 
@@ -31,6 +32,7 @@ const CLOCK_RECHECK_MS = 5_000;
 interface ConnectionEvents {
   serverEvent(event: string, payload: unknown): void;
   opened(): void;
+  eventsMissed(): void;
   refused(refusal: Refusal): void;
 }
 
@@ -45,6 +47,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
   const events = createNanoEvents<ConnectionEvents>();
   const retry = createAlarm(clock);
   const recheck = createAlarm(clock);
+  const catchUp = createCatchUp(clock);
   const quickRetryReasons = new Set<object>();
   let socket: SocketAttempt | undefined;
   let groupId: GroupId | undefined;
@@ -67,8 +70,14 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     await Promise.allSettled([serverTime.measure(() => answer), steadyTime.measure(steadyAnswer)]);
   }
 
+  function beginCatchUp() {
+    events.emit("eventsMissed");
+    catchUp.begin();
+  }
+
   function attempt() {
     retry.clear();
+    catchUp.cancel();
     socket?.close();
     const openWithinMs = Math.min(
       FIRST_OPEN_WITHIN_MS * 2 ** timeouts + 5 * serverTime.roundTripMs(),
@@ -79,7 +88,10 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       serverUrl,
       auth: { token, groupId, protocol: PROTOCOL_VERSION },
       openWithinMs,
-      onEvent: (event, payload) => events.emit("serverEvent", event, payload),
+      onEvent(event, payload) {
+        if (event === "resync") beginCatchUp();
+        else events.emit("serverEvent", event, payload);
+      },
       onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && void checkClock(),
       onOpen() {
         failures = timeouts = 0;
@@ -88,10 +100,12 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
         store.setState({ status: "online" });
         void checkClock();
         events.emit("opened");
+        beginCatchUp();
       },
       onDead(why) {
         if (!onlineSocket() && clock.elapsed() - startedAt > openWithinMs * 0.9) timeouts++;
         socket = undefined;
+        catchUp.cancel();
         retry.set(backoffMs(failures++, quickRetryReasons.size > 0 ? QUICK_RETRY_PAUSE_MS : LONGEST_PAUSE_MS), attempt);
         store.setState({ status: "offline" });
         if (!why.worthRetrying) events.emit("refused", why);
@@ -118,11 +132,11 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       );
     },
 
-    /** Runs whenever events may have been missed. */
-    onCatchUp(listener: () => void) {
-      events.on("opened", listener);
-      events.on("serverEvent", (event) => event === "resync" && listener());
-    },
+    /** Runs at once whenever events may have been missed. */
+    onEventsMissed: (listener: ConnectionEvents["eventsMissed"]) => events.on("eventsMissed", listener),
+    /** Runs whenever events may have been missed, but lets missed talk have the link first. */
+    onCatchUp: catchUp.subscribe,
+    holdCatchUp: catchUp.setHeld,
 
     /** An event that is sent while offline is dropped. */
     send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => onlineSocket()?.send(event, payload),
@@ -157,6 +171,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
 
     close() {
       retry.clear();
+      catchUp.cancel();
       store.setState({ status: "closed" });
       socket?.close();
       socket = undefined;

@@ -99,13 +99,19 @@ export function openSocket(clock: Clock, options: SocketOptions) {
     /** With `silenceLimitMs`, that much silence before the answer means a half-dead socket. */
     request: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>, silenceLimitMs?: number) =>
       new Promise<EventReply<Event>>((resolve, reject) => {
-        const fail = () => settle({ ok: false, error: unreachable().detail });
         const stopWaiting = clock.after(ANSWER_TIMEOUT_MS, fail);
         const stopWatching = silenceLimitMs === undefined ? undefined : dieIfSilentFor(silenceLimitMs);
-        function settle(reply: Acknowledgement<object>) {
+        function finish() {
           stopWaiting();
           stopWatching?.();
           unanswered.delete(fail);
+        }
+        function fail() {
+          finish();
+          reject(unreachable());
+        }
+        function settle(reply: Acknowledgement<object>) {
+          finish();
           if (reply.ok) resolve(reply as unknown as EventReply<Event>);
           else reject(Refusal.from(reply.error));
         }

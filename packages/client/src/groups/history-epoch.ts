@@ -17,15 +17,15 @@ export function createHistoryEpoch(connection: Connection, savedEpoch: string | 
   const events = createNanoEvents<EpochEvents>();
   let epoch = savedEpoch;
   let highestRevs = new Map<GroupId, number>();
-  /** What waits for the list of groups. Undefined once that has come. */
+  /** This work waits for the list of groups. It is undefined once the list has come. */
   let held: ((isConfirmed: boolean) => void)[] | undefined;
 
   function noteRev(groupId: GroupId, rev: number) {
     highestRevs.set(groupId, Math.max(rev, highestRevs.get(groupId) ?? 0));
   }
 
-  connection.onCatchUp(() => {
-    // What still waits may be of another history than the next list, which makes up for it anyway.
+  connection.onEventsMissed(() => {
+    // Work from before this connect is dropped. The history may have been replaced since, and the catch-up repeats it.
     for (const settle of held ?? []) settle(false);
     held = [];
   });
@@ -40,11 +40,11 @@ export function createHistoryEpoch(connection: Connection, savedEpoch: string | 
     onReplaced: (listener: EpochEvents["replaced"]) => events.on("replaced", listener),
 
     /**
-     * For work that would mix the device's history with the server's. After a connect it waits for the list of groups,
-     * and it is dropped if another connect comes first.
+     * Runs work that would mix the device's history with the server's. After a connect the work waits for the list of
+     * groups, and it is dropped if another connect comes first.
      */
     whenConfirmed: (work: () => void) => hold((isConfirmed) => isConfirmed && work()),
-    /** The same wait as a promise, which gives false where the work would be dropped. */
+    /** Waits as `whenConfirmed` does, and gives false where that would drop the work. */
     confirmed: () => new Promise<boolean>(hold),
 
     /** Call it before asking for the list, since a number that is seen later may rightly be ahead of the answer. */
@@ -53,7 +53,7 @@ export function createHistoryEpoch(connection: Connection, savedEpoch: string | 
       const heldWhenAsked = held;
 
       return {
-        /** Takes the list's history for the device's own, and says whether that replaced another. */
+        /** Adopts the list's epoch, and says whether the history has been replaced. */
         adopt(list: { groups: Group[]; historyEpoch: string }) {
           const wentBack = list.groups.some(({ id, rev }) => rev < (revsWhenAsked.get(id) ?? 0));
           if (!wentBack && list.historyEpoch === epoch) return false;

@@ -16,7 +16,7 @@ export function createBroadcastListening({ connection, clock }: AccountContext, 
   function setListening(listening: boolean) {
     listeningExpiry.clear();
     if (listening !== store.getState().listening) connection.send("broadcast.listen", { on: listening });
-    receiver.setListening(listening);
+    receiver.setListeningToBroadcast(listening);
     store.setState({ listening });
   }
 
@@ -32,13 +32,16 @@ export function createBroadcastListening({ connection, clock }: AccountContext, 
     if (broadcastId) listeningExpiry.clear();
   });
   groups.onActiveChanged(() => setListening(false));
+  // A muted device hears nothing, so it must not be counted as a listener.
+  receiver.store.subscribe(({ muted }, before) => muted && !before.muted && setListening(false));
 
   return {
     store,
-    listen: () => setListening(true),
-    stopListening() {
-      setListening(false);
-      receiver.stopPlaying();
+    stopListening: () => setListening(false),
+
+    listen() {
+      receiver.setMuted(false);
+      setListening(true);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createNanoEvents } from "nanoevents";
 import type { AccountContext } from "../context";
 import type { Decoder, Encoder } from "../ports";
 
@@ -6,12 +7,17 @@ export type Codec = ReturnType<typeof createCodec>;
 /** Loads the codec beside the first screen, not before it. After a failure it tries again at each connect and press. */
 export function createCodec({ ports, connection }: AccountContext) {
   const { codec } = ports.audio;
+  const events = createNanoEvents<{ loaded(): void }>();
   let loading: Promise<{ encoder: Encoder; decoder: Decoder }> | undefined;
   let decoder: Decoder | undefined;
 
   function load() {
     loading ??= Promise.all([codec.openEncoder(), codec.openDecoder()]).then(
-      ([encoder, opened]) => ({ encoder, decoder: (decoder = opened) }),
+      ([encoder, opened]) => {
+        decoder = opened;
+        events.emit("loaded");
+        return { encoder, decoder: opened };
+      },
       (error: unknown) => {
         loading = undefined;
         throw error;
@@ -24,5 +30,5 @@ export function createCodec({ ports, connection }: AccountContext) {
   connection.onOpen(preload);
   preload();
 
-  return { load, decoderIfLoaded: () => decoder };
+  return { load, decoderIfLoaded: () => decoder, onLoaded: (listener: () => void) => events.on("loaded", listener) };
 }

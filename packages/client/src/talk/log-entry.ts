@@ -1,10 +1,20 @@
-import { type Member, type Talk, TALK_LIMITS, talkSchema, type UserId } from "@pushtalk/protocol";
+import {
+  type GroupId,
+  type Member,
+  PACKET_MS,
+  type SessionId,
+  type Talk,
+  talkSchema,
+  type UserId,
+} from "@pushtalk/protocol";
 import { z } from "zod";
 
 export const talkEntrySchema = z.object({
   talk: talkSchema,
   /** How much of it this device has played. */
   playedMs: z.number(),
+  /** How much of that the server has been told of. */
+  reportedMs: z.number().default(0),
   /** How much of its audio this device keeps. */
   storedMs: z.number(),
   storedBytes: z.number(),
@@ -37,16 +47,48 @@ export const wallOffsetOf = (talk: Talk) => Date.parse(talk.startedAt) - steadyS
 export const hadJoinedBy = (talk: Talk, member: Pick<Member, "joinedAt" | "steadyJoinedAt">) =>
   (member.steadyJoinedAt ?? Date.parse(member.joinedAt)) <= steadyStartOf(talk);
 
-export function isHeldByServer({ talk }: TalkEntry, steadyNow: number) {
-  const steadyEndedAt = Date.parse(talk.endedAt ?? talk.startedAt) - wallOffsetOf(talk);
-  return talk.mode === "ptt" && steadyNow < steadyEndedAt + TALK_LIMITS.heldOnServerMs;
+export const packetCountOf = (talk: Talk) => talk.packetCount ?? Math.ceil(talk.durationMs / PACKET_MS);
+
+/** News of a talk comes by the floor and by the counter, in either order. Its audio only grows, and its end stands. */
+export function mergeTalks(known: Talk, told: Talk): Talk {
+  const [older, newer] = (told.rev ?? -1) >= (known.rev ?? -1) ? [known, told] : [told, known];
+  const durationMs = Math.max(known.durationMs, told.durationMs);
+  // The speaker's devices are told of one change twice, and only one copy has everyone's names.
+  const lacksNames = older.rev === newer.rev && older.recipientIds && !newer.recipientIds;
+  const { heardBy, recipientIds = older.recipientIds } = lacksNames ? older : newer;
+  return {
+    ...newer,
+    durationMs,
+    recipientIds,
+    heardBy: newer.durationMs < durationMs ? [] : heardBy,
+    packetCount: Math.max(packetCountOf(known), packetCountOf(told)),
+    endedAt: newer.endedAt ?? older.endedAt,
+    complete: known.complete || told.complete,
+  };
 }
+
+/** Gives a group's talks that the user has yet to hear in full, oldest first. Those that are about to play are not missed. */
+export function missedTalksOf(
+  entries: readonly TalkEntry[],
+  groupId: GroupId | undefined,
+  userId: UserId,
+  queuedIds: readonly SessionId[],
+) {
+  const isMissed = (entry: TalkEntry) => ["missed", "partly_missed"].includes(listeningStatusOf(entry, userId));
+  return entries
+    .filter((entry) => entry.talk.groupId === groupId && isMissed(entry) && isPlayable(entry))
+    .filter(({ talk }) => !queuedIds.includes(talk.id))
+    .reverse();
+}
+
+/** The device or the server has some of its audio. */
+export const isPlayable = ({ talk, storedMs }: TalkEntry) =>
+  talk.mode === "ptt" && (storedMs > 0 || talk.spooled !== false);
 
 /** The other people who were in the group when it was spoken. */
 export function audienceOf({ talk }: TalkEntry, members: readonly Member[]) {
   const heard = (member: Member) => talk.heardBy.includes(member.userId);
-  const audience = members.filter(
-    (member) => member.userId !== talk.speakerId && (hadJoinedBy(talk, member) || heard(member)),
-  );
+  const wasMember = (member: Member) => talk.recipientIds?.includes(member.userId) ?? hadJoinedBy(talk, member);
+  const audience = members.filter((member) => member.userId !== talk.speakerId && (wasMember(member) || heard(member)));
   return { heard: audience.filter(heard), notHeard: audience.filter((member) => !heard(member)) };
 }

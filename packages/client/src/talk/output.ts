@@ -61,9 +61,9 @@ export function createOutput(clock: Clock, { speaker, vibrate }: AudioPorts) {
       level.setState({ level: 0 });
     },
 
-    /** A tone and a vibration. The emergency's goes ahead of the speech, and the others over it. */
+    /** Sounds a tone and a vibration. Those that announce a talk go ahead of its speech, and the others over it. */
     cue(cue: Cue) {
-      if (cue === "emergency") add(toneOf(cue));
+      if (cue === "emergency" || cue === "late") add(toneOf(cue));
       else speaker.play(toneOf(cue), speaker.positionMs() + LEAD_MS);
       vibrate(cue);
     },

@@ -1,30 +1,27 @@
-import {
-  type Clock,
-  createAlarm,
-  FRAME_MS,
-  FRAMES_PER_PACKET,
-  PACKET_MS,
-  TALK_LIMITS,
-  type TalkMode,
-} from "@pushtalk/protocol";
+import { type Clock, createAlarm, FRAMES_PER_PACKET, TALK_LIMITS } from "@pushtalk/protocol";
 import type { Decoder } from "../ports";
-import type { JitterMeter } from "./jitter";
+import type { Leveller } from "./loudness";
 import { LEAD_MS, type Output } from "./output";
 import { retime } from "./retime";
+import { joinSamples } from "./samples";
+import { createSpeedUp, trimPauses } from "./speed-up";
 
-/** Beyond the slowest packet expected. */
-const MARGIN_MS = LEAD_MS + 6;
 /** Longer guesses sound worse than silence. */
 const MOST_CONCEALED_FRAMES = 4;
-/** A broadcast this far behind skips to live. */
-const BROADCAST_LAG_MS = TALK_LIMITS.broadcastBufferMs + 500;
 
-interface PlayoutCounts {
-  decodedFrames: number;
-  concealedFrames: number;
+export interface PlayoutParts {
+  clock: Clock;
+  output: Output;
+  decoder: Decoder;
+  level: Leveller;
+  counts: { decodedFrames: number; concealedFrames: number };
 }
 
-export function decodeOrConceal(decoder: Decoder, frame: Uint8Array) {
+export type Pace =
+  /** It should begin at this time on the output's clock. A small error is worked off without changing the speed. */
+  { type: "live"; dueMs: number } | { type: "catching_up" } | { type: "steady"; speed: number };
+
+function decodeOrConceal(decoder: Decoder, frame: Uint8Array) {
   try {
     return decoder.decode(frame);
   } catch {
@@ -32,59 +29,49 @@ export function decodeOrConceal(decoder: Decoder, frame: Uint8Array) {
   }
 }
 
-interface PlayoutParts {
-  clock: Clock;
-  output: Output;
-  decoder: Decoder;
-  jitter: JitterMeter;
-  counts: PlayoutCounts;
-}
-
 export type Playout = ReturnType<typeof startPlayout>;
 
-/**
- * Plays one live talk as its packets come. Each is decoded and queued on arrival, so playing needs no timer.
- * A late packet is waited for, never dropped, and the delay that this adds is worked off in the packets after it.
- */
-export function startPlayout({ clock, output, decoder, jitter, counts }: PlayoutParts, mode: TalkMode) {
+/** Turns one talk's packets into sound. `lead` is the packet before the first, which the decoder needs to start cleanly. */
+export function startPlayout(
+  { clock, output, decoder, level, counts }: PlayoutParts,
+  lead: readonly Uint8Array[] = [],
+) {
   const starving = createAlarm(clock);
-  let nextSeq: number | undefined;
+  const speedUp = createSpeedUp();
+  let isFirst = true;
   decoder.reset();
-  jitter.beginTalk();
-
-  function conceal() {
-    counts.concealedFrames++;
-    return decoder.conceal();
-  }
+  for (const frame of lead) decodeOrConceal(decoder, frame);
 
   function guardAgainstRunningDry(framesLeft: number) {
     starving.set(output.queuedMs() - LEAD_MS, () => {
       if (output.queuedMs() > LEAD_MS + 1) return guardAgainstRunningDry(framesLeft);
-      output.add(conceal());
+      counts.concealedFrames++;
+      output.add(level(decoder.conceal()));
       if (framesLeft > 1) guardAgainstRunningDry(framesLeft - 1);
     });
   }
 
-  return {
-    play(seq: number, frames: readonly Uint8Array[]) {
-      const placeMs = seq * PACKET_MS;
-      jitter.note(output.positionMs() - placeMs);
-      if (mode === "broadcast" && nextSeq !== undefined && output.queuedMs() > BROADCAST_LAG_MS) output.flush();
+  function addLive(decoded: Float32Array[], dueMs: number) {
+    const isFlowing = !isFirst && output.queuedMs() > 0;
+    const beginsAtMs = isFlowing ? output.nextStartMs() : Math.max(output.nextStartMs(), dueMs);
+    output.add(level(retime(decoded, beginsAtMs - dueMs)), beginsAtMs);
+  }
 
-      const delayMs =
-        mode === "broadcast" ? jitter.quickestMs() + TALK_LIMITS.broadcastBufferMs : jitter.slowestMs() + MARGIN_MS;
-      const dueMs = placeMs + delayMs;
-      const lostOne = nextSeq === seq - 1 && output.queuedMs() > 0;
-      const filler = lostOne ? Array.from({ length: FRAMES_PER_PACKET }, conceal) : [];
+  function addAtSpeed(decoded: Float32Array[], speed: number) {
+    const samples = level(speedUp(joinSamples(decoded), speed));
+    // The next packets are decoded in the same moment, so the first gets a head start.
+    if (samples.length > 0) output.add(samples, output.queuedMs() > 0 ? 0 : output.positionMs() + 3 * LEAD_MS);
+  }
+
+  return {
+    play(frames: readonly Uint8Array[], pace: Pace) {
       const decoded = frames.map((frame) => decodeOrConceal(decoder, frame));
       counts.decodedFrames += frames.length;
-
-      const startMs = dueMs - filler.length * FRAME_MS;
-      const flowing = nextSeq !== undefined && output.queuedMs() > 0;
-      const beginsAtMs = flowing ? output.nextStartMs() : Math.max(output.nextStartMs(), startMs);
-      output.add(retime([...filler, ...decoded], beginsAtMs - startMs), beginsAtMs);
-      nextSeq = seq + 1;
-      if (frames.length === FRAMES_PER_PACKET) guardAgainstRunningDry(MOST_CONCEALED_FRAMES);
+      if (pace.type === "live") addLive(decoded, pace.dueMs);
+      else if (pace.type === "steady") addAtSpeed(decoded, pace.speed);
+      else addAtSpeed(trimPauses(decoded), TALK_LIMITS.catchUpSpeed);
+      isFirst = false;
+      if (pace.type === "live" && frames.length === FRAMES_PER_PACKET) guardAgainstRunningDry(MOST_CONCEALED_FRAMES);
       else starving.clear();
     },
 

@@ -1,225 +1,364 @@
 import {
-  type AudioPacket,
-  createAlarm,
-  FRAME_MS,
-  isKnown,
+  type Cancel,
   type RelayedPacket,
   type SessionId,
   type Talk,
   TALK_LIMITS,
-  type TalkEnding,
-  type TalkMode,
-  talkModeSchema,
-  toIsoTime,
   unpackFrames,
 } from "@pushtalk/protocol";
-import { createNanoEvents } from "nanoevents";
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
-import { type Codec } from "./codec";
-import { createJitterMeter } from "./jitter";
-import { wallOffsetOf } from "./log-entry";
+import type { Archive } from "./archive";
+import type { Codec } from "./codec";
+import { createDownloads } from "./downloads";
+import { followFloor } from "./floor";
+import { createIntake } from "./intake";
+import { readListening, startListening } from "./listening";
+import { missedTalksOf } from "./log-entry";
 import type { Output } from "./output";
-import { type Playout, startPlayout } from "./playout";
-import { startReplay } from "./replay";
+import { createPlayer } from "./player";
+import { createQueueRunner } from "./queue-runner";
+import { knownCountOf, type Reception, type ReplayResult } from "./reception";
+import { createReceptions } from "./receptions";
+import type { TalkLog } from "./talk-log";
+import type { TalkSync } from "./talk-sync";
 
-interface ReceiverState {
+export interface ReceiverState {
   /** Who has the floor, as far as this device knows. */
   live: Talk | null;
-  /** What the speaker is playing. It may be the tail of a talk that is over. */
+  /** What the speaker is playing. It may have ended long ago. */
   audible: Talk | null;
-  replayingId: SessionId | null;
+  /** How long ago the audible talk was spoken, if it started late by itself. Otherwise 0. */
+  lateMs: number;
+  /** How much talk waits to play by itself, once that is more than a moment. Otherwise 0. */
+  behindSec: number;
+  /** The talks that are playing or waiting their turn. */
+  queuedIds: SessionId[];
+  /** Those of them that the user asked for. */
+  requestedIds: SessionId[];
+  paused: boolean;
   muted: boolean;
   /** The device will not play sound now. */
   blocked: boolean;
+  /** Another tab of this browser plays the group's talk. */
+  playsElsewhere: boolean;
 }
 
-/** What this device got of one talk. */
-interface Reception {
-  talk: Talk;
-  packets: AudioPacket[];
-  receivedMs: number;
-  playedMs: number;
+interface ReceiverParts {
+  output: Output;
+  codec: Codec;
+  archive: Archive;
+  sync: TalkSync;
+  log: TalkLog;
+  preferences: { getState(): { muted: boolean; replaySpeed: number }; setState(change: { muted: boolean }): void };
 }
 
-/** Audio that reaches this device later than this is old: it is kept for replay, and does not play by itself. */
-const STALE_MS = 800;
-const SILENCE_GRACE_MS = 500;
+const SAVE_POSITION_MS = 300;
 
-interface ReceiverEvents {
-  received(reception: Reception): void;
-}
+export type Receiver = Awaited<ReturnType<typeof openReceiver>>;
 
-export type Receiver = ReturnType<typeof createReceiver>;
-
-/** The listening side: follows the floor, and plays what is live. */
-export function createReceiver(context: AccountContext, groups: Groups, output: Output, codec: Codec) {
-  const { connection, clock, userId } = context;
+/** The listening side. It takes in talks, live or late, and plays them all through one queue. */
+export async function openReceiver(context: AccountContext, groups: Groups, parts: ReceiverParts) {
+  const { connection, duty, ports, userId } = context;
+  const { output, codec, archive, sync, log, preferences } = parts;
   const store = createStore<ReceiverState>(() => ({
     live: null,
     audible: null,
-    replayingId: null,
-    muted: false,
+    lateMs: 0,
+    behindSec: 0,
+    queuedIds: [],
+    requestedIds: [],
+    paused: false,
+    muted: preferences.getState().muted,
     blocked: false,
+    playsElsewhere: true,
   }));
-  const counts = { decodedFrames: 0, concealedFrames: 0 };
-  const parts = { clock, output, counts, jitter: createJitterMeter(connection.serverTime.roundTripMs) };
-  const events = createNanoEvents<ReceiverEvents>();
-  const silence = createAlarm(clock);
-  let current: (Reception & { nextSeq: number; playout?: Playout }) | undefined;
-  /** Of the live talk, by the server's latest word: a talk that is resumed on another node gets a new one. */
-  let wallOffsetMs = 0;
+  const listenedGroupId = () => (duty.isOn() ? groups.active()?.id : undefined);
+  const firstGroupId = listenedGroupId();
+  let listening =
+    firstGroupId &&
+    startListening(context, firstGroupId, store.getState().muted, await readListening(context, firstGroupId));
+  let releasePlayback: Cancel | undefined;
   let listensToBroadcast = false;
+  let playsBroadcast = false;
+  let speaking = false;
+  let updating = false;
+  let needsUpdate = false;
 
   // Only a new value may notify, or every packet would render the screen.
-  function set<Key extends keyof ReceiverState>(key: Key, value: ReceiverState[Key]) {
-    if (store.getState()[key] !== value) store.setState({ [key]: value });
+  function set(change: Partial<ReceiverState>) {
+    const state = store.getState();
+    const changed = Object.entries(change).filter(([key, value]) => !shallow(state[key as keyof ReceiverState], value));
+    if (changed.length > 0) store.setState(Object.fromEntries(changed));
   }
 
-  const clearAudible = (talk: Talk) => store.getState().audible?.id === talk.id && set("audible", null);
+  const floor = followFloor(
+    context,
+    groups,
+    (talk) => talk.speakerId !== userId && (talk.mode === "ptt" || listensToBroadcast),
+  );
+  const receptions = createReceptions(context, archive);
+  const intake = createIntake(context, groups, { archive, receptions }, () => ({
+    listening,
+    muted: store.getState().muted,
+  }));
+  const downloads = createDownloads(context, receptions, () => !floor.live() && !speaking, update);
+  const player = createPlayer(context, output, codec, {
+    onAudible: (audible, lateMs) => set({ audible, lateMs }),
+    onBroadcastHeard: ({ id }) => log.notePlayed(id, 1),
+    onProgress(reception) {
+      if (reception.automatic) listening?.notePosition(reception.talk.id, reception, SAVE_POSITION_MS);
+      update();
+    },
+    onStopped(reception) {
+      if (reception.automatic) listening?.notePosition(reception.talk.id, reception);
+      log.notePlayed(reception.talk.id, reception.playedMs);
+    },
+  });
+  const tooOld = new Set<Reception>();
+  const runner = createQueueRunner(
+    context,
+    groups,
+    { archive, receptions, floor, player },
+    {
+      onTooOld(reception) {
+        if (reception.nextSeq < knownCountOf(reception)) tooOld.add(reception);
+        passOver(reception);
+      },
+      onRecheck: update,
+    },
+  );
 
-  function stopPlaying() {
-    current?.playout?.stop();
-    if (current) current.playout = undefined;
-    output.flush();
-    set("audible", null);
+  /** It no longer plays by itself, so what is left of it is listed as missed. */
+  function passOver(reception: Reception) {
+    if (player.current()?.reception === reception) player.stop();
+    reception.automatic = reception.joinsLive = false;
+    if (!store.getState().playsElsewhere)
+      listening?.notePosition(reception.talk.id, { nextSeq: knownCountOf(reception), playedMs: reception.playedMs });
   }
 
-  function stopReplay() {
-    if (store.getState().replayingId) output.flush();
-  }
+  function runQueue() {
+    const { paused, blocked, playsElsewhere } = store.getState();
+    const live = floor.live();
+    const outcome = runner.run({
+      silenced: speaking || blocked,
+      paused,
+      link: !connection.isOnline() ? "offline" : sync.isCatchingUp() ? "catchingUp" : "online",
+      broadcast: listensToBroadcast && live?.mode === "broadcast" ? live : null,
+      playsElsewhere: playsElsewhere && !blocked,
+      replaySpeed: preferences.getState().replaySpeed,
+    });
+    playsBroadcast = outcome.playsBroadcast;
+    if (tooOld.size > 0 && !playsElsewhere) output.cue("missed");
+    tooOld.clear();
+    downloads.downloadNext();
+    connection.holdCatchUp(!!listening && (sync.isCatchingUp() || downloads.isFetchingToPlay()));
 
-  function watchForSilence(talk: Talk, mode: TalkMode) {
-    silence.set(TALK_LIMITS[mode].silenceMs + SILENCE_GRACE_MS, () => {
-      set("live", null);
-      clearAudible(talk);
-      connection.check();
+    const { queued, behindMs } = outcome;
+    const isSounding = playsBroadcast || player.current()?.hasSoundQueued();
+    set({
+      live,
+      behindSec: behindMs > TALK_LIMITS.catchUpAfterMs ? Math.round(behindMs / 1000) : 0,
+      queuedIds: queued.map(({ talk }) => talk.id),
+      requestedIds: queued.filter(({ onReplayEnd }) => onReplayEnd).map(({ talk }) => talk.id),
+      // A pause ends with what it paused, or it would silence the next call too.
+      paused: paused && queued.length > 0,
+      ...(!isSounding && !connection.isOnline() && { audible: null }),
     });
   }
 
-  function closeCurrent(ending?: TalkEnding) {
-    const reception = current;
-    if (!reception) return;
-    current = undefined;
-    silence.clear();
-    reception.playout?.stop();
-    if (ending?.sessionId === reception.talk.id) {
-      reception.talk = {
-        ...reception.talk,
-        durationMs: ending.durationMs,
-        endedAt: toIsoTime(connection.steadyTime.now() + wallOffsetOf(reception.talk)),
-      };
-    }
-    if (!reception.playout) return events.emit("received", reception);
-    output.afterQueued(() => {
-      clearAudible(reception.talk);
-      events.emit("received", reception);
-    });
-  }
-
-  function follow(talk: Talk | null, ending?: TalkEnding) {
-    if (talk?.id !== current?.talk.id) {
-      closeCurrent(ending);
-      if (talk) current = { talk, packets: [], receivedMs: 0, playedMs: 0, nextSeq: 0 };
-      if (talk?.emergency && talk.speakerId !== userId) {
-        stopPlaying();
-        output.cue("emergency");
+  /** What the queue does can call for another run, which then follows this one. */
+  function update() {
+    needsUpdate = true;
+    if (updating) return;
+    updating = true;
+    try {
+      while (needsUpdate) {
+        needsUpdate = false;
+        runQueue();
       }
+    } finally {
+      updating = false;
     }
-    if (talk) wallOffsetMs = wallOffsetOf(talk);
-    set("live", current?.talk ?? null);
-    // A speaker's own devices get no audio, nor does someone who is not listening to a broadcast.
-    if (talk?.mode === "ptt" && talk.speakerId !== userId) watchForSilence(talk, "ptt");
   }
 
-  function hear({ sessionId, seq, payload, at }: RelayedPacket) {
-    const reception = current;
-    const frames = unpackFrames(payload);
-    if (reception?.talk.id !== sessionId || seq < reception.nextSeq || !frames) return;
-    const { talk } = reception;
-    if (!isKnown(talkModeSchema, talk.mode)) return;
-    if (talk.mode === "broadcast" && !listensToBroadcast) return;
-    const durationMs = frames.length * FRAME_MS;
-    reception.nextSeq = seq + 1;
-    reception.receivedMs += durationMs;
-    if (talk.mode === "ptt") reception.packets.push({ seq, payload });
-    set("live", talk);
-    watchForSilence(talk, talk.mode);
-
-    const { muted, blocked } = store.getState();
-    const stale = connection.steadyTime.latenessMs(at - wallOffsetMs) > STALE_MS;
-    const decoder = codec.decoderIfLoaded();
-    if (stale || blocked || !decoder || (muted && !talk.emergency)) return;
-    stopReplay();
-    if (store.getState().audible !== talk) output.afterQueued((played) => played && set("audible", talk));
-    (reception.playout ??= startPlayout({ ...parts, decoder }, talk.mode)).play(seq, frames);
-    output.afterQueued((played) => played && (reception.playedMs += durationMs));
+  function hear(talk: Talk, packet: RelayedPacket) {
+    const reception = receptions.find(talk.id);
+    if (!unpackFrames(packet.payload) || reception?.payloads[packet.seq] !== undefined) return;
+    player.noteArrival(talk, packet.seq);
+    if (talk.mode === "broadcast") return playsBroadcast && player.playBroadcast(talk, packet);
+    if (!reception) return;
+    receptions.addPackets(reception, [packet]);
+    if (reception.joinsLive) Object.assign(reception, { joinsLive: false, nextSeq: packet.seq });
+    update();
   }
 
-  connection.on("talk.state", ({ session, ended }) => {
-    // With several nodes, the end of one talk can arrive just behind the start of the next.
-    const isOvertaken = !session && ended && current && ended.sessionId !== current.talk.id;
-    if (!isOvertaken) follow(session, ended);
+  function admitAll() {
+    const live = floor.live();
+    if (live) intake.admitLive(live);
+    if (!sync.isCatchingUp())
+      for (const { talk } of archive.store.getState().entries) intake.admit(talk, { onlyIfFresh: true });
+    update();
+  }
+
+  /** Of a browser's tabs, one plays a group. A tab that cannot play sound leaves it to another. */
+  function claimPlayback() {
+    releasePlayback?.();
+    set({ playsElsewhere: true });
+    const claimed = store.getState().blocked ? undefined : listening;
+    let isWanted = true;
+    const release =
+      claimed &&
+      ports.audio.claimPlayback(`${userId} ${claimed.groupId}`, async () => {
+        await claimed.reload();
+        if (!isWanted) return;
+        for (const reception of receptions.all().filter(({ automatic }) => automatic)) {
+          const { nextSeq = 0, playedMs = 0 } = claimed.positionOf(reception.talk.id) ?? {};
+          if (nextSeq > reception.nextSeq) Object.assign(reception, { nextSeq, playedMs, joinsLive: false });
+        }
+        set({ playsElsewhere: false });
+        admitAll();
+      });
+    releasePlayback = () => {
+      isWanted = false;
+      release?.();
+    };
+  }
+
+  function followListenedGroup() {
+    const groupId = listenedGroupId();
+    if (groupId === listening?.groupId) return;
+    player.stop();
+    receptions.closeWhere(() => true);
+    listening?.end();
+    listening = groupId && startListening(context, groupId, store.getState().muted);
+    claimPlayback();
+    update();
+  }
+
+  function request(id: SessionId) {
+    const talk = archive.find(id)?.talk;
+    if (talk?.mode !== "ptt") return Promise.resolve<ReplayResult>("gone");
+    const reception = receptions.open(talk);
+    runner.endReplay(reception, "interrupted");
+    if (reception.automatic) passOver(reception);
+    Object.assign(reception, { nextSeq: 0, playedMs: 0, begun: false, lacking: undefined });
+    return new Promise<ReplayResult>((resolve) => (reception.onReplayEnd = resolve));
+  }
+
+  function endReplays(id?: SessionId) {
+    for (const reception of receptions.all())
+      if (reception.onReplayEnd && (!id || reception.talk.id === id)) runner.endReplay(reception, "interrupted");
+  }
+
+  function setPaused(paused: boolean) {
+    set({ paused });
+    update();
+  }
+
+  floor.on("changed", (live) => {
+    if (live) intake.admitLive(live);
+    update();
   });
-  context.duty.store.subscribe(({ onDuty }) => {
-    if (onDuty) return;
-    stopPlaying();
-    follow(null);
+  floor.on("ended", (talk) => {
+    log.note([talk]);
+    if (receptions.find(talk.id)) receptions.open(talk);
   });
-  connection.on("ptt.frame", hear);
-  connection.store.subscribe(({ status }) => {
-    if (status === "online") return;
-    // The reception stays open, to go on if the talk is still live when the link is back.
-    set("live", null);
-    if (status === "closed") stopPlaying();
+  floor.on("packet", hear);
+  sync.on("talks", (talks, packets) => {
+    for (const talk of talks) {
+      if (packets) runner.noteLateAudio(talk);
+      intake.admit(talk, { packets });
+    }
+    update();
   });
-  groups.onActiveChanged(() => {
-    stopPlaying();
-    follow(null);
-  });
+  sync.on("caughtUp", admitAll);
+  receptions.onChanged(update);
+  codec.onLoaded(update);
+  connection.store.subscribe(update);
+  groups.store.subscribe(followListenedGroup);
+  duty.store.subscribe(followListenedGroup);
+  groups.onGone((groupId) => receptions.closeWhere(({ talk }) => talk.groupId === groupId));
+  claimPlayback();
 
   return {
     store,
-    counts,
-    stopReplay,
-    stopPlaying,
-    /** Once a talk is over and its tail has played. */
-    onReceived: (listener: ReceiverEvents["received"]) => events.on("received", listener),
+    counts: player.counts,
+    pause: () => setPaused(true),
+    resume: () => setPaused(false),
 
-    /** While off, a broadcast's audio that is still on its way is dropped, and its silence means nothing. */
-    setListening(listening: boolean) {
-      listensToBroadcast = listening;
-      if (!listening && current?.talk.mode === "broadcast") silence.clear();
+    /** Plays a talk from its start, in place of any other replay. It waits for a voice that has begun. */
+    replay(id: SessionId) {
+      endReplays();
+      const result = request(id);
+      setPaused(false);
+      return result;
     },
 
-    setBlocked(blocked: boolean) {
-      set("blocked", blocked);
-      if (blocked) stopPlaying();
+    /** Plays the active group's missed talks, in the order spoken. */
+    playAllMissed() {
+      const { entries } = archive.store.getState();
+      const missed = missedTalksOf(entries, groups.active()?.id, userId, store.getState().queuedIds);
+      const results = Promise.all(missed.map(({ talk }) => request(talk.id)));
+      setPaused(false);
+      return results;
+    },
+
+    /** Stops that replay, or all of them. */
+    stopReplay(id?: SessionId) {
+      endReplays(id);
+      update();
+    },
+
+    /** What is skipped is listed as missed. */
+    skipToLive() {
+      for (const reception of receptions.all().filter(({ automatic }) => automatic)) {
+        passOver(reception);
+        if (floor.isHolder(reception.talk)) reception.automatic = reception.joinsLive = true;
+      }
+      setPaused(false);
     },
 
     /** Muted talk is still kept, and shows as missed. An emergency sounds anyway. */
     setMuted(muted: boolean) {
-      set("muted", muted);
-      const { audible, live, replayingId } = store.getState();
-      if (muted && !replayingId && !(audible ?? live)?.emergency) stopPlaying();
+      if (muted === store.getState().muted) return;
+      set({ muted });
+      preferences.setState({ muted });
+      listening?.setMuted(muted);
+      if (muted)
+        receptions
+          .all()
+          .filter(({ automatic, talk }) => automatic && !talk.emergency)
+          .forEach(passOver);
+      admitAll();
     },
 
-    /** Resolves with whether it played to its end. Live talk comes first: it prevents a replay, or stops it. */
-    async replay(sessionId: SessionId, packets: readonly AudioPacket[]) {
-      const { decoder } = await codec.load();
-      stopReplay();
-      const { live, audible, blocked } = store.getState();
-      if (audible || blocked || (live && current?.playout)) return false;
-      // A talk that broke off with the link gives up the decoder, and starts afresh if it comes back.
-      if (current?.playout) stopPlaying();
-      set("replayingId", sessionId);
-      return new Promise<boolean>((resolve) =>
-        startReplay(output, decoder, packets, (played) => {
-          set("replayingId", null);
-          resolve(played);
-        }),
-      );
+    /** While the user speaks, playing pauses. */
+    setSpeaking(isSpeaking: boolean) {
+      speaking = isSpeaking;
+      update();
+    },
+
+    setBlocked(blocked: boolean) {
+      if (blocked === store.getState().blocked) return;
+      set({ blocked });
+      update();
+      claimPlayback();
+    },
+
+    /** While it is off, a broadcast's audio that is still on its way is dropped, and its silence means nothing. */
+    setListeningToBroadcast(listens: boolean) {
+      listensToBroadcast = listens;
+      floor.watchForSilence();
+      update();
+    },
+
+    close() {
+      player.stop();
+      receptions.closeWhere(() => true);
+      releasePlayback?.();
     },
   };
 }

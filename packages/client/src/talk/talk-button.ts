@@ -42,8 +42,6 @@ export function createTalkButton(
       connection.check();
       return transmitter.tell({ type: "busy" });
     }
-    if (kind === "emergency") receiver.stopPlaying();
-    else receiver.stopReplay();
     store.setState({ handsFree });
     transmitter.begin(group, kind);
   }

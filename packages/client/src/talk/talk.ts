@@ -8,32 +8,37 @@ import { openArchive } from "./archive";
 import { createBroadcastListening } from "./broadcast-listening";
 import { createCodec } from "./codec";
 import { createOutput } from "./output";
-import { createReceiver } from "./receiver";
+import { openReceiver } from "./receiver";
 import { createTalkButton } from "./talk-button";
 import { createTalkLog } from "./talk-log";
+import { openTalkSync } from "./talk-sync";
 import { createTransmitter } from "./transmitter";
 import { watchForUnheard } from "./unheard";
 
 const preferencesSchema = z.object({
   tapToTalk: z.boolean().default(false),
   headsetButton: z.boolean().default(false),
+  muted: z.boolean().default(false),
+  replaySpeed: z.number().min(1).max(2).default(1),
 });
 
 export async function openTalk(context: AccountContext, groups: Groups, recordings: JsonStorage) {
   const { connection, userData, ports } = context;
   const codec = createCodec(context);
-  const [archive, savedPreferences] = await Promise.all([
+  const [archive, sync, savedPreferences] = await Promise.all([
     openArchive(context, recordings),
+    openTalkSync(context, groups, recordings),
     userData.read("talk", preferencesSchema),
   ]);
   const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
   preferences.subscribe((chosen) => userData.writeInBackground("talk", chosen));
 
   const output = createOutput(context.clock, ports.audio);
-  const receiver = createReceiver(context, groups, output, codec);
   const transmitter = createTransmitter(context, output, codec);
+  const log = createTalkLog(context, groups, archive, sync, transmitter.spokenPackets);
+  const receiver = await openReceiver(context, groups, { output, codec, archive, sync, log, preferences });
+  transmitter.store.subscribe(({ phase }) => receiver.setSpeaking(phase === "opening" || phase === "talking"));
   const button = createTalkButton(context, groups, transmitter, receiver, preferences);
-  const log = createTalkLog(context, groups, archive, receiver, transmitter);
   const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
 
   /** An emergency in a group other than the active one, until the user goes there, leaves it, or dismisses it. */
@@ -66,7 +71,7 @@ export async function openTalk(context: AccountContext, groups: Groups, recordin
     close() {
       stopWatchingSpeaker();
       button.close();
-      receiver.stopPlaying();
+      receiver.close();
     },
   };
 }

@@ -17,7 +17,7 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
   const styles = useStyles();
   const { talk, userId } = useAccount();
   const { id, mode, emergency, speakerName, startedAt, durationMs } = entry.talk;
-  const playing = useStore(talk.receiver.store, ({ replayingId }) => replayingId === id);
+  const playing = useStore(talk.receiver.store, ({ requestedIds }) => requestedIds.includes(id));
   const time = useFormat().time(startedAt);
   const listeningStatus = listeningStatusOf(entry, userId);
   const missed = listeningStatus === "missed" || listeningStatus === "partly_missed";
@@ -28,8 +28,8 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
   const kind = emergency ? t("talk.emergency") : modeText;
 
   async function replay() {
-    if (playing) return talk.receiver.stopReplay();
-    const result = await talk.log.replay(id);
+    if (playing) return talk.receiver.stopReplay(id);
+    const result = await talk.receiver.replay(id);
     if (result === "gone") showToast(t("talk.gone"));
     if (result === "offline") showToast(t("talk.fetchOffline"));
   }

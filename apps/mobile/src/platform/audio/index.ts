@@ -1,4 +1,5 @@
 import type { AudioPorts } from "@pushtalk/client";
+import { claimPlayback } from "./claimPlayback";
 import { microphone } from "./microphone";
 import { recordings } from "./recordings";
 import { speaker } from "./speaker";
@@ -10,4 +11,4 @@ const codec: AudioPorts["codec"] = {
   openDecoder: async () => (await import("@pushtalk/opus")).openDecoder(),
 };
 
-export const audioPorts: AudioPorts = { microphone, speaker, recordings, vibrate, codec };
+export const audioPorts: AudioPorts = { microphone, speaker, recordings, vibrate, claimPlayback, codec };
