@@ -1,9 +1,18 @@
 import { type AddressInfo, connect, createServer, type Socket } from "node:net";
+import { sleep } from "./wait";
 
-type Direction = "up" | "down";
+export type Direction = "up" | "down";
+
+/** Queues a segment behind all earlier ones, and gives the time at which it has crossed, as `performance.now` counts. */
+export type Bottleneck = (direction: Direction, payloadBytes: number) => number;
 
 /** One TCP segment carries this much on a mobile network. */
 const SEGMENT_BYTES = 1_300;
+
+const segmentsOf = (chunk: Buffer) =>
+  Array.from({ length: Math.ceil(chunk.length / SEGMENT_BYTES) }, (_, index) =>
+    chunk.subarray(index * SEGMENT_BYTES, (index + 1) * SEGMENT_BYTES),
+  );
 
 export type FaultyLink = Awaited<ReturnType<typeof startProxy>>;
 
@@ -16,15 +25,35 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
   let target = new URL(targetUrl);
   let oneWay = { delayMs: 0, jitterMs: 0 };
   let refusing = false;
+  let bottleneck: Bottleneck | undefined;
 
-  const server = createServer({ noDelay: true }, (near) => {
+  const arrivalOf = (direction: Direction, payloadBytes: number) =>
+    (bottleneck?.(direction, payloadBytes) ?? performance.now()) +
+    oneWay.delayMs +
+    (2 * random() - 1) * oneWay.jitterMs;
+
+  /** The device's data waits for TCP's first round trip, and never leaves if the device gives up meanwhile. */
+  async function shakeHands(near: Socket) {
+    const early: Buffer[] = [];
+    const keep = (chunk: Buffer) => early.push(chunk);
+    near.on("data", keep);
+    for (const direction of ["up", "down"] as const)
+      await sleep(Math.max(0, arrivalOf(direction, 0) - performance.now()), undefined, { ref: false });
+    near.off("data", keep);
+    return early;
+  }
+
+  async function accept(near: Socket) {
     if (refusing) return void near.destroy();
-    const far = connect({ host: "127.0.0.1", port: Number(target.port), noDelay: true });
-    const connection = { sockets: [near, far], dead: false, pumps: [] as (() => void)[] };
+    const connection = { sockets: [near.on("error", () => {})], dead: false, pumps: [] as (() => void)[] };
     connections.add(connection);
     counts.connections++;
+    const early = bottleneck ? await shakeHands(near) : [];
+    if (near.destroyed) return void connections.delete(connection);
+    const far = connect({ host: "127.0.0.1", port: Number(target.port), noDelay: true }).on("error", () => {});
+    connection.sockets.push(far);
 
-    function carry(from: Socket, to: Socket, direction: Direction) {
+    function carry(from: Socket, to: Socket, direction: Direction, waiting: Buffer[] = []) {
       /** A null chunk is the end of the stream. As in TCP, chunks always arrive in order. */
       const queue: { dueAt: number; chunk: Buffer | null }[] = [];
       let timer: ReturnType<typeof setTimeout> | undefined;
@@ -40,19 +69,23 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
         }
       }
       function enqueue(chunk: Buffer | null) {
-        queue.push({ chunk, dueAt: performance.now() + oneWay.delayMs + (2 * random() - 1) * oneWay.jitterMs });
+        for (const piece of chunk && bottleneck ? segmentsOf(chunk) : [chunk])
+          queue.push({ chunk: piece, dueAt: arrivalOf(direction, piece?.length ?? 0) });
         pump();
       }
       connection.pumps.push(pump);
-      from.on("data", enqueue).on("error", () => {});
+      waiting.forEach(enqueue);
+      from.on("data", enqueue);
       from.on("close", () => {
         enqueue(null);
         if (to.destroyed) connections.delete(connection);
       });
     }
-    carry(near, far, "up");
+    carry(near, far, "up", early);
     carry(far, near, "down");
-  });
+  }
+
+  const server = createServer({ noDelay: true }, (near) => void accept(near));
   await new Promise<void>((listening) => server.listen(0, "127.0.0.1", listening));
 
   function drop() {
@@ -67,6 +100,8 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
     /** Closes every connection. New ones work. */
     drop,
     setDelay: (delayMs: number, jitterMs = 0) => void (oneWay = { delayMs, jitterMs }),
+    /** From now on all connections share it, and a new one waits for its round trip. */
+    setBottleneck: (shared: Bottleneck) => void (bottleneck = shared),
     /** New connections go to another server. */
     retarget: (url: string) => void (target = new URL(url)),
 
