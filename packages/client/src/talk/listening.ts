@@ -1,4 +1,4 @@
-import { type GroupId, type SessionId } from "@pushtalk/protocol";
+import type { GroupId, SessionId } from "@pushtalk/protocol";
 import { z } from "zod";
 import type { AccountContext } from "../context";
 import type { PlayPosition } from "./reception";

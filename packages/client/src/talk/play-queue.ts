@@ -23,7 +23,8 @@ export interface PlayQueueState {
   broadcast: boolean;
   /** The user is speaking, or the device cannot play sound. */
   silenced: boolean;
-  paused: boolean;
+  /** A replay that is left paused must not silence the calls that come in. */
+  paused: "nothing" | "replays" | "everything";
   /** `catchingUp` lasts from a new connection until the device knows what it has missed. */
   link: "online" | "catchingUp" | "offline";
 }
@@ -45,8 +46,8 @@ function rankOf(talk: QueuedTalk, { currentId, activeGroupId }: PlayQueueState) 
 
 function mayPlay(talk: QueuedTalk, state: PlayQueueState) {
   if (talk.kind === "emergency" && !talk.requested) return talk.ready || state.link !== "offline";
-  if (state.paused) return false;
-  if (talk.requested) return talk.ready || state.link !== "offline";
+  if (talk.requested) return state.paused === "nothing" && (talk.ready || state.link !== "offline");
+  if (state.paused === "everything") return false;
   if (talk.begun) return true;
   return !talk.awaitsEarlier && state.link !== "catchingUp";
 }
@@ -61,6 +62,6 @@ export function chooseNext(state: PlayQueueState): PlayChoice {
     .filter((talk) => mayPlay(talk, state))
     .sort((a, b) => rankOf(a, state) - rankOf(b, state) || a.spokenAt - b.spokenAt);
   const [first] = inOrder;
-  if (!first) return state.broadcast && !state.paused ? "broadcast" : "nothing";
+  if (!first) return state.broadcast && state.paused !== "everything" ? "broadcast" : "nothing";
   return (state.link === "offline" && !first.ready && inOrder.find(({ requested }) => requested)) || first;
 }

@@ -91,6 +91,7 @@ export function createPlayer(
   return {
     counts,
     stop,
+    stopTalk: (reception: Reception) => talkPlayback?.reception === reception && stop(),
     noteArrival: timing.noteArrival,
     current: () => talkPlayback,
     broadcast: () => broadcastPlayback?.talk,

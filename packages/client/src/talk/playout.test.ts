@@ -1,8 +1,10 @@
 import { expect, test } from "bun:test";
+import { packFrames } from "@pushtalk/protocol";
 import { createTestSpeaker } from "@pushtalk/testing/audio-ports";
 import { createTestClock } from "@pushtalk/testing/clock";
-import { createJitterMeter } from "./jitter";
+import { createLiveTiming } from "./live-timing";
 import { createOutput } from "./output";
+import { startBroadcastPlayback } from "./playback";
 import { startPlayout } from "./playout";
 import { retime } from "./retime";
 
@@ -10,6 +12,7 @@ const hum = (length, from = 0) =>
   Float32Array.from({ length }, (_, index) => 0.3 * Math.sin((2 * Math.PI * (from + index)) / 320));
 const FRAME = hum(960);
 const PACKET = Array(5).fill(new Uint8Array(1));
+const PAYLOAD = packFrames(PACKET);
 
 /** Plays packets that arrive `lateMs(seq)` after they were sent, and gives each one's wait from sending to playing. */
 function listen({ mode = "ptt", packetCount, lateMs = () => 0, speakerRate = 1, roundTripMs = 0 }) {
@@ -18,11 +21,17 @@ function listen({ mode = "ptt", packetCount, lateMs = () => 0, speakerRate = 1, 
   const output = createOutput(clock, { speaker, vibrate() {} });
   const counts = { decodedFrames: 0, concealedFrames: 0 };
   const decoder = { reset() {}, decode: () => FRAME, conceal: () => FRAME };
-  const playout = startPlayout({ clock, output, decoder, counts, jitter: createJitterMeter(() => roundTripMs) }, mode);
+  const parts = { clock, output, decoder, counts, level: (samples) => samples };
+  const talk = { id: "talk", mode };
+  const timing = createLiveTiming(output, () => roundTripMs);
+  const playout = startPlayout(parts);
+  const broadcast = startBroadcastPlayback(parts, timing, talk, () => {});
   const waitsMs = [];
   for (let seq = 0; seq < packetCount; seq++) {
     clock.advance(Math.max(0, seq * 100 + lateMs(seq) - clock.elapsed()));
-    playout.play(seq, PACKET);
+    timing.noteArrival(talk, seq);
+    if (mode === "broadcast") broadcast.play(seq, PAYLOAD);
+    else playout.play(PACKET, { type: "live", dueMs: timing.dueMsOf(talk, seq) });
     waitsMs.push(speaker.sounds().at(-1).atMs / speakerRate - seq * 100);
     speaker.forget();
   }

@@ -6,8 +6,9 @@ import type { Floor } from "./floor";
 import { steadyStartOf } from "./log-entry";
 import { chooseNext, type PlayQueueState, type QueuedTalk } from "./play-queue";
 import type { Player } from "./player";
-import { isGivenUp, knownCountOf, nextPlayable, type Reception, type ReplayResult, spokenAtOf } from "./reception";
+import { isGivenUp, knownCountOf, nextPlayable, type Reception, spokenAtOf } from "./reception";
 import type { Receptions } from "./receptions";
+import type { Replays } from "./replays";
 
 /** A talk waits this long for more of its speaker's earlier one. After that their link is taken to be down again. */
 const EARLIER_TALK_TIMEOUT_MS = 10_000;
@@ -27,6 +28,7 @@ interface RunnerParts {
   receptions: Receptions;
   floor: Floor;
   player: Player;
+  replays: Replays;
 }
 
 export type QueueRunner = ReturnType<typeof createQueueRunner>;
@@ -35,7 +37,7 @@ export type QueueRunner = ReturnType<typeof createQueueRunner>;
 export function createQueueRunner(
   { clock, connection }: AccountContext,
   groups: Groups,
-  { archive, receptions, floor, player }: RunnerParts,
+  { archive, receptions, floor, player, replays }: RunnerParts,
   listener: { onTooOld(reception: Reception): void; onRecheck(): void },
 ) {
   const recheck = createAlarm(clock);
@@ -66,23 +68,6 @@ export function createQueueRunner(
     return clock.elapsed() - Math.max(knownSince, lateAudioAt.get(speakerId) ?? 0) < EARLIER_TALK_TIMEOUT_MS;
   }
 
-  function endReplay(reception: Reception, result: ReplayResult) {
-    const { onReplayEnd } = reception;
-    if (player.current()?.reception === reception) player.stop();
-    reception.onReplayEnd = undefined;
-    onReplayEnd?.(result);
-  }
-
-  /** Offline, a replay plays as much as the device has. */
-  function advanceReplay(reception: Reception, link: QueueControls["link"]) {
-    if (reception.loading || isReady(reception) || (link !== "offline" && expectsMore(reception, link))) return;
-    const { payloads, nextSeq, playedMs } = reception;
-    const laterSeq = payloads.findIndex((payload, seq) => seq > nextSeq && payload !== undefined);
-    if (laterSeq < 0) return endReplay(reception, playedMs > 0 ? "played" : link === "offline" ? "offline" : "gone");
-    if (player.current()?.reception === reception) player.stop();
-    reception.nextSeq = laterSeq;
-  }
-
   function toQueued(reception: Reception): QueuedTalk {
     const { talk, begun, onReplayEnd } = reception;
     return {
@@ -103,7 +88,10 @@ export function createQueueRunner(
   function run(controls: QueueControls) {
     const { link, silenced, paused, broadcast, playsElsewhere, replaySpeed } = controls;
     for (const reception of receptions.all()) {
-      if (reception.onReplayEnd) advanceReplay(reception, link);
+      // Offline, a replay plays as much as the device has.
+      const mayGoOn = () =>
+        reception.loading || isReady(reception) || (link !== "offline" && expectsMore(reception, link));
+      if (reception.onReplayEnd && !mayGoOn()) replays.skipGap(reception, link);
       const isOld = !isSounding(reception) && !isLive(reception) && ageMsOf(reception) > TALK_LIMITS.oldAfterMs;
       if (reception.automatic && isOld && !silenced) listener.onTooOld(reception);
     }
@@ -118,7 +106,7 @@ export function createQueueRunner(
     const choice = chooseNext({ ...state, broadcast: broadcast !== null });
     const chosen = typeof choice === "string" ? undefined : queued.find(({ talk }) => talk.id === choice.id);
     // A pause does not take away a talk's turn.
-    if (chosen || !(silenced || paused)) currentId = chosen?.talk.id;
+    if (chosen || !(silenced || paused !== "nothing")) currentId = chosen?.talk.id;
 
     if (chosen) {
       const backlogMsFrom = (seq: number) =>
@@ -146,7 +134,7 @@ export function createQueueRunner(
 
   return {
     run,
-    endReplay,
+    isReplaying: () => !!currentId && !!receptions.find(currentId)?.onReplayEnd,
     noteLateAudio: ({ speakerId }: Talk) => void lateAudioAt.set(speakerId, clock.elapsed()),
   };
 }

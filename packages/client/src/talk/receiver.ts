@@ -1,11 +1,4 @@
-import {
-  type Cancel,
-  type RelayedPacket,
-  type SessionId,
-  type Talk,
-  TALK_LIMITS,
-  unpackFrames,
-} from "@pushtalk/protocol";
+import { type RelayedPacket, type SessionId, type Talk, TALK_LIMITS, unpackFrames } from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { AccountContext } from "../context";
@@ -15,15 +8,18 @@ import type { Codec } from "./codec";
 import { createDownloads } from "./downloads";
 import { followFloor } from "./floor";
 import { createIntake } from "./intake";
-import { readListening, startListening } from "./listening";
+import type { Listening } from "./listening";
 import { missedTalksOf } from "./log-entry";
 import type { Output } from "./output";
+import type { PlayQueueState } from "./play-queue";
 import { createPlayer } from "./player";
 import { createQueueRunner } from "./queue-runner";
-import { knownCountOf, type Reception, type ReplayResult } from "./reception";
+import { knownCountOf, type Reception } from "./reception";
 import { createReceptions } from "./receptions";
+import { createReplays } from "./replays";
 import type { TalkLog } from "./talk-log";
 import type { TalkSync } from "./talk-sync";
+import { openTuning } from "./tuning";
 
 export interface ReceiverState {
   /** Who has the floor, as far as this device knows. */
@@ -61,7 +57,7 @@ export type Receiver = Awaited<ReturnType<typeof openReceiver>>;
 
 /** The listening side. It takes in talks, live or late, and plays them all through one queue. */
 export async function openReceiver(context: AccountContext, groups: Groups, parts: ReceiverParts) {
-  const { connection, duty, ports, userId } = context;
+  const { connection, userId } = context;
   const { output, codec, archive, sync, log, preferences } = parts;
   const store = createStore<ReceiverState>(() => ({
     live: null,
@@ -73,17 +69,13 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     paused: false,
     muted: preferences.getState().muted,
     blocked: false,
-    playsElsewhere: true,
+    playsElsewhere: false,
   }));
-  const listenedGroupId = () => (duty.isOn() ? groups.active()?.id : undefined);
-  const firstGroupId = listenedGroupId();
-  let listening =
-    firstGroupId &&
-    startListening(context, firstGroupId, store.getState().muted, await readListening(context, firstGroupId));
-  let releasePlayback: Cancel | undefined;
+  const tuning = await openTuning(context, groups, () => store.getState().muted);
   let listensToBroadcast = false;
   let playsBroadcast = false;
   let speaking = false;
+  let paused: PlayQueueState["paused"] = "nothing";
   let updating = false;
   let needsUpdate = false;
 
@@ -101,7 +93,7 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
   );
   const receptions = createReceptions(context, archive);
   const intake = createIntake(context, groups, { archive, receptions }, () => ({
-    listening,
+    listening: tuning.listening(),
     muted: store.getState().muted,
   }));
   const downloads = createDownloads(context, receptions, () => !floor.live() && !speaking, update);
@@ -109,19 +101,21 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     onAudible: (audible, lateMs) => set({ audible, lateMs }),
     onBroadcastHeard: ({ id }) => log.notePlayed(id, 1),
     onProgress(reception) {
-      if (reception.automatic) listening?.notePosition(reception.talk.id, reception, SAVE_POSITION_MS);
+      if (reception.automatic) tuning.listening()?.notePosition(reception.talk.id, reception, SAVE_POSITION_MS);
       update();
     },
     onStopped(reception) {
-      if (reception.automatic) listening?.notePosition(reception.talk.id, reception);
+      if (reception.automatic) tuning.listening()?.notePosition(reception.talk.id, reception);
       log.notePlayed(reception.talk.id, reception.playedMs);
     },
   });
+  const replays = createReplays(archive, receptions, player);
+  const automaticOnes = () => receptions.all().filter(({ automatic }) => automatic);
   const tooOld = new Set<Reception>();
   const runner = createQueueRunner(
     context,
     groups,
-    { archive, receptions, floor, player },
+    { archive, receptions, floor, player, replays },
     {
       onTooOld(reception) {
         if (reception.nextSeq < knownCountOf(reception)) tooOld.add(reception);
@@ -133,38 +127,42 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
 
   /** It no longer plays by itself, so what is left of it is listed as missed. */
   function passOver(reception: Reception) {
-    if (player.current()?.reception === reception) player.stop();
+    player.stopTalk(reception);
     reception.automatic = reception.joinsLive = false;
-    if (!store.getState().playsElsewhere)
-      listening?.notePosition(reception.talk.id, { nextSeq: knownCountOf(reception), playedMs: reception.playedMs });
+    const atEnd = { nextSeq: knownCountOf(reception), playedMs: reception.playedMs };
+    if (!tuning.playsElsewhere()) tuning.listening()?.notePosition(reception.talk.id, atEnd);
   }
 
   function runQueue() {
-    const { paused, blocked, playsElsewhere } = store.getState();
+    const { blocked } = store.getState();
+    const playsElsewhere = tuning.playsElsewhere();
     const live = floor.live();
     const outcome = runner.run({
       silenced: speaking || blocked,
       paused,
       link: !connection.isOnline() ? "offline" : sync.isCatchingUp() ? "catchingUp" : "online",
       broadcast: listensToBroadcast && live?.mode === "broadcast" ? live : null,
-      playsElsewhere: playsElsewhere && !blocked,
+      playsElsewhere,
       replaySpeed: preferences.getState().replaySpeed,
     });
     playsBroadcast = outcome.playsBroadcast;
     if (tooOld.size > 0 && !playsElsewhere) output.cue("missed");
     tooOld.clear();
     downloads.downloadNext();
-    connection.holdCatchUp(!!listening && (sync.isCatchingUp() || downloads.isFetchingToPlay()));
+    connection.holdCatchUp(!!tuning.listening() && (sync.isCatchingUp() || downloads.isFetchingToPlay()));
 
     const { queued, behindMs } = outcome;
     const isSounding = playsBroadcast || player.current()?.hasSoundQueued();
+    const requested = queued.filter(({ onReplayEnd }) => onReplayEnd);
+    // A pause ends with what it paused, or it would silence the next call too.
+    if (paused !== "nothing" && (paused === "replays" ? requested : queued).length === 0) setPaused("nothing");
     set({
       live,
+      playsElsewhere,
       behindSec: behindMs > TALK_LIMITS.catchUpAfterMs ? Math.round(behindMs / 1000) : 0,
       queuedIds: queued.map(({ talk }) => talk.id),
-      requestedIds: queued.filter(({ onReplayEnd }) => onReplayEnd).map(({ talk }) => talk.id),
-      // A pause ends with what it paused, or it would silence the next call too.
-      paused: paused && queued.length > 0,
+      requestedIds: requested.map(({ talk }) => talk.id),
+      paused: paused !== "nothing",
       ...(!isSounding && !connection.isOnline() && { audible: null }),
     });
   }
@@ -203,58 +201,21 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     update();
   }
 
-  /** Of a browser's tabs, one plays a group. A tab that cannot play sound leaves it to another. */
-  function claimPlayback() {
-    releasePlayback?.();
-    set({ playsElsewhere: true });
-    const claimed = store.getState().blocked ? undefined : listening;
-    let isWanted = true;
-    const release =
-      claimed &&
-      ports.audio.claimPlayback(`${userId} ${claimed.groupId}`, async () => {
-        await claimed.reload();
-        if (!isWanted) return;
-        for (const reception of receptions.all().filter(({ automatic }) => automatic)) {
-          const { nextSeq = 0, playedMs = 0 } = claimed.positionOf(reception.talk.id) ?? {};
-          if (nextSeq > reception.nextSeq) Object.assign(reception, { nextSeq, playedMs, joinsLive: false });
-        }
-        set({ playsElsewhere: false });
-        admitAll();
-      });
-    releasePlayback = () => {
-      isWanted = false;
-      release?.();
-    };
+  function takeOver(listening: Listening) {
+    for (const reception of automaticOnes()) {
+      const { nextSeq = 0, playedMs = 0 } = listening.positionOf(reception.talk.id) ?? {};
+      if (nextSeq > reception.nextSeq) Object.assign(reception, { nextSeq, playedMs, joinsLive: false });
+    }
+    admitAll();
   }
 
-  function followListenedGroup() {
-    const groupId = listenedGroupId();
-    if (groupId === listening?.groupId) return;
+  function stopAll() {
     player.stop();
     receptions.closeWhere(() => true);
-    listening?.end();
-    listening = groupId && startListening(context, groupId, store.getState().muted);
-    claimPlayback();
-    update();
   }
 
-  function request(id: SessionId) {
-    const talk = archive.find(id)?.talk;
-    if (talk?.mode !== "ptt") return Promise.resolve<ReplayResult>("gone");
-    const reception = receptions.open(talk);
-    runner.endReplay(reception, "interrupted");
-    if (reception.automatic) passOver(reception);
-    Object.assign(reception, { nextSeq: 0, playedMs: 0, begun: false, lacking: undefined });
-    return new Promise<ReplayResult>((resolve) => (reception.onReplayEnd = resolve));
-  }
-
-  function endReplays(id?: SessionId) {
-    for (const reception of receptions.all())
-      if (reception.onReplayEnd && (!id || reception.talk.id === id)) runner.endReplay(reception, "interrupted");
-  }
-
-  function setPaused(paused: boolean) {
-    set({ paused });
+  function setPaused(what: typeof paused) {
+    paused = what;
     update();
   }
 
@@ -278,22 +239,25 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
   receptions.onChanged(update);
   codec.onLoaded(update);
   connection.store.subscribe(update);
-  groups.store.subscribe(followListenedGroup);
-  duty.store.subscribe(followListenedGroup);
+  tuning.on("tookOver", takeOver);
+  tuning.on("retuned", () => {
+    stopAll();
+    update();
+  });
   groups.onGone((groupId) => receptions.closeWhere(({ talk }) => talk.groupId === groupId));
-  claimPlayback();
+  update();
 
   return {
     store,
     counts: player.counts,
-    pause: () => setPaused(true),
-    resume: () => setPaused(false),
+    pause: () => setPaused(runner.isReplaying() ? "replays" : "everything"),
+    resume: () => setPaused("nothing"),
 
     /** Plays a talk from its start, in place of any other replay. It waits for a voice that has begun. */
     replay(id: SessionId) {
-      endReplays();
-      const result = request(id);
-      setPaused(false);
+      replays.stop();
+      const result = replays.request(id, passOver);
+      setPaused("nothing");
       return result;
     },
 
@@ -301,24 +265,24 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     playAllMissed() {
       const { entries } = archive.store.getState();
       const missed = missedTalksOf(entries, groups.active()?.id, userId, store.getState().queuedIds);
-      const results = Promise.all(missed.map(({ talk }) => request(talk.id)));
-      setPaused(false);
+      const results = Promise.all(missed.map(({ talk }) => replays.request(talk.id, passOver)));
+      setPaused("nothing");
       return results;
     },
 
     /** Stops that replay, or all of them. */
     stopReplay(id?: SessionId) {
-      endReplays(id);
+      replays.stop(id);
       update();
     },
 
     /** What is skipped is listed as missed. */
     skipToLive() {
-      for (const reception of receptions.all().filter(({ automatic }) => automatic)) {
+      for (const reception of automaticOnes()) {
         passOver(reception);
         if (floor.isHolder(reception.talk)) reception.automatic = reception.joinsLive = true;
       }
-      setPaused(false);
+      setPaused("nothing");
     },
 
     /** Muted talk is still kept, and shows as missed. An emergency sounds anyway. */
@@ -326,12 +290,8 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
       if (muted === store.getState().muted) return;
       set({ muted });
       preferences.setState({ muted });
-      listening?.setMuted(muted);
-      if (muted)
-        receptions
-          .all()
-          .filter(({ automatic, talk }) => automatic && !talk.emergency)
-          .forEach(passOver);
+      tuning.listening()?.setMuted(muted);
+      for (const reception of automaticOnes()) if (muted && !reception.talk.emergency) passOver(reception);
       admitAll();
     },
 
@@ -344,8 +304,10 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     setBlocked(blocked: boolean) {
       if (blocked === store.getState().blocked) return;
       set({ blocked });
+      // The position is stored before another tab takes over from it.
       update();
-      claimPlayback();
+      tuning.setCanPlay(!blocked);
+      update();
     },
 
     /** While it is off, a broadcast's audio that is still on its way is dropped, and its silence means nothing. */
@@ -356,9 +318,8 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     },
 
     close() {
-      player.stop();
-      receptions.closeWhere(() => true);
-      releasePlayback?.();
+      stopAll();
+      tuning.release();
     },
   };
 }
