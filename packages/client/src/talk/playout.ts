@@ -2,9 +2,10 @@ import { type Clock, createAlarm, FRAMES_PER_PACKET, TALK_LIMITS } from "@pushta
 import type { Decoder } from "../ports";
 import type { Leveller } from "./loudness";
 import { LEAD_MS, type Output } from "./output";
+import { createPauseTrimmer } from "./pauses";
 import { retime } from "./retime";
 import { joinSamples } from "./samples";
-import { createSpeedUp, trimPauses } from "./speed-up";
+import { createSpeedUp } from "./speed-up";
 
 /** Longer guesses sound worse than silence. */
 const MOST_CONCEALED_FRAMES = 4;
@@ -38,6 +39,7 @@ export function startPlayout(
 ) {
   const starving = createAlarm(clock);
   const speedUp = createSpeedUp();
+  const trimPauses = createPauseTrimmer();
   let isFirst = true;
   decoder.reset();
   for (const frame of lead) decodeOrConceal(decoder, frame);
@@ -51,13 +53,13 @@ export function startPlayout(
     });
   }
 
-  function addLive(decoded: Float32Array[], dueMs: number) {
+  function addLive(decoded: readonly Float32Array[], dueMs: number) {
     const isFlowing = !isFirst && output.queuedMs() > 0;
     const beginsAtMs = isFlowing ? output.nextStartMs() : Math.max(output.nextStartMs(), dueMs);
     output.add(level(retime(decoded, beginsAtMs - dueMs)), beginsAtMs);
   }
 
-  function addAtSpeed(decoded: Float32Array[], speed: number) {
+  function addAtSpeed(decoded: readonly Float32Array[], speed: number) {
     const samples = level(speedUp(joinSamples(decoded), speed));
     // The next packets are decoded in the same moment, so the first gets a head start.
     if (samples.length > 0) output.add(samples, output.queuedMs() > 0 ? 0 : output.positionMs() + 3 * LEAD_MS);
@@ -66,10 +68,10 @@ export function startPlayout(
   return {
     play(frames: readonly Uint8Array[], pace: Pace) {
       const decoded = frames.map((frame) => decodeOrConceal(decoder, frame));
+      const kept = trimPauses(decoded, pace.type === "catching_up");
       counts.decodedFrames += frames.length;
-      if (pace.type === "live") addLive(decoded, pace.dueMs);
-      else if (pace.type === "steady") addAtSpeed(decoded, pace.speed);
-      else addAtSpeed(trimPauses(decoded), TALK_LIMITS.catchUpSpeed);
+      if (pace.type === "live") addLive(kept, pace.dueMs);
+      else addAtSpeed(kept, pace.type === "steady" ? pace.speed : TALK_LIMITS.catchUpSpeed);
       isFirst = false;
       if (pace.type === "live" && frames.length === FRAMES_PER_PACKET) guardAgainstRunningDry(MOST_CONCEALED_FRAMES);
       else starving.clear();

@@ -21,6 +21,8 @@ export function loudnessOf(samples: Float32Array) {
   return Math.sqrt((4 * energy) / Math.max(samples.length, 1));
 }
 
+export const fromDecibels = (decibels: number) => 10 ** (decibels / 20);
+
 const METER_RANGE_DB = 50;
 
 /** From 0 to 1, on a scale that moves as the ear does. */
