@@ -15,6 +15,7 @@ import { useOpenJoinLinks } from "@/features/groups/useJoinLinks";
 import { useNotificationTaps } from "@/features/notifications/useNotificationTaps";
 import { TalkDock } from "@/features/talk/TalkDock";
 import { TalkScreen } from "@/features/talk/TalkScreen";
+import { useMissedCount } from "@/features/talk/useMissedCount";
 import { useFailedActions } from "@/features/unsent/useFailedActions";
 import { badgeText, Icon, typography, useColors } from "@/ui";
 import { WideLayout } from "./WideLayout";
@@ -25,6 +26,8 @@ import { useWide } from "./useWide";
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const glyphs = { Groups: Users, Map, Talk: Mic, Chat: MessageCircle, Profile: CircleUserRound };
+/** These show who is on air themselves, above their talk button. */
+const tabsWithTalkButton = ["Map", "Talk", "Chat"];
 const barHeight = 56;
 /** A badge is otherwise no wider than its icon, which cuts "99+" short. */
 const badgeMaxWidth = 48;
@@ -44,14 +47,19 @@ export function Tabs() {
   const failed = useFailedActions().filter((action) => action.kind === "message");
   const failedHere = failed.filter(({ payload }) => payload.groupId === activeId).length;
 
+  const missedCount = useMissedCount();
+
+  const badge = (name: keyof TabRoutes, tabBarBadge: string, meaning: string) => ({
+    tabBarBadge,
+    tabBarAccessibilityLabel: `${t(`tabs.${name}`)}, ${meaning}`,
+  });
+
   /** A message that was not sent matters more than those that are unread. */
   function withBadge(name: keyof TabRoutes, unreadCount: number, failedCount: number) {
     if (unreadCount + failedCount === 0) return {};
-    const [tabBarBadge, meaning] =
-      failedCount > 0
-        ? ["!", t("unsent.messagesFailed", { count: failedCount })]
-        : [badgeText(unreadCount), t("groups.unread", { count: unreadCount })];
-    return { tabBarBadge, tabBarAccessibilityLabel: `${t(`tabs.${name}`)}, ${meaning}` };
+    return failedCount > 0
+      ? badge(name, "!", t("unsent.messagesFailed", { count: failedCount }))
+      : badge(name, badgeText(unreadCount), t("groups.unread", { count: unreadCount }));
   }
 
   return (
@@ -60,7 +68,7 @@ export function Tabs() {
       layout={({ state, children }) => (wide ? <WideLayout tab={state.routes[state.index]?.name} /> : <>{children}</>)}
       tabBar={(props) => (
         <>
-          {props.state.routes[props.state.index]?.name !== "Talk" && <TalkDock />}
+          {!tabsWithTalkButton.includes(props.state.routes[props.state.index]?.name ?? "") && <TalkDock />}
           <BottomTabBar {...props} />
         </>
       )}
@@ -82,7 +90,15 @@ export function Tabs() {
         options={withBadge("Groups", unreadElsewhere, failed.length - failedHere)}
       />
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Talk" component={TalkScreen} />
+      <Tab.Screen
+        name="Talk"
+        component={TalkScreen}
+        options={
+          missedCount > 0
+            ? badge("Talk", badgeText(missedCount), t("playback.missedCount", { count: missedCount }))
+            : {}
+        }
+      />
       <Tab.Screen name="Chat" component={ChatScreen} options={withBadge("Chat", unreadHere, failedHere)} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -10,8 +10,8 @@ import { GroupsScreen } from "@/features/groups/GroupsScreen";
 import { GroupMap } from "@/features/location/GroupMap";
 import { BroadcastBanner } from "@/features/talk/BroadcastBanner";
 import { RecentTalks } from "@/features/talk/RecentTalks";
+import { TalkStrip } from "@/features/talk/TalkControls";
 import { TalkOptions } from "@/features/talk/TalkOptions";
-import { TalkStrip } from "@/features/talk/TalkStrip";
 import { themedStyles } from "@/ui";
 import { StackScene } from "./StackScene";
 

@@ -17,7 +17,7 @@ export { PressableFrame } from "./PressableFrame";
 export { Screen, UnderHeader } from "./Screen";
 export { SectionTitle } from "./SectionTitle";
 export { SwitchRow } from "./SwitchRow";
-export { Text } from "./Text";
+export { LimitTextGrowth, Text } from "./Text";
 export { TextField, type TextFieldProps } from "./TextField";
 export { showToast, ToastHost } from "./Toast";
 export * from "./theme";

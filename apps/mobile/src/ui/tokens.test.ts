@@ -24,6 +24,7 @@ const inksByGround = {
   offlineBar: ["onOfflineBar"],
   primary: ["onFill"],
   danger: ["onFill"],
+  playback: ["onFill"],
   toast: ["onFill"],
 };
 

@@ -5,6 +5,8 @@ const bothThemes = {
   transmitting: "#e53935",
   /** This fills the talk button while it cannot be used. */
   unusable: "#6b7280",
+  /** This is for talk that is heard after it was spoken. */
+  playback: "#475569",
   online: "#22c55e",
   offlineBar: "#f59e0b",
   onOfflineBar: "#000000",

@@ -18,6 +18,8 @@ export const talkEntrySchema = z.object({
   /** How much of its audio this device keeps. */
   storedMs: z.number(),
   storedBytes: z.number(),
+  /** Its length when a replay last played all that could be had of it, if that was less than the whole. */
+  playedOutMs: z.number().optional(),
 });
 
 export type TalkEntry = z.infer<typeof talkEntrySchema>;
@@ -67,7 +69,10 @@ export function mergeTalks(known: Talk, told: Talk): Talk {
   };
 }
 
-/** Gives a group's talks that the user has yet to hear in full, oldest first. Those that are about to play are not missed. */
+/**
+ * Gives a group's talks that the user has yet to hear in full, oldest first. It leaves out those that are about to play,
+ * and those of which no more can be had.
+ */
 export function missedTalksOf(
   entries: readonly TalkEntry[],
   groupId: GroupId | undefined,
@@ -77,7 +82,7 @@ export function missedTalksOf(
   const isMissed = (entry: TalkEntry) => ["missed", "partly_missed"].includes(listeningStatusOf(entry, userId));
   return entries
     .filter((entry) => entry.talk.groupId === groupId && isMissed(entry) && isPlayable(entry))
-    .filter(({ talk }) => !queuedIds.includes(talk.id))
+    .filter(({ talk, playedOutMs }) => !queuedIds.includes(talk.id) && playedOutMs !== talk.durationMs)
     .reverse();
 }
 

@@ -17,6 +17,15 @@ export function createReplays(archive: Archive, receptions: Receptions, player: 
     onReplayEnd(result);
   }
 
+  function endAtLastPacket(reception: Reception, link: PlayQueueState["link"]) {
+    const { talk, playedMs } = reception;
+    end(reception, playedMs > 0 ? "played" : link === "offline" ? "offline" : "gone");
+    const entry = archive.find(talk.id);
+    const mayFetchMore = link === "offline" && talk.spooled !== false;
+    if (entry && playedMs < talk.durationMs && !mayFetchMore)
+      archive.put([{ entry: { ...entry, playedOutMs: talk.durationMs } }]);
+  }
+
   return {
     /** `passOver` takes the talk out of those that play by themselves. */
     request(id: SessionId, passOver: (reception: Reception) => void) {
@@ -36,9 +45,9 @@ export function createReplays(archive: Archive, receptions: Receptions, player: 
 
     /** The replay's next packet will not come. It goes on from a later one that the device has, or ends. */
     skipGap(reception: Reception, link: PlayQueueState["link"]) {
-      const { payloads, nextSeq, playedMs } = reception;
+      const { payloads, nextSeq } = reception;
       const laterSeq = payloads.findIndex((payload, seq) => seq > nextSeq && payload !== undefined);
-      if (laterSeq < 0) return end(reception, playedMs > 0 ? "played" : link === "offline" ? "offline" : "gone");
+      if (laterSeq < 0) return endAtLastPacket(reception, link);
       player.stopTalk(reception);
       reception.nextSeq = laterSeq;
     },

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useAccount } from "@/client";
 import { PinBar } from "@/features/announcements/PinBar";
+import { BesideTalkButton } from "@/features/talk/BesideTalkButton";
 import { KeyboardDock } from "@/ui";
 import { EditComposer } from "./composer/EditComposer";
 import { NewComposer } from "./composer/NewComposer";
@@ -46,11 +47,13 @@ function OneConversation({ group }: { group: Group }) {
           <MessageList ref={list} group={group} />
         </View>
         <TypingLine />
-        {editing ? (
-          <EditComposer key={editing.id} message={editing} onDone={() => setEditing(undefined)} />
-        ) : (
-          <NewComposer onSent={() => list.current?.showLatest()} />
-        )}
+        <BesideTalkButton>
+          {editing ? (
+            <EditComposer key={editing.id} message={editing} onDone={() => setEditing(undefined)} />
+          ) : (
+            <NewComposer onSent={() => list.current?.showLatest()} />
+          )}
+        </BesideTalkButton>
       </KeyboardDock>
       {sheet && <ConversationSheet sheet={sheet} />}
     </ConversationContext>

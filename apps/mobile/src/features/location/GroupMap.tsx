@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
+import { BesideTalkButton } from "@/features/talk/BesideTalkButton";
 import { Button, IconButton, showToast, space, themedStyles } from "@/ui";
 import { MapCanvas } from "./canvas/MapCanvas";
 import type { Focus } from "./canvas/types";
@@ -63,7 +64,9 @@ export function GroupMap({ group }: { group: Group }) {
         <PauseAllButton group={group} />
         <IconButton icon={LocateFixed} label={t("location.centerOnMe")} color="link" onPress={centerOnMe} />
       </View>
-      <SharingRow group={group} />
+      <BesideTalkButton>
+        <SharingRow group={group} />
+      </BesideTalkButton>
       {listsMembers && <MembersSheet group={group} onChoose={focusOn} onClose={() => setListsMembers(false)} />}
     </View>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
-import { Button, radius, space, Text, themedStyles } from "@/ui";
+import { Button, LimitTextGrowth, radius, space, Text, themedStyles } from "@/ui";
 
 /** While a broadcast is live: how many listen, and the way to join them or to end it. */
 export function BroadcastBanner() {
@@ -14,20 +14,27 @@ export function BroadcastBanner() {
   if (live?.mode !== "broadcast") return null;
 
   return (
-    <View style={styles.banner}>
-      <View style={styles.lines}>
-        <Text variant="tag" color="onFill" style={styles.live}>
-          {t("talk.live")}
-        </Text>
-        <Text variant="label">{t("talk.listeners", { count: listenerCount })}</Text>
+    <LimitTextGrowth>
+      <View style={styles.banner}>
+        <View style={styles.lines}>
+          <Text variant="tag" color="onFill" style={styles.live}>
+            {t("talk.live")}
+          </Text>
+          <Text variant="label">{t("talk.listeners", { count: listenerCount })}</Text>
+        </View>
+        {live.speakerId !== userId &&
+          (listening ? (
+            <Button
+              variant="outline"
+              label={t("talk.stopListening")}
+              style={styles.button}
+              onPress={talk.broadcast.stopListening}
+            />
+          ) : (
+            <Button label={t("talk.listen")} style={styles.button} onPress={talk.broadcast.listen} />
+          ))}
       </View>
-      {live.speakerId !== userId &&
-        (listening ? (
-          <Button variant="outline" label={t("talk.stopListening")} onPress={talk.broadcast.stopListening} />
-        ) : (
-          <Button label={t("talk.listen")} onPress={talk.broadcast.listen} />
-        ))}
-    </View>
+    </LimitTextGrowth>
   );
 }
 
@@ -35,17 +42,16 @@ const useStyles = themedStyles((colors) => ({
   banner: {
     minHeight: 52,
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "center",
     alignItems: "center",
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
     backgroundColor: colors.selected,
   },
-  lines: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
+  lines: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  button: { paddingVertical: space.sm, paddingHorizontal: space.md },
   live: {
     overflow: "hidden",
     paddingHorizontal: space.sm,

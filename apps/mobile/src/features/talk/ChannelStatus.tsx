@@ -32,28 +32,24 @@ export function ChannelStatus({ group }: { group: Group }) {
 
 function Speaker({ group, onAir }: { group: Group; onAir: OnAir }) {
   const { t } = useTranslation();
-  const cutting = useAction(useAccount().talk.cutOff);
+  const { cutOff, receiver } = useAccount().talk;
+  const cutting = useAction(cutOff);
+  const playsOtherVoice = useStore(receiver.store, ({ live, audible }) => !!audible && audible.id !== live?.id);
   const color = onAir.side === "own" || onAir.talk.emergency ? "errorText" : "successText";
   return (
     <>
       {!!cutting.error && <Notice tone="error" message={t("talk.notCutOff", { reason: cutting.error })} />}
       <View style={styles.line}>
-        <LevelMeter side={onAir.side} color={color} />
-        <Text
-          aria-live="polite"
-          variant="heading"
-          color={color}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.words}
-        >
+        {!playsOtherVoice && <LevelMeter side={onAir.side} color={color} />}
+        <Text aria-live="polite" variant="heading" color={color} numberOfLines={2} style={styles.words}>
           {onAir.words}
         </Text>
-        {onAir.side === "other" && onAir.holdsFloor && canCutOff(group) && (
+        {onAir.side === "other" && canCutOff(group) && (
           <Button
             variant="link"
             label={t("talk.cutOff")}
             busy={cutting.busy}
+            style={styles.cutOff}
             onPress={() => cutting.run(onAir.talk.id)}
           />
         )}
@@ -71,4 +67,5 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   words: { flexShrink: 1 },
+  cutOff: { paddingVertical: space.sm },
 });

@@ -5,14 +5,13 @@ import { useNow } from "@/platform/useNow";
 import { Text, useColors } from "@/ui";
 import { clockText } from "./clockText";
 
-const stroke = 6;
-
 const useSpentMs = (startedAt: number) => Math.max(0, useNow(systemClock.elapsed, 250) - startedAt);
 
 /** A ring that empties over a talk's 60 s. */
 export function CountdownRing({ startedAt, size }: { startedAt: number; size: number }) {
   const { transmitting } = useColors();
   const spentShare = Math.min(1, useSpentMs(startedAt) / TALK_LIMITS.ptt.durationMs);
+  const stroke = Math.min(6, size / 16);
   const r = (size - stroke) / 2;
   const length = 2 * Math.PI * r;
   return (
@@ -36,7 +35,7 @@ export function CountdownRing({ startedAt, size }: { startedAt: number; size: nu
 export function TalkClock({ startedAt, countsUp }: { startedAt: number; countsUp: boolean }) {
   const spentMs = useSpentMs(startedAt);
   return (
-    <Text variant="display" color="onFill" maxFontSizeMultiplier={1.3} style={styles.digits}>
+    <Text variant="display" color="onFill" style={styles.digits}>
       {clockText(countsUp ? spentMs : Math.max(0, TALK_LIMITS.ptt.durationMs - spentMs))}
     </Text>
   );

@@ -55,6 +55,8 @@ export function HoldArea({ label, disabled, children }: HoldAreaProps) {
       onPointerUp={lift}
       onPointerCancel={lift}
       onLostPointerCapture={lift}
+      // A text field keeps the focus, or the keyboard would close and the button slide from under the thumb.
+      onMouseDown={(event) => event.preventDefault()}
       onContextMenu={(event) => event.preventDefault()}
       // A click with no pointer behind it comes from Enter or a screen reader, which cannot hold.
       onClick={({ detail }) => detail === 0 && button.toggle()}

@@ -3,29 +3,25 @@ import Square from "lucide-react-native/icons/square";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import VolumeX from "lucide-react-native/icons/volume-x";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
-import { IconButton, radius, size, space, Text, useColors } from "@/ui";
+import { IconButton } from "@/ui";
+import { FloatingBar } from "./FloatingBar";
 import { LevelMeter } from "./LevelMeter";
-import { type OnAir, useOnAir } from "./useOnAir";
+import type { OnAir } from "./useOnAir";
 
-/** Floats above the tab bar on every tab but Talk, so that no voice and no open microphone goes unseen. */
-export function OnAirBar({ onOpen }: { onOpen: () => void }) {
-  const colors = useColors();
-  const onAir = useOnAir();
-  if (!onAir) return null;
+/** Shows who has the floor on every screen but Talk, so that no voice and no open microphone goes unseen. */
+export function OnAirBar({ onAir, onOpen }: { onAir: OnAir; onOpen: () => void }) {
   const urgent = onAir.side === "own" || onAir.talk.emergency;
   return (
-    <View style={[styles.bar, { backgroundColor: urgent ? colors.danger : colors.success }]}>
-      <LevelMeter side={onAir.side} color="onFill" />
-      <Pressable role="button" onPress={() => onOpen()} style={styles.words}>
-        <Text variant="label" color="onFill" numberOfLines={1}>
-          {onAir.words}
-        </Text>
-      </Pressable>
+    <FloatingBar
+      fill={urgent ? "danger" : "success"}
+      leading={<LevelMeter side={onAir.side} color="onFill" />}
+      title={onAir.words}
+      onOpen={onOpen}
+    >
       <Control onAir={onAir} />
-    </View>
+    </FloatingBar>
   );
 }
 
@@ -49,18 +45,3 @@ function Control({ onAir }: { onAir: OnAir }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    marginHorizontal: space.sm,
-    marginVertical: space.sm,
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    borderRadius: radius.capsule,
-    boxShadow: "0 2px 8px rgba(0,0,0,0.25)",
-  },
-  words: { flex: 1, minHeight: size.touch, justifyContent: "center" },
-});

@@ -4,21 +4,22 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
-import { SectionTitle, space, Text } from "@/ui";
+import { space, Text } from "@/ui";
+import { RecentHeader } from "./RecentHeader";
 import { TalkRow } from "./TalkRow";
 
 export function RecentTalks({ groupId }: { groupId: GroupId }) {
   const { t } = useTranslation();
   const { entries } = useStore(useAccount().talk.log.store);
   return (
-    <View style={styles.list}>
+    <View testID="recent-talks" style={styles.list}>
       <FlashList
         data={entries.filter(({ talk }) => talk.groupId === groupId)}
         keyExtractor={({ talk }) => talk.id}
         renderItem={({ item }) => <TalkRow entry={item} />}
         // New talks come in at the top, and must show.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<SectionTitle>{t("talk.recent")}</SectionTitle>}
+        ListHeaderComponent={<RecentHeader />}
         ListEmptyComponent={
           <Text variant="detail" color="muted" style={styles.empty}>
             {t("talk.noneYet")}
@@ -30,7 +31,7 @@ export function RecentTalks({ groupId }: { groupId: GroupId }) {
 }
 
 const styles = StyleSheet.create({
-  // Gives way entirely, so that large text cannot push the talk button off the screen.
+  // It takes what is left, so that nothing can push the talk button off the screen.
   list: { flex: 1, overflow: "hidden" },
   empty: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

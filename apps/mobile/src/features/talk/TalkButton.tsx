@@ -17,7 +17,9 @@ import { useOnAir } from "./useOnAir";
 
 const sizes = {
   full: { ring: 220, disc: 200, padding: space.xl, icon: 60, iconByClock: 44, words: "title" },
-  compact: { ring: 148, disc: 132, padding: space.md, icon: 36, iconByClock: 20, words: "status" },
+  medium: { ring: 148, disc: 132, padding: space.md, icon: 36, iconByClock: 20, words: "status" },
+  /** A thumb hides all of it, so its words are left to the on-air bar. */
+  small: { ring: 68, disc: 56, padding: 0, icon: 26, iconByClock: 26, words: undefined },
 } as const;
 
 interface Look {
@@ -55,12 +57,12 @@ function useLook(): Look {
   return { fill: "primary", glyph: Mic, words: t(tapToTalk ? "talk.tap" : "talk.hold") };
 }
 
-export function TalkButton({ compact }: { compact?: boolean }) {
+export function TalkButton({ size: sizeName }: { size: keyof typeof sizes }) {
   const { t } = useTranslation();
   const colors = useColors();
   const transmission = useStore(useAccount().talk.transmitter.store);
   const { fill, glyph, words } = useLook();
-  const size = sizes[compact ? "compact" : "full"];
+  const size = sizes[sizeName];
   const talking = transmission.phase === "talking" ? transmission : undefined;
 
   return (
@@ -69,10 +71,14 @@ export function TalkButton({ compact }: { compact?: boolean }) {
         {talking && talking.kind !== "broadcast" && <CountdownRing startedAt={talking.startedAt} size={size.ring} />}
         <View style={[circle(size.disc), { gap: space.xs, padding: size.padding, backgroundColor: colors[fill] }]}>
           <Icon glyph={glyph} color="onFill" size={talking ? size.iconByClock : size.icon} />
-          {talking && <TalkClock startedAt={talking.startedAt} countsUp={talking.kind === "broadcast"} />}
-          <Text variant={size.words} color="onFill" centered maxFontSizeMultiplier={1.3}>
-            {words}
-          </Text>
+          {size.words && (
+            <>
+              {talking && <TalkClock startedAt={talking.startedAt} countsUp={talking.kind === "broadcast"} />}
+              <Text variant={size.words} color="onFill" centered>
+                {words}
+              </Text>
+            </>
+          )}
         </View>
       </View>
     </HoldArea>

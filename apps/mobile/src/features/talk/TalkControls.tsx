@@ -1,27 +1,66 @@
 import { canBroadcast, canStartEmergency, type Group } from "@pushtalk/protocol";
-import { StyleSheet, View } from "react-native";
-import { size, space, themedStyles } from "@/ui";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { space } from "@/ui";
 import { BroadcastButton } from "./BroadcastButton";
-import { ChannelStatus } from "./ChannelStatus";
+import { ClosableNotice } from "./ClosableNotice";
 import { EmergencyButton } from "./EmergencyButton";
 import { MuteButton } from "./MuteButton";
 import { TalkButton } from "./TalkButton";
 import { TalkNotices } from "./TalkNotices";
+import { TalkPanel } from "./TalkPanel";
 
-/** The talk button and what stands around it. Notices grow upwards, so the button never moves under the thumb. */
+/** A lower window has no room for the full button, its bars and notices, and the list. Large text needs more still. */
+const ROOMY_HEIGHT = { plainText: 760, largeText: 880 };
+
+/** The Talk tab's controls. Their size follows the window alone, so that a notice never changes it. */
 export function TalkControls({ group }: { group: Group }) {
-  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height >= ROOMY_HEIGHT[fontScale > 1 ? "largeText" : "plainText"];
   return (
-    <View style={styles.panel}>
-      <View style={styles.column}>
-        <TalkNotices />
-        <ChannelStatus group={group} />
-        <View style={styles.stage}>
-          <TalkButton />
-          <View style={[styles.corner, styles.left]}>
-            <MuteButton />
-          </View>
-          <View style={[styles.corner, styles.right]}>{canStartEmergency(group) && <EmergencyButton />}</View>
+    <TalkPanel group={group} notices={<TalkNotices />}>
+      {!isRoomy && canBroadcast(group) ? (
+        <SideBySide group={group} />
+      ) : (
+        <Centered group={group} size={isRoomy ? "full" : "medium"} />
+      )}
+    </TalkPanel>
+  );
+}
+
+/** The talk controls, low enough to sit under the chat on a wide screen. */
+export function TalkStrip({ group }: { group: Group }) {
+  return (
+    <TalkPanel group={group} notices={<ClosableNotice />}>
+      <SideBySide group={group} />
+    </TalkPanel>
+  );
+}
+
+function Centered({ group, size }: { group: Group; size: "full" | "medium" }) {
+  return (
+    <View style={styles.stack}>
+      <View style={styles.stage}>
+        <TalkButton size={size} />
+        <View style={[styles.corner, styles.left]}>
+          <MuteButton />
+        </View>
+        <View style={[styles.corner, styles.right]}>{canStartEmergency(group) && <EmergencyButton />}</View>
+      </View>
+      {canBroadcast(group) && <BroadcastButton />}
+    </View>
+  );
+}
+
+function SideBySide({ group }: { group: Group }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.anchored}>
+        <TalkButton size="medium" />
+      </View>
+      <View style={styles.others}>
+        <View style={styles.round}>
+          <MuteButton />
+          {canStartEmergency(group) && <EmergencyButton />}
         </View>
         {canBroadcast(group) && <BroadcastButton />}
       </View>
@@ -29,19 +68,14 @@ export function TalkControls({ group }: { group: Group }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  panel: {
-    alignItems: "center",
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-    backgroundColor: colors.raised,
-  },
-  column: { width: "100%", maxWidth: size.column },
-  stage: { alignItems: "center", marginBottom: space.md },
+const styles = StyleSheet.create({
+  stack: { gap: space.md, paddingBottom: space.xs },
+  stage: { alignItems: "center" },
   corner: { position: "absolute", bottom: 0 },
   left: { left: 0 },
   right: { right: 0 },
-}));
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  anchored: { alignSelf: "flex-end" },
+  others: { flex: 1, gap: space.sm },
+  round: { flexDirection: "row", justifyContent: "space-evenly" },
+});

@@ -1,52 +1,59 @@
 import { isKnown, talkModeSchema } from "@pushtalk/protocol";
-import { listeningStatusOf, type TalkEntry } from "@pushtalk/client";
+import { isPlayable, listeningStatusOf, type TalkEntry } from "@pushtalk/client";
+import CircleOff from "lucide-react-native/icons/circle-off";
 import Play from "lucide-react-native/icons/play";
 import Radio from "lucide-react-native/icons/radio";
 import Square from "lucide-react-native/icons/square";
+import Volume2 from "lucide-react-native/icons/volume-2";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useFormat } from "@/i18n/useFormat";
-import { Icon, opacity, radius, showToast, size, space, Text, themedStyles } from "@/ui";
+import { Icon, opacity, radius, size, space, Text, themedStyles } from "@/ui";
 import { clockText } from "./clockText";
 import { HeardBy } from "./HeardBy";
+import { showReplayFailure } from "./showReplayFailure";
 
 export function TalkRow({ entry }: { entry: TalkEntry }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { talk, userId } = useAccount();
   const { id, mode, emergency, speakerName, startedAt, durationMs } = entry.talk;
-  const playing = useStore(talk.receiver.store, ({ requestedIds }) => requestedIds.includes(id));
+  const requested = useStore(talk.receiver.store, ({ requestedIds }) => requestedIds.includes(id));
+  const turn = useStore(talk.receiver.store, ({ audible, queuedIds }) =>
+    audible?.id === id ? "playing" : queuedIds.includes(id) ? "queued" : undefined,
+  );
   const time = useFormat().time(startedAt);
   const listeningStatus = listeningStatusOf(entry, userId);
-  const missed = listeningStatus === "missed" || listeningStatus === "partly_missed";
+  const missed = !turn && (listeningStatus === "missed" || listeningStatus === "partly_missed");
   const name = listeningStatus === "own" ? t("talk.you") : (speakerName ?? t("common.deletedUser"));
   const isBroadcast = mode === "broadcast";
-  const isReplayable = mode === "ptt";
+  const isReplayable = isPlayable(entry);
+  const isGone = mode === "ptt" && !isReplayable;
+  const standsOut = isReplayable && (missed || !!turn);
+  const playGlyph = requested ? Square : turn === "playing" ? Volume2 : Play;
   const modeText = isKnown(talkModeSchema, mode) ? isBroadcast && t("talk.broadcast") : t("common.updateToSee");
   const kind = emergency ? t("talk.emergency") : modeText;
 
   async function replay() {
-    if (playing) return talk.receiver.stopReplay(id);
-    const result = await talk.receiver.replay(id);
-    if (result === "gone") showToast(t("talk.gone"));
-    if (result === "offline") showToast(t("talk.fetchOffline"));
+    if (requested) talk.receiver.stopReplay(id);
+    else showReplayFailure([await talk.receiver.replay(id)]);
   }
 
   return (
     <View style={styles.row}>
       <Pressable
         role={isReplayable ? "button" : undefined}
-        aria-label={!isReplayable ? undefined : playing ? t("talk.stopPlaying") : t("talk.play", { name, time })}
+        aria-label={isReplayable ? t(requested ? "playback.stopTalk" : "playback.playTalk", { name, time }) : undefined}
         disabled={!isReplayable}
         onPress={() => void replay()}
         style={({ pressed }) => [styles.replay, pressed && styles.pressed]}
       >
-        <View style={[styles.disc, (missed || playing) && styles.filled]}>
+        <View style={[styles.disc, standsOut && styles.filled]}>
           <Icon
-            glyph={!isReplayable ? Radio : playing ? Square : Play}
-            color={missed || playing ? "onFill" : "secondary"}
+            glyph={isReplayable ? playGlyph : isGone ? CircleOff : Radio}
+            color={standsOut ? "onFill" : "secondary"}
             size={16}
           />
         </View>
@@ -57,14 +64,25 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
           <Text variant="caption" color={emergency ? "errorText" : "muted"}>
             {[kind, time, clockText(Math.max(1000, durationMs, entry.storedMs))].filter(Boolean).join(" · ")}
           </Text>
+          {isGone && (
+            <Text variant="caption" color="muted">
+              {t("playback.notKept")}
+            </Text>
+          )}
         </View>
       </Pressable>
-      {listeningStatus === "own" && <HeardBy entry={entry} />}
+      {turn ? (
+        <Text variant="tag" color="link" style={[styles.tag, styles.turn]}>
+          {t(`playback.${turn}`)}
+        </Text>
+      ) : (
+        listeningStatus === "own" && <HeardBy entry={entry} />
+      )}
       {missed && (
         <Text
           variant="tag"
           color="errorText"
-          style={styles.missed}
+          style={[styles.tag, styles.missed]}
           onPress={isReplayable ? () => void replay() : undefined}
         >
           {t(`talk.${listeningStatus}`)}
@@ -95,11 +113,13 @@ const useStyles = themedStyles((colors) => ({
   },
   filled: { backgroundColor: colors.primary },
   lines: { flex: 1 },
-  missed: {
+  tag: {
+    maxWidth: "40%",
     overflow: "hidden",
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.field,
-    backgroundColor: colors.errorPanel,
   },
+  missed: { backgroundColor: colors.errorPanel },
+  turn: { backgroundColor: colors.selected },
 }));

@@ -7,6 +7,7 @@ import { errors, problems } from "./errors";
 import { groups } from "./groups";
 import { location } from "./location";
 import { notifications } from "./notifications";
+import { playback } from "./playback";
 import { tabs } from "./tabs";
 import { talk } from "./talk";
 import { unsent } from "./unsent";
@@ -22,6 +23,7 @@ export const strings = {
   groups,
   location,
   notifications,
+  playback,
   problems,
   tabs,
   talk,

@@ -76,10 +76,6 @@ export const talk = defineStrings({
     broadcast: "Broadcast",
     missed: "Missed",
     partly_missed: "Partly missed",
-    play: "Play {{name}}, {{time}}",
-    stopPlaying: "Stop playing",
-    gone: "That talk is no longer available. The server holds one for 10 minutes.",
-    fetchOffline: "That talk is not on this device. Try again when you're online.",
   },
   id: {
     button: "Tekan untuk bicara",
@@ -156,9 +152,5 @@ export const talk = defineStrings({
     broadcast: "Siaran",
     missed: "Terlewat",
     partly_missed: "Sebagian terlewat",
-    play: "Putar {{name}}, {{time}}",
-    stopPlaying: "Hentikan pemutaran",
-    gone: "Rekaman itu sudah tidak tersedia. Server hanya menyimpannya 10 menit.",
-    fetchOffline: "Rekaman itu belum ada di perangkat ini. Coba lagi saat online.",
   },
 });

@@ -92,6 +92,13 @@ if (Platform.OS === "ios") {
     expect([duty.isOn(), android.service]).toEqual([false, undefined]);
   });
 
+  test("the notification does not say that the user is listening while calls are paused", async () => {
+    const { talk } = await start();
+    talk.receiver.store.setState({ paused: true });
+    await settle();
+    expect(android.service.words.body).toBe(i18n.t("duty.paused"));
+  });
+
   test("the service starts, and gains the microphone, only while the app is on screen", async () => {
     const { talk } = await start("background");
     expect(android.service).toBeUndefined();

@@ -14,13 +14,15 @@ AppRegistry.registerHeadlessTask("pushtalk.duty", () => () => new Promise(() => 
 function dutyStateOf(account: Account | undefined) {
   const group = account && activeGroupOf(account.groups.store.getState());
   if (!group || !account.duty.isOn()) return null;
-  const { muted } = account.talk.receiver.store.getState();
+  const { muted, paused, requestedIds } = account.talk.receiver.store.getState();
+  // A paused replay lets calls through.
+  const holdsCalls = paused && requestedIds.length === 0;
   return {
     headsetButton: account.talk.preferences.getState().headsetButton,
     words: {
       channel: i18n.t("duty.on"),
       title: group.name,
-      body: i18n.t(muted ? "duty.muted" : "duty.listening"),
+      body: i18n.t(muted ? "duty.muted" : holdsCalls ? "duty.paused" : "duty.listening"),
       mute: i18n.t(muted ? "duty.unmute" : "duty.mute"),
       offDuty: i18n.t("duty.goOff"),
     },

@@ -1,0 +1,33 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useWide } from "@/navigation/useWide";
+import { space } from "@/ui";
+import { TalkButton } from "./TalkButton";
+import { TalkDock } from "./TalkDock";
+
+/**
+ * Puts a small talk button beside a screen's last row, where it covers nothing and rises with the keyboard. Bars and
+ * notices come above that row, so they never move the button. A wide screen has its own talk button.
+ */
+export function BesideTalkButton({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  if (useWide()) return children;
+  return (
+    <>
+      {focused && <TalkDock />}
+      <View style={styles.row}>
+        <View style={styles.beside}>{children}</View>
+        <View style={styles.button}>
+          <TalkButton size="small" />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  beside: { flex: 1 },
+  button: { alignSelf: "flex-end", paddingRight: space.sm, paddingVertical: space.xs },
+});

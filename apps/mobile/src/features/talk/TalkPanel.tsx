@@ -1,0 +1,59 @@
+import type { Group } from "@pushtalk/protocol";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { LimitTextGrowth, size, space, themedStyles } from "@/ui";
+import { ChannelStatus } from "./ChannelStatus";
+import { OtherTabNote } from "./OtherTabNote";
+import { PlaybackBar } from "./PlaybackBar";
+import { usePlayback } from "./usePlayback";
+
+interface TalkPanelProps {
+  group: Group;
+  notices: ReactNode;
+  /** The talk button and the controls around it. */
+  children: ReactNode;
+}
+
+/** All that comes and goes is drawn above the status line, so that neither the button nor Cut off moves under a thumb. */
+export function TalkPanel({ group, notices, children }: TalkPanelProps) {
+  const styles = useStyles();
+  return (
+    <LimitTextGrowth>
+      <View style={styles.panel}>
+        <View style={styles.column}>
+          <OtherTabNote />
+          {notices}
+          <Playing />
+          <ChannelStatus group={group} />
+          {children}
+        </View>
+      </View>
+    </LimitTextGrowth>
+  );
+}
+
+function Playing() {
+  const styles = useStyles();
+  const playback = usePlayback();
+  return (
+    playback && (
+      <View style={styles.bar}>
+        <PlaybackBar playback={playback} />
+      </View>
+    )
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: {
+    alignItems: "center",
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  column: { width: "100%", maxWidth: size.column },
+  bar: { marginTop: space.xs },
+}));
