@@ -19,7 +19,7 @@ import { readHistoryEpoch } from "./messages/history-epoch";
 import { createPresence } from "./presence/presence";
 import { evictSpeakersWhenDue } from "./talk/evictions";
 import { talkSocketHandlers } from "./talk/socket-handlers";
-import { startTalk } from "./talk/start";
+import { startTalk, stopTalk } from "./talk/start";
 
 export type Features = Awaited<ReturnType<typeof startFeatures>>;
 
@@ -37,7 +37,7 @@ export async function startFeatures(
 
   startLinkMailer(context, publicUrl);
   const devices = createDevices(context, io);
-  const talk = startTalk(context, devices);
+  const talk = await startTalk(context, devices);
   // A talk ends while its speaker can still be told why, and again in case they pressed before their rights were gone.
   evictSpeakersWhenDue(context, talk.floors);
   const access = createAccessKeeper(context, devices);
@@ -66,6 +66,6 @@ export async function startFeatures(
     location,
     groups,
     /** Call it once the sockets have closed, so that the other nodes go on without this one at once. */
-    handOver: () => Promise.allSettled([presence.withdraw(), talk.floors.handOver()]),
+    handOver: () => Promise.allSettled([presence.withdraw(), stopTalk(talk)]),
   };
 }

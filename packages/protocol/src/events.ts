@@ -113,6 +113,8 @@ export interface ServerEvents {
   "talk.heard"(report: { sessionId: SessionId; heardBy: UserId[] }): void;
   /** The group's talk counter has moved. Late audio brings its packets along. */
   "talk.changed"(change: { talk: Talk; packets?: AudioPacket[] }): void;
+  /** The group's talk counter has moved for a change that does not concern the user. */
+  "talk.rev"(change: { groupId: GroupId; rev: number }): void;
   /** One of the user's devices has played this much of a talk. */
   "talk.played"(report: { sessionId: SessionId; playedMs: number }): void;
   emergency(talk: Talk): void;

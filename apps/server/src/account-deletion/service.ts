@@ -14,6 +14,7 @@ import { findMembership, groupIdsOf } from "../memberships/queries";
 import { groups, memberships } from "../memberships/tables";
 import { appendSystemLine } from "../messages/counter";
 import { historyChanged } from "../messages/events";
+import { anonymiseTalks } from "../talk/counter";
 
 /**
  * Removes the user from every message, each under a new `rev` so that caches drop the name too. Returns the groups
@@ -65,7 +66,7 @@ export async function deleteAccount(
     await lockUser(tx, userId);
     const joined = await groupIdsOf(tx, userId);
     for (const groupId of joined) await leaveOrDeleteGroup(context, tx, groupId, userId);
-    const touched = await anonymiseMessages(tx, userId);
+    const touched = new Set([...(await anonymiseMessages(tx, userId)), ...(await anonymiseTalks(context, tx, userId))]);
     await tx.delete(users).where(eq(users.id, userId));
     return { joined, touched };
   });

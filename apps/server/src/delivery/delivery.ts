@@ -11,7 +11,7 @@ import { groupChanged, groupDeleted, membershipChanged, membershipEnded } from "
 import { groupIdsOf } from "../memberships/queries";
 import { historyChanged, messageWritten } from "../messages/events";
 import { presenceCounted } from "../presence/events";
-import { emergencyRaised, floorChanged, packetAccepted, talkHeard } from "../talk/events";
+import { emergencyRaised, floorChanged, packetAccepted, talkChanged, talkHeard, talkPlayed } from "../talk/events";
 
 /** Tells devices what has happened. This is the one place that decides who gets which event. */
 export function deliverToDevices({ db, events }: Context<"db" | "events">, { emit, emitToAll, publish }: Broadcaster) {
@@ -62,12 +62,30 @@ export function deliverToDevices({ db, events }: Context<"db" | "events">, { emi
     publish(listeners, ["ptt.frame", packet], rooms.user(talk.speakerId));
   });
   events.subscribe(floorChanged, ({ groupId, session, ended: talk }) => {
-    const ended = talk && { sessionId: talk.sessionId, reason: talk.reason, durationMs: talk.durationMs };
+    const ended = talk && {
+      sessionId: talk.sessionId,
+      reason: talk.reason,
+      durationMs: talk.durationMs,
+      packetCount: talk.nextSeq,
+    };
     publish(rooms.channel(groupId), ["talk.state", { session, ended }]);
   });
-  events.subscribe(emergencyRaised, ({ speakerId, talk }) =>
-    emit([rooms.group(talk.groupId)], ["emergency", talk], rooms.user(speakerId)),
-  );
+  events.subscribe(emergencyRaised, ({ speakerId, talk, isOld }) => {
+    if (!isOld) emit([rooms.group(talk.groupId)], ["emergency", talk], rooms.user(speakerId));
+  });
+  events.subscribe(talkChanged, ({ talk, late, onlyHeardBy }) => {
+    const { groupId, speakerId, rev = 0 } = talk;
+    const speaker = speakerId ? [rooms.user(speakerId)] : [];
+    emit(speaker, ["talk.changed", { talk }]);
+    // Who has heard a talk is news only to its speaker. The others just need the number, to see that they missed nothing.
+    if (onlyHeardBy) return publish(rooms.channel(groupId), ["talk.rev", { groupId, rev }], speaker);
+    const withoutNames = { ...talk, heardBy: [], recipientIds: undefined };
+    const newcomers = late?.newcomerIds.map(rooms.user) ?? [];
+    emit(newcomers, ["talk.changed", { talk: withoutNames }]);
+    const change = { talk: withoutNames, packets: late?.packets };
+    publish(rooms.channel(groupId), ["talk.changed", change], [...speaker, ...newcomers]);
+  });
+  events.subscribe(talkPlayed, ({ userId, ...report }) => emit([rooms.user(userId)], ["talk.played", report]));
   events.subscribe(talkHeard, ({ speakerId, ...report }) => emit([rooms.user(speakerId)], ["talk.heard", report]));
 
   events.subscribe(fixStored, (fix) => publish(rooms.map(fix.groupId), ["fix", fix]));

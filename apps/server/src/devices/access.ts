@@ -21,7 +21,7 @@ async function readAccess(db: Database, whichLogins: SQL) {
       loginId: logins.id,
       userId: users.id,
       displayName: users.displayName,
-      role: memberships.role,
+      membership: { role: memberships.role, steadyJoinedAt: memberships.steadyJoinedAt },
       group: { id: groups.id, audioQuality: groups.audioQuality, allowEmergency: groups.allowEmergency },
     })
     .from(logins)
@@ -31,9 +31,9 @@ async function readAccess(db: Database, whichLogins: SQL) {
     .where(whichLogins);
 
   const byLogin = new Map<string, Access>();
-  for (const { role, group, ...who } of rows) {
+  for (const { membership, group, ...who } of rows) {
     const access = byLogin.get(who.loginId) ?? { ...who, groups: new Map() };
-    if (role && group) access.groups.set(group.id, { ...group, role });
+    if (membership && group) access.groups.set(group.id, { ...group, ...membership });
     byLogin.set(who.loginId, access);
   }
   return byLogin;

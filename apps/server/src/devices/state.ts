@@ -3,6 +3,7 @@ import type { DefaultEventsMap, Socket } from "socket.io";
 
 export interface GroupAccess {
   role: Role;
+  steadyJoinedAt: number;
   audioQuality: AudioQuality;
   allowEmergency: boolean;
 }

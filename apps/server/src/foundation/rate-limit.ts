@@ -19,6 +19,7 @@ export const RATES = {
   verificationResends: { count: 1, perMs: ACCOUNT_LIMITS.resendCooldownMs },
   requestsPerUser: { count: 3_000, perMs: MINUTE_MS },
   messagesPerUser: { count: 600, perMs: MINUTE_MS },
+  uploadsPerUser: { count: 1_200, perMs: MINUTE_MS },
   remindersPerAnnouncement: { count: 3, perMs: MINUTE_MS },
   exportsPerUser: { count: 20, perMs: 10 * MINUTE_MS },
   eventsPerSocket: { count: 2_000, perMs: 10_000 },

@@ -50,6 +50,7 @@ const variablesSchema = z.object({
   MAIL_FROM: z.string().includes("@", "must hold an address").optional(),
   TLS_CERT: pemFile.optional(),
   TLS_KEY: pemFile.optional(),
+  SPOOL_LIMIT_MB: z.coerce.number().min(1).default(2_048),
   TRUSTED_PROXIES: networks.default([]),
   INSECURE_DEV_HTTP: z.stringbool().default(false),
   LOG_LEVEL: lowerCase()
@@ -129,6 +130,7 @@ export function readSettings(environment: Environment) {
     redisUrl: variables.REDIS_URL,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM ?? `Push Talk <push-talk@${PUBLIC_URL?.hostname ?? "localhost"}>`,
+    spoolLimitBytes: variables.SPOOL_LIMIT_MB * 1024 * 1024,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -14,6 +14,8 @@ export const groups = pgTable(
     allowEmergency: boolean().notNull().default(false),
     /** The change counter: each new or changed message takes the next number. */
     rev: integer().notNull().default(0),
+    /** The talk counter: each new or changed talk takes the next number. */
+    talkRev: integer().notNull().default(0),
     createdBy: author(),
     /** It comes from the creator's request, so that a repeat of that request makes no second group. */
     clientId: uuid().$type<ClientId>(),

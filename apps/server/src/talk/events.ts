@@ -1,4 +1,4 @@
-import type { GroupId, RelayedPacket, SessionId, Talk, UserId } from "@pushtalk/protocol";
+import type { AudioPacket, GroupId, RelayedPacket, SessionId, Talk, UserId } from "@pushtalk/protocol";
 import { defineEvent } from "../foundation/events";
 import type { EndedTalk, LiveTalk } from "./floor";
 
@@ -7,5 +7,16 @@ export const floorChanged = defineEvent<{ groupId: GroupId; session: Talk | null
 export const packetAccepted = defineEvent<{ groupId: GroupId; talk: LiveTalk; packet: RelayedPacket }>(
   "packetAccepted",
 );
-export const emergencyRaised = defineEvent<{ speakerId: UserId; talk: Talk }>("emergencyRaised");
+/** `isOld` says that it reached the server too late to alert anyone. */
+export const emergencyRaised = defineEvent<{ speakerId: UserId; talk: Talk; isOld?: boolean }>("emergencyRaised");
+
+export interface LateAudio {
+  packets: AudioPacket[];
+  /** These members joined after it was spoken, and so may not hear it. */
+  newcomerIds: UserId[];
+}
+
+/** A talk has taken its group's next number. `talk` is as its speaker sees it. */
+export const talkChanged = defineEvent<{ talk: Talk; late?: LateAudio; onlyHeardBy?: boolean }>("talkChanged");
 export const talkHeard = defineEvent<{ speakerId: UserId; sessionId: SessionId; heardBy: UserId[] }>("talkHeard");
+export const talkPlayed = defineEvent<{ userId: UserId; sessionId: SessionId; playedMs: number }>("talkPlayed");

@@ -17,6 +17,7 @@ interface FloorRequest {
   mode: TalkMode;
   emergency: boolean;
   quality: AudioQuality;
+  follows?: SessionId;
   /** The floor's times are steady ones. Adding this gives the wall time, by the clock as it was set at the start. */
   wallOffsetMs: number;
 }
@@ -37,14 +38,16 @@ export interface EndedTalk extends LiveTalk {
 export interface Floor {
   talk: LiveTalk | null;
   /** The newest first, to answer a speaker who comes back too late. */
-  ended: Pick<EndedTalk, "sessionId" | "loginId" | "reason" | "nextSeq">[];
-  emergencies: { speakerId: UserId; at: number }[];
+  ended: Pick<EndedTalk, "sessionId" | "loginId" | "reason" | "nextSeq" | "durationMs">[];
+  emergencies: { sessionId: SessionId; speakerId: UserId; at: number }[];
 }
 
-export type TalkFilter = Partial<Pick<LiveTalk, "speakerId" | "loginId" | "mode">>;
+export type TalkFilter = Partial<Pick<LiveTalk, "sessionId" | "speakerId" | "loginId" | "mode">>;
 
 export type FloorEvent =
-  | ({ type: "start"; fromSeq: number } & FloorRequest)
+  | ({ type: "start"; fromSeq: number; isStale?: boolean } & FloorRequest)
+  /** Counts an emergency that comes as late audio, which takes no floor. */
+  | { type: "lateEmergency"; sessionId: SessionId; speakerId: UserId }
   | { type: "audio"; sessionId: SessionId; loginId: string; seq: number; frameCount: number }
   | { type: "stop"; sessionId: SessionId; loginId: string; byAdmin: boolean }
   /** Ends the talk if it has all of the given marks. */
@@ -57,6 +60,7 @@ type FloorAnswer =
   | { type: "busy"; holder: LiveTalk }
   | { type: "ended"; reason: TalkEndReason; nextSeq: number }
   | { type: "wait"; waitMs: number }
+  | { type: "late" }
   | { type: "not_yours" };
 
 export type FloorEffect =
@@ -84,7 +88,8 @@ export function deadlineOf({ mode, startedAt, lastAudioAt }: LiveTalk): { at: nu
 function end(step: FloorStep, reason: TalkEndReason, now: number): FloorStep {
   const { talk, ended } = step.state;
   if (!talk) return step;
-  const ending = { sessionId: talk.sessionId, loginId: talk.loginId, nextSeq: talk.nextSeq, reason };
+  const { sessionId, loginId, nextSeq, durationMs } = talk;
+  const ending = { sessionId, loginId, nextSeq, durationMs, reason };
   return {
     ...step,
     state: { ...step.state, talk: null, ended: [ending, ...ended].slice(0, REMEMBERED_ENDINGS) },
@@ -92,7 +97,27 @@ function end(step: FloorStep, reason: TalkEndReason, now: number): FloorStep {
   };
 }
 
-function start(step: FloorStep, request: FloorRequest, fromSeq: number, now: number): FloorStep {
+/**
+ * Whether the audio that a start is for was spoken too long ago to go out live. A talk that resumes gets as long as it
+ * would have kept the floor.
+ */
+export function isStaleStart(steadyStartedAt: number, fromSeq: number, now: number) {
+  const ageMs = now - steadyStartedAt - fromSeq * PACKET_MS;
+  return ageMs > (fromSeq === 0 ? TALK_LIMITS.staleStartMs : TALK_LIMITS.ptt.silenceMs);
+}
+
+/** Answers `wait` if the speaker has had too many. */
+function countEmergency(step: FloorStep, talk: Pick<LiveTalk, "sessionId" | "speakerId">, now: number): FloorStep {
+  const { sessionId, speakerId } = talk;
+  const recent = step.state.emergencies.filter(({ at }) => at + TALK_LIMITS.emergencyWindowMs > now);
+  const own = recent.filter((emergency) => emergency.speakerId === speakerId);
+  const blocking = own.at(-TALK_LIMITS.emergencies);
+  if (blocking) return { ...step, answer: { type: "wait", waitMs: blocking.at + TALK_LIMITS.emergencyWindowMs - now } };
+  return { ...step, state: { ...step.state, emergencies: [...recent, { sessionId, speakerId, at: now }] } };
+}
+
+function start(step: FloorStep, event: Extract<FloorEvent, { type: "start" }>, now: number): FloorStep {
+  const { type: _, fromSeq, isStale, ...request } = event;
   const { talk: holder, ended } = step.state;
   const known =
     holder?.sessionId === request.sessionId ? holder : ended.find((past) => past.sessionId === request.sessionId);
@@ -105,23 +130,19 @@ function start(step: FloorStep, request: FloorRequest, fromSeq: number, now: num
     };
   }
 
+  if (isStale) return { ...step, answer: { type: "late" } };
+
   const takesOver = request.emergency && !holder?.emergency;
   if (holder && !takesOver) return { ...step, answer: { type: "busy", holder } };
 
-  const emergencies = step.state.emergencies.filter(({ at }) => at + TALK_LIMITS.emergencyWindowMs > now);
-  if (request.emergency) {
-    const own = emergencies.filter(({ speakerId }) => speakerId === request.speakerId);
-    const blocking = own.at(-TALK_LIMITS.emergencies);
-    if (blocking)
-      return { ...step, answer: { type: "wait", waitMs: blocking.at + TALK_LIMITS.emergencyWindowMs - now } };
-    emergencies.push({ speakerId: request.speakerId, at: now });
-  }
+  const counted = request.emergency ? countEmergency(step, request, now) : step;
+  if (counted.answer.type === "wait") return counted;
 
-  const freed = end(step, "preempted", now);
+  const freed = end(counted, "preempted", now);
   const durationMs = fromSeq * PACKET_MS;
   const talk = { ...request, startedAt: now - durationMs, lastAudioAt: now, nextSeq: fromSeq, durationMs };
   return {
-    state: { ...freed.state, talk, emergencies },
+    state: { ...freed.state, talk },
     effects: [...freed.effects, { type: "started", talk }],
     answer: { type: "granted", nextSeq: fromSeq },
   };
@@ -154,9 +175,13 @@ export function stepFloor(floor: Floor, event: FloorEvent, now: number): FloorSt
   const { talk } = step.state;
 
   switch (event.type) {
-    case "start": {
-      const { type: _, fromSeq, ...request } = event;
-      return start(step, request, fromSeq, now);
+    case "start":
+      return start(step, event, now);
+    case "lateEmergency": {
+      const isCounted = step.state.emergencies.some(
+        ({ sessionId, speakerId }) => sessionId === event.sessionId && speakerId === event.speakerId,
+      );
+      return isCounted ? step : countEmergency(step, event, now);
     }
     case "audio":
       return hear(step, event, now);

@@ -1,6 +1,5 @@
 import {
   type Alarm,
-  type AudioPacket,
   createAlarm,
   createKeyedMutex,
   type GroupId,
@@ -12,6 +11,7 @@ import { deviceConnected } from "../devices/events";
 import { redisAnsweredLate, redisReturned } from "../foundation/cluster/recovery";
 import type { Context } from "../foundation/context";
 import { inBackground, repeat } from "../foundation/timers";
+import { claimTalk } from "./claims";
 import { emergencyRaised, floorChanged, packetAccepted } from "./events";
 import {
   deadlineOf,
@@ -23,35 +23,39 @@ import {
   stepFloor,
   type TalkFilter,
 } from "./floor";
-import type { HeldAudio } from "./held-audio";
-import { describeLiveTalk, recordTalk } from "./talk-log";
+import type { Recorder } from "./recorder";
+import type { CheckedPacket } from "./spool";
+import { describeLiveTalk } from "./stored-talk";
 
 /** How long an idle floor remembers its last talks. */
 const FLOOR_LIFE_MS = 60 * 60_000;
-/** How long a talk's id stays tied to its group: past the longest broadcast. */
-const CLAIM_LIFE_MS = 3 * 60 * 60_000;
 const ORPHAN_CHECK_PAUSE_MS = 3_000;
 
 export type Floors = ReturnType<typeof createFloors>;
 
 /** Applies the floor's rules through the shared store, and carries out their effects. Nothing here waits on the database. */
-export function createFloors(context: Context, devices: Devices, heldAudio: HeldAudio) {
+export function createFloors(context: Context, devices: Devices, recorder: Recorder) {
   const { store, clock, steady, events } = context;
   // Audio may follow a start at once, and must not overtake it.
   const withLock = createKeyedMutex<GroupId>();
   const alarms = new Map<GroupId, Alarm>();
 
-  function relay(groupId: GroupId, talk: LiveTalk, audio: AudioPacket) {
-    const packet = { sessionId: talk.sessionId, ...audio, at: steady.now() + talk.wallOffsetMs };
+  function relay(groupId: GroupId, talk: LiveTalk, audio: CheckedPacket) {
+    const packet = {
+      sessionId: talk.sessionId,
+      seq: audio.seq,
+      payload: audio.payload,
+      at: steady.now() + talk.wallOffsetMs,
+    };
     void events.publish(packetAccepted, { groupId, talk, packet });
-    if (talk.mode === "ptt") heldAudio.hold(groupId, talk.sessionId, audio);
+    if (talk.mode === "ptt") recorder.notePacket(groupId, talk, audio);
   }
 
   function publishChanges(groupId: GroupId, floor: Floor, effects: FloorEffect[]) {
     const changes = effects.filter((effect) => effect.type !== "relay");
     if (changes.length === 0) return;
     for (const { type, talk } of changes) {
-      recordTalk(context, groupId, talk);
+      recorder.noteTalk(groupId, talk);
       if (type === "started" && talk.emergency)
         void events.publish(emergencyRaised, { speakerId: talk.speakerId, talk: describeLiveTalk(groupId, talk) });
     }
@@ -77,7 +81,7 @@ export function createFloors(context: Context, devices: Devices, heldAudio: Held
     }
   }
 
-  async function step(groupId: GroupId, event: FloorEvent, packet?: AudioPacket) {
+  async function step(groupId: GroupId, event: FloorEvent, packet?: CheckedPacket) {
     const outcome = await store.update(`floor:${groupId}`, FLOOR_LIFE_MS, (floor: Floor = FREE_FLOOR) =>
       stepFloor(floor, event, steady.now()),
     );
@@ -87,21 +91,24 @@ export function createFloors(context: Context, devices: Devices, heldAudio: Held
     return outcome;
   }
 
-  /** Ties a talk's id to its first group and login, so that audio cannot be passed off as another's. */
-  async function claim(groupId: GroupId, { sessionId, loginId }: Extract<FloorEvent, { type: "start" }>) {
-    const claimant = `${groupId}:${loginId}`;
-    const { state } = await store.update(`talk:${sessionId}`, CLAIM_LIFE_MS, (first: string = claimant) => ({
-      state: first,
-    }));
-    return state === claimant;
+  async function start(groupId: GroupId, event: Extract<FloorEvent, { type: "start" }>) {
+    const { sessionId, speakerId, loginId, fromSeq } = event;
+    const claim = { groupId, speakerId, loginId };
+    if (!(await claimTalk(context, sessionId, claim))) return { type: "not_yours" } as const;
+    const { answer } = await step(groupId, event);
+    // A talk that finds the floor taken when it resumes was promised to its speaker, so the rest may come late.
+    if (fromSeq === 0 && (answer.type === "busy" || answer.type === "wait"))
+      await claimTalk(context, sessionId, { ...claim, refusal: answer.type === "busy" ? "busy" : "forbidden" });
+    return answer;
   }
 
-  function apply(groupId: GroupId, event: FloorEvent, packet?: AudioPacket) {
-    return withLock(groupId, async () => {
-      if (event.type === "start" && !(await claim(groupId, event))) return { type: "not_yours" } as const;
-      return (await step(groupId, event, packet)).answer;
-    });
-  }
+  const apply = (groupId: GroupId, event: FloorEvent, packet?: CheckedPacket) =>
+    withLock(groupId, async () =>
+      event.type === "start" ? start(groupId, event) : (await step(groupId, event, packet)).answer,
+    );
+
+  /** The floor after every event that this node has taken so far, with an overdue talk ended. */
+  const read = (groupId: GroupId) => withLock(groupId, async () => (await step(groupId, { type: "tick" })).state);
 
   /** It calls back in turn, so that what is told cannot overtake a later change. */
   const withLiveTalk = (groupId: GroupId, tell: (session: Talk | null) => unknown) =>
@@ -135,15 +142,13 @@ export function createFloors(context: Context, devices: Devices, heldAudio: Held
   return {
     apply,
     current,
+    read,
 
     /** Ends the group's talk if it has all the given marks. Should that fail, silence ends it soon after. */
     evict: (groupId: GroupId, reason: TalkEndReason, only: TalkFilter) =>
       inBackground(context, "evict speaker", apply(groupId, { type: "evict", reason, only })),
 
-    /** After the sockets have closed: relays what is still queued, and leaves the held audio with the other nodes. */
-    async handOver() {
-      await Promise.all([...alarms.keys()].map((groupId) => apply(groupId, { type: "tick" })));
-      await heldAudio.handOver();
-    },
+    /** Settles once what is still queued has been relayed. */
+    drain: () => Promise.all([...alarms.keys()].map(read)),
   };
 }

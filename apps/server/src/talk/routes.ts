@@ -3,8 +3,9 @@ import { audioPacketSchema, counterParameter, sessionIdSchema, talkSchema, timeS
 import { z } from "zod";
 import { createRouter, replies } from "../foundation/http/router";
 import { forMembers, groupParams } from "../memberships/guard";
+import { fetchWholeTalk } from "./fetch";
+import { listTalks } from "./list";
 import type { TalkContext } from "./start";
-import { listTalks, readHeldAudio } from "./talk-log";
 
 const tags = ["Talk"];
 const PAGE_SIZE = 50;
@@ -36,7 +37,7 @@ export const talkRoutes = (context: TalkContext) =>
       }),
       async (c) => {
         const { before, limit = PAGE_SIZE } = c.req.valid("query");
-        return c.json(await listTalks(context, c.var.group.id, limit, before), 200);
+        return c.json(await listTalks(context, c.var.membership, limit, before), 200);
       },
     )
     .openapi(
@@ -45,12 +46,12 @@ export const talkRoutes = (context: TalkContext) =>
         method: "get",
         path: "/groups/{id}/talks/{sessionId}/audio",
         tags,
-        summary: "Fetch a talk's audio, for 10 minutes, if you were a member when it was spoken",
+        summary: "Fetch a talk's audio while it is spooled, if you were a member when it was spoken",
         request: { params: groupParams.extend({ sessionId: sessionIdSchema }) },
         responses: replies("Its packets in order", z.object({ packets: z.array(audioPacketSchema) })),
       }),
       async (c) => {
-        const packets = await readHeldAudio(context, c.var.membership, c.req.valid("param").sessionId);
+        const packets = await fetchWholeTalk(context, c.var.membership, c.req.valid("param").sessionId);
         return c.json({ packets }, 200);
       },
     );

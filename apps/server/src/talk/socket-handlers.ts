@@ -3,33 +3,37 @@ import {
   canCutOff,
   canStartEmergency,
   type EventPayload,
+  type GroupId,
   Refusal,
   type TalkMode,
-  unpackFrames,
 } from "@pushtalk/protocol";
 import { groupOf, type SocketHandlers } from "../devices/socket-handlers";
 import type { DeviceSocket } from "../devices/state";
 import { adminsOnly, notFound } from "../foundation/errors";
+import { enforceRateLimit } from "../foundation/rate-limit";
+import { claimTalk } from "./claims";
+import { fetchPackets } from "./fetch";
+import { isStaleStart } from "./floor";
+import { createHeardByWriter } from "./heard-by";
+import { listTalkChanges } from "./list";
+import { busy, checkPacket, emergencyForbidden, notYours, talkOver } from "./refusals";
 import type { TalkContext } from "./start";
+import { uploadTalk } from "./upload";
 
-const notYours = () => new Refusal("forbidden", "That talk is someone else's.");
-
-async function start(
-  { floors, steady }: TalkContext,
-  socket: DeviceSocket,
-  mode: TalkMode,
-  request: EventPayload<"ptt.start">,
-) {
+async function start(context: TalkContext, socket: DeviceSocket, mode: TalkMode, request: EventPayload<"ptt.start">) {
+  const { floors, steady } = context;
   const group = groupOf(socket, request.groupId);
   const { groupId, audioQuality: quality } = group;
-  const { sessionId, emergency, fromSeq } = request;
+  const { sessionId, emergency, fromSeq, follows, steadyStartedAt } = request;
+  const { loginId, userId: speakerId, displayName: speakerName } = socket.data;
   if (mode === "broadcast" && !canBroadcast(group)) throw adminsOnly();
+  const isStale = steadyStartedAt !== undefined && isStaleStart(steadyStartedAt, fromSeq, steady.now());
   // A speaker repeats the start to confirm, and an emergency that is under way may finish.
-  if (emergency && !canStartEmergency(group) && (await floors.current(groupId))?.sessionId !== sessionId) {
-    throw new Refusal("forbidden", "This group has not switched on emergency talk.");
+  if (emergency && !isStale && !canStartEmergency(group) && (await floors.current(groupId))?.sessionId !== sessionId) {
+    await claimTalk(context, sessionId, { groupId, speakerId, loginId, refusal: "forbidden" });
+    throw emergencyForbidden();
   }
 
-  const { loginId, userId: speakerId, displayName: speakerName } = socket.data;
   const answer = await floors.apply(groupId, {
     type: "start",
     sessionId,
@@ -40,6 +44,8 @@ async function start(
     mode,
     emergency,
     quality,
+    follows,
+    isStale,
     wallOffsetMs: steady.wallOffsetMs(),
   });
   switch (answer.type) {
@@ -48,10 +54,12 @@ async function start(
     case "busy": {
       const { holder } = answer;
       socket.emit("ptt.busy", { speakerId: holder.speakerId, speakerName: holder.speakerName, mode: holder.mode });
-      throw new Refusal("busy", "Channel busy.");
+      throw busy();
     }
     case "ended":
-      throw new Refusal("ended", "That talk is over.", { reason: answer.reason, nextSeq: answer.nextSeq });
+      throw talkOver(answer.reason, answer.nextSeq);
+    case "late":
+      throw new Refusal("late", "That talk began too long ago to go out live. Upload it.");
     case "wait":
       throw Refusal.rateLimited(answer.waitMs);
     default:
@@ -71,18 +79,25 @@ async function stop({ floors }: TalkContext, socket: DeviceSocket, request: Even
   if (answer.type === "not_yours") throw notYours();
 }
 
-export const talkSocketHandlers = (context: TalkContext) =>
-  ({
+export function talkSocketHandlers(context: TalkContext) {
+  const reportHeard = createHeardByWriter(context);
+  const memberOf = (socket: DeviceSocket, groupId?: GroupId) => ({
+    ...groupOf(socket, groupId),
+    userId: socket.data.userId,
+  });
+
+  return {
     "ptt.start": (socket, request) => start(context, socket, "ptt", request),
     "broadcast.start": (socket, request) => start(context, socket, "broadcast", { ...request, emergency: false }),
     "ptt.stop": (socket, request) => stop(context, socket, request),
     "broadcast.stop": (socket, request) => stop(context, socket, request),
 
-    async "ptt.frame"(socket, { sessionId, seq, payload, groupId }) {
-      const frames = unpackFrames(payload);
-      if (!frames) throw new Refusal("invalid", "The payload is oversized or badly framed.");
-      const audio = { type: "audio", sessionId, loginId: socket.data.loginId, seq, frameCount: frames.length } as const;
-      await context.floors.apply(groupOf(socket, groupId).groupId, audio, { seq, payload });
+    async "ptt.frame"(socket, request) {
+      const packet = checkPacket(request);
+      const { seq, frameCount } = packet;
+      const { sessionId, groupId } = request;
+      const audio = { type: "audio", sessionId, loginId: socket.data.loginId, seq, frameCount } as const;
+      await context.floors.apply(groupOf(socket, groupId).groupId, audio, packet);
     },
 
     "broadcast.listen"(socket, { on }) {
@@ -90,6 +105,27 @@ export const talkSocketHandlers = (context: TalkContext) =>
       context.devices.update(socket, { listensToBroadcast: on });
     },
 
-    "talk.heard": (socket, { sessionId, groupId }) =>
-      context.heardBy.report(groupOf(socket, groupId).groupId, sessionId, socket.data.userId),
-  }) satisfies Partial<SocketHandlers>;
+    async "talk.upload"(socket, request) {
+      const speaker = memberOf(socket, request.groupId);
+      await enforceRateLimit(context, "uploadsPerUser", speaker.userId);
+      return uploadTalk(context, speaker, request);
+    },
+
+    async "talk.list"(socket, { groupId, since }) {
+      const reader = memberOf(socket, groupId);
+      await enforceRateLimit(context, "requestsPerUser", reader.userId);
+      return listTalkChanges(context, reader, since);
+    },
+
+    async "talk.fetch"(socket, { groupId, sessionId, ...range }) {
+      const listener = memberOf(socket, groupId);
+      await enforceRateLimit(context, "requestsPerUser", listener.userId);
+      return { packets: await fetchPackets(context, listener, sessionId, range) };
+    },
+
+    "talk.heard"(socket, { groupId: named, sessionId, playedMs }) {
+      const { groupId, userId } = memberOf(socket, named);
+      return reportHeard({ groupId, userId, sessionId, playedMs });
+    },
+  } satisfies Partial<SocketHandlers>;
+}

@@ -1,23 +1,40 @@
 import type { Devices } from "../devices/devices";
 import type { Context } from "../foundation/context";
+import { inBackground, repeat } from "../foundation/timers";
+import { membershipEnded } from "../memberships/events";
 import { releaseListenersAtEnd } from "./broadcast-listeners";
 import { noteEmergenciesInChat } from "./emergency-line";
 import { createFloors, type Floors } from "./floors";
-import { createHeardByWriter, type HeardByWriter } from "./heard-by";
-import { createHeldAudio, type HeldAudio } from "./held-audio";
+import { createRecorder, type Recorder } from "./recorder";
+import { settleAllTalks } from "./settle";
+import { reviewGroupSpool, sweepSpool } from "./spool-sweep";
+
+const SWEEP_PAUSE_MS = 30_000;
 
 /** The parts of talk that keep state while the server runs. */
 export interface TalkContext extends Context {
   devices: Devices;
   floors: Floors;
-  heldAudio: HeldAudio;
-  heardBy: HeardByWriter;
+  recorder: Recorder;
 }
 
-export function startTalk(context: Context, devices: Devices): TalkContext {
-  const heldAudio = createHeldAudio(context);
-  const floors = createFloors(context, devices, heldAudio);
+export async function startTalk(context: Context, devices: Devices): Promise<TalkContext> {
+  const recorder = createRecorder(context);
+  const talk = { ...context, devices, recorder, floors: createFloors(context, devices, recorder) };
   releaseListenersAtEnd(context, devices);
   noteEmergenciesInChat(context);
-  return { ...context, devices, floors, heldAudio, heardBy: createHeardByWriter(context) };
+
+  context.events.subscribe(membershipEnded, ({ groupId }) => {
+    void inBackground(context, "review spool", reviewGroupSpool(context, groupId));
+  });
+  repeat(context, "sweep spool", SWEEP_PAUSE_MS, () => sweepSpool(context));
+  repeat(context, "close orphaned talks", SWEEP_PAUSE_MS, () => settleAllTalks(talk));
+  await inBackground(context, "close orphaned talks", settleAllTalks(talk));
+  return talk;
+}
+
+/** After the sockets have closed: relays what is still queued, and writes all that this node has. */
+export async function stopTalk(talk: TalkContext) {
+  await talk.floors.drain().finally(talk.recorder.flushAll);
+  await settleAllTalks(talk);
 }

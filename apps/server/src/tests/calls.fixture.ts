@@ -178,6 +178,11 @@ const ownTalk = async ({ actors }: Scene, role: Role) => ({
   sessionId: await startTalk(role === "member" || role === "admin" ? actors[role] : actors.bystander),
 });
 
+async function lateAudio({ actors }: Scene) {
+  const { steadyNow } = await actors.bystander.ask("time");
+  return { steadyStartedAt: steadyNow, fromSeq: 0, payloads: [AUDIO], packetCount: 1 };
+}
+
 export const EVENTS = [
   row("time", signedIn),
   row("presence.watch", signedIn, on),
@@ -198,6 +203,13 @@ export const EVENTS = [
     sessionId: await startTalk(actors.admin, "broadcast.start"),
   })),
   inGroup("talk.heard", members, ({ talkId }) => ({ sessionId: talkId })),
+  inGroup("talk.list", members, () => ({ since: 0 })),
+  inGroup("talk.fetch", members, ({ talkId }) => ({ sessionId: talkId, fromSeq: 0, limit: 5 })),
+  inGroup("talk.upload", members, async (scene) => ({ ...newTalk(), ...(await lateAudio(scene)) })),
+  inGroup("talk.upload: to another's talk", { ...admins, member: "forbidden", admin: "forbidden" }, async (scene) => ({
+    sessionId: scene.talkId,
+    ...(await lateAudio(scene)),
+  })),
   inGroup("fix", members, fixIn),
   inGroup("map.watch: a named group", members, () => ({ on: true })),
 ];

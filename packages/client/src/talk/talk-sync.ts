@@ -86,13 +86,18 @@ export async function openTalkSync(context: AccountContext, groups: Groups, reco
   });
   groups.onGone((groupId) => moveCursor(groupId, undefined));
 
+  function noteRev({ groupId, rev }: Pick<Talk, "groupId" | "rev">) {
+    if (groupId !== groups.active()?.id || rev === undefined) return;
+    earlyRevs.add(rev);
+    const cursor = cursors.get(groupId);
+    if (cursor !== undefined) moveCursor(groupId, cursor);
+    if (earlyRevs.size > 0 && !gap.pending) gap.set(GAP_TIMEOUT_MS, () => earlyRevs.size > 0 && void refresh());
+  }
+
+  connection.on("talk.rev", noteRev);
   connection.on("talk.changed", ({ talk, packets }) => {
     events.emit("talks", [talk], packets);
-    if (talk.groupId !== groups.active()?.id || talk.rev === undefined) return;
-    earlyRevs.add(talk.rev);
-    const cursor = cursors.get(talk.groupId);
-    if (cursor !== undefined) moveCursor(talk.groupId, cursor);
-    if (earlyRevs.size > 0 && !gap.pending) gap.set(GAP_TIMEOUT_MS, () => earlyRevs.size > 0 && void refresh());
+    noteRev(talk);
   });
 
   return {

@@ -8,8 +8,11 @@ type EventName = keyof ServerEvents;
 /** An event with its payload, if it has one. */
 export type Outgoing = { [Name in EventName]: [Name, ...Parameters<ServerEvents[Name]>] }[EventName];
 
+/** The sockets in this room, or in any of these, are left out. */
+type Except = string | string[];
+
 /** With no rooms it goes to every socket. */
-type Broadcast = { event: Outgoing; except?: string } & ({ rooms?: string[] } | { topic: string });
+type Broadcast = { event: Outgoing; except?: Except } & ({ rooms?: string[] } | { topic: string });
 
 /** "4" is Engine.IO's packet type for a message, and "2" is Socket.IO's for an event. */
 const EVENT_PREFIX = "42";
@@ -32,8 +35,8 @@ export async function createBroadcaster(
   const webSocketOf = (id: string) =>
     (sockets.get(id)?.conn.transport as unknown as { socket: ServerWebSocket } | undefined)?.socket;
 
-  function publishHere(topic: string, event: Outgoing, except: string | undefined) {
-    const excepted = except === undefined ? [] : [...(adapter.rooms.get(except) ?? [])];
+  function publishHere(topic: string, event: Outgoing, except: Except = []) {
+    const excepted = [except].flat().flatMap((room) => [...(adapter.rooms.get(room) ?? [])]);
     // Bun's publish takes no exceptions, so those sockets leave the topic for the moment.
     const paused = excepted.filter((id) => adapter.rooms.get(topic)?.has(id)).map(webSocketOf);
     for (const webSocket of paused) webSocket?.unsubscribe(topic);
@@ -65,7 +68,7 @@ export async function createBroadcaster(
 
   return {
     /** A socket that is in several of the rooms gets it once. */
-    emit(rooms: string[], event: Outgoing, except?: string) {
+    emit(rooms: string[], event: Outgoing, except?: Except) {
       const [first, ...others] = rooms;
       if (first !== undefined) deliver(others.length === 0 ? first : ALL_NODES, { rooms, event, except });
     },
@@ -76,6 +79,6 @@ export async function createBroadcaster(
      * Use it for the most frequent events. Each room is also one of Bun's topics, so the event is encoded once and
      * written to every socket in native code. Bun keeps it in order with what `emit` sends.
      */
-    publish: (room: string, event: Outgoing, except?: string) => deliver(room, { topic: room, event, except }),
+    publish: (room: string, event: Outgoing, except?: Except) => deliver(room, { topic: room, event, except }),
   };
 }

@@ -1,0 +1,199 @@
+import {
+  canStartEmergency,
+  type EventPayload,
+  type GroupId,
+  Refusal,
+  TALK_LIMITS,
+  type UserId,
+} from "@pushtalk/protocol";
+import { and, eq, gt, ne } from "drizzle-orm";
+import { lockUser } from "../accounts/locks";
+import type { GroupAccess } from "../devices/state";
+import type { Database } from "../foundation/db/database";
+import { unavailable } from "../foundation/errors";
+import { lockGroup } from "../memberships/locks";
+import { memberships } from "../memberships/tables";
+import { readClaim } from "./claims";
+import { announceTalk, changeTalk, withTalksLock } from "./counter";
+import { emergencyRaised, talkHeard } from "./events";
+import type { Floor } from "./floor";
+import { busy, checkPacket, emergencyForbidden, notYours, talkOver } from "./refusals";
+import { settleTalks } from "./settle";
+import { latestExpiryOf, readStoredFrames, writeAudio } from "./spool";
+import type { TalkContext } from "./start";
+import { findTalk, heardByOf, type StoredTalk, toTalk } from "./stored-talk";
+import { spooledTalks, talks } from "./tables";
+import { planUpload, refuseImpossibleStart, type Upload, waitForRealTimeMs } from "./upload-rules";
+
+const BROADCAST_RETRY_MS = 5_000;
+
+type Speaker = GroupAccess & { groupId: GroupId; userId: UserId };
+type Request = EventPayload<"talk.upload">;
+
+async function findOwnTalk(db: Database, steadyNow: number, speaker: Speaker, { sessionId }: Request) {
+  const talk = await findTalk(db, steadyNow, sessionId);
+  if (!talk) return undefined;
+  if (talk.groupId !== speaker.groupId || talk.speakerId !== speaker.userId) throw notYours();
+  if (talk.mode !== "ptt") throw new Refusal("invalid", "A broadcast is only sent live.");
+  return talk;
+}
+
+/** A talk whose speaker has let go needs the floor no longer, although its stop never arrived. */
+async function freeOwnFloor({ floors }: TalkContext, { groupId, userId }: Speaker, request: Request) {
+  const { sessionId, packetCount } = request;
+  const { talk } = await floors.read(groupId);
+  if (talk?.sessionId !== sessionId || packetCount === undefined) return;
+  const reason = packetCount > talk.nextSeq ? "silence" : "released";
+  await floors.apply(groupId, { type: "evict", reason, only: { sessionId, speakerId: userId, mode: "ptt" } });
+}
+
+/** Describes a talk that the database has never seen, or throws if it may not be sent. */
+async function draftTalk(context: TalkContext, speaker: Speaker, request: Request, floor: Floor): Promise<StoredTalk> {
+  const { steady, floors } = context;
+  const { groupId, userId: speakerId } = speaker;
+  const { sessionId } = request;
+  const claim = await readClaim(context, sessionId);
+  if (claim && (claim.groupId !== groupId || claim.speakerId !== speakerId)) throw notYours();
+  if (floor.talk?.sessionId === sessionId) throw unavailable();
+  // The floor knows of a talk whose node died before writing it.
+  const ending = floor.ended.find((past) => past.sessionId === sessionId);
+  if (claim?.refusal && !ending) throw claim.refusal === "busy" ? busy() : emergencyForbidden();
+
+  const hasAudio = request.payloads.length > 0 && request.fromSeq < (request.packetCount ?? Infinity);
+  if (hasAudio) refuseImpossibleStart(request.steadyStartedAt, speaker.steadyJoinedAt, steady.now());
+  const emergency =
+    hasAudio &&
+    request.emergency &&
+    canStartEmergency(speaker) &&
+    (await floors.apply(groupId, { type: "lateEmergency", sessionId, speakerId })).type === "done";
+
+  const steadyStartedAt = Math.max(Math.min(request.steadyStartedAt, steady.now()), speaker.steadyJoinedAt);
+  const startedAt = new Date(steadyStartedAt + steady.wallOffsetMs());
+  return {
+    id: sessionId,
+    groupId,
+    rev: 0,
+    speakerId,
+    speakerName: null,
+    mode: "ptt",
+    emergency,
+    quality: speaker.audioQuality,
+    follows: request.follows ?? null,
+    durationMs: ending?.durationMs ?? 0,
+    packetCount: ending?.nextSeq ?? 0,
+    playedMs: {},
+    startedAt,
+    steadyStartedAt,
+    endedAt: startedAt,
+    endReason: ending?.reason ?? "silence",
+    spooled: true,
+    recipientIds: null,
+  };
+}
+
+async function planFor(db: Database, talk: StoredTalk, { talk: live }: Floor, upload: Upload) {
+  const onAir = live?.sessionId === talk.id && {
+    endReason: null,
+    packetCount: live.nextSeq,
+    durationMs: live.durationMs,
+  };
+  const plan = planUpload({ ...talk, ...onAir }, await readStoredFrames(db, talk.id), upload);
+  const hasNews = plan.fresh.length > 0 || (talk.rev > 0 && plan.endReason !== talk.endReason);
+  return { ...plan, isAnnounced: plan.endReason !== null && hasNews };
+}
+
+/** Throws if the talk may not have this much audio yet. */
+async function refuseIfEarly(tx: Database, now: number, speaker: Speaker, talk: StoredTalk, floor: Floor) {
+  refuseImpossibleStart(talk.steadyStartedAt, speaker.steadyJoinedAt, now);
+  // An emergency would have interrupted the broadcast if it had come live.
+  if (floor.talk?.mode === "broadcast" && !talk.emergency) throw Refusal.rateLimited(BROADCAST_RETRY_MS);
+  const others = await tx
+    .select({ steadyStartedAt: talks.steadyStartedAt, durationMs: talks.durationMs })
+    .from(talks)
+    .where(
+      and(
+        eq(talks.speakerId, speaker.userId),
+        gt(talks.steadyStartedAt, now - TALK_LIMITS.longestSpooledMs),
+        eq(talks.mode, "ptt"),
+        ne(talks.id, talk.id),
+      ),
+    );
+  const waitMs = waitForRealTimeMs(talk, others, now);
+  if (waitMs > 0) throw Refusal.rateLimited(waitMs);
+}
+
+async function newcomersSince(tx: Database, { groupId, steadyStartedAt }: StoredTalk) {
+  const newcomers = await tx
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.groupId, groupId), gt(memberships.steadyJoinedAt, steadyStartedAt)));
+  return newcomers.map(({ userId }) => userId);
+}
+
+async function store(tx: Database, now: number, speaker: Speaker, seen: StoredTalk, floor: Floor, upload: Upload) {
+  const { groupId, userId: speakerId } = speaker;
+  await lockUser(tx, speakerId);
+  await lockGroup(tx, groupId, speakerId, () => true);
+  // It is read again, now that nothing else can change it.
+  const stored = await findTalk(tx, now, seen.id);
+  if (stored && (stored.groupId !== groupId || stored.speakerId !== speakerId)) throw notYours();
+  const before = stored ?? seen;
+  const plan = await planFor(tx, before, floor, upload);
+  const { fresh, durationMs, packetCount, endReason } = plan;
+
+  if (fresh.length > 0) {
+    await refuseIfEarly(tx, now, speaker, { ...before, durationMs }, floor);
+    const { speakerName: _name, spooled: _spooled, recipientIds: _recipientIds, ...row } = before;
+    if (!stored) await tx.insert(talks).values(row);
+    const stay = { expiresAt: latestExpiryOf(before.steadyStartedAt), bytes: null };
+    await tx
+      .insert(spooledTalks)
+      .values({ talkId: before.id, speakerId, ...stay })
+      .onConflictDoUpdate({ target: spooledTalks.talkId, set: stay });
+    await writeAudio(tx, [{ sessionId: before.id, groupId, speakerId, packets: fresh }]);
+  }
+  if (!plan.isAnnounced) return { plan };
+
+  const endedAt = new Date(Math.max(before.endedAt?.getTime() ?? 0, before.startedAt.getTime() + durationMs));
+  const talk = await changeTalk(tx, now, before, { durationMs, packetCount, endReason, endedAt });
+  const packets = fresh.map(({ seq, payload }) => ({ seq, payload }));
+  const late = packets.length > 0 ? { packets, newcomerIds: await newcomersSince(tx, talk) } : undefined;
+  return { plan, change: { before: stored, talk, late } };
+}
+
+/** Takes audio that did not arrive live, and says how much of the talk is safely stored. It never takes the floor. */
+export async function uploadTalk(context: TalkContext, speaker: Speaker, request: Request) {
+  const { db, steady, events } = context;
+  const { groupId, userId: speakerId } = speaker;
+  const { sessionId, fromSeq, payloads, packetCount } = request;
+  const packets = payloads.map((payload, index) => checkPacket({ seq: fromSeq + index, payload }));
+  const upload = { packets: packets.filter(({ seq }) => seq < TALK_LIMITS.packetsPerTalk), packetCount };
+
+  await freeOwnFloor(context, speaker, request);
+  const floor = await settleTalks(context, groupId);
+  const seen =
+    (await findOwnTalk(db, steady.now(), speaker, request)) ?? (await draftTalk(context, speaker, request, floor));
+
+  // Most uploads only ask how much is stored, and those take no lock.
+  let plan = await planFor(db, seen, floor, upload);
+  if (plan.fresh.length > 0 || plan.isAnnounced) {
+    plan = await withTalksLock(groupId, async () => {
+      const outcome = await db.transaction((tx) => store(tx, steady.now(), speaker, seen, floor, upload));
+      if (!outcome.change) return outcome.plan;
+      const { before, talk, late } = outcome.change;
+      await announceTalk(context, talk, { late });
+      const heardBy = heardByOf(talk);
+      if (before && heardBy.length !== heardByOf(before).length)
+        await events.publish(talkHeard, { speakerId, sessionId, heardBy });
+      if (!before && talk.emergency) {
+        const isOld = steady.now() - talk.steadyStartedAt > TALK_LIMITS.oldAfterMs;
+        await events.publish(emergencyRaised, { speakerId, talk: toTalk({ ...talk, recipientIds: null }), isOld });
+      }
+      return outcome.plan;
+    });
+  }
+  if (plan.refusal) throw plan.refusal;
+  if (packets.length > upload.packets.length && plan.storedSeq >= TALK_LIMITS.packetsPerTalk)
+    throw talkOver("time_limit", plan.storedSeq);
+  return { storedSeq: plan.storedSeq };
+}
