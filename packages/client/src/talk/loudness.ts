@@ -1,12 +1,11 @@
-import { FRAME_SAMPLES } from "@pushtalk/protocol";
-import { fromDecibels, SAMPLES_PER_MS } from "./samples";
+import { fromDecibels, SAMPLES_PER_MS, splitIntoFrames } from "./samples";
 import { createSpeechMeter } from "./speech-meter";
 
 /** Speech between these levels is left as it is. Other speech is brought to the nearer one. */
 const NORMAL = { quietest: fromDecibels(-21), loudest: fromDecibels(-16) };
 const MOST_GAIN = fromDecibels(26);
-/** The gain moves by at most this much in a frame of speech, which is 25 dB in two syllables. */
-const GAIN_STEP = fromDecibels(1.5);
+/** The gain moves by at most this much in a frame of speech, which is 25 dB in a short word. */
+const GAIN_STEP = fromDecibels(2);
 /** The limiter eases peaks down to this. One at the very start of a packet comes unforeseen, and stops at the ceiling. */
 const PEAK = 0.85;
 const CEILING = 0.98;
@@ -23,13 +22,6 @@ function peakOf(samples: Float32Array) {
     else if (-sample > peak) peak = -sample;
   }
   return peak;
-}
-
-/** Speeded-up packets are of any length, so they are divided evenly. */
-function framesOf(samples: Float32Array) {
-  const count = Math.ceil(samples.length / FRAME_SAMPLES);
-  const startOf = (frame: number) => Math.round((frame * samples.length) / count);
-  return Array.from({ length: count }, (_, frame) => samples.subarray(startOf(frame), startOf(frame + 1)));
 }
 
 /** Amplifies in place, with a gain that glides from `from` toward `to`, and returns the gain that it reached. */
@@ -65,7 +57,7 @@ export function createLeveller() {
 
   return (samples: Float32Array): Float32Array => {
     const levelled = samples.slice();
-    const frames = framesOf(levelled);
+    const frames = splitIntoFrames(levelled);
     const peaks = frames.map(peakOf);
     frames.forEach((frame, index) => {
       learnFrom(frame);

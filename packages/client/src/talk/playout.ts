@@ -4,7 +4,7 @@ import type { Leveller } from "./loudness";
 import { LEAD_MS, type Output } from "./output";
 import { createPauseTrimmer } from "./pauses";
 import { retime } from "./retime";
-import { joinSamples } from "./samples";
+import { joinSamples, splitIntoFrames } from "./samples";
 import { createSpeedUp } from "./speed-up";
 
 /** Longer guesses sound worse than silence. */
@@ -56,7 +56,9 @@ export function startPlayout(
   function addLive(decoded: readonly Float32Array[], dueMs: number) {
     const isFlowing = !isFirst && output.queuedMs() > 0;
     const beginsAtMs = isFlowing ? output.nextStartMs() : Math.max(output.nextStartMs(), dueMs);
-    output.add(level(retime(decoded, beginsAtMs - dueMs)), beginsAtMs);
+    // Levelling comes first, or a quiet speaker's consonants would be trimmed as pauses.
+    const levelled = splitIntoFrames(level(joinSamples(decoded)));
+    output.add(retime(levelled, beginsAtMs - dueMs), beginsAtMs);
   }
 
   function addAtSpeed(decoded: readonly Float32Array[], speed: number) {

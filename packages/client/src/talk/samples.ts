@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from "@pushtalk/protocol";
+import { FRAME_SAMPLES, SAMPLE_RATE } from "@pushtalk/protocol";
 
 export const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 
@@ -12,6 +12,13 @@ export function joinSamples(parts: readonly Float32Array[]) {
     offset += part.length;
   }
   return joined;
+}
+
+/** Speeded-up packets are of any length, so they are divided evenly. */
+export function splitIntoFrames(samples: Float32Array) {
+  const count = Math.ceil(samples.length / FRAME_SAMPLES);
+  const startOf = (frame: number) => Math.round((frame * samples.length) / count);
+  return Array.from({ length: count }, (_, frame) => samples.subarray(startOf(frame), startOf(frame + 1)));
 }
 
 /** Every fourth sample is enough for speech. */
