@@ -6,7 +6,7 @@ import type { Database } from "../foundation/db/database";
 import { queryRows } from "../foundation/db/rows";
 import { inBackground } from "../foundation/timers";
 import { groups } from "../memberships/tables";
-import { type LateAudio, talkChanged } from "./events";
+import { type LateAudio, talkChanged, talkHeard } from "./events";
 import { shortenStayOfHeard } from "./spool";
 import { type StoredTalk, storedTalkColumns, toTalk } from "./stored-talk";
 import { type TalkRow, talks } from "./tables";
@@ -49,7 +49,12 @@ export async function announceTalk(
   stored: StoredTalk,
   more?: { late?: LateAudio; onlyHeardBy?: boolean },
 ) {
-  await context.events.publish(talkChanged, { talk: toTalk(stored), ...more });
+  const talk = toTalk(stored);
+  const { id: sessionId, speakerId, heardBy } = talk;
+  await context.events.publish(talkChanged, { talk, ...more });
+  // Who has heard a talk changes with its length too, and not only with a report.
+  if (speakerId && Object.keys(stored.playedMs).length > 0)
+    await context.events.publish(talkHeard, { speakerId, sessionId, heardBy });
   await inBackground(context, "note heard talk", shortenStayOfHeard(context, [stored]));
 }
 

@@ -13,6 +13,8 @@ const start = (who, sessionId, kind = "ptt") => ({
   quality: "standard",
   fromSeq: 0,
 });
+const stale = (event) => ({ ...event, isStale: true });
+const lateEmergency = (speakerId, sessionId) => ({ type: "lateEmergency", sessionId, speakerId });
 const audio = (who, sessionId, seq) => ({ type: "audio", sessionId, loginId: `${who}'s login`, seq, frameCount: 5 });
 const stop = (who, sessionId, byAdmin = false) => ({ type: "stop", sessionId, loginId: `${who}'s login`, byAdmin });
 const play = (timedEvents, floor = FREE_FLOOR) =>
@@ -58,6 +60,10 @@ describe("every state by every event", () => {
       start("budi", "a"),
       [budiStarts, "not_yours free", ...whenHeld("not_yours ani")],
     ],
+    ["another's stale start", stale(start("budi", "b")), ["late free", "late free", ...whenHeld("late ani")]],
+    ["a stale emergency", stale(start("budi", "b", "emergency")), ["late free", "late free", ...whenHeld("late ani")]],
+    ["the same start, stale", stale(start("ani", "a")), ["late free", "ended free", ...whenHeld("granted ani")]],
+    ["an emergency that comes as late audio", lateEmergency("budi", "b"), [free, free, ...whenHeld(nothing)]],
     ["the next packet", audio("ani", "a", 1), [free, free, ...whenHeld("done relay ani")]],
     ["a packet after a gap", audio("ani", "a", 5), [free, free, ...whenHeld("done relay ani")]],
     ["a repeated packet", audio("ani", "a", 0), [free, free, ...whenHeld(nothing)]],
@@ -150,6 +156,12 @@ test("a fourth emergency in five minutes must wait, but only for that person", (
   expect(stepFloor(floor, start("ani", "e3", "emergency"), 300_000).answer.type).toBe("granted");
 });
 
+test("late emergencies share the limit with live ones, and a repeated upload counts once", () => {
+  const floor = play(["e0", "e0", "e1", "e2"].map((id) => [0, lateEmergency("ani", id)]));
+  const answers = [lateEmergency("ani", "e2"), lateEmergency("ani", "e3"), start("ani", "e3", "emergency")];
+  expect(answers.map((event) => stepFloor(floor, event, 1_000).answer.type)).toEqual(["done", "wait", "wait"]);
+});
+
 test("on random walks there are never two speakers, and the floor is never stuck", async () => {
   const who = fc.constantFrom("ani", "budi", "citra");
   const id = fc.constantFrom("1", "2", "3", "4", "5", "6");
@@ -158,6 +170,8 @@ test("on random walks there are never two speakers, and the floor is never stuck
     { weight: 4, arbitrary: fc.tuple(who, id, fc.nat(70)).map((args) => audio(...args)) },
     fc.tuple(who, id, fc.boolean()).map((args) => stop(...args)),
     who.map((speakerId) => ({ type: "evict", reason: "removed", only: { speakerId } })),
+    fc.tuple(who, id, fc.constantFrom("ptt", "emergency")).map((args) => stale(start(...args))),
+    fc.tuple(who, id).map((args) => lateEmergency(...args)),
     fc.constant({ type: "tick" }),
   );
   const walk = fc.array(fc.tuple(fc.oneof({ weight: 20, arbitrary: fc.nat(300) }, fc.nat(40_000)), event), {
@@ -174,6 +188,7 @@ test("on random walks there are never two speakers, and the floor is never stuck
         for (const { type, talk } of effects) {
           expect(onAir).toBe(type === "started" ? null : `${talk.loginId} ${talk.sessionId}`);
           if (type === "started") [onAir, lastSeq] = [`${talk.loginId} ${talk.sessionId}`, -1];
+          if (type === "started") expect([next.type, next.isStale]).toEqual(["start", undefined]);
           if (type === "ended") onAir = null;
           if (type !== "relay") continue;
           expect(`${next.loginId} ${next.sessionId}`).toBe(onAir);

@@ -5,7 +5,7 @@ import type { Database } from "../foundation/db/database";
 import { notFound } from "../foundation/errors";
 import { lockGroupRow } from "../memberships/locks";
 import { announceTalk, changeTalk, withTalksLock } from "./counter";
-import { talkHeard, talkPlayed } from "./events";
+import { talkPlayed } from "./events";
 import type { LiveTalk } from "./floor";
 import { settleTalks } from "./settle";
 import type { TalkContext } from "./start";
@@ -63,8 +63,6 @@ export function createHeardByWriter(context: TalkContext) {
     await withTalksLock(groupId, async () => {
       const { talk, listenerIds, hasNewRev } = await db.transaction((tx) => store(tx, steady.now(), reports, live));
       if (hasNewRev) await announceTalk(context, talk, { onlyHeardBy: true });
-      if (hasNewRev && talk.speakerId)
-        await events.publish(talkHeard, { speakerId: talk.speakerId, sessionId, heardBy: heardByOf(talk) });
       for (const userId of listenerIds)
         await events.publish(talkPlayed, { userId, sessionId, playedMs: talk.playedMs[userId] ?? 0 });
     });

@@ -15,13 +15,13 @@ import { lockGroup } from "../memberships/locks";
 import { memberships } from "../memberships/tables";
 import { readClaim } from "./claims";
 import { announceTalk, changeTalk, withTalksLock } from "./counter";
-import { emergencyRaised, talkHeard } from "./events";
+import { emergencyRaised } from "./events";
 import type { Floor } from "./floor";
 import { busy, checkPacket, emergencyForbidden, notYours, talkOver } from "./refusals";
 import { settleTalks } from "./settle";
 import { latestExpiryOf, readStoredFrames, writeAudio } from "./spool";
 import type { TalkContext } from "./start";
-import { findTalk, heardByOf, type StoredTalk, toTalk } from "./stored-talk";
+import { findTalk, type StoredTalk, toTalk } from "./stored-talk";
 import { spooledTalks, talks } from "./tables";
 import { planUpload, refuseImpossibleStart, type Upload, waitForRealTimeMs } from "./upload-rules";
 
@@ -158,7 +158,7 @@ async function store(tx: Database, now: number, speaker: Speaker, seen: StoredTa
   const talk = await changeTalk(tx, now, before, { durationMs, packetCount, endReason, endedAt });
   const packets = fresh.map(({ seq, payload }) => ({ seq, payload }));
   const late = packets.length > 0 ? { packets, newcomerIds: await newcomersSince(tx, talk) } : undefined;
-  return { plan, change: { before: stored, talk, late } };
+  return { plan, change: { isNew: !stored, talk, late } };
 }
 
 /** Takes audio that did not arrive live, and says how much of the talk is safely stored. It never takes the floor. */
@@ -180,12 +180,9 @@ export async function uploadTalk(context: TalkContext, speaker: Speaker, request
     plan = await withTalksLock(groupId, async () => {
       const outcome = await db.transaction((tx) => store(tx, steady.now(), speaker, seen, floor, upload));
       if (!outcome.change) return outcome.plan;
-      const { before, talk, late } = outcome.change;
+      const { isNew, talk, late } = outcome.change;
       await announceTalk(context, talk, { late });
-      const heardBy = heardByOf(talk);
-      if (before && heardBy.length !== heardByOf(before).length)
-        await events.publish(talkHeard, { speakerId, sessionId, heardBy });
-      if (!before && talk.emergency) {
+      if (isNew && talk.emergency) {
         const isOld = steady.now() - talk.steadyStartedAt > TALK_LIMITS.oldAfterMs;
         await events.publish(emergencyRaised, { speakerId, talk: toTalk({ ...talk, recipientIds: null }), isOld });
       }

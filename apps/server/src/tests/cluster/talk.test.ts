@@ -20,7 +20,7 @@ const endingAt = async (listener, sessionId) =>
 
 const seqsIn = (packets) => packets.map(({ seq }) => seq);
 
-const heldFor = async (person, group, sessionId) =>
+const spooledFor = async (person, group, sessionId) =>
   seqsIn((await person.must("GET", `/groups/${group.id}/talks/${sessionId}/audio`)).packets);
 
 test("of two who press at once on different nodes, one gets the floor and only that one is heard", async () => {
@@ -47,15 +47,14 @@ test("a speaker who moves mid-talk goes on where they were, and either node give
   await endingAt(budi, sessionId);
   const whole = [0, 1, 2, 3, 4];
   expect(seqsIn(budi.all("ptt.frame"))).toEqual(whole);
-  expect([await heldFor(ani, group, sessionId), await heldFor(budi, group, sessionId)]).toEqual([whole, whole]);
+  expect([await spooledFor(ani, group, sessionId), await spooledFor(budi, group, sessionId)]).toEqual([whole, whole]);
 });
 
-test("a node that stops cleanly leaves its held audio with the other", async () => {
+test("a node that stops cleanly has stored all that it relayed", async () => {
   const { group, ani, budi } = await nodes.splitCrew();
   const { sessionId } = await speak(ani, [0, 1, 2]);
-  await ani.ask("ptt.stop", { sessionId });
   await nodes.east.restart();
-  expect(await heldFor(budi, group, sessionId)).toEqual([0, 1, 2]);
+  expect(await spooledFor(budi, group, sessionId)).toEqual([0, 1, 2]);
 });
 
 test("a broadcast ends for everyone when its speaker and the speaker's node are both gone", async () => {
