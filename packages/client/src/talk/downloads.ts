@@ -32,7 +32,7 @@ export function createDownloads(
       .filter((reception) => !reception.loading)
       .sort((a, b) => spokenAtOf(a) - spokenAtOf(b));
     for (const reception of open.filter(isAwaited)) {
-      const fromSeq = reception.joinsLive ? undefined : firstMissing(reception, reception.nextSeq);
+      const fromSeq = firstMissing(reception, reception.nextSeq);
       if (fromSeq === undefined || (reception.lacking?.seq === fromSeq && isGivenUp(reception, clock.elapsed())))
         continue;
       // Each answer may be twice what is waiting to be played, so that playing does not run out meanwhile.

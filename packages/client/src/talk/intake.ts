@@ -27,8 +27,7 @@ export function createIntake(
 
   function playByItself(reception: Reception, listening: Listening) {
     if (reception.automatic || reception.onReplayEnd) return;
-    const { nextSeq = 0, playedMs = 0 } = listening.positionOf(reception.talk.id) ?? {};
-    Object.assign(reception, { automatic: true, nextSeq, playedMs });
+    Object.assign(reception, { automatic: true }, listening.positionOf(reception.talk));
   }
 
   return {
@@ -39,8 +38,9 @@ export function createIntake(
       const reception = receptions.open(talk);
       if (reception.automatic || (listeningNow().muted && !talk.emergency)) return;
       playByItself(reception, listening);
-      // Its length is its age, which holds even before the server's clock has been measured.
-      reception.joinsLive = !talk.emergency && !listening.wasOn(knownCountOf(reception) * PACKET_MS);
+      // What was said before the user began to listen is skipped. The talk's length gives its age without any clock.
+      const spokenCount = knownCountOf(reception);
+      if (!talk.emergency && !listening.wasOn(spokenCount * PACKET_MS)) reception.nextSeq = spokenCount;
     },
 
     /** A talk that the server has listed, or that has more audio. With `onlyIfFresh`, an old one is just downloaded. */
@@ -58,7 +58,7 @@ export function createIntake(
       const isOld = ageMs > TALK_LIMITS.oldAfterMs + talk.durationMs;
       const plays =
         !!listening &&
-        (listening.positionOf(talk.id)?.nextSeq ?? 0) < packetCountOf(talk) &&
+        listening.positionOf(talk).nextSeq < packetCountOf(talk) &&
         !(isOld && (isHeard || onlyIfFresh)) &&
         (listening.wasOn(ageMs) || (soundsThroughMute(talk) && !isOld));
       const downloads = !isHeard && talk.spooled !== false && (entry?.storedMs ?? 0) < talk.durationMs;

@@ -25,7 +25,8 @@ const receiverOf = (device) => device.account.talk.receiver;
 const playingOf = (device) => receiverOf(device).store.getState();
 const hasHeard = (device, count = 1) =>
   until(() => statusesOf(device).filter((status) => status === "heard").length >= count);
-const hasHeardWord = (device, word) => until(() => wordsHeardBy(device).includes(word));
+const hasHeardWord = (device, word) =>
+  until(() => wordsHeardBy(device, device.ports.audio.speaker.positionMs()).includes(word));
 const isQuiet = (device) => until(() => playingOf(device).queuedIds.length === 0 && !playingOf(device).audible);
 const isDownloaded = (device, count = 1) =>
   until(() => entriesOf(device).filter(({ talk, storedMs }) => storedMs >= talk.durationMs).length >= count);
@@ -131,6 +132,24 @@ describe("a listener on a bad link", () => {
     expect(wordsHeardBy(budi)).toEqual(wordsUpTo(13));
   });
 
+  test("plays none of 120 quick talks again at the next connect", async () => {
+    const { group, people, budi } = await crew();
+    const raw = await people[0].connect(group.id);
+    for (let count = 0; count < 120; count++) {
+      const sessionId = crypto.randomUUID();
+      await raw.ask("ptt.start", { sessionId });
+      await raw.ask("ptt.frame", { sessionId, seq: 0, payload: packFrames([Uint8Array.of(248)]) });
+      await raw.ask("ptt.stop", { sessionId });
+      await sleep(20);
+    }
+    await hasHeard(budi, 120);
+    await budi.restart();
+    await budi.ready();
+    await budi.account.talk.log.refresh();
+    await isQuiet(budi);
+    expect(receiverOf(budi).counts.decodedFrames).toBe(0);
+  });
+
   test("can skip to live, and what was skipped is missed", async () => {
     const { people, ani, budi } = await crew();
     budi.link.cut();
@@ -138,7 +157,7 @@ describe("a listener on a bad link", () => {
     const finish = await begin(ani, wordsUpTo(19, 10));
     await sleep(500);
     reconnect(budi);
-    await hasHeardWord(budi, 0);
+    await hasHeardWord(budi, 1);
     receiverOf(budi).skipToLive();
     await finish();
     await until(() => missedBy(budi).length === 2);
@@ -258,7 +277,7 @@ describe("the queue", () => {
     budi.close();
     await finish();
     await hasHeard(secondTab, 2);
-    const [first, second] = [budi, secondTab].map(wordsHeardBy);
+    const [first, second] = [wordsHeardBy(budi), wordsHeardBy(secondTab)];
     expect([...new Set([...first, ...second])]).toEqual(wordsUpTo(12));
     expect(second[0]).toBeGreaterThanOrEqual(first.at(-1) - 1);
   });

@@ -1,15 +1,17 @@
-import type { GroupId, SessionId } from "@pushtalk/protocol";
+import type { GroupId, Talk } from "@pushtalk/protocol";
 import { z } from "zod";
 import type { AccountContext } from "../context";
+import { packetCountOf, steadyStartOf } from "./log-entry";
 import type { PlayPosition } from "./reception";
 
 const savedSchema = z.object({
   /** When the user began to listen, by the device's date. It is null while they are muted. */
   since: z.number().nullable(),
-  positions: z.array(z.object({ id: z.string(), nextSeq: z.int(), playedMs: z.number() })),
+  /** These are in the order spoken. */
+  positions: z.array(z.object({ id: z.string(), spokenAt: z.number(), nextSeq: z.int(), playedMs: z.number() })),
 });
 
-/** A talk that has dropped out of these is too old to play by itself. */
+/** A talk from before these counts as passed over, since it may have been played already. */
 const REMEMBERED_POSITIONS = 100;
 /** The server's clock is known only to within a trip across the network. */
 const CLOCK_SLACK_MS = 500;
@@ -52,12 +54,22 @@ export function startListening(
       save();
     },
 
-    positionOf: (id: SessionId): PlayPosition | undefined => saved.positions.find((position) => position.id === id),
+    positionOf(talk: Talk): PlayPosition {
+      const { positions } = saved;
+      const isForgotten =
+        positions.length >= REMEMBERED_POSITIONS && steadyStartOf(talk) < (positions[0]?.spokenAt ?? 0);
+      const { nextSeq, playedMs } = positions.find(({ id }) => id === talk.id) ?? {
+        nextSeq: isForgotten ? packetCountOf(talk) : 0,
+        playedMs: 0,
+      };
+      return { nextSeq, playedMs };
+    },
 
     /** With `withinMs`, it is not stored again so soon after the last time. */
-    notePosition(id: SessionId, { nextSeq, playedMs }: PlayPosition, withinMs = 0) {
-      const others = saved.positions.filter((position) => position.id !== id).slice(1 - REMEMBERED_POSITIONS);
-      saved = { ...saved, positions: [...others, { id, nextSeq, playedMs }] };
+    notePosition(talk: Talk, { nextSeq, playedMs }: PlayPosition, withinMs = 0) {
+      const positions = saved.positions.filter(({ id }) => id !== talk.id);
+      positions.push({ id: talk.id, spokenAt: steadyStartOf(talk), nextSeq, playedMs });
+      saved = { ...saved, positions: positions.sort((a, b) => a.spokenAt - b.spokenAt).slice(-REMEMBERED_POSITIONS) };
       if (clock.elapsed() - positionsChangedAt < withinMs) return;
       positionsChangedAt = clock.elapsed();
       save();

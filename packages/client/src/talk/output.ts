@@ -63,7 +63,7 @@ export function createOutput(clock: Clock, { speaker, vibrate }: AudioPorts) {
 
     /** Sounds a tone and a vibration. Those that announce a talk go ahead of its speech, and the others over it. */
     cue(cue: Cue) {
-      if (cue === "emergency" || cue === "late") add(toneOf(cue));
+      if (cue === "emergency" || cue === "late" || cue === "missed") add(toneOf(cue));
       else speaker.play(toneOf(cue), speaker.positionMs() + LEAD_MS);
       vibrate(cue);
     },

@@ -48,16 +48,15 @@ export function createQueueRunner(
   const isSounding = (reception: Reception) =>
     player.current()?.reception === reception && !!player.current()?.hasSoundQueued();
   const isReady = (reception: Reception) =>
-    isSounding(reception) ||
-    (!reception.joinsLive && nextPlayable(reception, reception.nextSeq, clock.elapsed()) !== undefined);
+    isSounding(reception) || nextPlayable(reception, reception.nextSeq, clock.elapsed()) !== undefined;
 
   // The device's own date says nothing of a talk's age.
   const ageMsOf = (reception: Reception) =>
     connection.steadyTime.ageMs() === Infinity ? 0 : connection.steadyTime.now() - spokenAtOf(reception);
 
   function expectsMore(reception: Reception, link: QueueControls["link"]) {
-    const { talk, nextSeq, lacking, joinsLive } = reception;
-    if (joinsLive || isLive(reception)) return isLive(reception);
+    const { talk, nextSeq, lacking } = reception;
+    if (isLive(reception)) return true;
     const isLost = lacking?.seq === nextSeq && isGivenUp(reception, clock.elapsed());
     // Without a link nobody has said that the talk is over.
     return reception.loading || (nextSeq < knownCountOf(reception) && !isLost) || (!talk.endedAt && link !== "online");
@@ -83,7 +82,7 @@ export function createQueueRunner(
   }
 
   const unplayedMsOf = (reception: Reception, fromSeq = reception.nextSeq) =>
-    reception.joinsLive ? 0 : Math.max(0, knownCountOf(reception) - fromSeq) * PACKET_MS;
+    Math.max(0, knownCountOf(reception) - fromSeq) * PACKET_MS;
 
   function run(controls: QueueControls) {
     const { link, silenced, paused, broadcast, playsElsewhere, replaySpeed } = controls;

@@ -101,11 +101,11 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     onAudible: (audible, lateMs) => set({ audible, lateMs }),
     onBroadcastHeard: ({ id }) => log.notePlayed(id, 1),
     onProgress(reception) {
-      if (reception.automatic) tuning.listening()?.notePosition(reception.talk.id, reception, SAVE_POSITION_MS);
+      if (reception.automatic) tuning.listening()?.notePosition(reception.talk, reception, SAVE_POSITION_MS);
       update();
     },
     onStopped(reception) {
-      if (reception.automatic) tuning.listening()?.notePosition(reception.talk.id, reception);
+      if (reception.automatic) tuning.listening()?.notePosition(reception.talk, reception);
       log.notePlayed(reception.talk.id, reception.playedMs);
     },
   });
@@ -128,9 +128,9 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
   /** It no longer plays by itself, so what is left of it is listed as missed. */
   function passOver(reception: Reception) {
     player.stopTalk(reception);
-    reception.automatic = reception.joinsLive = false;
+    reception.automatic = false;
     const atEnd = { nextSeq: knownCountOf(reception), playedMs: reception.playedMs };
-    if (!tuning.playsElsewhere()) tuning.listening()?.notePosition(reception.talk.id, atEnd);
+    if (!tuning.playsElsewhere()) tuning.listening()?.notePosition(reception.talk, atEnd);
   }
 
   function runQueue() {
@@ -189,7 +189,6 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     if (talk.mode === "broadcast") return playsBroadcast && player.playBroadcast(talk, packet);
     if (!reception) return;
     receptions.addPackets(reception, [packet]);
-    if (reception.joinsLive) Object.assign(reception, { joinsLive: false, nextSeq: packet.seq });
     update();
   }
 
@@ -203,8 +202,8 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
 
   function takeOver(listening: Listening) {
     for (const reception of automaticOnes()) {
-      const { nextSeq = 0, playedMs = 0 } = listening.positionOf(reception.talk.id) ?? {};
-      if (nextSeq > reception.nextSeq) Object.assign(reception, { nextSeq, playedMs, joinsLive: false });
+      const position = listening.positionOf(reception.talk);
+      if (position.nextSeq > reception.nextSeq) Object.assign(reception, position);
     }
     admitAll();
   }
@@ -280,7 +279,8 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     skipToLive() {
       for (const reception of automaticOnes()) {
         passOver(reception);
-        if (floor.isHolder(reception.talk)) reception.automatic = reception.joinsLive = true;
+        if (floor.isHolder(reception.talk))
+          Object.assign(reception, { automatic: true, nextSeq: knownCountOf(reception) });
       }
       setPaused("nothing");
     },

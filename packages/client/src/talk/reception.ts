@@ -19,8 +19,6 @@ export interface Reception extends PlayPosition {
   loading: boolean;
   /** It plays by itself, as far as it has arrived. */
   automatic: boolean;
-  /** It was under way before the user began to listen, so it plays from the next packet that comes. */
-  joinsLive: boolean;
   /** It is set while the user waits for a replay, or hears it. */
   onReplayEnd?: (result: ReplayResult) => void;
   begun: boolean;

@@ -63,7 +63,6 @@ export function createReceptions({ clock }: AccountContext, archive: Archive) {
         nextSeq: 0,
         playedMs: 0,
         automatic: false,
-        joinsLive: false,
         begun: false,
         knownSince: clock.elapsed(),
       };

@@ -23,8 +23,10 @@ function wordAt(samples) {
   return word < 20 && Math.max(...samples) > 0.2 && Math.abs(pitchOf(word) - pitch) < 3 ? word : undefined;
 }
 
-export function wordsHeardBy(device) {
-  const sound = device.ports.audio.speaker.recording();
+/** It includes what is queued in the speaker, up to `untilMs` on the speaker's clock. */
+export function wordsHeardBy(device, untilMs = Infinity) {
+  const { speaker } = device.ports.audio;
+  const sound = speaker.recording().subarray(0, Math.max(0, untilMs - (speaker.sounds()[0]?.atMs ?? 0)) * 48);
   const windows = Array.from({ length: Math.floor(sound.length / 960) - 1 }, (_, index) =>
     wordAt(sound.subarray(index * 960, (index + 2) * 960)),
   );
