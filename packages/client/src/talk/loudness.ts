@@ -4,13 +4,13 @@ import { createSpeechMeter } from "./speech-meter";
 /** Speech between these levels is left as it is. Other speech is brought to the nearer one. */
 const NORMAL = { quietest: fromDecibels(-21), loudest: fromDecibels(-16) };
 const MOST_GAIN = fromDecibels(26);
-/** The gain moves by at most this much in a frame of speech, which is 25 dB in a short word. */
-const GAIN_STEP = fromDecibels(2);
+/** The gain moves by at most this much in a frame of speech, which is 25 dB in one syllable. */
+const GAIN_STEP = fromDecibels(4);
 /** The limiter eases peaks down to this. One at the very start of a packet comes unforeseen, and stops at the ceiling. */
 const PEAK = 0.85;
 const CEILING = 0.98;
 const ATTACK_PER_SAMPLE = 1 / (2 * SAMPLES_PER_MS);
-const RELEASE_PER_SAMPLE = 1 / (60 * SAMPLES_PER_MS);
+const RELEASE_PER_SAMPLE = 1 / (40 * SAMPLES_PER_MS);
 
 const clamp = (value: number, least: number, most: number) => Math.min(most, Math.max(least, value));
 
@@ -59,8 +59,8 @@ export function createLeveller() {
     const levelled = samples.slice();
     const frames = splitIntoFrames(levelled);
     const peaks = frames.map(peakOf);
+    frames.forEach(learnFrom);
     frames.forEach((frame, index) => {
-      learnFrom(frame);
       const comingPeak = Math.max(...peaks.slice(index, index + 2));
       limitedGain = amplify(frame, limitedGain, Math.min(speakerGain, PEAK / comingPeak));
     });

@@ -8,8 +8,8 @@ const QUIETEST_SPEECH = fromDecibels(-60);
 const SYLLABLE_RISE = fromDecibels(8);
 const SYLLABLE_MS = 400;
 const MEMORY_MS = 3_000;
-/** The first sounds may be a breath or a click, so they are too few to judge a speaker by. */
-const LEAST_SPEECH_MS = 100;
+/** A shorter sound may be a click, and is too little to judge a speaker by. */
+const LEAST_SPEECH_MS = 60;
 /** Noise is the level that a tenth of all frames stay under. */
 const NOISE_RANK = 0.1;
 /** This rank among frames of speech is close to their mean power, and a knock on the phone does not move it. */
