@@ -38,7 +38,7 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const { serverUrl, token, user } = login;
   const clock = stoppableClock(ports.clock);
   const storage = await openMigratedStorage(ports, serverUrl, user.id);
-  const { cache, userData, recordings } = storage;
+  const { cache, userData } = storage;
   const connection = createConnection(clock, serverUrl, token);
   const api = createApi(serverUrl, ports.clock, { token, onRevoked });
   const duty = await openDuty(userData);
@@ -66,7 +66,10 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   notifyOfFailedMessages(context, groups, chat.history);
   const reporter = await openReporterRole(context, groups);
   const tracker = createTracker(context, groups, profile, reporter);
-  const [talk, positions] = await Promise.all([openTalk(context, groups, recordings), openPositions(context, groups)]);
+  const [talk, positions] = await Promise.all([
+    openTalk(context, groups, storage, compatibility),
+    openPositions(context, groups),
+  ]);
   // A message loses its sender when the account is deleted. Stored talks may still show that name, so they are fetched
   // again.
   chat.history.onChanged(

@@ -29,8 +29,8 @@ test("off duty there is no microphone, GPS, presence or background socket, and c
 
   duty.set(false);
   await until(async () => !budi.ports.locator.plan && !budi.ports.audio.microphone.isOpen && !(await seemsOnline()));
-  await until(() => talk.transmitter.store.getState().phase === "idle");
-  talk.button.toggle();
+  await until(() => talk.transmitter.store.getState().phase === "idle" && !budi.account.actions.hasWaiting());
+  talk.button.press("touch");
   expect(talk.transmitter.store.getState().notice).toEqual({ type: "off_duty" });
   await chat.outbox.send(group.id, { body: "see you tomorrow" });
   await until(() => chat.outbox.store.getState().entries.length === 0);

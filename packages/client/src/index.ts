@@ -17,6 +17,7 @@ export { activeGroupOf } from "./groups/groups";
 export type * from "./ports";
 export type { TalkNotice } from "./talk/notice";
 export type { ReplayResult } from "./talk/reception";
+export type { UnsentTalk } from "./talk/unsent-talks";
 export type { TalkKind } from "./talk/uplink";
 export { audienceOf, isPlayable, listeningStatusOf, missedTalksOf, type TalkEntry } from "./talk/log-entry";
 export { type Draft, EMPTY_DRAFT } from "./chat/drafts";

@@ -58,7 +58,10 @@ export type Cue =
   | "unheard"
   | "emergency"
   | "late"
-  | "missed";
+  | "missed"
+  | "waiting"
+  | "delivered"
+  | "no_sound";
 
 export interface AudioPorts {
   microphone: Microphone;
@@ -70,7 +73,8 @@ export interface AudioPorts {
    * function gives up the claim.
    */
   claimPlayback(name: string, onGranted: () => void): Cancel;
-  /** Recorded talks are kept apart from `storage`, so that they can never crowd out the outbox. */
+  /** Recorded talks are kept apart from `storage`, so that they can never crowd out the outbox. Keys that
+   * begin with `user|` hold unsent talks, and must be stored where the system does not clear them. */
   recordings: Storage;
 }
 

@@ -20,12 +20,13 @@ export function createTestMicrophone(clock: Clock) {
 
     async open({ onSamples, onLost }: Parameters<Microphone["open"]>[0]) {
       const alarm = createAlarm(clock);
+      const { voice } = microphone;
       let delivered = 0;
       function deliver() {
         const samples = new Float32Array(
           Math.floor((clock.elapsed() - microphone.openedAt) * SAMPLES_PER_MS) - delivered,
         );
-        samples.set(microphone.voice.subarray(delivered, delivered + samples.length));
+        samples.set(voice.subarray(delivered, delivered + samples.length));
         delivered += samples.length;
         onSamples(samples);
         alarm.set(CAPTURE_MS, deliver);

@@ -38,7 +38,7 @@ test("a talk missed while muted is played on request, and only then counts as he
 
   await saySentence(ayu);
   await expect(shown(budi, "Missed")).toBeVisible();
-  await expect(ayu.getByRole("alert").filter({ hasText: "Nobody heard that" })).toBeVisible();
+  await expect(shown(ayu, "Not heard yet")).toBeVisible();
   await button(budi, "Unmute").click();
   await budi.waitForTimeout(1_000);
   await expectToHaveHeardNothing(budi);

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { Directory, Paths } from "expo-file-system";
 import { recordings } from "./audio/recordings";
 import { watchNetwork } from "./network";
 import { secrets } from "./secrets";
@@ -45,6 +46,13 @@ test("recordings list their keys as they were given", async () => {
   await recordings.set(accountKey, "a");
   await recordings.set(accountKey.toLowerCase(), "b");
   expect(await recordings.keys()).toEqual([accountKey, accountKey.toLowerCase()]);
+});
+
+test("an unsent talk outlasts the system emptying the cache", async () => {
+  const unsentKey = accountKey.replace("v1|", "user|");
+  await Promise.all([recordings.set(accountKey, "a"), recordings.set(unsentKey, "b")]);
+  for (const file of new Directory(Paths.cache, "recordings").list()) file.delete();
+  expect([await recordings.keys(), await recordings.get(unsentKey)]).toEqual([[unsentKey], "b"]);
 });
 
 test("a change of network is reported, but not the first reading or a change of signal", () => {

@@ -24,7 +24,7 @@ export class Directory implements Pick<Library.Directory, "exists" | "create"> {
   list = () => [...filesIn(this.path).keys()].map((name) => new File(this, name));
 }
 
-export const Paths = { cache: new Directory("cache") };
+export const Paths = { cache: new Directory("cache"), document: new Directory("document") };
 
 export class File implements Pick<Library.File, "exists" | "text" | "write" | "delete"> {
   static downloadFileAsync = jest.fn();

@@ -8,6 +8,8 @@ import { Text } from "./Text";
 interface ConfirmSheetProps extends Omit<BottomSheetProps, "children"> {
   message: string;
   confirmLabel: string;
+  /** Give this where "Cancel" could be taken for the action itself. */
+  closeLabel?: string;
   onConfirm: () => void;
   destructive?: boolean;
   busy?: boolean;
@@ -20,6 +22,7 @@ interface ConfirmSheetProps extends Omit<BottomSheetProps, "children"> {
 export function ConfirmSheet({
   message,
   confirmLabel,
+  closeLabel,
   onConfirm,
   destructive,
   busy,
@@ -34,7 +37,7 @@ export function ConfirmSheet({
       {children}
       {!!error && <Notice tone="error" message={error} />}
       <Button label={confirmLabel} variant={destructive ? "danger" : "filled"} busy={busy} onPress={onConfirm} />
-      <Button label={t("common.cancel")} variant="outline" onPress={sheet.onClose} />
+      <Button label={closeLabel ?? t("common.cancel")} variant="outline" onPress={sheet.onClose} />
     </BottomSheet>
   );
 }

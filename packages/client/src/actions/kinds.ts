@@ -8,8 +8,22 @@ import {
   newFixSchema,
   newMessageSchema,
   profileChangeSchema,
+  sessionIdSchema,
+  TALK_LIMITS,
 } from "@pushtalk/protocol";
 import { z } from "zod";
+
+const talkTargetSchema = z.object({ sessionId: sessionIdSchema, groupId: groupIdSchema });
+
+/** A talk's audio is stored apart from its action, since it is large and grows. */
+const talkSchema = talkTargetSchema.extend({
+  emergency: z.boolean(),
+  /** This is the go-ahead tone, by the device's date. */
+  spokenAt: z.number(),
+  /** This is the same moment on the server's steady clock, if that had been measured. */
+  steadyStartedAt: z.number().optional(),
+  follows: sessionIdSchema.optional(),
+});
 
 /** Text is read back as it was stored. If the rules for it have tightened since, the server says so. */
 const PAYLOAD_SCHEMAS = {
@@ -20,6 +34,10 @@ const PAYLOAD_SCHEMAS = {
   profile: profileChangeSchema.extend({ displayName: z.string().optional() }),
   fix: newFixSchema.extend({ groupId: groupIdSchema }),
   reportingStop: z.object({}),
+  talk: talkSchema,
+  /** The user has cancelled the rest of this talk. */
+  talkEnd: talkSchema,
+  broadcastStop: talkTargetSchema,
 };
 
 export type ActionKind = keyof typeof PAYLOAD_SCHEMAS;
@@ -38,6 +56,8 @@ interface Rules<Kind extends ActionKind> {
   failAfterMs?: number;
   /** The device made it, not the user, so it is dropped without a word when it is refused or the login ends. */
   automatic?: boolean;
+  /** It is under way before it is queued, so a device that cannot store it still sends it from memory. */
+  evenIfUnstored?: boolean;
 }
 
 export const ACTION_RULES: { [Kind in ActionKind]: Rules<Kind> } = {
@@ -47,6 +67,13 @@ export const ACTION_RULES: { [Kind in ActionKind]: Rules<Kind> } = {
   profile: { laneOf: (change) => Object.keys(change).join(), keepLatest: 1 },
   fix: { laneOf: () => "all", keepLatest: LOCATION_LIMITS.queueLength, batched: true, automatic: true },
   reportingStop: { laneOf: () => "all", keepLatest: 1, automatic: true },
+  talk: {
+    laneOf: ({ groupId, emergency }) => `${groupId} ${emergency}`,
+    failAfterMs: TALK_LIMITS.longestSpooledMs,
+    evenIfUnstored: true,
+  },
+  talkEnd: { laneOf: ({ sessionId }) => sessionId, automatic: true, evenIfUnstored: true },
+  broadcastStop: { laneOf: ({ sessionId }) => sessionId, automatic: true, evenIfUnstored: true },
 };
 
 const envelopeSchema = z.object({

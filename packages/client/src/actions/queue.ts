@@ -1,4 +1,4 @@
-import { createAlarm, Refusal } from "@pushtalk/protocol";
+import { createAlarm, type ErrorDetail, Refusal } from "@pushtalk/protocol";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Compatibility } from "../connection/compatibility";
 import { syncJob } from "../connection/sync-job";
@@ -7,7 +7,7 @@ import { type Action, ACTION_RULES, type ActionKind, type Deliver, laneOf, type 
 import { openStoredActions } from "./stored-actions";
 
 /** An ended login is not the action's fault, so the action waits for the next login. */
-const isFinal = (error: unknown): error is Refusal =>
+export const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal && !error.worthRetrying && error.code !== "unauthorized";
 
 export type ActionQueue = Awaited<ReturnType<typeof openActionQueue>>;
@@ -120,6 +120,12 @@ export async function openActionQueue(
 
         removeWhere: (isDone: (payload: Payload<Kind>) => boolean) =>
           stored.removeWhere((action) => action.kind === kind && isDone(action.payload as Payload<Kind>)),
+
+        /** The server has refused them by another way than their own delivery. */
+        failWhere(isRefused: (payload: Payload<Kind>) => boolean, refusal: ErrorDetail) {
+          for (const { id, payload } of ofKind(stored.all()))
+            if (isRefused(payload)) stored.update(id, { status: "failed", refusal });
+        },
 
         onChanged(listener: (actions: Action<Kind>[], before: Action<Kind>[]) => void) {
           stored.store.subscribe((state, stateBefore) => {

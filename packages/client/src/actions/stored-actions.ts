@@ -35,6 +35,8 @@ export async function openStoredActions(
   const oneAtATime = pLimit(1);
   /** These have left the list but are still in the storage, so a reload must not bring them back. */
   const beingRemoved = new Set<string>();
+  /** These are in the list but could not be stored, so a reload must not drop them. */
+  const unstored = new Set<string>();
 
   const all = () => store.getState().actions;
   const report = (error: unknown) => reportFailure("storage", error);
@@ -44,6 +46,7 @@ export async function openStoredActions(
     const gone = new Set([...removed, ...replacedAmong(inOrder)]);
     for (const name of [...gone].map(storageNameOf)) {
       beingRemoved.add(name);
+      unstored.delete(name);
       void oneAtATime(() => storage.remove(name).then(() => beingRemoved.delete(name)));
     }
     store.setState({ actions: inOrder.filter((action) => !gone.has(action)) });
@@ -52,7 +55,7 @@ export async function openStoredActions(
   /** Adds the actions that other tabs have queued, and drops those that they have sent or discarded. */
   const reload = () =>
     oneAtATime(async () => {
-      const names = new Set(await storage.names(ACTIONS_FOLDER));
+      const names = new Set([...(await storage.names(ACTIONS_FOLDER)), ...unstored]);
       const known = new Set([...all().map(storageNameOf), ...beingRemoved]);
       const unknown = [...names].filter((name) => !known.has(name));
       const added = (await Promise.all(unknown.map((name) => storage.read(name, actionSchema)))).filter((one) => !!one);
@@ -80,8 +83,11 @@ export async function openStoredActions(
           await Promise.all(added.map((action) => storage.write(storageNameOf(action), action)));
         } catch (error) {
           report(error);
-          show(all(), added);
-          throw new StorageFullError();
+          if (!ACTION_RULES[kind].evenIfUnstored) {
+            show(all(), added);
+            throw new StorageFullError();
+          }
+          for (const action of added) unstored.add(storageNameOf(action));
         }
         show([...all(), ...added]);
         return added;

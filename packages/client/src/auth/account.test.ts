@@ -17,7 +17,7 @@ test("a deleted account's name goes from messages, quotes, system lines and talk
   await say(sockets[0], "reply", { replyToId: (await say(sockets[1], "hello")).id });
   zulkifli.account.talk.button.toggle();
   await sleep(400);
-  zulkifli.account.talk.button.toggle();
+  zulkifli.account.talk.button.stop();
   await until(() =>
     [ani, citra].every(
       (device) => everythingOn(device).includes('"reply"') && everythingOn(device).includes('"speakerName":"Zulkifli"'),

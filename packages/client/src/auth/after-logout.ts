@@ -24,7 +24,7 @@ export const outlastsLogout = ({ kind }: Action) => kind in SENT_AFTER_LOGOUT;
  * Clears an account from the device. If the server ended the login, the user had no warning, so all that they did waits
  * for their next one.
  */
-export async function clearAccount({ userData, cache, recordings }: AccountStorage, end: LoginEnd) {
+export async function clearAccount({ userData, cache, recordings, unsentAudio }: AccountStorage, end: LoginEnd) {
   const actions = end === "deleted" ? [] : await userData.readFolder(ACTIONS_FOLDER, actionSchema);
   const stillToSend = actions.filter(outlastsLogout).map(storageNameOf);
   const automatic = actions.filter((action) => !isUsersOwn(action)).map(storageNameOf);
@@ -33,7 +33,12 @@ export async function clearAccount({ userData, cache, recordings }: AccountStora
     end === "revoked"
       ? !automatic.includes(name)
       : stillToSend.includes(name) || (name === VERSION_NAME && stillToSend.length > 0);
-  await Promise.all([userData.wipe(isKept), cache.wipe(), recordings.wipe()]);
+  await Promise.all([
+    userData.wipe(isKept),
+    cache.wipe(),
+    recordings.wipe(),
+    unsentAudio.wipe(() => end === "revoked"),
+  ]);
 }
 
 const send = <Kind extends ActionKind>(caller: Caller, { kind, payload }: Action<Kind>) =>

@@ -13,5 +13,7 @@ export function storageOfAccount({ storage, audio, reportFailure }: Ports, serve
     /** Holds copies of what the server has. An item that cannot be read is fetched again. */
     cache: createJsonStorage(storage, `v1|${account}`, reportFailure),
     recordings: createJsonStorage(audio.recordings, `v1|${account}`, reportFailure),
+    /** Holds the audio of the talks in the action queue. Like `userData`, it cannot be fetched again. */
+    unsentAudio: createJsonStorage(audio.recordings, `user|${account}`, reportFailure),
   };
 }

@@ -1,13 +1,15 @@
 import {
   type ErrorDetail,
   isKnown,
-  PACKET_MS,
   type SessionId,
+  type TalkEnding,
   type TalkEndReason,
   talkEndReasonSchema,
 } from "@pushtalk/protocol";
 import type { Cue } from "../ports";
-import type { TalkKind, UplinkOutcome } from "./uplink";
+import type { TalkKind } from "./uplink";
+
+export type CutReason = Exclude<TalkEndReason, "released" | "silence"> | "link_lost" | "app_closed" | "unknown";
 
 /** What the speaker is told about their last press. */
 export type TalkNotice =
@@ -18,37 +20,31 @@ export type TalkNotice =
   | { type: "microphone_ready" }
   | { type: "microphone_denied" }
   | { type: "microphone_failed" }
-  /** Let go before the go-ahead tone. */
+  /** The microphone gave no sound from the talk's start to its end. */
+  | { type: "no_sound" }
+  /** The user let go before the go-ahead tone. */
   | { type: "too_short" }
   | { type: "refused"; error: ErrorDetail }
-  | { type: "sent"; sessionId: SessionId; kind: TalkKind }
-  | {
-      type: "cut_short";
-      sessionId: SessionId;
-      kind: TalkKind;
-      why: Exclude<TalkEndReason, "released"> | "link_lost" | "unknown";
-      deliveredMs: number;
-      spokenMs: number;
-    };
+  /** Listeners missed `lostMs` of a broadcast. A talk loses nothing. */
+  | { type: "sent"; sessionId: SessionId; kind: TalkKind; lostMs?: number }
+  /** The talk is on the device, and goes out when the link allows. */
+  | { type: "waiting"; sessionId: SessionId }
+  /** A talk that was waiting has gone out. */
+  | { type: "delivered"; sessionId: SessionId; spokenMs: number }
+  /** The talk was refused after the user had spoken, and is kept among the failed actions. */
+  | { type: "not_sent"; sessionId: SessionId; error: ErrorDetail | null; deliveredMs: number; spokenMs: number }
+  | { type: "cut_short"; sessionId: SessionId; kind: TalkKind; why: CutReason; deliveredMs: number; spokenMs: number };
 
-export function noticeOf(
-  outcome: UplinkOutcome,
-  talk: { sessionId: SessionId; kind: TalkKind; spokenMs: number },
-): TalkNotice {
-  if (outcome.type === "refused") {
-    return outcome.error.code === "busy" ? { type: "busy" } : { type: "refused", error: outcome.error };
-  }
-  const reason =
-    outcome.type === "lost" ? "link_lost" : isKnown(talkEndReasonSchema, outcome.reason) ? outcome.reason : "unknown";
-  // The last packet may be short, and a broadcast skips to live by design.
-  const isWhole = talk.kind === "broadcast" || outcome.deliveredMs > talk.spokenMs - PACKET_MS;
-  if (reason === "released" && isWhole) return { type: "sent", sessionId: talk.sessionId, kind: talk.kind };
-  const why = reason === "released" ? "link_lost" : reason;
-  return { type: "cut_short", ...talk, why, deliveredMs: Math.min(outcome.deliveredMs, talk.spokenMs) };
+export const refusalNotice = (error: ErrorDetail): TalkNotice =>
+  error.code === "busy" ? { type: "busy" } : { type: "refused", error };
+
+export function cutReasonOf(reason: TalkEnding["reason"]): CutReason {
+  if (!isKnown(talkEndReasonSchema, reason)) return "unknown";
+  return reason === "released" || reason === "silence" ? "link_lost" : reason;
 }
 
-/** Some or all of what was said did not go out. */
-export const isBadNews = ({ type }: TalkNotice) => type === "cut_short" || type === "busy" || type === "refused";
+/** Some or all of what was said will not go out. */
+export const isBadNews = ({ type }: TalkNotice) => ["cut_short", "busy", "refused", "not_sent"].includes(type);
 
 /** Someone with the phone in a pocket gets the notice by ear. */
 export function cueOf(notice: TalkNotice): Cue | undefined {
@@ -56,16 +52,20 @@ export function cueOf(notice: TalkNotice): Cue | undefined {
     case "busy":
     case "off_duty":
     case "refused":
+    case "not_sent":
     case "microphone_failed":
       return "busy";
     case "offline":
       return "link_lost";
     case "channel_free":
-      return "channel_free";
+    case "waiting":
+    case "delivered":
+    case "no_sound":
+      return notice.type;
     case "sent":
-      return "ended";
+      return notice.lostMs ? "link_lost" : "ended";
     case "cut_short":
-      if (notice.why === "link_lost" || notice.why === "silence") return "link_lost";
+      if (notice.why === "link_lost" || notice.why === "app_closed") return "link_lost";
       // An emergency has its own alarm.
       return notice.why === "preempted" ? undefined : "ended";
     default:

@@ -260,6 +260,14 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
       return result;
     },
 
+    /** Works like `replay`, for audio that only this device has. */
+    replayUnlisted(...talk: Parameters<typeof replays.requestUnlisted>) {
+      replays.stop();
+      const result = replays.requestUnlisted(...talk);
+      setPaused("nothing");
+      return result;
+    },
+
     /** Plays the active group's missed talks, in the order spoken. */
     playAllMissed() {
       const { entries } = archive.store.getState();

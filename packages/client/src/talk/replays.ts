@@ -1,4 +1,4 @@
-import type { SessionId } from "@pushtalk/protocol";
+import type { AudioPacket, SessionId, Talk } from "@pushtalk/protocol";
 import type { Archive } from "./archive";
 import type { PlayQueueState } from "./play-queue";
 import type { Player } from "./player";
@@ -35,6 +35,14 @@ export function createReplays(archive: Archive, receptions: Receptions, player: 
       end(reception, "interrupted");
       if (reception.automatic) passOver(reception);
       Object.assign(reception, { nextSeq: 0, playedMs: 0, begun: false, lacking: undefined });
+      return new Promise<ReplayResult>((resolve) => (reception.onReplayEnd = resolve));
+    },
+
+    /** Plays audio that the archive does not list. */
+    requestUnlisted(talk: Talk, packets: readonly AudioPacket[]) {
+      const reception = receptions.open(talk);
+      receptions.addPackets(reception, packets);
+      Object.assign(reception, { nextSeq: 0, playedMs: 0, begun: false });
       return new Promise<ReplayResult>((resolve) => (reception.onReplayEnd = resolve));
     },
 

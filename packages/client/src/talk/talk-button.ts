@@ -8,6 +8,8 @@ import type { TalkKind } from "./uplink";
 /** How long after "Channel busy" someone still wants to hear that it is free. */
 const WAITING_MS = 65_000;
 const FREE_NOTICE_MS = 6_000;
+/** A tap this soon after one that began or ended a talk is the second half of a double tap. */
+const DOUBLE_TAP_MS = 600;
 
 /** What the talk controls do: who may begin, and what several fingers and keys at once mean. */
 export function createTalkButton(
@@ -21,11 +23,14 @@ export function createTalkButton(
   const store = createStore(() => ({ handsFree: false }));
   const holders = new Set<string>();
   let busyAt = -Infinity;
+  let tappedAt = -Infinity;
 
-  function isBroadcasting() {
+  function isSending(kind: TalkKind) {
     const state = transmitter.store.getState();
-    return transmitter.isOn() && state.phase !== "idle" && state.kind === "broadcast";
+    return transmitter.isOn() && state.phase !== "idle" && state.kind === kind;
   }
+
+  const isSecondTap = () => clock.elapsed() - tappedAt < DOUBLE_TAP_MS;
 
   function begin(kind: TalkKind, handsFree: boolean) {
     const group = groups.active();
@@ -43,6 +48,7 @@ export function createTalkButton(
       return transmitter.tell({ type: "busy" });
     }
     store.setState({ handsFree });
+    if (handsFree) tappedAt = clock.elapsed();
     transmitter.begin(group, kind);
   }
 
@@ -86,13 +92,15 @@ export function createTalkButton(
   });
 
   function toggle(kind: TalkKind = "ptt") {
+    if (isSecondTap()) return;
     if (!transmitter.isOn()) return begin(kind, true);
+    tappedAt = clock.elapsed();
     stop();
   }
 
   /** For a lost focus or a hidden app. A broadcast is meant to outlast those. */
   function interrupt() {
-    if (!isBroadcasting()) stop();
+    if (!isSending("broadcast")) stop();
   }
 
   const stopWatchingApp = app.subscribe(({ visible }) => visible || interrupt());
@@ -104,15 +112,20 @@ export function createTalkButton(
     /** Begins a talk that needs no finger, or ends the one that is on. */
     toggle,
     /** Takes the floor for an emergency, hands free, whatever this device was sending. */
-    raiseEmergency: () => begin("emergency", true),
+    raiseEmergency() {
+      if (!isSending("emergency")) begin("emergency", true);
+    },
 
     /** The talk lasts while any source, such as a finger or the space bar, is down. After it ends, all must lift first. */
     press(source: string) {
       const first = holders.size === 0;
       holders.add(source);
-      if (!first || isBroadcasting()) return;
-      if (transmitter.isOn()) transmitter.end();
-      else begin("ptt", preferences.getState().tapToTalk);
+      if (!first || isSending("broadcast")) return;
+      const { tapToTalk } = preferences.getState();
+      if ((tapToTalk || transmitter.isOn()) && isSecondTap()) return;
+      if (!transmitter.isOn()) return begin("ptt", tapToTalk);
+      tappedAt = clock.elapsed();
+      transmitter.end();
     },
 
     release(source: string) {

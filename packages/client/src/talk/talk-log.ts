@@ -15,7 +15,7 @@ export function createTalkLog(
   groups: Groups,
   archive: Archive,
   sync: TalkSync,
-  spokenPacketsOf: (id: SessionId) => readonly AudioPacket[] | undefined,
+  spokenPacketsOf: (talk: Talk) => readonly AudioPacket[] | undefined,
 ) {
   const { connection, userId } = context;
   /** A talk can be played before it has ended, and so before it is listed. */
@@ -62,7 +62,7 @@ export function createTalkLog(
       const concernsUser = group && (hadJoinedBy(talk, group) || playedBeforeEnd.has(talk.id) || archive.find(talk.id));
       return concernsUser && talk.endedAt !== null && talk.durationMs > 0;
     });
-    const entries = archive.put(listed.map((talk) => ({ entry: entryOf(talk), packets: spokenPacketsOf(talk.id) })));
+    const entries = archive.put(listed.map((talk) => ({ entry: entryOf(talk), packets: spokenPacketsOf(talk) })));
     if (entries.some(isUnreported)) void reportHeard();
   }
 

@@ -1,19 +1,25 @@
 import type { SessionId, Talk } from "@pushtalk/protocol";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
+import type { Compatibility } from "../connection/compatibility";
 import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
-import type { JsonStorage } from "../storage/json-storage";
+import type { AccountStorage } from "../storage/account-storage";
 import { openArchive } from "./archive";
 import { createBroadcastListening } from "./broadcast-listening";
 import { createCodec } from "./codec";
 import { createOutput } from "./output";
 import { openReceiver } from "./receiver";
+import { openSilentTalks } from "./silent-talks";
+import { createTabClaims } from "./tab-claims";
 import { createTalkButton } from "./talk-button";
 import { createTalkLog } from "./talk-log";
 import { openTalkSync } from "./talk-sync";
 import { createTransmitter } from "./transmitter";
 import { watchForUnheard } from "./unheard";
+import { createUnsentAudio } from "./unsent-audio";
+import { createUnsentReplay } from "./unsent-replay";
+import { openUnsentTalks } from "./unsent-talks";
 
 const preferencesSchema = z.object({
   tapToTalk: z.boolean().default(false),
@@ -22,22 +28,31 @@ const preferencesSchema = z.object({
   replaySpeed: z.number().min(1).max(2).default(1),
 });
 
-export async function openTalk(context: AccountContext, groups: Groups, recordings: JsonStorage) {
+export async function openTalk(
+  context: AccountContext,
+  groups: Groups,
+  { recordings, unsentAudio }: AccountStorage,
+  compatibility: Compatibility,
+) {
   const { connection, userData, ports } = context;
   const codec = createCodec(context);
-  const [archive, sync, savedPreferences] = await Promise.all([
+  const [archive, sync, silent, savedPreferences] = await Promise.all([
     openArchive(context, recordings),
     openTalkSync(context, groups, recordings),
+    openSilentTalks(context),
     userData.read("talk", preferencesSchema),
   ]);
   const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
   preferences.subscribe((chosen) => userData.writeInBackground("talk", chosen));
 
   const output = createOutput(context.clock, ports.audio);
-  const transmitter = createTransmitter(context, output, codec);
-  const log = createTalkLog(context, groups, archive, sync, transmitter.spokenPackets);
+  const claims = createTabClaims(context);
+  const audio = createUnsentAudio(unsentAudio, ports);
+  const unsent = await openUnsentTalks(context, { audio, archive, claims, compatibility });
+  const transmitter = createTransmitter(context, { output, codec, unsent, claims, onSilent: silent.add });
+  const log = createTalkLog(context, groups, archive, sync, unsent.packetsToArchive);
   const receiver = await openReceiver(context, groups, { output, codec, archive, sync, log, preferences });
-  transmitter.store.subscribe(({ phase }) => receiver.setSpeaking(phase === "opening" || phase === "talking"));
+  transmitter.recording.subscribe(({ presses }) => receiver.setSpeaking(presses.length > 0));
   const button = createTalkButton(context, groups, transmitter, receiver, preferences);
   const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
 
@@ -59,6 +74,8 @@ export async function openTalk(context: AccountContext, groups: Groups, recordin
     transmitter,
     receiver,
     log,
+    unsent: { store: unsent.store, cancel: unsent.cancel, ...createUnsentReplay(context, unsent, receiver) },
+    silent: silent.store,
     preferences,
     emergencyElsewhere,
     broadcast: createBroadcastListening(context, groups, receiver),
@@ -71,6 +88,8 @@ export async function openTalk(context: AccountContext, groups: Groups, recordin
     close() {
       stopWatchingSpeaker();
       button.close();
+      transmitter.close();
+      claims.close();
       receiver.close();
     },
   };

@@ -1,83 +1,195 @@
 import {
-  type AudioPacket,
   audioQualitySchema,
   BITRATE_BPS,
+  createAlarm,
   type Group,
   isKnown,
   PACKET_MS,
   type SessionId,
-  sessionIdSchema,
   TALK_LIMITS,
 } from "@pushtalk/protocol";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import type { AccountContext } from "../context";
+import type { Encoder } from "../ports";
+import { createBroadcastSending } from "./broadcast-sending";
 import { type Codec } from "./codec";
-import { cueOf, isBadNews, noticeOf, type TalkNotice } from "./notice";
+import { cueOf, isBadNews, type TalkNotice } from "./notice";
 import type { Output } from "./output";
 import { createPacketizer } from "./packetizer";
+import { createPress, type Press } from "./press";
 import { meterLevelOf } from "./samples";
-import { createUplink, type TalkKind, type Uplink } from "./uplink";
+import type { SendingListener } from "./sending";
+import type { TabClaims } from "./tab-claims";
+import { createTalkSending, lateNoticeOf } from "./talk-sending";
+import { isUnsentReplay } from "./unsent-replay";
+import type { UnsentTalks } from "./unsent-talks";
+import { createUplinks, type TalkKind } from "./uplink";
+
+interface Talking {
+  phase: "talking";
+  kind: TalkKind;
+  sessionId: SessionId;
+  /** This is on the clock's `elapsed` scale. */
+  startedAt: number;
+  /** Listeners are not getting what is said now. They get a talk's words later, and a broadcast's never. */
+  linkLost?: boolean;
+  /** Listeners have missed this much of the broadcast. */
+  lostMs?: number;
+  /** The microphone has given no sound yet. */
+  noSound?: boolean;
+}
 
 type Transmission =
   | { phase: "idle"; notice: TalkNotice | null }
   /** The microphone is starting; nothing is recorded yet. */
   | { phase: "opening"; kind: TalkKind }
-  /** `startedAt` is on the clock's `elapsed` scale. */
-  | { phase: "talking"; kind: TalkKind; sessionId: SessionId; startedAt: number }
-  /** The microphone is off, and the server has yet to confirm the end. */
+  | Talking
+  /** The user has let go, and the server has yet to confirm the end. */
   | { phase: "finishing"; kind: TalkKind };
 
-const WARNING_MS = 5_000;
-
-/** One press, from the finger going down until the microphone is off again. */
-function createPress(kind: TalkKind) {
-  let wake = () => {};
-  const press = {
-    kind,
-    down: true,
-    released: new Promise<void>((resolve) => (wake = resolve)),
-    release() {
-      press.down = false;
-      wake();
-    },
-  };
-  return press;
+interface TransmitterParts {
+  output: Output;
+  codec: Codec;
+  unsent: UnsentTalks;
+  claims: TabClaims;
+  /** The talk has ended without a sound in it. */
+  onSilent(sessionId: SessionId): void;
 }
 
-type Press = ReturnType<typeof createPress>;
+const WARNING_MS = 5_000;
+/** Even a quiet room peaks above this, and a microphone that is muted by its own switch does not. */
+const QUIETEST_PEAK = 0.001;
+const NO_SOUND_AFTER_MS = 1_500;
+/** A broadcaster who cannot be heard is reminded this often. */
+const LINK_REMINDER_MS = 5_000;
+const REMEMBERED_IDS = 5;
 
 export type Transmitter = ReturnType<typeof createTransmitter>;
 
-/** The speaking side: microphone to uplink. Presses take turns, so one talk's audio never reaches the next. */
-export function createTransmitter(context: AccountContext, output: Output, codec: Codec) {
-  const { connection, clock, ports } = context;
+/** The speaking side, from the microphone on. Presses take turns, so one talk's audio never reaches the next. */
+export function createTransmitter(context: AccountContext, parts: TransmitterParts) {
+  const { clock, ports } = context;
+  const { output, codec, unsent, claims } = parts;
   const { microphone } = ports.audio;
   const store = createStore<Transmission>(() => ({ phase: "idle", notice: null }));
   const level = createStore(() => ({ level: 0 }));
+  /** These have the microphone, or are waiting for it. It outlasts the `talking` phase by the tail. */
+  const recording = createStore<{ presses: Press[] }>(() => ({ presses: [] }));
   const oneAtATime = pLimit(1);
-  const uplinks = new Map<SessionId, Uplink>();
-  /** The audio of the last talks, until the archive takes it. */
-  let spoken: { sessionId: SessionId; packets: AudioPacket[] }[] = [];
+  const uplinks = createUplinks(context);
+  const startTalk = createTalkSending(context, uplinks, unsent);
+  const startBroadcast = createBroadcastSending(context, uplinks, claims, tellOfEarlier);
+  let recentIds: SessionId[] = [];
   let latest: Press | undefined;
 
   const show = (press: Press, state: Transmission) => press === latest && store.setState(state, true);
 
-  function tell(notice: TalkNotice) {
-    store.setState({ phase: "idle", notice }, true);
+  function sound(notice: TalkNotice) {
     const cue = cueOf(notice);
     if (cue) output.cue(cue);
   }
 
-  function conclude(press: Press, notice: TalkNotice) {
-    press.release();
-    if (press === latest) return tell(notice);
-    // Bad news of an earlier talk ends the one under way too: it is on the same link, or follows a sentence that was cut.
-    // An emergency goes on regardless.
-    if (!isBadNews(notice) || (latest?.down && latest.kind === "emergency")) return;
-    latest?.release();
-    latest = undefined;
-    tell(notice);
+  function tell(notice: TalkNotice | null) {
+    store.setState({ phase: "idle", notice }, true);
+    if (notice) sound(notice);
+  }
+
+  /** News of an earlier talk never ends the one under way, and only bad news is worth a tone in the middle of it. */
+  function tellOfEarlier(notice: TalkNotice) {
+    const state = store.getState();
+    const shown = state.phase === "idle" ? state.notice : undefined;
+    const hidesMore = shown === undefined || (!isBadNews(notice) && shown && shown.type !== "sent");
+    if (!hidesMore) tell(notice);
+    else if (isBadNews(notice)) sound(notice);
+  }
+
+  function conclude(press: Press, notice: TalkNotice | null) {
+    press.stop();
+    if (press === latest) tell(notice);
+    else if (notice && (isBadNews(notice) || notice.type === "delivered")) tellOfEarlier(notice);
+  }
+
+  function showTrouble(press: Press, trouble: Pick<Talking, "linkLost" | "lostMs" | "noSound">) {
+    const state = store.getState();
+    if (state.phase === "talking") show(press, { ...state, ...trouble });
+  }
+
+  /** Gives the cues for a link that goes and comes back. A talk gets one, since nothing is lost. */
+  function createLinkCues(press: Press) {
+    const reminder = createAlarm(clock);
+    let wasLost = false;
+    function warn() {
+      if (!press.down) return;
+      output.cue("link_lost");
+      reminder.set(LINK_REMINDER_MS, warn);
+    }
+    return (linkLost: boolean) => {
+      if (!press.down || linkLost === wasLost) return;
+      wasLost = linkLost || press.kind !== "broadcast";
+      if (press.kind !== "broadcast") return linkLost && output.cue("waiting");
+      if (linkLost) return warn();
+      reminder.clear();
+      output.cue("go_ahead");
+    };
+  }
+
+  /** Begins a talk at the go-ahead tone. It takes the microphone's samples until it is finished. */
+  function goOnAir(press: Press, group: Group, encoder: Encoder) {
+    const { kind } = press;
+    const limitMs = TALK_LIMITS[kind === "broadcast" ? kind : "ptt"].durationMs;
+    const cueLink = createLinkCues(press);
+    let spokenMs = 0;
+    let hasSound = false;
+
+    const listener: SendingListener = {
+      isLatest: () => press === latest,
+      onLink(link) {
+        showTrouble(press, link);
+        cueLink(link.linkLost);
+      },
+      onNotice(notice) {
+        const wentOut = notice?.type === "sent" || notice?.type === "delivered";
+        conclude(press, wentOut && !hasSound ? { type: "no_sound" } : notice);
+      },
+    };
+    const sending = (kind === "broadcast" ? startBroadcast : startTalk)(group.id, kind, listener);
+    const { sessionId } = sending;
+    recentIds = [sessionId, ...recentIds].slice(0, REMEMBERED_IDS);
+
+    const quality = isKnown(audioQualitySchema, group.audioQuality) ? group.audioQuality : "standard";
+    const packetizer = createPacketizer(encoder, BITRATE_BPS[quality], (payload, lastFrame) => {
+      if (spokenMs >= limitMs) return;
+      sending.add(payload);
+      spokenMs += PACKET_MS;
+      level.setState({ level: meterLevelOf(lastFrame) });
+      if (spokenMs === limitMs) press.stop();
+      if (!press.down) return;
+      if (spokenMs === limitMs - WARNING_MS) output.cue("time_low");
+      if (spokenMs === NO_SOUND_AFTER_MS && !hasSound) {
+        showTrouble(press, { noSound: true });
+        output.cue("no_sound");
+      }
+    });
+
+    return {
+      sessionId,
+
+      add(samples: Float32Array) {
+        if (!hasSound && samples.some((sample) => Math.abs(sample) >= QUIETEST_PEAK)) {
+          hasSound = true;
+          if (spokenMs >= NO_SOUND_AFTER_MS) showTrouble(press, { noSound: false });
+        }
+        packetizer.add(samples);
+      },
+
+      finish() {
+        packetizer.finish();
+        if (!hasSound) parts.onSilent(sessionId);
+        sending.finish();
+        level.setState({ level: 0 });
+      },
+    };
   }
 
   async function record(press: Press, group: Group) {
@@ -90,77 +202,58 @@ export function createTransmitter(context: AccountContext, output: Output, codec
     const { encoder } = await codec.load();
     if (!press.down) return conclude(press, { type: "too_short" });
 
-    const sessionId = sessionIdSchema.parse(ports.newUuid());
-    const limitMs = TALK_LIMITS[kind === "broadcast" ? kind : "ptt"].durationMs;
-    let uplink: Uplink | undefined;
-    let spokenMs = 0;
-    const packets: AudioPacket[] = [];
-    spoken = [{ sessionId, packets }, ...spoken.slice(0, 2)];
-    const quality = isKnown(audioQualitySchema, group.audioQuality) ? group.audioQuality : "standard";
-    const packetizer = createPacketizer(encoder, BITRATE_BPS[quality], (payload, lastFrame) => {
-      if (spokenMs >= limitMs) return;
-      uplink?.add(payload);
-      if (kind !== "broadcast") packets.push({ seq: packets.length, payload });
-      spokenMs += PACKET_MS;
-      level.setState({ level: meterLevelOf(lastFrame) });
-      if (spokenMs === limitMs - WARNING_MS) output.cue("time_low");
-      if (spokenMs === limitMs) press.release();
-    });
-    const capture = await microphone.open({
-      onSamples: (samples) => uplink && packetizer.add(samples),
-      onLost: press.release,
-    });
-
+    let onAir: ReturnType<typeof goOnAir> | undefined;
+    const capture = await microphone.open({ onSamples: (samples) => onAir?.add(samples), onLost: press.stop });
     try {
       if (press.down) {
-        uplink = createUplink(context, { groupId: group.id, sessionId }, kind, (outcome) => {
-          uplinks.delete(sessionId);
-          conclude(press, noticeOf(outcome, { sessionId, kind, spokenMs }));
-        });
-        uplinks.set(sessionId, uplink);
-        show(press, { phase: "talking", kind, sessionId, startedAt: clock.elapsed() });
+        onAir = goOnAir(press, group, encoder);
+        show(press, { phase: "talking", kind, sessionId: onAir.sessionId, startedAt: clock.elapsed() });
         output.cue("go_ahead");
         await press.released;
+        if (store.getState().phase === "talking") show(press, { phase: "finishing", kind });
+        await press.stopped;
       }
     } finally {
-      await capture.close().finally(() => {
-        if (uplinks.has(sessionId)) show(press, { phase: "finishing", kind });
-        packetizer.finish();
-        uplink?.finish();
-        level.setState({ level: 0 });
-      });
+      await capture.close().finally(() => onAir?.finish());
     }
-    if (!uplink) conclude(press, { type: "too_short" });
+    if (!onAir) conclude(press, { type: "too_short" });
   }
 
-  connection.onOpen(() => uplinks.forEach((uplink) => uplink.resume()));
-  connection.on("talk.state", ({ ended }) => ended && uplinks.get(ended.sessionId)?.endedAs(ended));
-  connection.store.subscribe(({ status }, before) => {
-    if (status === "offline" && before.status === "online" && latest?.down) output.cue("link_lost");
-  });
+  unsent.watchRecovered((talk) =>
+    talk.store.subscribe(({ result }, before) => {
+      const notice = result && !before.result && lateNoticeOf(talk, result);
+      if (notice && isBadNews(notice)) tellOfEarlier(notice);
+    }),
+  );
 
   return {
     store,
     level,
+    recording,
     tell,
-    spokenPackets: (sessionId: SessionId) => spoken.find((talk) => talk.sessionId === sessionId)?.packets,
-    /** Spoken on this device, lately. */
-    isOwn: (sessionId: SessionId) => spoken.some((talk) => talk.sessionId === sessionId),
+    /** It was spoken on this device, lately. */
+    isOwn: (sessionId: SessionId) =>
+      recentIds.includes(sessionId) || !!unsent.find(sessionId) || isUnsentReplay(sessionId),
 
     begin(group: Group, kind: TalkKind) {
       latest?.release();
-      const press = (latest = createPress(kind));
+      const press = (latest = createPress(clock, kind));
+      recording.setState(({ presses }) => ({ presses: [...presses, press] }));
       show(press, { phase: "opening", kind });
-      oneAtATime(() => record(press, group)).catch((error: unknown) => {
-        ports.reportFailure("audio", error);
-        conclude(press, { type: "microphone_failed" });
-        // The server's word that the talk has ended must not turn this into "sent".
-        if (press === latest) latest = undefined;
-      });
+      oneAtATime(() => record(press, group))
+        .catch((error: unknown) => {
+          ports.reportFailure("audio", error);
+          conclude(press, { type: "microphone_failed" });
+          // The server's word that the talk has ended must not turn this into "sent".
+          if (press === latest) latest = undefined;
+        })
+        .finally(() => recording.setState(({ presses }) => ({ presses: presses.filter((other) => other !== press) })));
     },
 
     end: () => latest?.release(),
     isOn: () => latest?.down ?? false,
     dismissNotice: () => store.getState().phase === "idle" && store.setState({ phase: "idle", notice: null }, true),
+    /** The account's timers stop with it, so the microphone cannot wait for a tail. */
+    close: () => recording.getState().presses.forEach((press) => press.stop()),
   };
 }

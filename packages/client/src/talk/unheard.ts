@@ -31,6 +31,9 @@ export function watchForUnheard({ clock }: AccountContext, transmitter: Transmit
     const notice = state.phase === "idle" ? state.notice : null;
     if (notice?.type === "sent" && notice.kind !== "broadcast")
       alarm.set(REPORT_TIMEOUT_MS, () => void judge(notice.sessionId));
+    // Listeners may have all of a late talk still to play.
+    if (notice?.type === "delivered")
+      alarm.set(notice.spokenMs + REPORT_TIMEOUT_MS, () => void judge(notice.sessionId));
   });
   log.store.subscribe(() => {
     const { sessionId } = store.getState();

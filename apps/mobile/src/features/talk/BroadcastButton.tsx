@@ -12,9 +12,14 @@ export function BroadcastButton() {
   const transmission = useStore(transmitter.store);
   const online = useConnectionStatus() === "online";
   const onDuty = useOnDuty();
+  // End takes the place of Start, so both go through the control that ignores a double tap.
+  const toggle = () => button.toggle("broadcast");
 
   if (transmission.phase !== "idle" && transmission.kind === "broadcast") {
-    return <Button variant="danger" label={t("talk.endBroadcast")} onPress={button.stop} style={styles.grows} />;
+    const ending = transmission.phase === "finishing";
+    return (
+      <Button variant="danger" label={t("talk.endBroadcast")} busy={ending} onPress={toggle} style={styles.grows} />
+    );
   }
   const notice = transmission.phase === "idle" ? transmission.notice : null;
   const interrupted = notice?.type === "cut_short" && notice.kind === "broadcast" && notice.why !== "removed";
@@ -24,7 +29,7 @@ export function BroadcastButton() {
       icon={Radio}
       label={t(interrupted ? "talk.goLiveAgain" : "talk.startBroadcast")}
       disabled={!online || !onDuty || transmission.phase !== "idle"}
-      onPress={() => button.toggle("broadcast")}
+      onPress={toggle}
       style={styles.grows}
     />
   );

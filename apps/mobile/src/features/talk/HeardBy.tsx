@@ -1,9 +1,12 @@
 import type { TalkEntry } from "@pushtalk/client";
 import type { Member } from "@pushtalk/protocol";
 import CheckCheck from "lucide-react-native/icons/check-check";
+import MicOff from "lucide-react-native/icons/mic-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "@/client";
 import { Avatar, BottomSheet, Icon, opacity, size, space, Text } from "@/ui";
 import { useAudience } from "./useAudience";
 
@@ -12,7 +15,19 @@ export function HeardBy({ entry }: { entry: TalkEntry }) {
   const { t } = useTranslation();
   const { heard, notHeard, words } = useAudience(entry);
   const [open, setOpen] = useState(false);
-  const color = heard.length > 0 ? "successText" : "muted";
+  const isSilent = useStore(useAccount().talk.silent, ({ ids }) => ids.includes(entry.talk.id));
+  const color = heard.count > 0 ? "successText" : "muted";
+
+  if (isSilent) {
+    return (
+      <View style={styles.tally}>
+        <Icon glyph={MicOff} color="errorText" size={16} />
+        <Text variant="status" color="errorText" style={styles.shrinks}>
+          {t("speaking.noSound")}
+        </Text>
+      </View>
+    );
+  }
   return (
     <>
       <Pressable
@@ -26,15 +41,16 @@ export function HeardBy({ entry }: { entry: TalkEntry }) {
         </Text>
       </Pressable>
       <BottomSheet visible={open} title={words} onClose={() => setOpen(false)}>
-        <Names title={t("talk.notHeard")} members={notHeard} />
-        <Names title={t("talk.heard")} members={heard} />
+        <Names title={t("talk.notHeard")} {...notHeard} />
+        <Names title={t("talk.heard")} {...heard} />
       </BottomSheet>
     </>
   );
 }
 
-function Names({ title, members }: { title: string; members: Member[] }) {
-  if (members.length === 0) return null;
+function Names({ title, members, count }: { title: string; members: Member[]; count: number }) {
+  const { t } = useTranslation();
+  if (count === 0) return null;
   return (
     <View role="list" aria-label={title} style={styles.names}>
       <Text variant="label" color="muted">
@@ -46,6 +62,11 @@ function Names({ title, members }: { title: string; members: Member[] }) {
           <Text style={styles.shrinks}>{displayName}</Text>
         </View>
       ))}
+      {count > members.length && (
+        <Text role="listitem" color="muted">
+          {t("speaking.formerMembers", { count: count - members.length })}
+        </Text>
+      )}
     </View>
   );
 }

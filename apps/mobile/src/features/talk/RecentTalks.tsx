@@ -7,23 +7,32 @@ import { useAccount } from "@/client";
 import { space, Text } from "@/ui";
 import { RecentHeader } from "./RecentHeader";
 import { TalkRow } from "./TalkRow";
+import { UnsentTalks, useUnsentIds } from "./UnsentTalks";
 
 export function RecentTalks({ groupId }: { groupId: GroupId }) {
   const { t } = useTranslation();
   const { entries } = useStore(useAccount().talk.log.store);
+  const unsentIds = useUnsentIds(groupId);
   return (
     <View testID="recent-talks" style={styles.list}>
       <FlashList
-        data={entries.filter(({ talk }) => talk.groupId === groupId)}
+        data={entries.filter(({ talk }) => talk.groupId === groupId && !unsentIds.includes(talk.id))}
         keyExtractor={({ talk }) => talk.id}
         renderItem={({ item }) => <TalkRow entry={item} />}
         // New talks come in at the top, and must show.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<RecentHeader />}
+        ListHeaderComponent={
+          <>
+            <RecentHeader />
+            <UnsentTalks groupId={groupId} />
+          </>
+        }
         ListEmptyComponent={
-          <Text variant="detail" color="muted" style={styles.empty}>
-            {t("talk.noneYet")}
-          </Text>
+          unsentIds.length > 0 ? null : (
+            <Text variant="detail" color="muted" style={styles.empty}>
+              {t("talk.noneYet")}
+            </Text>
+          )
         }
       />
     </View>

@@ -1,35 +1,53 @@
 import type { TalkNotice } from "@pushtalk/client";
+import type { SessionId } from "@pushtalk/protocol";
 import EarOff from "lucide-react-native/icons/ear-off";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import MicOff from "lucide-react-native/icons/mic-off";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useAccount, useConnectionStatus } from "@/client";
+import { useAccount } from "@/client";
 import { useErrorText } from "@/i18n/useErrorText";
 import { openSystemSettings } from "@/platform/systemSettings";
-import { Button, Icon, Notice, radius, space, Text, useColors } from "@/ui";
-import { clockText } from "./clockText";
+import { Button, Notice } from "@/ui";
+import { clockText, partTexts } from "./clockText";
+import { type TalkNews, useTalkNews } from "./useTalkNews";
+import { useWhyNotSent } from "./useWhyNotSent";
 
-/** What became of the last press, when that needs saying. */
+/** What is becoming of the user's words, or became of their last press, when that needs saying. */
 export function TalkNotices() {
-  const { t } = useTranslation();
-  const { transmitter, unheard } = useAccount().talk;
-  const transmission = useStore(transmitter.store);
-  const isUnheard = useStore(unheard, ({ sessionId }) => sessionId !== null);
-  const offline = useConnectionStatus() === "offline";
+  const news = useTalkNews();
+  if (!news) return null;
+  if (news.about === "trouble") return <Trouble {...news} />;
+  return news.about === "unheard" ? <Unheard sessionId={news.sessionId} /> : <PressNotice notice={news.notice} />;
+}
 
-  if (transmission.phase === "talking" && offline) return <Notice tone="warning" message={t("talk.linkLost")} />;
-  if (isUnheard) return <Unheard />;
-  const notice = transmission.phase === "idle" && transmission.notice;
-  if (!notice || (offline && notice.type === "channel_free")) return null;
-  return <PressNotice notice={notice} />;
+function Trouble({ trouble }: Extract<TalkNews, { about: "trouble" }>) {
+  const { t } = useTranslation();
+  switch (trouble.type) {
+    case "noSound":
+      return <Notice tone="error" icon={MicOff} message={t("speaking.noSoundNow")} />;
+    case "recording":
+      return <Notice tone="warning" message={t("speaking.recording")} />;
+    case "broadcastUnheard":
+      return <Notice tone="error" icon={EarOff} message={t("speaking.broadcastUnheard")} />;
+    case "broadcastBack":
+      return <Notice tone="warning" message={t("speaking.broadcastBack", { lost: clockText(trouble.lostMs) })} />;
+  }
 }
 
 function PressNotice({ notice }: { notice: TalkNotice }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  const whyNotSent = useWhyNotSent();
   switch (notice.type) {
-    case "sent":
+    case "delivered":
       return null;
+    case "sent":
+      return <Notice tone="warning" message={t("speaking.broadcastMissed", { lost: clockText(notice.lostMs ?? 0) })} />;
+    case "waiting":
+      return <Notice tone="warning" icon={Hourglass} message={t("speaking.saved")} />;
+    case "no_sound":
+      return <Notice tone="error" icon={MicOff} message={t("speaking.noSoundAfter")} />;
     case "busy":
     case "microphone_failed":
       return <Notice tone="error" message={t(`talk.${notice.type}`)} />;
@@ -45,6 +63,8 @@ function PressNotice({ notice }: { notice: TalkNotice }) {
           )}
         </Notice>
       );
+    case "not_sent":
+      return <PartlyThrough reason={whyNotSent(notice.error)} {...notice} />;
     case "cut_short":
       return <CutShort {...notice} />;
     default:
@@ -52,50 +72,49 @@ function PressNotice({ notice }: { notice: TalkNotice }) {
   }
 }
 
-function CutShort({ sessionId, kind, why, deliveredMs, spokenMs }: Extract<TalkNotice, { type: "cut_short" }>) {
+function CutShort(notice: Extract<TalkNotice, { type: "cut_short" }>) {
   const { t } = useTranslation();
-  const { log } = useAccount().talk;
-  // Once the server is reached again it knows better than the last confirmation.
-  const loggedMs = useStore(
-    log.store,
-    ({ entries }) => entries.find(({ talk }) => talk.id === sessionId)?.talk.durationMs,
-  );
-  const throughMs = Math.max(deliveredMs, loggedMs ?? 0);
-
-  if (why === "time_limit" && (kind === "broadcast" || throughMs >= spokenMs)) {
+  const { kind, why, deliveredMs, spokenMs } = notice;
+  if (why === "time_limit" && (kind === "broadcast" || deliveredMs >= spokenMs)) {
     return (
       <Notice tone="warning" message={t(kind === "broadcast" ? "talk.cut_broadcast_limit" : "talk.cut_time_limit")} />
     );
   }
-  const reason = t(`talk.cut_${why === "silence" ? "link_lost" : why}`);
-  const extent =
-    throughMs > 0
-      ? t("talk.partThrough", { delivered: clockText(throughMs), spoken: clockText(Math.max(spokenMs, throughMs)) })
-      : t("talk.nothingThrough");
-  return <Notice tone="error" message={kind === "broadcast" ? reason : `${reason} ${extent}`} />;
+  const reason = t(why === "app_closed" ? "speaking.cut_app_closed" : `talk.cut_${why}`);
+  if (kind !== "broadcast") return <PartlyThrough reason={reason} {...notice} />;
+  const missed = why === "link_lost" && t("speaking.broadcastMissed", { lost: clockText(spokenMs - deliveredMs) });
+  return <Notice tone="error" message={missed ? `${reason} ${missed}` : reason} />;
 }
 
-function Unheard() {
+interface PartlyThroughProps {
+  reason: string;
+  sessionId: SessionId;
+  deliveredMs: number;
+  spokenMs: number;
+}
+
+function PartlyThrough({ reason, sessionId, deliveredMs, spokenMs }: PartlyThroughProps) {
   const { t } = useTranslation();
-  const { danger } = useColors();
-  return (
-    <View role="alert" style={[styles.unheard, { backgroundColor: danger }]}>
-      <Icon glyph={EarOff} color="onFill" size={24} />
-      <Text variant="title" color="onFill" style={styles.words}>
-        {t("talk.nobodyHeard")}
-      </Text>
-    </View>
+  // Once the server is reached again it knows better than the last confirmation.
+  const throughMs = Math.max(deliveredMs, useLoggedTalk(sessionId)?.durationMs ?? 0);
+  const { part: delivered, whole: spoken } = partTexts(throughMs, Math.max(spokenMs, throughMs));
+  const extent = throughMs > 0 ? t("talk.partThrough", { delivered, spoken }) : t("talk.nothingThrough");
+  return <Notice tone="error" message={`${reason} ${extent}`} />;
+}
+
+function Unheard({ sessionId }: { sessionId: SessionId }) {
+  const { t } = useTranslation();
+  const talk = useLoggedTalk(sessionId);
+  return talk?.spooled === false || talk?.recipientIds?.length === 0 ? (
+    <Notice tone="error" icon={EarOff} message={t("talk.nobodyHeard")} />
+  ) : (
+    <Notice tone="warning" icon={EarOff} message={t("speaking.notHeardYet")} />
   );
 }
 
-const styles = StyleSheet.create({
-  unheard: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radius.field,
-  },
-  words: { flexShrink: 1 },
-});
+function useLoggedTalk(sessionId: SessionId) {
+  return useStore(
+    useAccount().talk.log.store,
+    ({ entries }) => entries.find(({ talk }) => talk.id === sessionId)?.talk,
+  );
+}

@@ -34,7 +34,7 @@ test.each([
   [{ status: "offline" }, "Offline", /You're offline/],
   [{ own: { phase: "opening", kind: "ptt" } }, "Wait for the tone", "Channel clear"],
   [talking("ptt"), "Release to end", "You're talking"],
-  [{ ...talking("ptt"), status: "offline" }, "Release to end", /Link lost. Keep talking/],
+  [{ own: { ...talking("ptt").own, linkLost: true }, status: "offline" }, "Release to end", /Link lost. Keep talking/],
   [talking("broadcast"), "LIVE", "End broadcast"],
   [{ own: { phase: "finishing", kind: "ptt" } }, "Sending…", "Channel clear"],
   [{ live: budisTalk }, "Receiving", "Budi is talking"],
@@ -45,7 +45,7 @@ test.each([
   [cutShort("link_lost"), "Hold to talk", "The link was lost. The first 0:02 of 0:05 got through."],
   [cutShort("preempted", "broadcast"), "Hold to talk", "Go live again"],
   [cutShort("removed", "broadcast"), "Hold to talk", "Start live broadcast"],
-  [{ unheardId: sessionId }, "Hold to talk", "Nobody heard that"],
+  [{ unheardId: sessionId }, "Hold to talk", "Not heard yet"],
 ])("Talk, state %#: %j", async (state, onButton, nearby) => {
   const show = await openOn("Talk");
   await show(state);
@@ -88,7 +88,7 @@ test("an open microphone shows on a screen that covers the tabs", async () => {
 test.each([
   [cutShort("cut_off"), /An admin cut you off/],
   [cutShort("unknown"), /Update the app to see why/],
-  [{ unheardId: sessionId }, "Nobody heard that"],
+  [{ unheardId: sessionId }, "Not heard yet"],
 ])("bad news %# shows on another tab until it is closed", async (state, words) => {
   const show = await openOn("Chat");
   await show(state);

@@ -3,6 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "@/client";
+import { useUnsentReplay } from "@/features/talk/useUnsentReplay";
 import { Button, showToast, space } from "@/ui";
 
 interface FailedActionButtonsProps {
@@ -28,7 +29,7 @@ export function FailedActionButtons({ action, onTakenBack }: FailedActionButtons
 
   return (
     <View style={styles.line}>
-      {link(t("chat.retry"), () => actions.retry(action.id))}
+      {action.kind === "talk" ? <PlayTalk talk={action} /> : link(t("chat.retry"), () => actions.retry(action.id))}
       {message &&
         groups.find(message.payload.groupId) &&
         link(t("chat.edit"), () => {
@@ -39,6 +40,14 @@ export function FailedActionButtons({ action, onTakenBack }: FailedActionButtons
       {link(t("chat.discard"), () => actions.discard(action.id))}
     </View>
   );
+}
+
+/** The server would refuse a talk again, so it can only be heard, to say it anew. */
+function PlayTalk({ talk }: { talk: Action<"talk"> }) {
+  const { t } = useTranslation();
+  const { playing, toggle } = useUnsentReplay(talk.payload.sessionId);
+  const label = t(playing ? "speaking.stopPlaying" : "speaking.playShort");
+  return <Button label={label} variant="link" style={styles.link} onPress={toggle} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import type { Action } from "@pushtalk/client";
 import { useIsFocused } from "@react-navigation/native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useState } from "react";
@@ -10,15 +11,16 @@ import { useFailedActions } from "./useFailedActions";
 /** This shows on every screen while an action has failed and will not be retried automatically. */
 export function FailedActionsBar() {
   const failed = useFailedActions();
-  const onlyMessages = failed.every(({ kind }) => kind === "message");
-  return useIsFocused() && failed.length > 0 && <Bar count={failed.length} onlyMessages={onlyMessages} />;
+  const only = (wanted: Action["kind"]) => failed.every(({ kind }) => kind === wanted);
+  const subject = only("message") ? "messages" : only("talk") ? "talks" : "things";
+  return useIsFocused() && failed.length > 0 && <Bar count={failed.length} subject={subject} />;
 }
 
-function Bar({ count, onlyMessages }: { count: number; onlyMessages: boolean }) {
+function Bar({ count, subject }: { count: number; subject: "messages" | "talks" | "things" }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [reviewing, setReviewing] = useState(false);
-  const summary = t(onlyMessages ? "unsent.messagesFailed" : "unsent.thingsFailed", { count });
+  const summary = t(`unsent.${subject}Failed`, { count });
   return (
     <>
       <Pressable

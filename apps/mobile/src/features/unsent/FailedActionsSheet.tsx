@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "@/client";
+import { useWhyNotSent } from "@/features/talk/useWhyNotSent";
 import { useErrorText } from "@/i18n/useErrorText";
 import { BottomSheet, space, Text, themedStyles } from "@/ui";
 import { FailedActionButtons } from "./FailedActionButtons";
@@ -16,6 +17,9 @@ export function FailedActionsSheet({ onClose }: { onClose: () => void }) {
   const { groups } = useAccount();
   const actionText = useActionText();
   const errorText = useErrorText();
+  const whyNotSent = useWhyNotSent();
+  const reasonOf = ({ kind, refusal }: Action) =>
+    kind === "talk" ? whyNotSent(refusal) : refusal ? errorText(refusal) : t("unsent.timedOut");
 
   function openComposer({ payload }: Action<"message">) {
     onClose();
@@ -30,7 +34,7 @@ export function FailedActionsSheet({ onClose }: { onClose: () => void }) {
           <Text variant="name">{actionText(action)}</Text>
           {action.kind === "message" && <Text numberOfLines={4}>{action.payload.body}</Text>}
           <Text variant="small" color="errorText">
-            {action.refusal ? errorText(action.refusal) : t("unsent.timedOut")}
+            {reasonOf(action)}
           </Text>
           <FailedActionButtons action={action} onTakenBack={openComposer} />
         </View>

@@ -40,6 +40,10 @@ export function useActionText() {
           group: nameOf(payload.groupId),
           value: onOrOff(payload.on),
         });
+      case "talk":
+        return t(payload.emergency ? "speaking.emergencyAction" : "speaking.action", {
+          group: nameOf(payload.groupId),
+        });
       case "profile":
         return profileText(payload);
       default:

@@ -8,6 +8,7 @@ import { groups } from "./groups";
 import { location } from "./location";
 import { notifications } from "./notifications";
 import { playback } from "./playback";
+import { speaking } from "./speaking";
 import { tabs } from "./tabs";
 import { talk } from "./talk";
 import { unsent } from "./unsent";
@@ -25,6 +26,7 @@ export const strings = {
   notifications,
   playback,
   problems,
+  speaking,
   tabs,
   talk,
   unsent,

@@ -5,6 +5,8 @@ export const unsent = defineStrings({
     title: "Not sent",
     messagesFailed_one: "{{count}} message wasn't sent",
     messagesFailed_other: "{{count}} messages weren't sent",
+    talksFailed_one: "{{count}} talk wasn't sent",
+    talksFailed_other: "{{count}} talks weren't sent",
     thingsFailed_one: "{{count}} thing you did wasn't saved",
     thingsFailed_other: "{{count}} things you did weren't saved",
     review: "Review",
@@ -28,6 +30,7 @@ export const unsent = defineStrings({
   id: {
     title: "Tidak terkirim",
     messagesFailed: "{{count}} pesan tidak terkirim",
+    talksFailed: "{{count}} rekaman suara tidak terkirim",
     thingsFailed: "{{count}} tindakan Anda tidak tersimpan",
     review: "Periksa",
     timedOut: "Server tidak terjangkau tepat waktu.",

@@ -2,7 +2,7 @@ import type { Microphone } from "@pushtalk/client";
 import { FRAME_SAMPLES, SAMPLE_RATE, systemClock } from "@pushtalk/protocol";
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { AudioRecorder } from "react-native-audio-api";
-import { withMicrophoneTimeout, waitForTail } from "./captureTiming";
+import { withMicrophoneTimeout } from "./captureTiming";
 import { releaseAudioFocus, requestAudioFocus, watchInterruptions } from "./audioFocus";
 
 /** Buffers reach JavaScript separately from the result of `stop`, so the last one can arrive after it. */
@@ -58,6 +58,6 @@ export const microphone: Microphone = {
       await turnOff();
       throw error;
     });
-    return { close: () => waitForTail().then(turnOff) };
+    return { close: turnOff };
   },
 };

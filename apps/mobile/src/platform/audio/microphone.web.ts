@@ -1,7 +1,7 @@
 import type { Microphone, Permission } from "@pushtalk/client";
 import { FRAME_SAMPLES } from "@pushtalk/protocol";
 import { getBrowserContext } from "./browserContext";
-import { withMicrophoneTimeout, waitForTail } from "./captureTiming";
+import { withMicrophoneTimeout } from "./captureTiming";
 
 // One person speaks at a time, so there is no echo to cancel, and each filter would add delay.
 const constraints = {
@@ -68,6 +68,6 @@ export const microphone: Microphone = {
       await turnOff();
       throw error;
     });
-    return { close: () => waitForTail().then(turnOff) };
+    return { close: turnOff };
   },
 };
