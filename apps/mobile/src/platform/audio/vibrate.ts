@@ -17,7 +17,7 @@ const patterns: Record<Cue, { strength: ImpactFeedbackStyle; beatsMs: number[] }
   emergency: { strength: Heavy, beatsMs: [0, 110, 220, 330, 440, 550] },
   late: { strength: Light, beatsMs: [0, 250] },
   missed: { strength: Medium, beatsMs: [0, 400] },
-  waiting: { strength: Medium, beatsMs: [0, 200, 400] },
+  waiting: { strength: Medium, beatsMs: [0, 220, 330] },
   delivered: { strength: Medium, beatsMs: [0, 120] },
   no_sound: { strength: Heavy, beatsMs: [0, 90, 360, 450] },
 };
