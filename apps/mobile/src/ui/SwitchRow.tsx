@@ -9,13 +9,15 @@ interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Leaves out the line under the row. */
+  last?: boolean;
 }
 
-export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({ label, hint, value, onChange, disabled, last }: SwitchRowProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, last && styles.last]}>
       {/* The words widen the touch area; the switch alone is the control for keyboards and screen readers. */}
       <Pressable
         accessible={false}
@@ -52,5 +54,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
+  last: { borderBottomWidth: 0 },
   words: { flex: 1, minHeight: 52, justifyContent: "center", gap: 2, paddingHorizontal: space.lg, paddingVertical: 10 },
 }));

@@ -4,11 +4,11 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Users from "lucide-react-native/icons/users";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { BesideTalkButton } from "@/features/talk/BesideTalkButton";
-import { Button, IconButton, showToast, space, themedStyles } from "@/ui";
+import { Button, IconButton, LimitTextGrowth, showToast, space, themedStyles } from "@/ui";
 import { MapCanvas } from "./canvas/MapCanvas";
 import type { Focus } from "./canvas/types";
 import { MembersSheet } from "./MembersSheet";
@@ -46,27 +46,34 @@ export function GroupMap({ group }: { group: Group }) {
     setListsMembers(false);
   };
 
+  const controls = (
+    <View style={styles.bar}>
+      <Button
+        label={memberCount ? t("groups.members", { count: memberCount }) : t("location.members")}
+        icon={Users}
+        variant="link"
+        style={styles.members}
+        onPress={() => setListsMembers(true)}
+      />
+      <PauseAllButton group={group} />
+      <IconButton icon={LocateFixed} label={t("location.centerOnMe")} color="link" onPress={centerOnMe} />
+    </View>
+  );
+
   return (
     <View style={styles.fill}>
-      <PermissionNotice />
-      <ReporterNotice />
-      <View style={styles.fill}>
+      <ScrollView style={styles.notices}>
+        <PermissionNotice />
+        <ReporterNotice />
+      </ScrollView>
+      <View style={styles.map}>
         <LiveMarkers group={group} focus={focus} onScreen={onScreen} />
       </View>
-      <View style={styles.bar}>
-        <Button
-          label={memberCount ? t("groups.members", { count: memberCount }) : t("location.members")}
-          icon={Users}
-          variant="link"
-          style={styles.members}
-          onPress={() => setListsMembers(true)}
-        />
-        <PauseAllButton group={group} />
-        <IconButton icon={LocateFixed} label={t("location.centerOnMe")} color="link" onPress={centerOnMe} />
-      </View>
-      <BesideTalkButton>
-        <SharingRow group={group} />
-      </BesideTalkButton>
+      <LimitTextGrowth>
+        <BesideTalkButton above={controls}>
+          <SharingRow group={group} />
+        </BesideTalkButton>
+      </LimitTextGrowth>
       {listsMembers && <MembersSheet group={group} onChoose={focusOn} onClose={() => setListsMembers(false)} />}
     </View>
   );
@@ -79,6 +86,9 @@ function LiveMarkers({ group, focus, onScreen }: { group: Group; focus: Focus | 
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  // Both give way, so that large text cannot push the talk button off the screen.
+  notices: { flexGrow: 0, flexShrink: 1 },
+  map: { flexBasis: 120, flexGrow: 1, flexShrink: 1, overflow: "hidden" },
   bar: {
     flexDirection: "row",
     alignItems: "center",

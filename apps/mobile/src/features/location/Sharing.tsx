@@ -32,6 +32,7 @@ export function SharingRow({ group }: { group: Group }) {
       value={group.sharingLocation && !blocked}
       disabled={blocked}
       onChange={share}
+      last
     />
   );
 }

@@ -6,21 +6,30 @@ import { space } from "@/ui";
 import { TalkButton } from "./TalkButton";
 import { TalkDock } from "./TalkDock";
 
+interface BesideTalkButtonProps {
+  /** These controls keep the whole width, right above the row. */
+  above?: ReactNode;
+  children: ReactNode;
+}
+
 /**
  * Puts a small talk button beside a screen's last row, where it covers nothing and rises with the keyboard. Bars and
  * notices come above that row, so they never move the button. A wide screen has its own talk button.
  */
-export function BesideTalkButton({ children }: { children: ReactNode }) {
+export function BesideTalkButton({ above, children }: BesideTalkButtonProps) {
   const focused = useIsFocused();
-  if (useWide()) return children;
+  const wide = useWide();
   return (
     <>
-      {focused && <TalkDock />}
+      {!wide && focused && <TalkDock />}
+      {above}
       <View style={styles.row}>
         <View style={styles.beside}>{children}</View>
-        <View style={styles.button}>
-          <TalkButton size="small" />
-        </View>
+        {!wide && (
+          <View style={styles.button}>
+            <TalkButton size="small" />
+          </View>
+        )}
       </View>
     </>
   );
@@ -29,5 +38,5 @@ export function BesideTalkButton({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   beside: { flex: 1 },
-  button: { alignSelf: "flex-end", paddingRight: space.sm, paddingVertical: space.xs },
+  button: { alignSelf: "flex-end", paddingRight: space.sm, paddingBottom: space.sm },
 });

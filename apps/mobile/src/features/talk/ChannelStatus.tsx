@@ -41,7 +41,7 @@ function Speaker({ group, onAir }: { group: Group; onAir: OnAir }) {
       {!!cutting.error && <Notice tone="error" message={t("talk.notCutOff", { reason: cutting.error })} />}
       <View style={styles.line}>
         {!playsOtherVoice && <LevelMeter side={onAir.side} color={color} />}
-        <Text aria-live="polite" variant="heading" color={color} numberOfLines={2} style={styles.words}>
+        <Text aria-live="polite" variant="strong" color={color} numberOfLines={2} style={styles.words}>
           {onAir.words}
         </Text>
         {onAir.side === "other" && canCutOff(group) && (
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   words: { flexShrink: 1 },
-  cutOff: { paddingVertical: space.sm },
+  cutOff: { paddingVertical: space.sm, paddingHorizontal: space.sm },
 });

@@ -6,7 +6,7 @@ interface FloatingBarProps {
   fill: ColorName;
   leading: ReactNode;
   title: string;
-  detail?: string;
+  details?: string[];
   /** Called when the words are tapped. */
   onOpen?: () => void;
   /** These controls sit at the right end. */
@@ -14,18 +14,20 @@ interface FloatingBarProps {
 }
 
 /** The capsule that says whose voice is being heard. */
-export function FloatingBar({ fill, leading, title, detail, onOpen, children }: FloatingBarProps) {
+export function FloatingBar({ fill, leading, title, details = [], onOpen, children }: FloatingBarProps) {
   const backgroundColor = useColors()[fill];
   const words = (
     <>
       <Text variant="label" color="onFill" numberOfLines={1}>
         {title}
       </Text>
-      {!!detail && (
-        <Text variant="caption" color="onFill" numberOfLines={2} style={styles.digits}>
-          {detail}
-        </Text>
-      )}
+      <View style={styles.details}>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="onFill" style={styles.digits}>
+            {detail}
+          </Text>
+        ))}
+      </View>
     </>
   );
   return (
@@ -56,8 +58,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.capsule + space.xs,
     boxShadow: "0 2px 8px rgba(0,0,0,0.25)",
   },
-  leading: { width: size.touch, alignItems: "center" },
+  leading: { width: size.touch + space.xs, alignItems: "center" },
   words: { flex: 1, minHeight: size.touch, justifyContent: "center" },
   pressed: { opacity: opacity.pressed },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
   digits: { fontVariant: ["tabular-nums"] },
 });

@@ -1,4 +1,3 @@
-import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "@/client";
@@ -21,7 +20,6 @@ export function RecentHeader() {
         {missedCount > 0 && (
           <Button
             variant="link"
-            icon={Play}
             label={t("playback.playAllMissed")}
             style={styles.button}
             onPress={() => void receiver.playAllMissed().then(showReplayFailure)}

@@ -40,7 +40,7 @@ export function RecentTalks({ groupId }: { groupId: GroupId }) {
 }
 
 const styles = StyleSheet.create({
-  // It takes what is left, so that nothing can push the talk button off the screen.
-  list: { flex: 1, overflow: "hidden" },
+  // It asks for its heading and a row, but can shrink, so that nothing pushes the talk button off the screen.
+  list: { flexBasis: 120, flexGrow: 1, flexShrink: 1, overflow: "hidden" },
   empty: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,6 +1,6 @@
 import type { Group } from "@pushtalk/protocol";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { LimitTextGrowth, size, space, themedStyles } from "@/ui";
 import { ChannelStatus } from "./ChannelStatus";
 import { OtherTabNote } from "./OtherTabNote";
@@ -19,10 +19,12 @@ export function TalkPanel({ group, notices, children }: TalkPanelProps) {
   const styles = useStyles();
   return (
     <LimitTextGrowth>
-      <View style={styles.panel}>
+      <ScrollView style={styles.notices} contentContainerStyle={[styles.column, styles.top]}>
+        <OtherTabNote />
+        {notices}
+      </ScrollView>
+      <View style={styles.controls}>
         <View style={styles.column}>
-          <OtherTabNote />
-          {notices}
           <Playing />
           <ChannelStatus group={group} />
           {children}
@@ -45,15 +47,16 @@ function Playing() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: {
-    alignItems: "center",
-    paddingHorizontal: space.md,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
+  // Where room runs out, the notices scroll, and share what is left with the list above them.
+  notices: {
+    flexGrow: 0,
+    flexShrink: 1,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
     backgroundColor: colors.raised,
   },
-  column: { width: "100%", maxWidth: size.column },
-  bar: { marginTop: space.xs },
+  top: { paddingTop: space.xs },
+  controls: { paddingBottom: space.sm, backgroundColor: colors.raised },
+  column: { width: "100%", maxWidth: size.column, alignSelf: "center", paddingHorizontal: space.md },
+  bar: { marginVertical: space.xs },
 }));

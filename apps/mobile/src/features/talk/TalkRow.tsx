@@ -72,7 +72,7 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
         </View>
       </Pressable>
       {turn ? (
-        <Text variant="tag" color="link" style={[styles.tag, styles.turn]}>
+        <Text variant="tag" color="link" maxFontSizeMultiplier={1.3} style={[styles.tag, styles.turn]}>
           {t(`playback.${turn}`)}
         </Text>
       ) : (
@@ -82,6 +82,7 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
         <Text
           variant="tag"
           color="errorText"
+          maxFontSizeMultiplier={1.3}
           style={[styles.tag, styles.missed]}
           onPress={isReplayable ? () => void replay() : undefined}
         >

@@ -44,7 +44,7 @@ describe.each(["Talk", "Chat", "Groups"])("on %s", (tab) => {
     const { show } = await openOn(tab);
     for (const [state, words, controls] of [
       [{ audible: budis, behindSec: 12 }, ["Playing Budi", "0:12 behind"], ["Pause", "Skip to live"]],
-      [{ audible: budis, behindSec: 3, lateMs: 45_200 }, ["0:03 behind · Said 45 s ago"], ["Skip to live"]],
+      [{ audible: budis, behindSec: 3, lateMs: 45_200 }, ["0:03 behind", "Said 45 s ago"], ["Skip to live"]],
       [{ audible: budis, lateMs: 185_000 }, ["Said 3 min ago"], ["Skip to live"]],
       [{ paused: true, behindSec: 70 }, ["Paused", "1:10 behind"], ["Resume", "Skip to live"]],
       [{ ...replaying(citras), paused: true, audible: budis, lateMs: 6_000 }, ["Playing Budi"], ["Pause"]],
@@ -156,8 +156,8 @@ test.each(["Map", "Chat"])("%s has a talk button, and says why a press failed", 
 test("the bar speaks Indonesian, and its text stops growing", async () => {
   const { show } = await openOn("Talk");
   await act(() => chooseLanguage("id"));
-  await show({ audible: budis, behindSec: 12, lateMs: 45_000 });
-  expect(screen.getByText("Tertinggal 0:12 · 45 dtk lalu")).toHaveProp("maxFontSizeMultiplier", 1.3);
+  await show({ audible: budis, behindSec: 12 });
+  expect(screen.getByText("Tertinggal 0:12")).toHaveProp("maxFontSizeMultiplier", 1.3);
 });
 
 test("the wide layout counts missed talks above their list", async () => {

@@ -11,7 +11,7 @@ const AGE_IN_SECONDS_MS = 120_000;
 
 export interface Playback {
   title: string;
-  detail: string;
+  details: string[];
   paused: boolean;
   /** An emergency is playing by itself, and a pause would not stop it. */
   urgent: boolean;
@@ -57,7 +57,7 @@ export function usePlayback(): Playback | undefined {
   ];
   return {
     title: title(),
-    detail: details.filter(Boolean).join(" · "),
+    details: details.filter((detail) => detail !== false),
     // A paused replay lets calls through.
     paused: paused && !audible,
     urgent,

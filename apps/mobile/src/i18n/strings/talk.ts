@@ -129,7 +129,7 @@ export const talk = defineStrings({
     heard: "Sudah mendengar",
     notHeard: "Belum mendengar",
 
-    startBroadcast: "Mulai siaran langsung",
+    startBroadcast: "Mulai siaran",
     endBroadcast: "Akhiri siaran",
     goLiveAgain: "Siaran lagi",
     live: "LANGSUNG",
