@@ -18,6 +18,8 @@ test("acceptance check 8: three members who tap Listen hear the broadcast, and t
   await expect(talkButton(bystander, "Hold to talk")).toBeVisible();
   await expect(button(bystander, "Start live broadcast")).toHaveCount(0);
 
+  // Listen is heard even by someone who was muted.
+  await button(listeners[0], "Mute").click();
   await button(admin, "Start live broadcast").click();
   for (const page of listeners) await button(page, "Listen").click();
   await expect(shown(admin, "3 listening")).toBeVisible();

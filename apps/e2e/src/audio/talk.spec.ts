@@ -31,10 +31,17 @@ test("acceptance check 6: while A talks, B is told the channel is busy and C hea
   expect(talks.map(({ speakerName }) => speakerName)).toEqual(["Ayu"]);
 });
 
-test("a talk missed while muted is played on request, and only then counts as heard", async ({ crew, open }) => {
+test("mute outlasts a reload, and a talk missed meanwhile counts as heard only once it is played", async ({
+  crew,
+  open,
+}) => {
   const { people } = await crew(["Ayu", "Budi", "Citra"]);
   const [ayu, budi] = await Promise.all(people.slice(0, 2).map((person) => open(person, onTalk)));
   await button(budi, "Mute").click();
+  await expect(button(budi, "Unmute")).toBeVisible();
+  await budi.reload();
+  await openTab(budi, "Talk");
+  await expect(talkButton(budi, "Hold to talk")).toBeVisible();
 
   await saySentence(ayu);
   await expect(shown(budi, "Missed")).toBeVisible();

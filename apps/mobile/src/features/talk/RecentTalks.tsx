@@ -14,7 +14,7 @@ export function RecentTalks({ groupId }: { groupId: GroupId }) {
   const { entries } = useStore(useAccount().talk.log.store);
   const unsentIds = useUnsentIds(groupId);
   return (
-    <View testID="recent-talks" style={styles.list}>
+    <View style={styles.list}>
       <FlashList
         data={entries.filter(({ talk }) => talk.groupId === groupId && !unsentIds.includes(talk.id))}
         keyExtractor={({ talk }) => talk.id}
