@@ -10,7 +10,8 @@ setDefaultTimeout(180_000);
 
 // Each scenario asserts its own outcome.
 
-test("after SIGKILLs under load, no acknowledged message is lost or doubled", () => killUnderLoad({ kills: 3 }));
+test("after SIGKILLs under load, no acknowledged message is lost or doubled, and all talk is heard", () =>
+  killUnderLoad({ kills: 3 }));
 
 test.skipIf(process.platform !== "linux")("failing writes get a clear error and no false acknowledgement", () =>
   fillDisk({ mounted: false, fullMs: 1_000 }),

@@ -8,7 +8,7 @@ setDefaultTimeout(180_000);
 
 // Each scenario asserts its own outcome.
 
-test("when a node dies mid-talk, clients move over, the floor is usable and chat has no gap", () =>
+test("when a node dies mid-talk, clients move over, the floor is usable and neither talk nor chat has a gap", () =>
   killOneNode({ rounds: 1 }));
 
 test("when a node stops cleanly mid-talk, nothing is lost", () => stopOneNode({ rounds: 1 }));

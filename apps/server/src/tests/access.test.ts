@@ -14,6 +14,8 @@ const titled = (calls) => calls.map((one) => [titleOf(one), one]);
 
 /** What an actor has been sent since this was last asked. Presence runs on its own timer. */
 async function newsOf(actor) {
+  // A talk is announced only once it has been written, which its speaker does not wait for.
+  await server.running.features.talk.recorder.flushAll();
   await actor.drained();
   return actor.events.splice(0).filter(({ name }) => !["presence", "group.online"].includes(name));
 }
@@ -67,6 +69,8 @@ test("the admin of one group cannot reach into another through their own", async
   const reply = { groupId: id, clientId: crypto.randomUUID(), body: "Quoted", replyToId: scene.announcement.id };
   expect((await ask("msg.send", reply)).error.code).toBe("not_found");
   expect((await ask("talk.heard", { groupId: id, sessionId: scene.talkId })).error.code).toBe("not_found");
+  const range = { fromSeq: 0, limit: 5 };
+  expect((await ask("talk.fetch", { groupId: id, sessionId: scene.talkId, ...range })).error.code).toBe("not_found");
   const sessionId = await startTalk(scene.actors.member);
   await ask("ptt.stop", { groupId: id, sessionId });
   expect((await server.running.features.talk.floors.current(scene.group.id)).sessionId).toBe(sessionId);

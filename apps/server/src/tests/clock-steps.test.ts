@@ -68,7 +68,7 @@ describe.each([
     await until(() => ani.all("presence").at(-1).onlineCount === 2);
   });
 
-  test("talks stay in order on every page, and are held for 10 minutes for those who were members", async () => {
+  test("talks stay in order on every page, and are spooled for 24 hours for those who were members", async () => {
     const { group, ani, budi } = await connectedCrew(server);
     const path = `/groups/${group.id}/talks`;
     const dewi = await registerPerson(server, "Dewi");
@@ -90,7 +90,9 @@ describe.each([
     }
     expect(listed.map(({ id }) => id)).toEqual([third, second, first]);
     expect(Date.parse(listed[0].startedAt) - server.clock.now()).toBeWithin(-10_000, 2);
-    server.clock.advance(10 * MINUTE_MS);
+    server.clock.advance((24 * 60 - 1) * MINUTE_MS);
+    expect(await audioFor(budi)).toEqual([200, 200, 200]);
+    server.clock.advance(MINUTE_MS);
     expect(await audioFor(budi)).toEqual([404, 404, 404]);
   });
 

@@ -1,14 +1,12 @@
-import assert from "node:assert/strict";
 import type { Figure } from "@pushtalk/bench/figures";
-import type { AudioPacket } from "@pushtalk/protocol";
 import { startTwoNodes } from "@pushtalk/testing/nodes";
 import { startServices } from "@pushtalk/testing/services";
 import { assertWholeChat, keepWriting } from "../chat";
 import { openCrew } from "../crew";
-import { assertHeardWhole, hearing, talkDuring } from "../talk";
+import { assertHeardLive, assertTalksDelivered, hearing, talkDuring } from "../talk";
 import { stopwatch } from "../units";
 
-/** A node is replaced mid-talk: those on the other hear every packet, and those who moved can replay all of it. */
+/** A node is replaced mid-talk: those on the other get every packet live, and those who moved catch up. */
 export async function stopOneNode({ rounds }: { rounds: number }): Promise<Figure[]> {
   await using cleanup = new AsyncDisposableStack();
   const { first, second } = cleanup.use(await startTwoNodes(cleanup.use(await startServices())));
@@ -27,13 +25,8 @@ export async function stopOneNode({ rounds }: { rounds: number }): Promise<Figur
     });
     stopWriting();
 
-    await assertHeardWhole(stayed, talk);
-    const path = `/groups/${moved.groupId}/talks/${talk.sessionId}/audio`;
-    const { packets } = await moved.person.must<{ packets: AudioPacket[] }>("GET", path);
-    assert.deepEqual(
-      packets.map(({ seq }) => seq),
-      talk.seqs,
-    );
+    await assertHeardLive(stayed, talk);
+    await assertTalksDelivered(crew);
     await assertWholeChat(crew);
   }
   return [{ measure: "clean stop: everyone hears again, slowest", value: Math.max(...pauses), unit: "s", target: 5 }];

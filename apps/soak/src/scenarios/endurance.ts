@@ -44,7 +44,7 @@ export async function endure(size: CrowdSize & { seconds: number; packetsPerTalk
   assert.ok(tally.talks > 0);
   assert.equal(tally.packetsHeard, tally.packetsOwed);
 
-  // Held audio fills up during the first two spans of the long form.
+  // The spool fills up during the first two spans of the long form.
   const [settled, last] = [spans[2], spans.at(-1)];
   assert.ok(settled && last);
   const bytesPerRow = (last.dataBytes - settled.dataBytes) / (last.rows - settled.rows);

@@ -6,7 +6,7 @@ import { sleep, until } from "@pushtalk/testing/wait";
 import { assertWholeChat, write } from "../chat";
 import { openCrew } from "../crew";
 import { openSmallDisk } from "../small-disk";
-import { assertHeardWhole, talkDuring } from "../talk";
+import { assertHeardLive, assertTalksDelivered, talkDuring } from "../talk";
 import { PATIENCE_MS, stopwatch } from "../units";
 
 /** Random, so that the database cannot compress it. */
@@ -34,17 +34,19 @@ export async function fillDisk(size: { mounted: boolean; fullMs: number }): Prom
   assert.match(refused.message, /cannot reach or write its storage/);
 
   for (let count = 0; count < 10; count++) await write(budi, padding());
-  await assertHeardWhole(budi, await talkDuring(ani, () => sleep(size.fullMs)));
+  await assertHeardLive(budi, await talkDuring(ani, () => sleep(size.fullMs)));
 
   await makeRoom();
   const seconds = stopwatch();
   await until(() => sleep(200).then(async () => (await ask("msg.send", refused.draft)).ok), PATIENCE_MS);
   const recoverySeconds = seconds();
   await assertWholeChat(crew);
+  await assertTalksDelivered(crew);
   // What was acknowledged must be on the disk, not only in the server's memory.
   await server.kill();
   await server.restart();
   await assertWholeChat(crew);
+  await assertTalksDelivered(crew);
   return [{ measure: `${disk.kind}: writing again once there is room`, value: recoverySeconds, unit: "s" }];
 }
 

@@ -3,12 +3,12 @@ import { startServerProcess } from "@pushtalk/testing/server-process";
 import { sleep, until } from "@pushtalk/testing/wait";
 import { acknowledgedCount, assertWholeChat, keepWriting } from "../chat";
 import { openCrew } from "../crew";
-import { insistOnTalking } from "../talk";
+import { assertTalksDelivered, insistOnTalking } from "../talk";
 import { PATIENCE_MS, stopwatch } from "../units";
 
 const MESSAGES_BETWEEN_KILLS = 40;
 
-/** SIGKILL under load, on the embedded database: no acknowledged message is lost or doubled. */
+/** SIGKILL under load, on the embedded database: no acknowledged message is lost or doubled, and no word. */
 export async function killUnderLoad({ kills }: { kills: number }): Promise<Figure[]> {
   await using cleanup = new AsyncDisposableStack();
   const server = cleanup.adopt(await startServerProcess(), ({ stop }) => stop());
@@ -33,6 +33,7 @@ export async function killUnderLoad({ kills }: { kills: number }): Promise<Figur
   return [
     { measure: "kills", value: startSeconds.length, unit: "" },
     { measure: "messages, each kept once", value: await assertWholeChat(crew), unit: "" },
+    { measure: "talks, each heard whole by all", value: await assertTalksDelivered(crew), unit: "" },
     { measure: "slowest start after a kill", value: Math.max(...startSeconds), unit: "s" },
   ];
 }

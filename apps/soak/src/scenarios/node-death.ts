@@ -3,10 +3,10 @@ import { startTwoNodes } from "@pushtalk/testing/nodes";
 import { startServices } from "@pushtalk/testing/services";
 import { assertWholeChat, keepWriting } from "../chat";
 import { openCrew } from "../crew";
-import { assertOneSpeakerAtATime, hearing, insistOnTalking } from "../talk";
+import { assertOneSpeakerAtATime, assertTalksDelivered, hearing, insistOnTalking } from "../talk";
 import { stopwatch } from "../units";
 
-/** One of two nodes dies mid-talk: its clients move over, the floor is usable, and chat has no gap. */
+/** One of two nodes dies mid-talk: its clients move over, the floor is usable, and neither talk nor chat has a gap. */
 export async function killOneNode({ rounds }: { rounds: number }): Promise<Figure[]> {
   await using cleanup = new AsyncDisposableStack();
   const { first, second } = cleanup.use(await startTwoNodes(cleanup.use(await startServices())));
@@ -18,7 +18,7 @@ export async function killOneNode({ rounds }: { rounds: number }): Promise<Figur
     const stopWriting = keepWriting(round, crew);
     const letGo = insistOnTalking(round, speaker);
     await hearing(moved, stayed);
-    if (!speakerMovesOver) insistOnTalking(round, waiting);
+    const letRivalGo = speakerMovesOver ? undefined : insistOnTalking(round, waiting);
 
     for (const { link } of speakerMovesOver ? crew : [moved]) link.retarget(second.url);
     const seconds = stopwatch();
@@ -26,12 +26,13 @@ export async function killOneNode({ rounds }: { rounds: number }): Promise<Figur
     await hearing(moved, stayed);
     const silentSeconds = seconds();
 
-    await letGo();
+    await Promise.all([letGo(), letRivalGo?.()]);
     speaker.link.retarget(second.url);
     speaker.client.networkChanged();
     stopWriting();
     await first.restart();
     await assertWholeChat(crew);
+    await assertTalksDelivered(crew);
     assertOneSpeakerAtATime(crew);
     return silentSeconds;
   }

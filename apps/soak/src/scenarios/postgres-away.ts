@@ -1,17 +1,16 @@
 import assert from "node:assert/strict";
 import type { Figure } from "@pushtalk/bench/figures";
-import type { Talk } from "@pushtalk/protocol";
 import { startTwoNodes } from "@pushtalk/testing/nodes";
 import { startServices } from "@pushtalk/testing/services";
-import { sleep, until } from "@pushtalk/testing/wait";
+import { sleep } from "@pushtalk/testing/wait";
 import { assertWholeChat, keepWriting, unsentOf } from "../chat";
 import { openCrew } from "../crew";
-import { assertHeardWhole, talkDuring } from "../talk";
-import { PATIENCE_MS, stopwatch } from "../units";
+import { assertHeardLive, assertTalksDelivered, talkDuring } from "../talk";
+import { stopwatch } from "../units";
 
 const TALK_MS = 1_500;
 
-/** PostgreSQL is away: live talk goes on, and messages wait and then arrive once. */
+/** PostgreSQL is away: live talk goes on and is stored afterwards, and messages wait and then arrive once. */
 export async function takePostgresAway({ awaySeconds }: { awaySeconds: number }): Promise<Figure[]> {
   await using cleanup = new AsyncDisposableStack();
   const services = cleanup.use(await startServices({ syncs: true }));
@@ -19,14 +18,14 @@ export async function takePostgresAway({ awaySeconds }: { awaySeconds: number })
   const crew = await openCrew(cleanup, [first, first, second]);
   const [speaker, ...listeners] = crew;
   const stopWriting = keepWriting(cleanup, crew);
-  const spoken: string[] = [];
+  let talkCount = 0;
   await sleep(500);
 
   await services.postgres.restart(async () => {
     for (const seconds = stopwatch(); seconds() < awaySeconds;) {
       const talk = await talkDuring(speaker, () => sleep(TALK_MS));
-      for (const listener of listeners) await assertHeardWhole(listener, talk);
-      spoken.unshift(talk.sessionId);
+      for (const listener of listeners) await assertHeardLive(listener, talk);
+      talkCount++;
     }
     stopWriting();
     for (const member of crew)
@@ -36,15 +35,9 @@ export async function takePostgresAway({ awaySeconds }: { awaySeconds: number })
   await assertWholeChat(crew);
   const catchUpSeconds = seconds();
 
-  await until(async () => {
-    const { talks } = await speaker.person.must<{ talks: Talk[] }>("GET", `/groups/${speaker.groupId}/talks`);
-    return Bun.deepEquals(
-      talks.map(({ id }) => id),
-      spoken,
-    );
-  }, PATIENCE_MS);
+  assert.equal(await assertTalksDelivered(crew), talkCount);
   return [
-    { measure: `talks heard whole in ${awaySeconds} s without PostgreSQL`, value: spoken.length, unit: "" },
+    { measure: `talks heard whole in ${awaySeconds} s without PostgreSQL`, value: talkCount, unit: "" },
     { measure: "PostgreSQL is back: waiting messages have arrived", value: catchUpSeconds, unit: "s" },
   ];
 }

@@ -4,7 +4,7 @@ import { startServices } from "@pushtalk/testing/services";
 import { sleep } from "@pushtalk/testing/wait";
 import { assertWholeChat, keepWriting } from "../chat";
 import { openCrew } from "../crew";
-import { assertOneSpeakerAtATime, hearing, insistOnTalking } from "../talk";
+import { assertOneSpeakerAtATime, assertTalksDelivered, hearing, insistOnTalking } from "../talk";
 import { stopwatch } from "../units";
 
 /** Redis restarts empty while two people on different nodes want the floor. One restart for each span away. */
@@ -14,7 +14,7 @@ export async function restartRedis({ awayMs }: { awayMs: number[] }): Promise<Fi
   const { first, second } = cleanup.use(await startTwoNodes(services));
   const crew = await openCrew(cleanup, [first, second, first, second]);
   const [ani, budi, ...listeners] = crew;
-  for (const rival of [ani, budi]) insistOnTalking(cleanup, rival);
+  const letGos = [ani, budi].map((rival) => insistOnTalking(cleanup, rival));
   await hearing(...listeners);
   const pauses: number[] = [];
 
@@ -28,6 +28,8 @@ export async function restartRedis({ awayMs }: { awayMs: number[] }): Promise<Fi
     stopWriting();
     await assertWholeChat(crew);
   }
+  await Promise.all(letGos.map((letGo) => letGo()));
+  await assertTalksDelivered(crew);
   return [
     { measure: "Redis restarts", value: pauses.length, unit: "" },
     { measure: "talks, never two at once", value: assertOneSpeakerAtATime(crew), unit: "" },
