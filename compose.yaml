@@ -16,6 +16,7 @@ services:
       SMTP_URL: ${SMTP_URL:?Set SMTP_URL in .env}
       MAIL_FROM: ${MAIL_FROM:-}
       LOG_LEVEL: ${LOG_LEVEL:-}
+      SPOOL_LIMIT_MB: ${SPOOL_LIMIT_MB:-}
       DATABASE_URL: ${DATABASE_URL:-}
       # Caddy alone, at its address below.
       TRUSTED_PROXIES: 172.30.83.2
