@@ -60,7 +60,8 @@ export async function startProxy(targetUrl: string, random: () => number = Math.
       function pump() {
         clearTimeout(timer);
         for (let next = queue[0]; next && !held[direction] && !connection.dead; next = queue[0]) {
-          if (next.dueAt > performance.now()) return void (timer = setTimeout(pump, next.dueAt - performance.now()));
+          const waitMs = next.dueAt - performance.now();
+          if (waitMs > 0) return void (timer = setTimeout(pump, waitMs));
           queue.shift();
           bytes[direction] += next.chunk?.length ?? 0;
           counts.segments += Math.ceil((next.chunk?.length ?? 0) / SEGMENT_BYTES);

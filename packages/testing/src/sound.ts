@@ -53,8 +53,11 @@ export function resampled({ samples, sampleRate: fromRate }: Sound, sampleRate: 
   return { samples: Float32Array.from({ length: (samples.length * sampleRate) / fromRate }, sampleAt), sampleRate };
 }
 
-export const loudnessOf = ({ samples }: Sound) =>
-  Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / (samples.length || 1));
+export function loudnessOf({ samples }: Sound) {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index++) energy += (samples[index] ?? 0) ** 2;
+  return Math.sqrt(energy / (samples.length || 1));
+}
 
 /** Gives the loudness of a window that moves along by `stepMs`. */
 export const envelopeOf = (sound: Sound, stepMs: number, windowMs = stepMs) =>
