@@ -1,13 +1,20 @@
 import { PACKET_MS } from "@pushtalk/protocol";
 
 const WINDOW_PACKETS = 50;
+const REMEMBERED_PACKETS = 100;
 /** A longer hold-up is an outage to catch up from, not jitter to allow for. */
 const STALL_MS = 400;
 const LARGEST_GUESS_MS = 150;
 /** Waiting out the very slowest packets would delay every word, to save a rare concealed frame. */
-const COVERED_SPREAD = 0.75;
+const COVERED_SHARE = 0.95;
+/** A talk's first packets wait while both devices draw their screens, which says nothing of the link. */
+const SETTLING_PACKETS = 4;
+/** The round trip gives a guess at the jitter. A few packets can show that it is too high, and many replace it. */
+const PACKETS_TO_LOWER_GUESS = 3;
+const PACKETS_TO_REPLACE_GUESS = 30;
 
-const meanOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+const quantileOf = (values: number[], share: number) =>
+  [...values].sort((a, b) => a - b)[Math.round(share * (values.length - 1))] ?? 0;
 
 export type JitterMeter = ReturnType<typeof createJitterMeter>;
 
@@ -17,17 +24,28 @@ export type JitterMeter = ReturnType<typeof createJitterMeter>;
  */
 export function createJitterMeter(roundTripMs: () => number) {
   let delays: number[] = [];
+  let settlingCount = SETTLING_PACKETS;
   let inBacklog = true;
-  /** How far the slowest packets trailed the usual one in earlier talks. */
-  let learntSpreadMs: number | undefined;
+  let earlierLags: number[] = [];
+
+  /** Gives how far each recent packet trailed the usual one of its talk, earlier talks included. */
+  function recentLags() {
+    const usualMs = quantileOf(delays, 0.5);
+    const lags = delays.slice(settlingCount).map((delayMs) => delayMs - usualMs);
+    return [...earlierLags, ...lags].slice(-REMEMBERED_PACKETS);
+  }
+
+  function guessMsFor(lags: number[]) {
+    if (lags.length >= PACKETS_TO_REPLACE_GUESS) return 0;
+    const shownMs = lags.length < PACKETS_TO_LOWER_GUESS ? Infinity : Math.max(...lags) - Math.min(...lags);
+    return Math.min(0.4 * roundTripMs(), shownMs, LARGEST_GUESS_MS);
+  }
 
   return {
     beginTalk() {
-      if (delays.length >= 10) {
-        const spreadMs = Math.min(Math.max(...delays) - meanOf(delays), LARGEST_GUESS_MS);
-        learntSpreadMs = Math.max(spreadMs, (spreadMs + (learntSpreadMs ?? 0)) / 2);
-      }
+      earlierLags = recentLags().map((lagMs) => Math.min(lagMs, LARGEST_GUESS_MS));
       delays = [];
+      settlingCount = SETTLING_PACKETS;
       inBacklog = true;
     },
 
@@ -37,16 +55,19 @@ export function createJitterMeter(roundTripMs: () => number) {
       if (inBacklog && riseMs < -0.8 * PACKET_MS) delays.pop();
       else inBacklog = delays.length === 0 || riseMs > STALL_MS;
       delays.push(delayMs);
-      if (delays.length > WINDOW_PACKETS) delays.shift();
+      if (delays.length <= WINDOW_PACKETS) return;
+      delays.shift();
+      // A long talk gradually replaces what earlier ones taught.
+      earlierLags.shift();
+      settlingCount = 0;
     },
 
     quickestMs: () => Math.min(...delays),
 
-    /** The delay that nine packets in ten stay within. Earlier talks fill in for what this one has not shown yet. */
+    /** Gives the delay that nearly all packets stay within. */
     slowestMs() {
-      const spreadMs = learntSpreadMs ?? Math.min(0.55 * roundTripMs(), LARGEST_GUESS_MS);
-      const slowMs = [...delays].sort((a, b) => b - a)[Math.floor(delays.length / 10)] ?? -Infinity;
-      return Math.max(slowMs, meanOf(delays) + COVERED_SPREAD * spreadMs);
+      const lags = recentLags();
+      return quantileOf(delays, 0.5) + Math.max(quantileOf(lags, COVERED_SHARE), guessMsFor(lags));
     },
   };
 }

@@ -15,25 +15,29 @@ const PACKET = Array(5).fill(new Uint8Array(1));
 const PAYLOAD = packFrames(PACKET);
 
 /** Plays packets that arrive `lateMs(seq)` after they were sent, and gives each one's wait from sending to playing. */
-function listen({ mode = "ptt", packetCount, lateMs = () => 0, speakerRate = 1, roundTripMs = 0 }) {
+function listen({ mode = "ptt", packetCount, lateMs = () => 0, speakerRate = 1, roundTripMs = 0, talkCount = 1 }) {
   const clock = createTestClock({ frozen: true });
   const speaker = createTestSpeaker(clock, speakerRate);
   const output = createOutput(clock, { speaker, vibrate() {} });
   const counts = { decodedFrames: 0, concealedFrames: 0 };
   const decoder = { reset() {}, decode: () => FRAME, conceal: () => FRAME };
   const parts = { clock, output, decoder, counts, level: (samples) => samples };
-  const talk = { id: "talk", mode };
   const timing = createLiveTiming(output, () => roundTripMs);
-  const playout = startPlayout(parts);
-  const broadcast = startBroadcastPlayback(parts, timing, talk, () => {});
   const waitsMs = [];
-  for (let seq = 0; seq < packetCount; seq++) {
-    clock.advance(Math.max(0, seq * 100 + lateMs(seq) - clock.elapsed()));
-    timing.noteArrival(talk, seq);
-    if (mode === "broadcast") broadcast.play(seq, PAYLOAD);
-    else playout.play(PACKET, { type: "live", dueMs: timing.dueMsOf(talk, seq) });
-    waitsMs.push(speaker.sounds().at(-1).atMs / speakerRate - seq * 100);
-    speaker.forget();
+  for (let talkIndex = 0; talkIndex < talkCount; talkIndex++) {
+    const talk = { id: `talk ${talkIndex}`, mode };
+    const playout = startPlayout(parts);
+    const broadcast = startBroadcastPlayback(parts, timing, talk, () => {});
+    for (let seq = 0; seq < packetCount; seq++) {
+      const sentAtMs = (talkIndex * (packetCount + 20) + seq) * 100;
+      clock.advance(Math.max(0, sentAtMs + lateMs(seq, talkIndex) - clock.elapsed()));
+      timing.noteArrival(talk, seq);
+      if (mode === "broadcast") broadcast.play(seq, PAYLOAD);
+      else playout.play(PACKET, { type: "live", dueMs: timing.dueMsOf(talk, seq) });
+      waitsMs.push(speaker.sounds().at(-1).atMs / speakerRate - sentAtMs);
+      speaker.forget();
+    }
+    playout.stop();
   }
   return { waitsMs, ...counts };
 }
@@ -42,6 +46,25 @@ test("on a clean link the buffer is short, and nothing is concealed", () => {
   const { waitsMs, concealedFrames } = listen({ packetCount: 100 });
   expect(Math.max(...waitsMs)).toBeLessThan(30);
   expect(concealedFrames).toBe(0);
+});
+
+test("a round trip that was measured while the app was busy delays only the first moment of a clean talk", () => {
+  const { waitsMs } = listen({ packetCount: 50, roundTripMs: 120 });
+  expect(Math.max(...waitsMs.slice(12))).toBeLessThan(30);
+});
+
+test.each([
+  ["first packets", (seq) => seq < 2],
+  ["one packet in the middle", (seq) => seq === 25],
+])("a talk whose %s came late does not delay the next talk", (_, isLate) => {
+  const lateMs = (seq, talkIndex) => (talkIndex === 0 && isLate(seq) ? 70 : 0);
+  const { waitsMs } = listen({ packetCount: 50, talkCount: 2, lateMs });
+  expect(Math.max(...waitsMs.slice(50))).toBeLessThan(30);
+});
+
+test("the jitter of one talk is allowed for from the start of the next", () => {
+  const lateMs = (seq, talkIndex) => (talkIndex === 0 && seq % 4 === 0 ? 60 : 0);
+  expect(listen({ packetCount: 50, talkCount: 2, lateMs }).waitsMs[50]).toBeGreaterThan(60);
 });
 
 test("under jitter the buffer grows just enough", () => {
