@@ -1,4 +1,4 @@
-import { type GroupId, type SessionId, TALK_LIMITS, type UserId } from "@pushtalk/protocol";
+import type { GroupId, SessionId, UserId } from "@pushtalk/protocol";
 import type { Context } from "../foundation/context";
 
 /** This is past the longest broadcast. */
@@ -19,11 +19,10 @@ export const readClaim = ({ store }: Context<"store">, sessionId: SessionId) => 
 
 /**
  * Ties a talk's id to its first group and login, so that audio cannot be passed off as another's. Says whether the id
- * is the claimant's. A refusal is remembered for as long as the talk could be uploaded.
+ * is the claimant's.
  */
 export async function claimTalk({ store }: Context<"store">, sessionId: SessionId, claim: Claim) {
-  const lifeMs = claim.refusal ? TALK_LIMITS.longestSpooledMs : CLAIM_LIFE_MS;
-  const { isOwn } = await store.update(keyOf(sessionId), lifeMs, (first: Claim = claim) => {
+  const { isOwn } = await store.update(keyOf(sessionId), CLAIM_LIFE_MS, (first: Claim = claim) => {
     const matches = first.groupId === claim.groupId && first.loginId === claim.loginId;
     return { state: matches ? { ...first, ...claim } : first, isOwn: matches };
   });

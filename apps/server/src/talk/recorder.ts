@@ -69,7 +69,7 @@ export function createRecorder(context: Context, limits = BUFFER_LIMITS) {
     }));
     // The second try is for the rest of a batch in which one talk was deleted just as it was written.
     await writeAudio(db, audio)
-      .catch((error: unknown) => (isForeignKeyViolation(error) ? writeAudio(db, audio) : Promise.reject(error)))
+      .catch((error: unknown) => (isDatabaseOutage(error) ? Promise.reject(error) : writeAudio(db, audio)))
       .catch(throwIfOutage);
     for (const [index, { packets }] of audio.entries()) {
       batch[index]?.packets.splice(0, packets.length);

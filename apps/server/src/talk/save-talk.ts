@@ -22,11 +22,14 @@ export async function saveTalk(
   const isOwn = and(eq(talks.groupId, groupId), eq(talks.speakerId, speakerId));
   const isForeign = sql`exists(select from ${talks} where ${talks.id} = ${id} and (${isOwn}) is not true)`;
   const { counter, rev } = nextTalkRev(db, groupId, sql`not ${isForeign}`);
+  // A new talk enters the spool, and one that is there already is measured again, since it may have been resumed.
   const spooling = db.$with("spooling", {}).as(sql`
     insert into ${spooledTalks} (talk_id, speaker_id, expires_at)
     select ${id}::uuid, ${speakerId}::uuid, ${latestExpiryOf(talk.startedAt)}::bigint from ${counter}
-    where ${talk.mode === "ptt"}::boolean and not exists(select from ${talks} where id = ${id})
-    on conflict do nothing returning 1`);
+    where ${talk.mode === "ptt"}::boolean
+      and (not exists(select from ${talks} where id = ${id}) or exists(select from ${spooledTalks} where talk_id = ${id}))
+    on conflict (talk_id) do update set bytes = null where spooled_talks.bytes is not null
+    returning 1`);
 
   // A talk that was closed after a restart opens again if its speaker has had the floor since.
   const onAirAt = new Date(talk.lastAudioAt + talk.wallOffsetMs).toISOString();

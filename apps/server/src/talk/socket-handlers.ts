@@ -81,10 +81,13 @@ async function stop({ floors }: TalkContext, socket: DeviceSocket, request: Even
 
 export function talkSocketHandlers(context: TalkContext) {
   const reportHeard = createHeardByWriter(context);
-  const memberOf = (socket: DeviceSocket, groupId?: GroupId) => ({
-    ...groupOf(socket, groupId),
-    userId: socket.data.userId,
-  });
+
+  /** Gives the sender's rights in the group, and counts the event against a rate, because it costs database work. */
+  async function admit(socket: DeviceSocket, rate: "requestsPerUser" | "uploadsPerUser", groupId?: GroupId) {
+    const member = { ...groupOf(socket, groupId), userId: socket.data.userId };
+    await enforceRateLimit(context, rate, member.userId);
+    return member;
+  }
 
   return {
     "ptt.start": (socket, request) => start(context, socket, "ptt", request),
@@ -105,27 +108,19 @@ export function talkSocketHandlers(context: TalkContext) {
       context.devices.update(socket, { listensToBroadcast: on });
     },
 
-    async "talk.upload"(socket, request) {
-      const speaker = memberOf(socket, request.groupId);
-      await enforceRateLimit(context, "uploadsPerUser", speaker.userId);
-      return uploadTalk(context, speaker, request);
-    },
+    "talk.upload": async (socket, request) =>
+      uploadTalk(context, await admit(socket, "uploadsPerUser", request.groupId), request),
 
-    async "talk.list"(socket, { groupId, since }) {
-      const reader = memberOf(socket, groupId);
-      await enforceRateLimit(context, "requestsPerUser", reader.userId);
-      return listTalkChanges(context, reader, since);
-    },
+    "talk.list": async (socket, { groupId, since }) =>
+      listTalkChanges(context, await admit(socket, "requestsPerUser", groupId), since),
 
-    async "talk.fetch"(socket, { groupId, sessionId, ...range }) {
-      const listener = memberOf(socket, groupId);
-      await enforceRateLimit(context, "requestsPerUser", listener.userId);
-      return { packets: await fetchPackets(context, listener, sessionId, range) };
-    },
+    "talk.fetch": async (socket, { groupId, sessionId, ...range }) => ({
+      packets: await fetchPackets(context, await admit(socket, "requestsPerUser", groupId), sessionId, range),
+    }),
 
-    "talk.heard"(socket, { groupId: named, sessionId, playedMs }) {
-      const { groupId, userId } = memberOf(socket, named);
-      return reportHeard({ groupId, userId, sessionId, playedMs });
+    async "talk.heard"(socket, { groupId: named, sessionId, playedMs }) {
+      const { groupId, userId } = await admit(socket, "requestsPerUser", named);
+      await reportHeard({ groupId, userId, sessionId, playedMs });
     },
   } satisfies Partial<SocketHandlers>;
 }

@@ -4,7 +4,7 @@ import { and, asc, eq, isNotNull, isNull, lte, sql, sum } from "drizzle-orm";
 import type { Context } from "../foundation/context";
 import { isAnyOf, onlyRow } from "../foundation/db/columns";
 import { shortenStayOfHeard } from "./spool";
-import { storedTalkColumns } from "./stored-talk";
+import { recipientsOfTalk, storedTalkColumns } from "./stored-talk";
 import { spooledAudio, spooledTalks, talks } from "./tables";
 
 /** On a disk that something else has filled, deleting this little would lose talks and gain nothing. */
@@ -96,9 +96,10 @@ export async function sweepSpool(context: Context<"db" | "steady" | "settings" |
 /** A member who leaves may have been the last one that a talk was waiting for. */
 export async function reviewGroupSpool(context: Context<"db" | "steady">, groupId: GroupId) {
   const columns = storedTalkColumns(context.steady.now());
+  const allHaveReported = sql`not exists(select from ${recipientsOfTalk} and talks.played_ms -> user_id::text is null)`;
   const spooled = await context.db
     .select(columns)
     .from(talks)
-    .where(and(eq(talks.groupId, groupId), columns.spooled));
+    .where(and(eq(talks.groupId, groupId), columns.spooled, allHaveReported));
   await shortenStayOfHeard(context, spooled);
 }

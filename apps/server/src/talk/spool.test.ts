@@ -2,13 +2,16 @@ import { expect, onTestFinished, spyOn, test } from "bun:test";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
-import { registerPerson } from "@pushtalk/testing/people";
+import { actAs, registerPerson } from "@pushtalk/testing/people";
+import { startTestServer } from "@pushtalk/testing/server";
 import { connectedCrew } from "@pushtalk/testing/sockets";
 import { serverForFile } from "@pushtalk/testing/suite";
 import { until } from "@pushtalk/testing/wait";
 import { eq, sql } from "drizzle-orm";
 import * as fc from "fast-check";
+import { restoreBackup } from "../backup/restore";
 import { writeBackup } from "../backup/write";
+import { readDatabaseLocation } from "../foundation/settings";
 import { createRecorder } from "./recorder";
 import { pickEvictions } from "./spool-sweep";
 import { spooledAudio } from "./tables";
@@ -140,6 +143,14 @@ test("a backup has the talk but none of its audio, and the audio goes with its g
   const text = gunzipSync(readFileSync(path)).toString();
   expect(text).toContain(sessionId);
   for (const trace of ["spooled", payloadOf(1).slice(0, 40), "01".repeat(40)]) expect(text).not.toContain(trace);
+
+  const place = { DATA_DIR: join(server.dataDir, "restored"), DATABASE_URL: "" };
+  await restoreBackup(readDatabaseLocation(place), path);
+  const restored = await startTestServer({ durable: true, env: place });
+  onTestFinished(restored.stop);
+  const aniThere = await actAs(restored, { token: ani.token, user: ani }).connect(group.id);
+  expect(await listed(aniThere, sessionId)).toMatchObject({ durationMs: 300, spooled: false });
+  expect(await canFetch(aniThere, sessionId)).toBe(false);
 
   await ani.must("DELETE", `/groups/${group.id}`);
   expect(await runCountOf(sessionId)).toBe(0);

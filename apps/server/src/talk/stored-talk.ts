@@ -12,12 +12,12 @@ export interface StoredTalk extends TalkRow {
   recipientIds: UserId[] | null;
 }
 
-const recipientIds = sql<UserId[]>`array(
-  select user_id from memberships
+/** The rows of `memberships` that are a talk's recipients. More conditions may follow it. */
+export const recipientsOfTalk = sql`memberships
   where memberships.group_id = talks.group_id and user_id is distinct from talks.speaker_id
-    and steady_joined_at <= talks.steady_started_at
-  order by steady_joined_at, user_id
-)`;
+    and steady_joined_at <= talks.steady_started_at`;
+
+const recipientIds = sql<UserId[]>`array(select user_id from ${recipientsOfTalk} order by steady_joined_at, user_id)`;
 
 /** Selects a `StoredTalk`. With a reader, only that person's own talks come with their recipients. */
 export const storedTalkColumns = (steadyNow: number, readerId?: UserId) => ({

@@ -207,6 +207,13 @@ test("a talk on the air is mended without a change, and gives up the floor once 
   await wholeTalk(budi, 0);
 });
 
+test("a flood of uploads is refused", async () => {
+  const { ani } = await crew();
+  const probe = { sessionId: newId(), steadyStartedAt: 0, fromSeq: 0, payloads: ["not audio"] };
+  const codes = await Promise.all(seqsFrom(0, 1_900).map(() => codeOf(ani.ask("talk.upload", probe))));
+  expect([codes[1_199], codes.includes("rate_limited")]).toEqual(["invalid", true]);
+});
+
 test("only the speaker's account uploads to a talk, from any of its logins, and only well-formed audio", async () => {
   const [{ group, ani, budi }, other] = await Promise.all([crew(), crew()]);
   const sessionId = await silencedTalk(ani, 1);

@@ -1,23 +1,14 @@
-import {
-  canStartEmergency,
-  type EventPayload,
-  type GroupId,
-  Refusal,
-  TALK_LIMITS,
-  type UserId,
-} from "@pushtalk/protocol";
+import { type EventPayload, Refusal, TALK_LIMITS } from "@pushtalk/protocol";
 import { and, eq, gt, ne } from "drizzle-orm";
 import { lockUser } from "../accounts/locks";
-import type { GroupAccess } from "../devices/state";
 import type { Database } from "../foundation/db/database";
-import { unavailable } from "../foundation/errors";
 import { lockGroup } from "../memberships/locks";
 import { memberships } from "../memberships/tables";
-import { readClaim } from "./claims";
 import { announceTalk, changeTalk, withTalksLock } from "./counter";
 import { emergencyRaised } from "./events";
 import type { Floor } from "./floor";
-import { busy, checkPacket, emergencyForbidden, notYours, talkOver } from "./refusals";
+import { draftLateTalk, type Speaker } from "./late-talk";
+import { checkPacket, notYours, talkOver } from "./refusals";
 import { settleTalks } from "./settle";
 import { latestExpiryOf, readStoredFrames, writeAudio } from "./spool";
 import type { TalkContext } from "./start";
@@ -27,7 +18,6 @@ import { planUpload, refuseImpossibleStart, type Upload, waitForRealTimeMs } fro
 
 const BROADCAST_RETRY_MS = 5_000;
 
-type Speaker = GroupAccess & { groupId: GroupId; userId: UserId };
 type Request = EventPayload<"talk.upload">;
 
 async function findOwnTalk(db: Database, steadyNow: number, speaker: Speaker, { sessionId }: Request) {
@@ -45,50 +35,6 @@ async function freeOwnFloor({ floors }: TalkContext, { groupId, userId }: Speake
   if (talk?.sessionId !== sessionId || packetCount === undefined) return;
   const reason = packetCount > talk.nextSeq ? "silence" : "released";
   await floors.apply(groupId, { type: "evict", reason, only: { sessionId, speakerId: userId, mode: "ptt" } });
-}
-
-/** Describes a talk that the database has never seen, or throws if it may not be sent. */
-async function draftTalk(context: TalkContext, speaker: Speaker, request: Request, floor: Floor): Promise<StoredTalk> {
-  const { steady, floors } = context;
-  const { groupId, userId: speakerId } = speaker;
-  const { sessionId } = request;
-  const claim = await readClaim(context, sessionId);
-  if (claim && (claim.groupId !== groupId || claim.speakerId !== speakerId)) throw notYours();
-  if (floor.talk?.sessionId === sessionId) throw unavailable();
-  // The floor knows of a talk whose node died before writing it.
-  const ending = floor.ended.find((past) => past.sessionId === sessionId);
-  if (claim?.refusal && !ending) throw claim.refusal === "busy" ? busy() : emergencyForbidden();
-
-  const hasAudio = request.payloads.length > 0 && request.fromSeq < (request.packetCount ?? Infinity);
-  if (hasAudio) refuseImpossibleStart(request.steadyStartedAt, speaker.steadyJoinedAt, steady.now());
-  const emergency =
-    hasAudio &&
-    request.emergency &&
-    canStartEmergency(speaker) &&
-    (await floors.apply(groupId, { type: "lateEmergency", sessionId, speakerId })).type === "done";
-
-  const steadyStartedAt = Math.max(Math.min(request.steadyStartedAt, steady.now()), speaker.steadyJoinedAt);
-  const startedAt = new Date(steadyStartedAt + steady.wallOffsetMs());
-  return {
-    id: sessionId,
-    groupId,
-    rev: 0,
-    speakerId,
-    speakerName: null,
-    mode: "ptt",
-    emergency,
-    quality: speaker.audioQuality,
-    follows: request.follows ?? null,
-    durationMs: ending?.durationMs ?? 0,
-    packetCount: ending?.nextSeq ?? 0,
-    playedMs: {},
-    startedAt,
-    steadyStartedAt,
-    endedAt: startedAt,
-    endReason: ending?.reason ?? "silence",
-    spooled: true,
-    recipientIds: null,
-  };
 }
 
 async function planFor(db: Database, talk: StoredTalk, { talk: live }: Floor, upload: Upload) {
@@ -165,14 +111,14 @@ async function store(tx: Database, now: number, speaker: Speaker, seen: StoredTa
 export async function uploadTalk(context: TalkContext, speaker: Speaker, request: Request) {
   const { db, steady, events } = context;
   const { groupId, userId: speakerId } = speaker;
-  const { sessionId, fromSeq, payloads, packetCount } = request;
+  const { fromSeq, payloads, packetCount } = request;
   const packets = payloads.map((payload, index) => checkPacket({ seq: fromSeq + index, payload }));
   const upload = { packets: packets.filter(({ seq }) => seq < TALK_LIMITS.packetsPerTalk), packetCount };
 
   await freeOwnFloor(context, speaker, request);
   const floor = await settleTalks(context, groupId);
   const seen =
-    (await findOwnTalk(db, steady.now(), speaker, request)) ?? (await draftTalk(context, speaker, request, floor));
+    (await findOwnTalk(db, steady.now(), speaker, request)) ?? (await draftLateTalk(context, speaker, request, floor));
 
   // Most uploads only ask how much is stored, and those take no lock.
   let plan = await planFor(db, seen, floor, upload);
