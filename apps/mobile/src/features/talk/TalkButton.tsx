@@ -41,6 +41,8 @@ function useLook(): Look {
 
   if (transmission.phase === "opening") return { fill: "primary", glyph: Hourglass, words: t("talk.opening") };
   if (transmission.phase === "talking") {
+    if (transmission.kind === "broadcast" && transmission.linkLost)
+      return { fill: "transmitting", glyph: WifiOff, words: t("talk.offline") };
     if (transmission.kind === "broadcast") return { fill: "transmitting", glyph: Radio, words: t("talk.live") };
     const glyph = transmission.kind === "emergency" ? Siren : Mic;
     return { fill: "transmitting", glyph, words: t(handsFree ? "talk.tapToEnd" : "talk.releaseToEnd") };

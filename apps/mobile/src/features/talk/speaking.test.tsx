@@ -54,6 +54,7 @@ test.each(["Talk", "Chat"])("on %s the speaker is told what becomes of their wor
   for (const [state, words] of [
     [{ own: talking("ptt", { linkLost: true }) }, /it is being recorded, and goes out when the link is back/],
     [{ own: talking("broadcast", { linkLost: true }) }, /^Listeners can't hear you/],
+    [{ own: talking("broadcast", { linkLost: true }) }, "You're off air"],
     [{ own: talking("broadcast", { lostMs: 8_100 }) }, "You're back on air. Listeners missed 0:08."],
     [{ own: told({ type: "sent", kind: "broadcast", lostMs: 8_100 }) }, "Listeners missed 0:08 of your broadcast."],
     [{ own: told(closed) }, "Your broadcast ended when the app closed."],

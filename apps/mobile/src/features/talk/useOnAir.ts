@@ -14,7 +14,8 @@ export function useOnAir(): OnAir | undefined {
   const talk = useStore(receiver.store, ({ live }) => live);
 
   if (transmission.phase === "talking") {
-    const { kind } = transmission;
+    const { kind, linkLost } = transmission;
+    if (kind === "broadcast" && linkLost) return { side: "own", kind, words: t("speaking.offAir") };
     return { side: "own", kind, words: t(kind === "broadcast" ? "talk.youAreLive" : "talk.youAreTalking") };
   }
   if (!talk || transmitter.isOwn(talk.id)) return undefined;

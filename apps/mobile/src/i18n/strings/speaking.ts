@@ -25,6 +25,7 @@ export const speaking = defineStrings({
     tooLate: "It could not be sent in time.",
     cut_app_closed: "Your broadcast ended when the app closed.",
 
+    offAir: "You're off air",
     broadcastUnheard: "Listeners can't hear you. The link is down, and what you say now is lost.",
     broadcastBack: "You're back on air. Listeners missed {{lost}}.",
     broadcastMissed: "Listeners missed {{lost}} of your broadcast.",
@@ -60,6 +61,7 @@ export const speaking = defineStrings({
     tooLate: "Tidak bisa dikirim tepat waktu.",
     cut_app_closed: "Siaran Anda berakhir saat aplikasi ditutup.",
 
+    offAir: "Siaran Anda terputus",
     broadcastUnheard: "Pendengar tidak bisa mendengar Anda. Sambungan putus, dan ucapan Anda sekarang hilang.",
     broadcastBack: "Anda kembali mengudara. Pendengar melewatkan {{lost}}.",
     broadcastMissed: "Pendengar melewatkan {{lost}} dari siaran Anda.",
