@@ -130,7 +130,9 @@ function start(step: FloorStep, event: Extract<FloorEvent, { type: "start" }>, n
     };
   }
 
-  if (isStale) return { ...step, answer: { type: "late" } };
+  // On a slow link a device's earlier talk may still hold the floor. The channel is not busy, so no word may be refused.
+  const waitsForOwnTalk = request.follows && holder?.loginId === request.loginId && holder.mode === "ptt";
+  if (isStale || (waitsForOwnTalk && !request.emergency)) return { ...step, answer: { type: "late" } };
 
   const takesOver = request.emergency && !holder?.emergency;
   if (holder && !takesOver) return { ...step, answer: { type: "busy", holder } };

@@ -100,6 +100,20 @@ describe("a talk is delivered", () => {
     expect([floors, stateOf(ani).notice.type]).toEqual([[], "delivered"]);
   });
 
+  test("though the speaker's own earlier talk, whose stop was lost, still holds the floor", async () => {
+    const { ani, budi } = await crew();
+    const { connection } = ani.account;
+    const { send } = connection;
+    const lossy = spyOn(connection, "send").mockImplementation((event, payload) =>
+      event === "ptt.stop" || payload.seq > 1 ? undefined : send(event, payload),
+    );
+    await speak(ani, [0, 1]);
+    await speak(ani, [2, 3]);
+    lossy.mockRestore();
+    expect(await heardBy(budi, 2)).toEqual(wordsUpTo(4));
+    expect(cuesOf(ani)).not.toContain("busy");
+  });
+
   test("after a restart in the middle of it, and the channel is free at once", async () => {
     const { group, ani, budi } = await crew();
     await begin(ani, wordsUpTo(8));
