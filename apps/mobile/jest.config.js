@@ -8,6 +8,7 @@ const untranspiled = [
   "standard-navigation",
   "@shopify/flash-list",
   "lucide-react-native",
+  "fossil-delta",
   "nanoevents",
   "p-limit",
   "yocto-queue",

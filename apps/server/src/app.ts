@@ -36,6 +36,7 @@ export function createApp(context: Context, features: Features) {
   const app = createBaseApp();
   const reads = queueReads();
   for (const path of ["/me/*", "/groups/*"]) app.use(path, reads);
+  app.use(features.answers.tagAnswers);
   app.route("/", createApi(context, features));
   serveReference(app);
   app.get("*", serveWebApp(context.settings.webDir));

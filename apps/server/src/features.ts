@@ -17,6 +17,8 @@ import { hideMarkersWhenDue } from "./location/hiding";
 import { locationSocketHandlers } from "./location/socket-handlers";
 import { readHistoryEpoch } from "./messages/history-epoch";
 import { createPresence } from "./presence/presence";
+import { rememberAnswers } from "./reread/answers";
+import { type CallApi, rereadSocketHandlers } from "./reread/socket-handlers";
 import { evictSpeakersWhenDue } from "./talk/evictions";
 import { talkSocketHandlers } from "./talk/socket-handlers";
 import { startTalk, stopTalk } from "./talk/start";
@@ -32,6 +34,7 @@ export async function startFeatures(
   io: SocketServer,
   broadcaster: Broadcaster,
   publicUrl: () => string,
+  callApi: CallApi,
 ) {
   const epoch = await readHistoryEpoch(context.db);
 
@@ -48,6 +51,7 @@ export async function startFeatures(
   const location = { ...context, devices, fixWriter: createFixWriter(context) };
   hideMarkersWhenDue(context);
   const groups = { ...context, presence, historyEpoch: epoch };
+  const answers = rememberAnswers();
   deliverToDevices(context, broadcaster);
 
   acceptSockets({ ...context, devices, access }, io, {
@@ -56,6 +60,7 @@ export async function startFeatures(
     ...chatSocketHandlers(chat),
     ...talkSocketHandlers(talk),
     ...locationSocketHandlers(location),
+    ...rereadSocketHandlers(answers, callApi),
   });
 
   return {
@@ -65,6 +70,7 @@ export async function startFeatures(
     talk,
     location,
     groups,
+    answers,
     /** Call it once the sockets have closed, so that the other nodes go on without this one at once. */
     handOver: () => Promise.allSettled([presence.withdraw(), stopTalk(talk)]),
   };

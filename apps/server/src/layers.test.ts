@@ -18,6 +18,7 @@ const ORDER = [
   "account-deletion",
   "backup",
   "server-info",
+  "reread",
   "delivery",
   ".",
 ];

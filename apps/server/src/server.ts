@@ -9,6 +9,7 @@ import { createSocketServer, SOCKET_PATH } from "./foundation/realtime/socket-se
 import type { Settings } from "./foundation/settings";
 import { saveClockReading } from "./foundation/time/readings";
 import { withTimeout } from "./foundation/timers";
+import type { CallApi } from "./reread/socket-handlers";
 
 const IDLE_CONNECTION_SEC = 60;
 const DRAIN_MS = 5_000;
@@ -24,7 +25,8 @@ export async function startServer(settings: Settings, baseClock: Clock = systemC
   const { io, engine, websocket } = createSocketServer();
   const broadcaster = await createBroadcaster(io, (topic, text) => listener.publish(topic, text), channels);
   const publicUrl = (): string => settings.publicUrl ?? `${listener.url.protocol}//localhost:${listener.port}`;
-  const features = await startFeatures(context, io, broadcaster, publicUrl);
+  const callApi: CallApi = (path, init) => app.request(path, init, { context, address: "" });
+  const features = await startFeatures(context, io, broadcaster, publicUrl, callApi);
   const app = createApp(context, features);
 
   const listener = Bun.serve({

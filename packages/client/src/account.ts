@@ -6,6 +6,8 @@ import { openChat } from "./chat/chat";
 import { createApi } from "./connection/api";
 import { watchCompatibility } from "./connection/compatibility";
 import { createConnection } from "./connection/connection";
+import { networkTo } from "./connection/network";
+import { createRereads } from "./connection/rereads";
 import { connectAsNeeded } from "./connection-policy";
 import type { AppStore, AccountContext } from "./context";
 import { openDuty } from "./duty";
@@ -39,8 +41,13 @@ export async function openAccount({ ports, app, login, justRegistered, onRevoked
   const clock = stoppableClock(ports.clock);
   const storage = await openMigratedStorage(ports, serverUrl, user.id);
   const { cache, userData } = storage;
-  const connection = createConnection(clock, serverUrl, token);
-  const api = createApi(serverUrl, ports.clock, { token, onRevoked });
+  const connection = createConnection(clock, networkTo(serverUrl, clock, ports.throttlesFailedSockets), token);
+  const api = createApi(serverUrl, ports.clock, {
+    token,
+    onRevoked,
+    rereads: createRereads(ports.clock, connection),
+    hasLostConnections: connection.hasLostConnections,
+  });
   const duty = await openDuty(userData);
   const compatibility = watchCompatibility({ ports, clock, connection, api });
   const actions = await openActionQueue({ ports, clock, connection, userData }, compatibility);

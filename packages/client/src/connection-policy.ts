@@ -15,13 +15,13 @@ export function connectAsNeeded({ connection, actions, app, duty }: AccountConte
     else connection.close();
   }
 
-  connection.onOpen(() => app.getState().visible || connection.send("presence.watch", { on: false }));
+  void connection.watch("presence.watch", { on: app.getState().visible });
   const subscriptions = [
     groups.store.subscribe(follow),
     duty.store.subscribe(follow),
     actions.store.subscribe(follow),
     app.subscribe(({ visible }) => {
-      connection.send("presence.watch", { on: visible });
+      void connection.watch("presence.watch", { on: visible });
       if (visible) connection.check();
       follow();
     }),

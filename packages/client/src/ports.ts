@@ -135,5 +135,7 @@ export interface Ports {
   audio: AudioPorts;
   notifier: Notifier;
   locator: Locator;
+  /** Browsers delay new WebSockets after many have failed. */
+  throttlesFailedSockets?: boolean;
   reportFailure(job: FailedJob, error: unknown): void;
 }

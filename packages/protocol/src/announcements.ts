@@ -18,7 +18,9 @@ export const namedReceiptSchema = receiptSchema.extend({
 const waitingAnnouncementSchema = z.object({ message: messageSchema, remindedAt: timeSchema.nullable() });
 
 export const inboxSchema = z.object({
-  waiting: z.array(waitingAnnouncementSchema).describe("Not yet delivered to you, or waiting for your acknowledgement"),
+  waiting: z
+    .array(waitingAnnouncementSchema.extend({ deliveredAt: timeSchema.nullable() }))
+    .describe("Not yet delivered to you, or waiting for your acknowledgement"),
   acknowledged: z.array(messageIdSchema).describe("The last ones that you acknowledged"),
 });
 

@@ -14,17 +14,27 @@ import {
 } from "./ids";
 import { CHAT_LIMITS, TALK_LIMITS } from "./limits";
 import { type Fix, newFixSchema, sentAtSchema } from "./location";
+import { type RereadAnswer, rereadSchema } from "./reread";
 import { FIRST_PROTOCOL } from "./server-info";
 import { type AudioPacket, audioPacketSchema, type Talk, type TalkEnding, type TalkMode } from "./talk";
 import { counterSchema } from "./text";
+
+const groupId = groupIdSchema.optional();
+const switchSchema = z.object({ on: z.boolean() });
+const watchEvents = { "presence.watch": switchSchema, "map.watch": switchSchema.extend({ groupId }) };
+const watchesSchema = z.object(watchEvents).partial();
 
 export const handshakeSchema = z.object({
   token: z.string().max(200),
   groupId: groupIdSchema.nullish(),
   protocol: z.int().min(FIRST_PROTOCOL).default(FIRST_PROTOCOL),
+  /** The socket starts as if it had sent these events. */
+  watches: watchesSchema.optional(),
 });
 
-const groupId = groupIdSchema.optional();
+export type Handshake = z.infer<typeof handshakeSchema>;
+export type Watches = z.infer<typeof watchesSchema>;
+
 const talkTarget = z.object({ sessionId: sessionIdSchema, groupId });
 /** `fromSeq` is what the server has confirmed, so that a talk goes on even if the server has since lost it. */
 const talkStart = (mode: TalkMode) =>
@@ -32,11 +42,11 @@ const talkStart = (mode: TalkMode) =>
 /** These let the server place a talk that reaches it late. */
 const whenSpoken = { steadyStartedAt: z.int().nonnegative(), follows: sessionIdSchema.optional() };
 const seqSchema = counterSchema.max(TALK_LIMITS.packetsPerTalk);
-const switchSchema = z.object({ on: z.boolean() });
 
 export const CLIENT_EVENTS = {
   time: z.unknown(),
-  "presence.watch": switchSchema,
+  reread: rereadSchema,
+  ...watchEvents,
   "msg.send": newMessageSchema,
   "msg.read": z.object({ seq: counterSchema, groupId }),
   "msg.typing": z.object({ groupId }).nullish(),
@@ -62,7 +72,6 @@ export const CLIENT_EVENTS = {
   "talk.fetch": talkTarget.extend({ fromSeq: seqSchema, limit: z.int().min(1).max(TALK_LIMITS.packetsPerRequest) }),
   "talk.heard": talkTarget.extend({ playedMs: counterSchema.optional() }),
   fix: newFixSchema.extend({ sentAt: sentAtSchema }),
-  "map.watch": switchSchema.extend({ groupId }),
 };
 
 export type ClientEvent = keyof typeof CLIENT_EVENTS;
@@ -71,6 +80,7 @@ export type EventPayload<Event extends ClientEvent> = z.output<(typeof CLIENT_EV
 
 interface Replies {
   time: { serverNow: number; steadyNow: number };
+  reread: { answers: RereadAnswer[] };
   "msg.send": { message: Message };
   "ptt.start": { nextSeq: number };
   "broadcast.start": { nextSeq: number };

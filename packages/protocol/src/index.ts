@@ -13,6 +13,7 @@ export * from "./location";
 export * from "./mentions";
 export * from "./open-enum";
 export * from "./permissions";
+export * from "./reread";
 export * from "./search";
 export * from "./server-info";
 export * from "./talk";

@@ -76,5 +76,8 @@ export const LOCATION_LIMITS = {
   reporterSilenceMs: 15 * MINUTE_MS,
 } as const;
 
-/** The server pings each socket, and either side closes one that stays silent for the interval plus the timeout. */
-export const HEARTBEAT = { intervalMs: 25 * SECOND_MS, timeoutMs: 10 * SECOND_MS } as const;
+/**
+ * The server pings each socket, and closes one that has not answered within the timeout. The interval is how soon a
+ * device in a quiet channel notices a dead socket, and the timeout outlasts a mobile link's ordinary stalls.
+ */
+export const HEARTBEAT = { intervalMs: 15 * SECOND_MS, timeoutMs: 20 * SECOND_MS } as const;

@@ -1,6 +1,7 @@
 import type { Ports } from "@pushtalk/client";
 import { systemClock } from "@pushtalk/protocol";
 import { randomUUID } from "expo-crypto";
+import { Platform } from "react-native";
 import { audioPorts } from "./audio";
 import { reportFailure } from "./crashReports";
 import { locator } from "./locator";
@@ -16,5 +17,6 @@ export const ports: Ports = {
   audio: audioPorts,
   locator,
   notifier,
+  throttlesFailedSockets: Platform.OS === "web",
   reportFailure,
 };

@@ -105,11 +105,11 @@ export async function readInbox(db: Database, userId: UserId): Promise<Inbox> {
     .where(and(own, isNull(receipts.settledAt), recipientIsMember))
     .orderBy(desc(receipts.messageId))
     .limit(INBOX_SIZE);
-  const remindedAt = new Map(pending.map((row) => [row.messageId, isoOrNull(row.remindedAt)]));
+  const receiptOf = new Map(pending.map((row) => [row.messageId, row]));
   const waiting =
     pending.length === 0
       ? []
-      : await readMessages(db, { where: isAnyOf(messages.id, [...remindedAt.keys()]), orderBy: sql`${messages.id}` });
+      : await readMessages(db, { where: isAnyOf(messages.id, [...receiptOf.keys()]), orderBy: sql`${messages.id}` });
   const acknowledged = await db
     .select({ id: receipts.messageId })
     .from(receipts)
@@ -117,7 +117,11 @@ export async function readInbox(db: Database, userId: UserId): Promise<Inbox> {
     .orderBy(desc(receipts.acknowledgedAt))
     .limit(INBOX_SIZE);
   return {
-    waiting: waiting.map((message) => ({ message, remindedAt: remindedAt.get(message.id) ?? null })),
+    waiting: waiting.map((message) => ({
+      message,
+      remindedAt: isoOrNull(receiptOf.get(message.id)?.remindedAt ?? null),
+      deliveredAt: isoOrNull(receiptOf.get(message.id)?.deliveredAt ?? null),
+    })),
     acknowledged: acknowledged.map(({ id }) => id),
   };
 }

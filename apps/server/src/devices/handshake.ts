@@ -26,7 +26,7 @@ async function identify(context: HandshakeContext, socket: DeviceSocket): Promis
       ? notSignedIn()
       : Refusal.invalid(handshake.error);
   }
-  const { token, groupId, protocol } = handshake.data;
+  const { token, groupId, protocol, watches } = handshake.data;
   const access = await context.access.forToken(token);
   if (!access) throw notSignedIn();
   if (context.devices.inRoom(rooms.user(access.userId)).length >= SOCKETS_PER_USER) {
@@ -39,8 +39,9 @@ async function identify(context: HandshakeContext, socket: DeviceSocket): Promis
     ...access,
     protocol,
     activeGroupId: groupId ?? null,
-    watchesPresence: true,
-    watchesMap: true,
+    watchesPresence: watches?.["presence.watch"]?.on ?? true,
+    watchesMap: watches?.["map.watch"]?.on ?? true,
+    mapGroupId: watches?.["map.watch"]?.groupId,
     listensToBroadcast: false,
   };
 }

@@ -185,6 +185,7 @@ async function lateAudio({ actors }: Scene) {
 
 export const EVENTS = [
   row("time", signedIn),
+  row("reread", signedIn, () => ({ body: { reads: [["/groups", "earlier"]] } })),
   row("presence.watch", signedIn, on),
   row("map.watch", signedIn, on),
   row("broadcast.listen", onSocket(members), on),

@@ -57,13 +57,12 @@ export async function openInbox(context: AccountContext, groups: Groups, history
     cache.writeInBackground("inbox", { standings: Object.fromEntries(newest.slice(0, REMEMBERED_STATUSES)) });
   };
 
-  function receive(announcements: Message[]) {
-    if (announcements.length === 0) return;
+  function receive(announcements: Message[], unreported = announcements) {
     advance(
       announcements.filter(({ needsAck }) => needsAck).map(({ id }) => id),
       "awaiting",
     );
-    connection.send("msg.delivered", { messageIds: announcements.map(({ id }) => id) });
+    if (unreported.length > 0) connection.send("msg.delivered", { messageIds: unreported.map(({ id }) => id) });
   }
 
   const queue = context.actions.register("acknowledgement", async (key) => {
@@ -90,7 +89,10 @@ export async function openInbox(context: AccountContext, groups: Groups, history
     const lost = inbox.waiting.filter(({ message }) => whenAsked[message.id] === "acknowledged");
     for (const { message } of lost) await queue.add({ groupId: message.groupId, id: message.id });
     advance(inbox.acknowledged, "acknowledged");
-    receive(inbox.waiting.map(({ message }) => message));
+    receive(
+      inbox.waiting.map(({ message }) => message),
+      inbox.waiting.flatMap(({ message, deliveredAt }) => (deliveredAt ? [] : message)),
+    );
     // A notification needs the group's name and switches.
     if (inbox.waiting.some(({ message }) => !groups.find(message.groupId))) await groups.refresh();
     for (const announcement of inbox.waiting) events.emit("waiting", announcement);

@@ -1,6 +1,7 @@
-import { type Clock, createAlarm, errorReplySchema, Refusal } from "@pushtalk/protocol";
+import { ANSWER_TAG_HEADER, type Clock, createAlarm, errorReplySchema, Refusal } from "@pushtalk/protocol";
 import type { Api as Routes } from "@pushtalk/server";
 import { type ClientResponse, hc } from "hono/client";
+import type { Rereads } from "./rereads";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 /**
@@ -8,6 +9,8 @@ const REQUEST_TIMEOUT_MS = 30_000;
  */
 const FIRST_ANSWER_MS = 3_000;
 const QUICK_READ_ATTEMPTS = 2;
+/** A browser keeps this many connections to a server, and each attempt uses up one dead one. */
+const KEPT_CONNECTIONS = 6;
 
 class Unreachable extends Refusal {}
 
@@ -44,15 +47,33 @@ async function exchange(clock: Clock, url: string, init: RequestInit | undefined
 
 export type Api = ReturnType<typeof hc<Routes>>;
 
+interface Login {
+  token: string;
+  onRevoked(): void;
+  rereads?: Rereads;
+  hasLostConnections?(): boolean;
+}
+
+const withBody = (response: Response, text: string) =>
+  Object.assign(response, { text: async () => text, json: async () => parseJson(text) });
+
 /** Creates Hono's typed client, whose calls either succeed or throw a `Refusal`. */
-export function createApi(serverUrl: string, clock: Clock, login?: { token: string; onRevoked(): void }): Api {
+export function createApi(serverUrl: string, clock: Clock, login?: Login): Api {
   async function send(url: string | URL | Request, init?: RequestInit) {
+    const isRead = init?.method === "GET";
+    const path = (url as string).slice(serverUrl.length);
+    const reread = isRead ? await login?.rereads?.read(path) : undefined;
+    if (reread !== undefined) return withBody(new Response(), reread);
+
     const attempt = (answerWithinMs: number) => exchange(clock, url as string, init, answerWithinMs);
     const attemptRead = (left: number): ReturnType<typeof attempt> =>
       left === 0 ? attempt(REQUEST_TIMEOUT_MS) : attempt(FIRST_ANSWER_MS).catch(() => attemptRead(left - 1));
-    const { response, text } = await attemptRead(init?.method === "GET" ? QUICK_READ_ATTEMPTS : 0);
+    const quickAttempts = login?.hasLostConnections?.() ? KEPT_CONNECTIONS : QUICK_READ_ATTEMPTS;
+    const { response, text } = await attemptRead(isRead ? quickAttempts : 0);
 
-    if (response.ok) return Object.assign(response, { text: async () => text, json: async () => parseJson(text) });
+    const tag = response.headers.get(ANSWER_TAG_HEADER);
+    if (tag) login?.rereads?.remember(path, tag, text);
+    if (response.ok) return withBody(response, text);
     const reply = errorReplySchema.safeParse(parseJson(text));
     if (!reply.success) throw unreachable();
     if (reply.data.error.code === "unauthorized") login?.onRevoked();

@@ -21,7 +21,7 @@ export function watchCompatibility(context: Pick<AccountContext, "ports" | "cloc
     store.setState({ outdated: outdatedSide(server) });
   });
 
-  connection.onOpen(() => void check());
+  connection.onCatchUp(() => void check());
   // A later server may turn an old app's handshake down.
   connection.onRefused(() => void check());
 

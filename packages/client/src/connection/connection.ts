@@ -4,6 +4,7 @@ import {
   createAlarm,
   type EventInput,
   type GroupId,
+  PACKET_MS,
   PROTOCOL_VERSION,
   type Refusal,
   type ServerEvents,
@@ -11,21 +12,28 @@ import {
 import { createNanoEvents } from "nanoevents";
 import { createStore } from "zustand/vanilla";
 import { unreachable } from "./api";
-import { backoffMs } from "./backoff";
 import { createCatchUp } from "./catch-up";
-import { type SocketAttempt, openSocket } from "./socket";
+import { createDialer } from "./dialer";
+import { type Liveness, watchLiveness } from "./liveness";
+import type { Network } from "./network";
 import { createServerTime } from "./server-time";
+import type { Socket, SocketEnd } from "./socket";
+import { createWatches } from "./watches";
 
-/** `connecting` is a first try, `offline` comes after a failure, and `closed` means that no socket is wanted. */
+/**
+ * `connecting` is a first try, and the instant in which one socket takes over from another. `offline` comes after a
+ * failure, and `closed` means that no socket is wanted. A socket that has stalled for a few seconds is still `online`.
+ */
 type ConnectionStatus = "closed" | "connecting" | "online" | "offline";
 
-const LONGEST_PAUSE_MS = 8_000;
-const QUICK_RETRY_PAUSE_MS = 300;
-const FIRST_OPEN_WITHIN_MS = 2_000;
-const LONGEST_OPEN_WITHIN_MS = 15_000;
-const SILENCE_LIMIT_MS = 1_200;
-/** The server answers these without its database, so silence after one means that the socket is dead. */
+const CONNECTING_SHOWN_MS = 3_000;
+/** The server answers these without its database, so each is as good as a probe. */
 const ANSWERED_AT_ONCE = new Set<ClientEvent>(["time", "ptt.start", "broadcast.start"]);
+const ANSWER_EXPECTED_MS = 600;
+/** Another packet or the talk's end always follows a packet. */
+const PACKET_EXPECTED_MS = 4 * PACKET_MS;
+/** HTTP keeps a connection for reuse for about this long. */
+const IDLE_CONNECTION_MS = 60_000;
 const CLOCK_CHECK_MS = 5 * 60_000;
 const CLOCK_RECHECK_MS = 5_000;
 
@@ -38,28 +46,40 @@ interface ConnectionEvents {
 
 export type Connection = ReturnType<typeof createConnection>;
 
-/** Keeps one socket open for the active group, and never gives up. */
-export function createConnection(clock: Clock, serverUrl: string, token: string) {
+/** Keeps one socket open for the active group, and never gives up. A silent socket is kept while another is tried. */
+export function createConnection(clock: Clock, network: Network, token: string) {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "closed" }));
   const serverTime = createServerTime(clock);
   /** Follows the server's steady clock, which ignores changes of its date. */
   const steadyTime = createServerTime(clock);
   const events = createNanoEvents<ConnectionEvents>();
-  const retry = createAlarm(clock);
+  const connecting = createAlarm(clock);
   const recheck = createAlarm(clock);
   const catchUp = createCatchUp(clock);
+  const watches = createWatches(request);
   const quickRetryReasons = new Set<object>();
-  let socket: SocketAttempt | undefined;
+  let open: { socket: Socket; liveness: Liveness } | undefined;
   let groupId: GroupId | undefined;
-  let failures = 0;
-  /** Counts the attempts that timed out. Each makes the next one wait longer, in case the network is only slow. */
-  let timeouts = 0;
+  let diedSilentlyAt = -Infinity;
 
-  const onlineSocket = () => (store.getState().status === "online" ? socket : undefined);
+  const dialer = createDialer(clock, network, {
+    handshake: () => ({ token, groupId, protocol: PROTOCOL_VERSION, watches: watches.wanted() }),
+    roundTripMs: serverTime.usualRoundTripMs,
+    isListening: () => groupId !== undefined,
+    isSpeaking: () => quickRetryReasons.size > 0,
+    onOpened: adopt,
+    onFailed(end) {
+      // A server that turns new sockets away may still serve the one that it has.
+      if (!open || end.cause === "network") leaveSocket("offline");
+      if (end.cause === "server" && end.refusal?.worthRetrying === false) events.emit("refused", end.refusal);
+    },
+  });
 
   function request<Event extends ClientEvent>(event: Event, payload: EventInput<Event>) {
-    const silenceLimitMs = ANSWERED_AT_ONCE.has(event) ? SILENCE_LIMIT_MS + 2 * serverTime.roundTripMs() : undefined;
-    return onlineSocket()?.request(event, payload, silenceLimitMs) ?? Promise.reject(unreachable());
+    if (!open) return Promise.reject(unreachable());
+    if (ANSWERED_AT_ONCE.has(event)) open.liveness.probed();
+    else open.liveness.expectWithin(ANSWER_EXPECTED_MS + serverTime.usualRoundTripMs());
+    return open.socket.request(event, payload);
   }
 
   async function checkClock() {
@@ -75,42 +95,54 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     catchUp.begin();
   }
 
-  function attempt() {
-    retry.clear();
+  /** Call it last, because those who follow the status may open or close the connection in turn. */
+  function leaveSocket(status: Exclude<ConnectionStatus, "online">) {
+    connecting.clear();
     catchUp.cancel();
-    socket?.close();
-    const openWithinMs = Math.min(
-      FIRST_OPEN_WITHIN_MS * 2 ** timeouts + 5 * serverTime.roundTripMs(),
-      LONGEST_OPEN_WITHIN_MS,
-    );
-    const startedAt = clock.elapsed();
-    socket = openSocket(clock, {
-      serverUrl,
-      auth: { token, groupId, protocol: PROTOCOL_VERSION },
-      openWithinMs,
-      onEvent(event, payload) {
-        if (event === "resync") beginCatchUp();
-        else events.emit("serverEvent", event, payload);
-      },
-      onHeartbeat: () => serverTime.ageMs() > CLOCK_CHECK_MS && void checkClock(),
-      onOpen() {
-        failures = timeouts = 0;
-        // The handshake takes at least two round trips, which gives an estimate until one is measured.
-        serverTime.guessRoundTrip((clock.elapsed() - startedAt) / 2);
-        store.setState({ status: "online" });
-        void checkClock();
-        events.emit("opened");
-        beginCatchUp();
-      },
-      onDead(why) {
-        if (!onlineSocket() && clock.elapsed() - startedAt > openWithinMs * 0.9) timeouts++;
-        socket = undefined;
-        catchUp.cancel();
-        retry.set(backoffMs(failures++, quickRetryReasons.size > 0 ? QUICK_RETRY_PAUSE_MS : LONGEST_PAUSE_MS), attempt);
-        store.setState({ status: "offline" });
-        if (!why.worthRetrying) events.emit("refused", why);
-      },
+    watches.socketLost();
+    if (open?.liveness.isInDoubt()) diedSilentlyAt = clock.elapsed();
+    open?.liveness.stop();
+    open?.socket.close();
+    open = undefined;
+    if (status !== store.getState().status) store.setState({ status });
+  }
+
+  function socketEnded(end: SocketEnd) {
+    if (!dialer.isDialing()) dialer.startAfter(end);
+    leaveSocket("offline");
+  }
+
+  function adopt(socket: Socket, handshakeMs: number) {
+    if (open) leaveSocket("connecting");
+    connecting.clear();
+    // The handshake takes at least two round trips, which gives an estimate until one is measured.
+    serverTime.guessRoundTrip(handshakeMs / 2);
+    const liveness = watchLiveness(clock, {
+      heartbeatMs: socket.heartbeatMs(),
+      roundTripMs: serverTime.usualRoundTripMs,
+      // Its answer may have waited out a stall, so it is not used to measure anything.
+      probe: () => void socket.request("time", null).catch(() => {}),
+      onDoubt: dialer.start,
+      onRecovered: dialer.stop,
+      onDead: () => leaveSocket("offline"),
     });
+    socket.on("heard", liveness.heard);
+    socket.on("heartbeat", () => serverTime.ageMs() > CLOCK_CHECK_MS && void checkClock());
+    socket.on("ended", socketEnded);
+    socket.on("event", (event, payload) => {
+      // Events are handed over a moment after they arrive, and only the last of a burst says what to expect.
+      liveness.heard();
+      if (event === "ptt.frame") liveness.expectWithin(PACKET_EXPECTED_MS);
+      if (event === "resync") beginCatchUp();
+      else events.emit("serverEvent", event, payload);
+    });
+
+    open = { socket, liveness };
+    watches.socketOpened(socket.handshake.watches);
+    store.setState({ status: "online" });
+    void checkClock();
+    events.emit("opened");
+    beginCatchUp();
   }
 
   return {
@@ -118,9 +150,13 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     serverTime,
     steadyTime,
     request,
+    /** Switches optional events on or off, for this socket and the next ones. */
+    watch: watches.set,
     /** Settles once the server's clock has been measured, or could not be. */
     checkClock,
-    isOnline: () => onlineSocket() !== undefined,
+    isOnline: () => store.getState().status === "online",
+    /** A socket has lately died without a word, so the connections that HTTP would reuse may be dead too. */
+    hasLostConnections: () => clock.elapsed() - diedSilentlyAt < IDLE_CONNECTION_MS,
     onOpen: (listener: ConnectionEvents["opened"]) => events.on("opened", listener),
     /** Fires when the server refuses the handshake for a reason that trying again will not fix. */
     onRefused: (listener: ConnectionEvents["refused"]) => events.on("refused", listener),
@@ -139,14 +175,12 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
     holdCatchUp: catchUp.setHeld,
 
     /** An event that is sent while offline is dropped. */
-    send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => onlineSocket()?.send(event, payload),
+    send: <Event extends ClientEvent>(event: Event, payload: EventInput<Event>) => open?.socket.send(event, payload),
 
     /** Tests the socket, or reconnects without waiting. Call it after a change of network or a wake-up. */
     check() {
-      if (store.getState().status === "closed") return;
-      failures = 0;
-      if (!onlineSocket()) return attempt();
-      void checkClock();
+      if (dialer.isDialing()) dialer.start();
+      else if (open) void checkClock();
     },
 
     /** Measures the server's clock again because it may have been set, at most once in a few seconds. */
@@ -154,7 +188,7 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       if (!recheck.pending) recheck.set(Math.max(0, CLOCK_RECHECK_MS - serverTime.ageMs()), () => void checkClock());
     },
 
-    /** Retries quickly until the returned function is called. */
+    /** Retries quickly until the returned function is called, also off duty and while the server restarts. */
     retryQuickly() {
       const reason = {};
       quickRetryReasons.add(reason);
@@ -165,16 +199,16 @@ export function createConnection(clock: Clock, serverUrl: string, token: string)
       const { status } = store.getState();
       if (status !== "closed" && activeGroupId === groupId) return;
       groupId = activeGroupId;
-      store.setState({ status: status === "offline" ? status : "connecting" });
-      attempt();
+      dialer.stop();
+      dialer.start();
+      if (status === "offline") return;
+      leaveSocket("connecting");
+      connecting.set(CONNECTING_SHOWN_MS, () => store.getState().status === "connecting" && leaveSocket("offline"));
     },
 
     close() {
-      retry.clear();
-      catchUp.cancel();
-      store.setState({ status: "closed" });
-      socket?.close();
-      socket = undefined;
+      dialer.stop();
+      leaveSocket("closed");
     },
   };
 }

@@ -2,6 +2,7 @@ import type { Clock } from "@pushtalk/protocol";
 
 /** An answer that took longer than this may have waited in a stalled network, so it says little about the time. */
 const SLOW_TRIP_MS = 1_000;
+const REMEMBERED_TRIPS = 3;
 
 /**
  * Estimates the server's clock without trusting the device's date. The estimate is behind by the quickest one-way trip.
@@ -12,10 +13,13 @@ export function createServerTime(clock: Clock) {
   let anchor: { serverNow: number; elapsed: number; date: number } | undefined;
   let measuredAt = -Infinity;
   let roundTripMs = 0;
+  let recentTripsMs: number[] = [];
 
   return {
     now: () => (offsetMs === undefined ? clock.now() : clock.elapsed() + offsetMs),
     roundTripMs: () => roundTripMs,
+    /** Gives the round trip without the stalls that single measurements may have met. */
+    usualRoundTripMs: () => Math.min(roundTripMs, SLOW_TRIP_MS, ...recentTripsMs),
     ageMs: () => clock.elapsed() - measuredAt,
 
     /**
@@ -31,6 +35,7 @@ export function createServerTime(clock: Clock) {
       const { serverNow } = await ask();
       measuredAt = clock.elapsed();
       roundTripMs = measuredAt - asked.elapsed;
+      recentTripsMs = [roundTripMs, ...recentTripsMs].slice(0, REMEMBERED_TRIPS);
       const leastOffsetMs = serverNow - measuredAt;
       const agrees = offsetMs !== undefined && offsetMs >= leastOffsetMs && offsetMs <= leastOffsetMs + roundTripMs;
       if (anchor && agrees && roundTripMs > SLOW_TRIP_MS) return;

@@ -52,7 +52,7 @@ export async function openPositions(context: AccountContext, groups: Groups) {
     if (!groupId || !isWatching()) return;
     // Watching starts before the list is read, so that no fix is missed between the two. The request names the group,
     // because the socket has none off duty.
-    await connection.request("map.watch", { on: true, groupId });
+    await connection.watch("map.watch", { on: true, groupId });
     newerThanList.clear();
     const { fixes } = await bodyOf(api.groups[":id"].fixes.$get({ param: { id: groupId } }));
     draw();
@@ -62,8 +62,9 @@ export async function openPositions(context: AccountContext, groups: Groups) {
     positions.save();
   });
 
-  const followWatching = () => (isWatching() ? void refresh() : connection.send("map.watch", { on: false }));
+  const followWatching = () => void (isWatching() ? refresh() : connection.watch("map.watch", { on: false }));
 
+  followWatching();
   groups.onActiveStale(followWatching);
   connection.on("fix", (fix) => {
     const key = keyOf(fix);

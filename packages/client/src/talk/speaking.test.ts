@@ -156,7 +156,7 @@ describe("bad networks", () => {
     expect(await noticeOf(ani)).toEqual({ type: "offline" });
     ani.link.restore();
     await until(connection.isOnline);
-    expect(statuses).toEqual(["offline", "online", "offline", "online"]);
+    expect(statuses).toEqual(["connecting", "online", "offline", "online"]);
   });
 });
 
