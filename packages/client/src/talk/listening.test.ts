@@ -18,6 +18,7 @@ import {
   wordsHeardBy,
   wordsUpTo,
 } from "./talk.fixture";
+import { toneOf } from "./tones";
 
 const { server, open, crew } = talkTestsForFile();
 
@@ -173,15 +174,19 @@ describe("the queue", () => {
     const { ani, budi } = await crew();
     budi.link.cut();
     await say(ani, wordsUpTo(12));
+    budi.link.setDelay(50);
     reconnect(budi);
     await hasHeardWord(budi, 1);
     const finish = await begin(budi, wordsUpTo(19, 15));
     const wordsBefore = wordsHeardBy(budi);
     await sleep(700);
     expect(wordsHeardBy(budi)).toEqual(wordsBefore);
+    budi.ports.audio.speaker.forget();
     await finish();
     await hasHeard(budi);
-    expect(wordsHeardBy(budi)).toEqual(wordsUpTo(12));
+    expect([...new Set([...wordsBefore, ...wordsHeardBy(budi)])]).toEqual(wordsUpTo(12));
+    const [endTone, resumed] = budi.ports.audio.speaker.sounds();
+    expect(resumed.atMs).toBeGreaterThanOrEqual(endTone.atMs + toneOf("ended").length / 48);
   });
 
   test("lets an emergency interrupt, and goes on afterwards", async () => {

@@ -8,6 +8,8 @@ import { toneOf } from "./tones";
 export const LEAD_MS = 10;
 
 const SHORTEST_WAIT_MS = 10;
+/** These are about the talk that follows them, so they take their turn. Other tones cannot wait, and sound over speech. */
+const ANNOUNCING_CUES = new Set<Cue>(["emergency", "late", "missed"]);
 
 export type Output = ReturnType<typeof createOutput>;
 
@@ -61,10 +63,12 @@ export function createOutput(clock: Clock, { speaker, vibrate }: AudioPorts) {
       level.setState({ level: 0 });
     },
 
-    /** Sounds a tone and a vibration. Those that announce a talk go ahead of its speech, and the others over it. */
+    /** Sounds a tone and a vibration. Speech that is added later waits for the tone, which would hide a word. */
     cue(cue: Cue) {
-      if (cue === "emergency" || cue === "late" || cue === "missed") add(toneOf(cue));
-      else speaker.play(toneOf(cue), speaker.positionMs() + LEAD_MS);
+      const tone = toneOf(cue);
+      const atMs = ANNOUNCING_CUES.has(cue) ? nextStartMs() : speaker.positionMs() + LEAD_MS;
+      speaker.play(tone, atMs);
+      endsAtMs = Math.max(endsAtMs, atMs + durationOf(tone));
       vibrate(cue);
     },
   };

@@ -21,7 +21,7 @@ function wordAt(samples) {
   const pitch = (48_000 * (rises.length - 1)) / (rises.at(-1) - rises[0]);
   // Adding 0 turns -0 into 0.
   const word = Math.round((pitch - 160) / 20) + 0;
-  return word < 20 && Math.max(...samples) > 0.2 && Math.abs(pitchOf(word) - pitch) < 3 ? word : undefined;
+  return word >= 0 && word < 20 && Math.max(...samples) > 0.2 && Math.abs(pitchOf(word) - pitch) < 3 ? word : undefined;
 }
 
 /** It includes what is queued in the speaker, up to `untilMs` on the speaker's clock. */

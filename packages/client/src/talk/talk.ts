@@ -52,7 +52,12 @@ export async function openTalk(
   const transmitter = createTransmitter(context, { output, codec, unsent, claims, onSilent: silent.add });
   const log = createTalkLog(context, groups, archive, sync, unsent.packetsToArchive);
   const receiver = await openReceiver(context, groups, { output, codec, archive, sync, log, preferences });
-  transmitter.recording.subscribe(({ presses }) => receiver.setSpeaking(presses.length > 0));
+  // Playing waits for the microphone to close, and for the tone that says how the talk ended.
+  const followSpeaking = () =>
+    receiver.setSpeaking(
+      transmitter.recording.getState().presses.length > 0 || transmitter.store.getState().phase === "finishing",
+    );
+  for (const store of [transmitter.recording, transmitter.store]) store.subscribe(followSpeaking);
   const button = createTalkButton(context, groups, transmitter, receiver, preferences);
   const stopWatchingSpeaker = ports.audio.speaker.watchBlocked(receiver.setBlocked);
 

@@ -91,8 +91,9 @@ export function createTransmitter(context: AccountContext, parts: TransmitterPar
   }
 
   function tell(notice: TalkNotice | null) {
-    store.setState({ phase: "idle", notice }, true);
+    // The tone comes first, so that talk which resumes now waits for it.
     if (notice) sound(notice);
+    store.setState({ phase: "idle", notice }, true);
   }
 
   /** News of an earlier talk never ends the one under way, and only bad news is worth a tone in the middle of it. */
