@@ -87,6 +87,8 @@ test("once switched on, an emergency takes the floor from a broadcast, which goe
   await expect(shown(ayu, "An emergency took the channel.")).toBeVisible();
   await button(ayu, "Emergency: Budi").click();
 
+  // A tap that came sooner would be ignored as half of a double tap.
+  await budi.waitForTimeout(600);
   await talkButton(budi, "Tap to end").click();
   await expect(talkButton(ayu, "Hold to talk")).toBeVisible();
   await button(ayu, "Go live again").click();

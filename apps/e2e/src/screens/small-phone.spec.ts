@@ -2,7 +2,7 @@ import { button, field, holdTalkButton, openTab, shown, talkButton } from "@push
 import { sleep } from "@pushtalk/testing/wait";
 import { touch } from "../support/finger";
 import { expect, test } from "../support/fixtures";
-import { expectOffAir, expectOnAir } from "../support/talking";
+import { expectOffAir, expectOnAir, tapTalkButton } from "../support/talking";
 
 const small = { viewport: { width: 360, height: 640 }, tapped: true };
 const overlap = (a, b) => a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
@@ -49,10 +49,10 @@ test("tap-to-talk on Chat leaves the keyboard open and the draft as it was", asy
   // This is what a keyboard leaves of the window.
   await ayu.setViewportSize({ width: 360, height: 360 });
 
-  await talkButton(ayu, "Tap to talk").tap();
+  await tapTalkButton(ayu, "Tap to talk");
   await expectOnAir(ayu, "Tap to end");
   for (const part of [talkButton(ayu), field(ayu, "Message")]) await expect(part).toBeInViewport({ ratio: 1 });
-  await talkButton(ayu).tap();
+  await tapTalkButton(ayu, "Tap to end");
   await expectOffAir(ayu, "Tap to talk");
   await expect(field(ayu, "Message")).toBeFocused();
   await expect(field(ayu, "Message")).toHaveValue("Gate 5");

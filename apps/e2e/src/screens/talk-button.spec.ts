@@ -3,7 +3,7 @@ import { audioOf } from "@pushtalk/testing/audio-tap";
 import { touch } from "../support/finger";
 import { test as base, expect } from "../support/fixtures";
 import { forgetMicrophonePermission } from "../support/permissions";
-import { expectOffAir, expectOnAir } from "../support/talking";
+import { expectOffAir, expectOnAir, tapTalkButton } from "../support/talking";
 
 const test = base.extend({
   /** Someone on the Talk tab, and the talks that the server has had from them. */
@@ -106,12 +106,12 @@ test("with tap-to-talk, one tap starts and the next ends, and other tabs show th
   await page.getByRole("switch", { name: "Tap to talk" }).check();
   await page.keyboard.press("Escape");
 
-  await talkButton(page, "Tap to talk").tap();
+  await tapTalkButton(page, "Tap to talk");
   await expectOnAir(page, "Tap to end");
-  await talkButton(page).tap();
+  await tapTalkButton(page, "Tap to end");
   await expectOffAir(page, "Tap to talk");
 
-  await talkButton(page).tap();
+  await tapTalkButton(page, "Tap to talk");
   await expectOnAir(page, "Tap to end");
   await openTab(page, "Map");
   await expect(button(page, "You're talking")).toBeVisible();

@@ -16,6 +16,12 @@ export async function saySentence(page: Page) {
   await release();
 }
 
+/** It then waits, since a tap that followed at once would be ignored as half of a double tap. */
+export async function tapTalkButton(page: Page, words: string) {
+  await talkButton(page, words).tap();
+  await sleep(600);
+}
+
 export const differencesFromSentence = async (page: Page) =>
   compareSpeech(sentence, await audioOf(page).played()).differences;
 

@@ -167,6 +167,24 @@ describe("a listener on a bad link", () => {
     expect(statusesOf(budi)).toEqual(["partly_missed", "partly_missed"]);
     expect(entriesOf(ani).flatMap(({ talk }) => talk.heardBy)).not.toContain(people[1].id);
   });
+
+  test("clears a missed talk that the server has lost some of, by playing what is left", async () => {
+    const { ani, budi } = await crew();
+    receiverOf(budi).setMuted(true);
+    budi.link.cut();
+    await say(ani, wordsUpTo(3));
+    const [{ talk }] = entriesOf(ani);
+    // The speaker would send the lost packets again, so they are taken away only once the speaker has gone.
+    ani.link.cut();
+    await sleep(2_000);
+    const [runs, ofTalk] = ["not_backed_up.spooled_audio", `talk_id = '${talk.id}'`];
+    await server.context.db.execute(`delete from ${runs} where ${ofTalk} and from_seq > 0`);
+    await server.context.db.execute(`update ${runs} set frame_counts = frame_counts[1:1] where ${ofTalk}`);
+    reconnect(budi);
+    await until(() => missedBy(budi).length === 1);
+    expect(await receiverOf(budi).playAllMissed()).toEqual(["played"]);
+    expect([statusesOf(budi), missedBy(budi)]).toEqual([["partly_missed"], []]);
+  });
 });
 
 describe("the queue", () => {

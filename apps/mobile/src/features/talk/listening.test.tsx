@@ -151,6 +151,8 @@ test.each(["Map", "Chat"])("%s has a talk button, and says why a press failed", 
   await act(() => connection.store.setState({ status: "offline" }));
   await act(() => talk.button.toggle());
   expect(screen.getByText("You're offline, so nothing was sent.")).toBeOnTheScreen();
+  await act(() => talk.transmitter.store.setState({ phase: "talking", kind: "ptt", startedAt: 0, noSound: true }));
+  expect(screen.getByText(/^The microphone gives no sound/)).toBeOnTheScreen();
 });
 
 test("the bar speaks Indonesian, and its text stops growing", async () => {
