@@ -100,6 +100,24 @@ describe("a talk is delivered", () => {
     expect([floors, stateOf(ani).notice.type]).toEqual([[], "delivered"]);
   });
 
+  test.each([
+    ["grow on a quick link", () => {}, 40],
+    ["stay small beside a new live talk", (device) => device.account.talk.button.press("touch"), 10],
+  ])("in requests that start small, and %s", async (_name, onReturn, largest) => {
+    const { ani } = await crew(["Ani"]);
+    const finish = await begin(ani, [0]);
+    ani.link.cut();
+    for (const clock of [server.clock, ani.ports.clock]) clock.advance(8_000);
+    await finish();
+    await told(ani, "waiting");
+    const request = spyOn(ani.account.connection, "request");
+    ani.account.connection.onOpen(() => onReturn(ani));
+    comeBack(ani);
+    await until(() => unsentOf(ani).length === 0);
+    const sizes = request.mock.calls.flatMap(([, sent]) => sent?.payloads?.length ?? []);
+    expect([sizes[0], Math.max(...sizes)]).toEqual([5, largest]);
+  });
+
   test("though the speaker's own earlier talk, whose stop was lost, still holds the floor", async () => {
     const { ani, budi } = await crew();
     const { connection } = ani.account;
@@ -192,6 +210,20 @@ describe("a talk is delivered", () => {
     } finally {
       await process.stop();
     }
+  });
+
+  test("mended on a new socket, before the release, if the server has lost a part", async () => {
+    const { ani, budi } = await crew();
+    const { connection } = ani.account;
+    const { send } = connection;
+    spyOn(connection, "send").mockImplementation((event, payload) =>
+      event === "ptt.frame" && [4, 5].includes(payload.seq) ? undefined : send(event, payload),
+    );
+    await begin(ani, wordsUpTo(8));
+    await sleep(1_300);
+    ani.link.drop();
+    await until(() => wordsHeardBy(budi).includes(7));
+    expect([wordsHeardBy(budi), stateOf(ani).phase]).toEqual([wordsUpTo(8), "talking"]);
   });
 
   test("on a good link without ever showing as waiting, and leaves nothing behind", async () => {
