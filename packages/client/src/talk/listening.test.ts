@@ -437,8 +437,11 @@ test("someone who stops listening to a broadcast hears no more of it, and still 
   budi.link.setDelay(200);
   broadcast.stopListening();
   const { decodedFrames } = receiver.counts;
-  await budi.account.connection.request("time", null);
-  budi.ports.clock.advance(31_000);
+  // Time passes in steps, since half a minute without a word from the server would be a dead socket.
+  for (let step = 0; step < 4; step++) {
+    await budi.account.connection.request("time", null);
+    budi.ports.clock.advance(8_000);
+  }
   expect(receiver.store.getState()).toMatchObject({ live: { mode: "broadcast" }, audible: null });
   expect(receiver.counts.decodedFrames).toBe(decodedFrames);
 });
