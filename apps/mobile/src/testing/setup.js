@@ -14,7 +14,7 @@ jest.mock("expo-notifications", () => require("./fakeNotifications"));
 // This socket never opens, so that no test reaches a network.
 jest.mock("socket.io-client", () => {
   const socket = new Proxy({}, { get: () => () => socket });
-  return { Manager: jest.fn(() => ({ socket: () => socket, on() {} })) };
+  return { Manager: jest.fn(() => ({ socket: () => socket, on() {}, engine: { on() {} } })) };
 });
 
 // Nothing is laid out here, so lists are told the size of a phone.
