@@ -84,6 +84,14 @@ test("while the database is away talk goes on and can be fetched, and afterwards
   expect((await upload(ani, sessionId, [])).storedSeq).toBe(3);
 });
 
+test("the list includes a talk that was still waiting for the database", async () => {
+  const { ani, budi } = await crew();
+  const bringBack = takeDatabaseAway();
+  const sessionId = await wholeTalk(ani, 2);
+  bringBack();
+  expect(await listed(budi, sessionId)).toMatchObject({ durationMs: 200, complete: true });
+});
+
 test("what waits for the database is bounded, and there is room again once it is written", async () => {
   const { group, ani } = await crew();
   const recorder = createRecorder(server.context, { payloadBytes: 2 * payloadOf(0).length, talks: 1 });
