@@ -30,7 +30,17 @@ async function openMember(cleanup: AsyncDisposableStack, url: string, person: Pe
   /** Each packet that reached the device. `at` is when the server relayed it. */
   const heard: { sessionId: string; seq: number; at: number }[] = [];
   device.account.connection.on("ptt.frame", ({ sessionId, seq, at }) => void heard.push({ sessionId, seq, at }));
-  return Object.assign(device, { link, person, groupId, heard, spoken: countSpoken(device), written: [] as string[] });
+  const lateAudio = { lastAt: 0 };
+  device.account.connection.on("talk.changed", ({ packets }) => packets && (lateAudio.lastAt = Date.now()));
+  return Object.assign(device, {
+    link,
+    person,
+    groupId,
+    heard,
+    lateAudio,
+    spoken: countSpoken(device),
+    written: [] as string[],
+  });
 }
 
 /** A new group with a real client for each of these servers, on a link that stands for the load balancer. */

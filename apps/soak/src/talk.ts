@@ -25,10 +25,11 @@ export function insistOnTalking(cleanup: AsyncDisposableStack, { account }: Memb
   };
 }
 
-/** Waits until each of them gets audio that was relayed after this call. */
+/** Waits until each of them gets audio, live or late, that the server sent after this call. */
 export async function hearing(...listeners: Member[]) {
   const since = Date.now();
-  await until(() => listeners.every(({ heard }) => (heard.at(-1)?.at ?? 0) > since), PATIENCE_MS);
+  const gotAudio = ({ heard, lateAudio }: Member) => Math.max(heard.at(-1)?.at ?? 0, lateAudio.lastAt) > since;
+  await until(() => listeners.every(gotAudio), PATIENCE_MS);
 }
 
 /** Over all that anyone heard, each talk is over before the next begins. Gives the number of talks. */
@@ -90,11 +91,13 @@ export async function assertTalksDelivered(crew: readonly [Member, ...Member[]])
     );
   }
 
-  const isHeardByAll = ({ heardBy }: Talk) => heardBy.length === crew.length - 1;
   const playingMs = talks.reduce((total, { durationMs }) => total + durationMs, 0);
-  await until(
-    () => sleep(ASK_AGAIN_MS).then(async () => (await listTalks()).every(isHeardByAll)),
-    PATIENCE_MS + playingMs,
-  );
+  const deadline = performance.now() + PATIENCE_MS + playingMs;
+  let unheard = talks;
+  while (unheard.length > 0 && performance.now() < deadline) {
+    await sleep(ASK_AGAIN_MS);
+    unheard = (await listTalks()).filter(({ heardBy }) => heardBy.length < crew.length - 1);
+  }
+  assert.deepEqual(unheard, []);
   return talks.length;
 }

@@ -82,8 +82,9 @@ interface Replies {
   time: { serverNow: number; steadyNow: number };
   reread: { answers: RereadAnswer[] };
   "msg.send": { message: Message };
-  "ptt.start": { nextSeq: number };
-  "broadcast.start": { nextSeq: number };
+  /** With `repairSeq`, some packets before that one were not relayed, and should be uploaded now. */
+  "ptt.start": { nextSeq: number; repairSeq?: number };
+  "broadcast.start": Replies["ptt.start"];
   /** The server has stored every packet before `storedSeq`. */
   "talk.upload": { storedSeq: number };
   /** `rev` is the cursor for the next call. */

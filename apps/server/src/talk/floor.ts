@@ -27,6 +27,8 @@ export interface LiveTalk extends FloorRequest {
   lastAudioAt: number;
   nextSeq: number;
   durationMs: number;
+  /** Packets just before this one never reached the floor, as happens while its store is away. */
+  repairSeq?: number;
 }
 
 export interface EndedTalk extends LiveTalk {
@@ -56,7 +58,7 @@ export type FloorEvent =
 
 type FloorAnswer =
   | { type: "done" }
-  | { type: "granted"; nextSeq: number }
+  | { type: "granted"; nextSeq: number; repairSeq?: number }
   | { type: "busy"; holder: LiveTalk }
   | { type: "ended"; reason: TalkEndReason; nextSeq: number }
   | { type: "wait"; waitMs: number }
@@ -124,10 +126,8 @@ function start(step: FloorStep, event: Extract<FloorEvent, { type: "start" }>, n
   if (known) {
     if (known.loginId !== request.loginId) return { ...step, answer: { type: "not_yours" } };
     const { nextSeq } = known;
-    return {
-      ...step,
-      answer: "reason" in known ? { type: "ended", reason: known.reason, nextSeq } : { type: "granted", nextSeq },
-    };
+    if ("reason" in known) return { ...step, answer: { type: "ended", reason: known.reason, nextSeq } };
+    return { ...step, answer: { type: "granted", nextSeq, repairSeq: known.repairSeq } };
   }
 
   // On a slow link a device's earlier talk may still hold the floor. The channel is not busy, so no word may be refused.
@@ -160,7 +160,8 @@ function hear(step: FloorStep, audio: Extract<FloorEvent, { type: "audio" }>, no
   if (positionMs >= limitMs) return end(step, "time_limit", now);
 
   const durationMs = holder.durationMs + audio.frameCount * FRAME_MS;
-  const talk = { ...holder, nextSeq: audio.seq + 1, lastAudioAt: now, durationMs };
+  const repairSeq = holder.mode === "ptt" && audio.seq > holder.nextSeq ? audio.seq : holder.repairSeq;
+  const talk = { ...holder, nextSeq: audio.seq + 1, lastAudioAt: now, durationMs, repairSeq };
   const relayed: FloorStep = {
     ...step,
     state: { ...step.state, talk },

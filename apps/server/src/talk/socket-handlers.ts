@@ -50,7 +50,7 @@ async function start(context: TalkContext, socket: DeviceSocket, mode: TalkMode,
   });
   switch (answer.type) {
     case "granted":
-      return { nextSeq: answer.nextSeq };
+      return { nextSeq: answer.nextSeq, repairSeq: answer.repairSeq };
     case "busy": {
       const { holder } = answer;
       socket.emit("ptt.busy", { speakerId: holder.speakerId, speakerName: holder.speakerName, mode: holder.mode });

@@ -207,6 +207,17 @@ test("a talk on the air is mended without a change, and gives up the floor once 
   await wholeTalk(budi, 0);
 });
 
+test("a speaker is told of a gap in what was relayed, and the talk's length comes to include what mended it", async () => {
+  const { ani, budi } = await crew();
+  const sessionId = await beginTalk(ani, 1);
+  await sendFrames(ani, sessionId, [3, 4]);
+  expect(await ani.ask("ptt.start", { sessionId })).toEqual({ ok: true, nextSeq: 5, repairSeq: 3 });
+  await upload(ani, sessionId, [1, 2]);
+  await ani.ask("ptt.stop", { sessionId });
+  expect(await upload(ani, sessionId, [], { packetCount: 5 })).toEqual(stored(5));
+  expect(await listed(budi, sessionId)).toMatchObject({ durationMs: 500, packetCount: 5 });
+});
+
 test("a flood of uploads is refused", async () => {
   const { ani } = await crew();
   const probe = { sessionId: newId(), steadyStartedAt: 0, fromSeq: 0, payloads: ["not audio"] };

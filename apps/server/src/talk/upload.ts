@@ -44,7 +44,9 @@ async function planFor(db: Database, talk: StoredTalk, { talk: live }: Floor, up
     durationMs: live.durationMs,
   };
   const plan = planUpload({ ...talk, ...onAir }, await readStoredFrames(db, talk.id), upload);
-  const hasNews = plan.fresh.length > 0 || (talk.rev > 0 && plan.endReason !== talk.endReason);
+  // The length can change with no new packet, since the floor does not count those that mended a talk on the air.
+  const differs = plan.endReason !== talk.endReason || plan.durationMs !== talk.durationMs;
+  const hasNews = plan.fresh.length > 0 || (talk.rev > 0 && differs);
   return { ...plan, isAnnounced: plan.endReason !== null && hasNews };
 }
 

@@ -94,9 +94,11 @@ export function createTalkSending(
     const uplink = uplinks.open(
       { ...talk.header, kind },
       {
-        onConfirmed(nextSeq, isNewSocket) {
+        onConfirmed(nextSeq, isNewSocket, gapEndSeq = 0) {
           talk.noteSent(nextSeq);
-          if (isNewSocket) talk.store.setState({ repairSeq: nextSeq, presumedSeq: nextSeq });
+          const repairSeq = isNewSocket ? nextSeq : gapEndSeq;
+          if (isNewSocket || repairSeq > talk.store.getState().repairSeq)
+            talk.store.setState({ repairSeq, presumedSeq: repairSeq });
         },
         onOutcome(outcome) {
           leaveFloor(outcome);

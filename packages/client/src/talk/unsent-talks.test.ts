@@ -226,6 +226,19 @@ describe("a talk is delivered", () => {
     expect([wordsHeardBy(budi), stateOf(ani).phase]).toEqual([wordsUpTo(8), "talking"]);
   });
 
+  test("whole, though the floor dropped some packets long before its end", async () => {
+    const { ani, budi } = await crew();
+    const { floors } = server.running.features.talk;
+    const { apply } = floors;
+    spyOn(floors, "apply").mockImplementation((groupId, event, packet) =>
+      packet?.seq >= 3 && packet.seq < 8
+        ? Promise.reject(new Refusal("unavailable", ""))
+        : apply(groupId, event, packet),
+    );
+    await speak(ani, wordsFor(8));
+    expect(await heardBy(budi)).toEqual(wordsFor(8));
+  });
+
   test("on a good link without ever showing as waiting, and leaves nothing behind", async () => {
     const { ani, budi } = await crew();
     const shown = [];

@@ -29,8 +29,11 @@ export type UplinkOutcome =
   | { type: "lost"; nextSeq: number };
 
 interface UplinkListener {
-  /** The server has relayed everything before `nextSeq`. After a new socket it may have lost some of that again. */
-  onConfirmed(nextSeq: number, isNewSocket: boolean): void;
+  /**
+   * The server has relayed everything before `nextSeq`, but for a gap that ends at `repairSeq`. After a new socket it may
+   * have lost some of that again.
+   */
+  onConfirmed(nextSeq: number, isNewSocket: boolean, repairSeq?: number): void;
   /** This is called once, unless the uplink is abandoned first. */
   onOutcome(outcome: UplinkOutcome): void;
 }
@@ -113,7 +116,7 @@ function createUplink({ connection, clock }: UplinkContext, talk: UplinkTarget, 
         waitForServer();
         // If the floor is still held after the stop, then the server has dropped that, and perhaps packets too.
         if (unanswered === 0) confirming.set(CONFIRM_PAUSE_MS, followsStop ? resend : confirm);
-        listener.onConfirmed(confirmedSeq, isNewSocket);
+        listener.onConfirmed(confirmedSeq, isNewSocket, reply.repairSeq);
         isNewSocket = false;
       }, refusedWith);
   }
