@@ -22,6 +22,7 @@ export async function openApp({ user, groups = [], messages = [], members, repli
     if (!reply) throw new TypeError("Network request failed");
     return {
       ok: !reply.error,
+      headers: new Headers(),
       status: ERROR_STATUS[reply.error?.code] ?? 200,
       text: async () => JSON.stringify(reply),
     };
