@@ -291,8 +291,14 @@ describe("the queue", () => {
     Object.assign(ports.audio, { recordings: audio.recordings, claimPlayback: audio.claimPlayback });
     const secondTab = await openDevice(budi.link.url, people[1], ports);
     onTestFinished(secondTab.close);
+    const missedCounts = [];
+    const stopCounting = secondTab.account.talk.log.store.subscribe(() =>
+      queueMicrotask(() => missedCounts.push(missedBy(secondTab).length)),
+    );
     await say(ani, [0, 1]);
     await hasHeard(secondTab);
+    stopCounting();
+    expect(Math.max(...missedCounts)).toBe(0);
     expect([wordsHeardBy(secondTab), playingOf(secondTab).playsElsewhere]).toEqual([[], true]);
 
     const finish = await begin(ani, wordsUpTo(12, 2));

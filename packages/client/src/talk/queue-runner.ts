@@ -3,7 +3,7 @@ import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { Archive } from "./archive";
 import type { Floor } from "./floor";
-import { steadyStartOf } from "./log-entry";
+import { steadyStartOf, wasPlayed } from "./log-entry";
 import { chooseNext, type PlayQueueState, type QueuedTalk } from "./play-queue";
 import type { Player } from "./player";
 import { isGivenUp, knownCountOf, nextPlayable, type Reception, spokenAtOf } from "./reception";
@@ -12,6 +12,8 @@ import type { Replays } from "./replays";
 
 /** A talk waits this long for more of its speaker's earlier one. After that their link is taken to be down again. */
 const EARLIER_TALK_TIMEOUT_MS = 10_000;
+/** Word that another tab has played a talk comes through the server, within this time. */
+const OTHER_TAB_REPORT_MS = 3_000;
 /** Some waits end only by time passing. */
 const RECHECK_MS = 500;
 
@@ -84,6 +86,17 @@ export function createQueueRunner(
   const unplayedMsOf = (reception: Reception, fromSeq = reception.nextSeq) =>
     Math.max(0, knownCountOf(reception) - fromSeq) * PACKET_MS;
 
+  /** The talks that another tab has yet to get through, going by their lengths. It may skip them, so they do not wait for ever. */
+  function queuedElsewhere() {
+    let endsAt = -Infinity;
+    return receptions.all().filter((reception) => {
+      if (!reception.automatic) return false;
+      endsAt = Math.max(endsAt, reception.knownSince) + knownCountOf(reception) * PACKET_MS;
+      const entry = archive.find(reception.talk.id);
+      return clock.elapsed() < endsAt + OTHER_TAB_REPORT_MS && !(entry && wasPlayed(entry));
+    });
+  }
+
   function run(controls: QueueControls) {
     const { link, silenced, paused, broadcast, playsElsewhere, replaySpeed } = controls;
     for (const reception of receptions.all()) {
@@ -127,6 +140,7 @@ export function createQueueRunner(
     return {
       playsBroadcast: choice === "broadcast",
       queued,
+      queuedElsewhere: playsElsewhere ? queuedElsewhere() : [],
       behindMs: automatic.reduce((sum, one) => sum + unplayedMsOf(one), 0),
     };
   }

@@ -30,7 +30,7 @@ export interface ReceiverState {
   lateMs: number;
   /** How much talk waits to play by itself, once that is more than a moment. Otherwise 0. */
   behindSec: number;
-  /** The talks that are playing or waiting their turn. */
+  /** The talks that are playing or waiting their turn, here or in another tab. */
   queuedIds: SessionId[];
   /** Those of them that the user asked for. */
   requestedIds: SessionId[];
@@ -160,7 +160,7 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
       live,
       playsElsewhere,
       behindSec: behindMs > TALK_LIMITS.catchUpAfterMs ? Math.round(behindMs / 1000) : 0,
-      queuedIds: queued.map(({ talk }) => talk.id),
+      queuedIds: [...queued, ...outcome.queuedElsewhere].map(({ talk }) => talk.id),
       requestedIds: requested.map(({ talk }) => talk.id),
       paused: paused !== "nothing",
       ...(!isSounding && !connection.isOnline() && { audible: null }),

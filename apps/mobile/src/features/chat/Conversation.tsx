@@ -2,6 +2,7 @@ import type { Group, Message } from "@pushtalk/protocol";
 import { useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { PinBar } from "@/features/announcements/PinBar";
 import { BesideTalkButton } from "@/features/talk/BesideTalkButton";
@@ -23,7 +24,8 @@ function OneConversation({ group }: { group: Group }) {
   const [sheet, setSheet] = useState<Sheet>();
   const [editing, setEditing] = useState<Message>();
   const keyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
-  const { userId } = useAccount();
+  const { userId, chat } = useAccount();
+  const isAnnouncing = useStore(chat.drafts.store, (drafts) => !!drafts[group.id]?.announcement);
 
   const context = useMemo(
     () => ({
@@ -47,7 +49,7 @@ function OneConversation({ group }: { group: Group }) {
           <MessageList ref={list} group={group} />
         </View>
         <TypingLine />
-        <BesideTalkButton>
+        <BesideTalkButton makesRoom={isAnnouncing && !editing}>
           {editing ? (
             <EditComposer key={editing.id} message={editing} onDone={() => setEditing(undefined)} />
           ) : (

@@ -9,6 +9,8 @@ import { TalkDock } from "./TalkDock";
 interface BesideTalkButtonProps {
   /** These controls keep the whole width, right above the row. */
   above?: ReactNode;
+  /** The row needs the whole width for now. The button is only hidden, so a talk that is on goes on. */
+  makesRoom?: boolean;
   children: ReactNode;
 }
 
@@ -16,7 +18,7 @@ interface BesideTalkButtonProps {
  * Puts a small talk button beside a screen's last row, where it covers nothing and rises with the keyboard. Bars and
  * notices come above that row, so they never move the button. A wide screen has its own talk button.
  */
-export function BesideTalkButton({ above, children }: BesideTalkButtonProps) {
+export function BesideTalkButton({ above, makesRoom, children }: BesideTalkButtonProps) {
   const focused = useIsFocused();
   const wide = useWide();
   return (
@@ -26,7 +28,7 @@ export function BesideTalkButton({ above, children }: BesideTalkButtonProps) {
       <View style={styles.row}>
         <View style={styles.beside}>{children}</View>
         {!wide && (
-          <View style={styles.button}>
+          <View style={[styles.button, makesRoom && styles.hidden]}>
             <TalkButton size="small" />
           </View>
         )}
@@ -37,6 +39,7 @@ export function BesideTalkButton({ above, children }: BesideTalkButtonProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
+  hidden: { display: "none" },
   beside: { flex: 1 },
   button: { alignSelf: "flex-end", paddingRight: space.sm, paddingBottom: space.sm },
 });

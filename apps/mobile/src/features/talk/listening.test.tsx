@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
+import { PLAIN_ANNOUNCEMENT } from "@/features/announcements/AnnounceOptions";
 import { chooseLanguage } from "@/i18n/language";
 import { ana, budi, nightShift } from "@/testing/fixtures";
 import { openApp, openTab, press } from "@/testing/openApp";
@@ -153,6 +154,14 @@ test.each(["Map", "Chat"])("%s has a talk button, and says why a press failed", 
   expect(screen.getByText("You're offline, so nothing was sent.")).toBeOnTheScreen();
   await act(() => talk.transmitter.store.setState({ phase: "talking", kind: "ptt", startedAt: 0, noSound: true }));
   expect(screen.getByText(/^The microphone gives no sound/)).toBeOnTheScreen();
+});
+
+test("the talk button on Chat makes way for an announcement's options", async () => {
+  const { chat } = await openOn("Chat");
+  await act(() => chat.drafts.change(nightShift.id, { announcement: PLAIN_ANNOUNCEMENT }));
+  expect(screen.queryByRole("button", { name: /^Push to talk/ })).toBeNull();
+  await act(() => chat.drafts.change(nightShift.id, { announcement: null }));
+  expect(screen.getByRole("button", { name: /^Push to talk/ })).toBeOnTheScreen();
 });
 
 test("the bar speaks Indonesian, and its text stops growing", async () => {
