@@ -24,6 +24,7 @@ const skippedExitCode = 77;
 export const suites: Suite[] = [
   { name: "server", run: () => bunTests("apps/server/src", ["--path-ignore-patterns=**/tests/cluster/**"]) },
   { name: "services", needs: [postgres, redis], run: serverTestsOnServices },
+  { name: "talk", run: () => bunTests("packages/client/src/talk") },
   { name: "unit", run: unitTests },
   { name: "bundles", run: phoneBundles },
   { name: "app", run: appTests },
@@ -71,7 +72,7 @@ function unitTests() {
   const dirs = [...workspaces.map((workspace) => `${workspace}/src`), "scripts"];
   return inTurn(
     dirs.filter((dir) => matching(`${dir}/**/*.test.ts`).length > 0),
-    (dir) => bunTests(dir),
+    (dir) => bunTests(dir, ["--path-ignore-patterns=**/talk/**"]),
   );
 }
 

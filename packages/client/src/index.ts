@@ -15,10 +15,10 @@ export {
 export { type Client, createClient, type AuthState } from "./client";
 export { activeGroupOf } from "./groups/groups";
 export type * from "./ports";
-export type { TalkNotice } from "./talk/notice";
-export type { ReplayResult } from "./talk/reception";
-export type { UnsentTalk } from "./talk/unsent-talks";
-export type { TalkKind } from "./talk/uplink";
-export { audienceOf, isPlayable, listeningStatusOf, missedTalksOf, type TalkEntry } from "./talk/log-entry";
+export type { TalkNotice } from "./talk/speaking/notice";
+export type { ReplayResult } from "./talk/listening/reception";
+export type { UnsentTalk } from "./talk/speaking/unsent-talks";
+export type { TalkKind } from "./talk/speaking/uplink";
+export { audienceOf, isPlayable, listeningStatusOf, missedTalksOf, type TalkEntry } from "./talk/log/log-entry";
 export { type Draft, EMPTY_DRAFT } from "./chat/drafts";
 export type { PushGateway } from "./notifications/push-gateway";

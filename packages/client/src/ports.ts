@@ -72,7 +72,7 @@ export interface AudioPorts {
    * Calls back once no other copy of the app on this device holds the name, as a second browser tab may. The returned
    * function gives up the claim.
    */
-  claimPlayback(name: string, onGranted: () => void): Cancel;
+  claimAmongTabs(name: string, onGranted: () => void): Cancel;
   /** Recorded talks are kept apart from `storage`, so that they can never crowd out the outbox. Keys that
    * begin with `user|` hold unsent talks, and must be stored where the system does not clear them. */
   recordings: Storage;

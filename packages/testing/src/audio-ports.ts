@@ -91,7 +91,7 @@ export function createTestSpeaker(clock: Clock, rate = 1) {
 }
 
 /** Clients that share this stand for the tabs of one browser. Each name goes to its claimants in turn. */
-export function createPlaybackClaims(): AudioPorts["claimPlayback"] {
+export function createTestTabClaims(): AudioPorts["claimAmongTabs"] {
   let claims: { name: string; onGranted(): void }[] = [];
   const holderOf = (name: string) => claims.find((claim) => claim.name === name);
 

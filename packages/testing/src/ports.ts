@@ -9,7 +9,7 @@ import type {
   TrackingPlan,
 } from "@pushtalk/client";
 import { openDecoder, openEncoder } from "@pushtalk/opus";
-import { createPlaybackClaims, createTestMicrophone, createTestSpeaker } from "./audio-ports";
+import { createTestTabClaims, createTestMicrophone, createTestSpeaker } from "./audio-ports";
 import { createTestClock } from "./clock";
 
 export function createMemoryStorage() {
@@ -78,7 +78,7 @@ export function createTestPorts(clock = createTestClock()) {
       speaker,
       codec: { openEncoder, openDecoder },
       vibrate: (cue) => void speaker.cues.push(cue),
-      claimPlayback: createPlaybackClaims(),
+      claimAmongTabs: createTestTabClaims(),
       recordings: createMemoryStorage(),
     },
     notifier: createTestNotifier(),

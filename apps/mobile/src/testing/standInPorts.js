@@ -29,7 +29,7 @@ export function standInPorts() {
       speaker: { positionMs: () => 0, play: nothing, silence: nothing, watchBlocked: () => nothing },
       codec: { openEncoder: async () => ({ reset: nothing }), openDecoder: async () => ({ reset: nothing }) },
       vibrate: nothing,
-      claimPlayback: (_name, onGranted) => (onGranted(), nothing),
+      claimAmongTabs: (_name, onGranted) => (onGranted(), nothing),
       recordings: memoryStorage(),
     },
     notifier,

@@ -1,7 +1,7 @@
 import { formCrew } from "@pushtalk/testing/people";
 import { devicesForTests, serverForFile } from "@pushtalk/testing/suite";
 import { sleep, until } from "@pushtalk/testing/wait";
-import { listeningStatusOf } from "./log-entry";
+import { listeningStatusOf } from "./log/log-entry";
 
 /** Each "word" is 200 ms at a pitch of its own, so that what was heard can be read back word by word. */
 const WORD_SAMPLES = 9_600;

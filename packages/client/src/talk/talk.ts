@@ -5,21 +5,21 @@ import type { Compatibility } from "../connection/compatibility";
 import type { AccountContext } from "../context";
 import type { Groups } from "../groups/groups";
 import type { AccountStorage } from "../storage/account-storage";
-import { openArchive } from "./archive";
-import { createBroadcastListening } from "./broadcast-listening";
-import { createCodec } from "./codec";
-import { createOutput } from "./output";
-import { openReceiver } from "./receiver";
-import { openSilentTalks } from "./silent-talks";
-import { createTabClaims } from "./tab-claims";
-import { createTalkButton } from "./talk-button";
-import { createTalkLog } from "./talk-log";
-import { openTalkSync } from "./talk-sync";
-import { createTransmitter } from "./transmitter";
-import { watchForUnheard } from "./unheard";
-import { createUnsentAudio } from "./unsent-audio";
-import { createUnsentReplay } from "./unsent-replay";
-import { openUnsentTalks } from "./unsent-talks";
+import { openArchive } from "./log/archive";
+import { createBroadcastListening } from "./listening/broadcast-listening";
+import { createCodec } from "./sound/codec";
+import { createOutput } from "./sound/output";
+import { openReceiver } from "./listening/receiver";
+import { openSilentTalks } from "./speaking/silent-talks";
+import { createTabClaims } from "./speaking/tab-claims";
+import { createTalkButton } from "./speaking/talk-button";
+import { createTalkLog } from "./log/talk-log";
+import { openTalkSync } from "./log/talk-sync";
+import { createTransmitter } from "./speaking/transmitter";
+import { watchForUnheard } from "./speaking/unheard";
+import { createUnsentAudio } from "./speaking/unsent-audio";
+import { createUnsentReplay } from "./speaking/unsent-replay";
+import { openUnsentTalks } from "./speaking/unsent-talks";
 
 const preferencesSchema = z.object({
   tapToTalk: z.boolean().default(false),

@@ -1,5 +1,5 @@
 import type { AudioPorts } from "@pushtalk/client";
-import { claimPlayback } from "./claimPlayback";
+import { claimAmongTabs } from "./claimAmongTabs";
 import { microphone } from "./microphone";
 import { recordings } from "./recordings";
 import { speaker } from "./speaker";
@@ -11,4 +11,4 @@ const codec: AudioPorts["codec"] = {
   openDecoder: async () => (await import("@pushtalk/opus")).openDecoder(),
 };
 
-export const audioPorts: AudioPorts = { microphone, speaker, recordings, vibrate, claimPlayback, codec };
+export const audioPorts: AudioPorts = { microphone, speaker, recordings, vibrate, claimAmongTabs, codec };

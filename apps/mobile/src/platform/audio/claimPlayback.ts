@@ -1,7 +1,0 @@
-import type { AudioPorts } from "@pushtalk/client";
-
-/** A phone runs one copy of the app, so the claim is always granted. */
-export const claimPlayback: AudioPorts["claimPlayback"] = (_name, onGranted) => {
-  onGranted();
-  return () => {};
-};

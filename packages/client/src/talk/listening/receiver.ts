@@ -1,0 +1,333 @@
+import { type RelayedPacket, type SessionId, type Talk, TALK_LIMITS, unpackFrames } from "@pushtalk/protocol";
+import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import type { AccountContext } from "../../context";
+import type { Groups } from "../../groups/groups";
+import type { Archive } from "../log/archive";
+import type { Codec } from "../sound/codec";
+import { createDownloads } from "./downloads";
+import { followFloor } from "./floor";
+import { createIntake } from "./intake";
+import type { Listening } from "./listening";
+import { missedTalksOf } from "../log/log-entry";
+import type { Output } from "../sound/output";
+import type { PlayQueueState } from "./play-queue";
+import { createPlayer } from "./player";
+import { createQueueRunner } from "./queue-runner";
+import { knownCountOf, type Reception } from "./reception";
+import { createReceptions } from "./receptions";
+import { createReplays } from "./replays";
+import type { TalkLog } from "../log/talk-log";
+import type { TalkSync } from "../log/talk-sync";
+import { openTuning } from "./tuning";
+
+export interface ReceiverState {
+  /** Who has the floor, as far as this device knows. */
+  live: Talk | null;
+  /** What the speaker is playing. It may have ended long ago. */
+  audible: Talk | null;
+  /** How long ago the audible talk was spoken, if it started late by itself. Otherwise 0. */
+  lateMs: number;
+  /** How much talk waits to play by itself, once that is more than a moment. Otherwise 0. */
+  behindSec: number;
+  /** The talks that are playing or waiting their turn, here or in another tab. */
+  queuedIds: SessionId[];
+  /** Those of them that the user asked for. */
+  requestedIds: SessionId[];
+  paused: boolean;
+  muted: boolean;
+  /** The device will not play sound now. */
+  blocked: boolean;
+  /** Another tab of this browser plays the group's talk. */
+  playsElsewhere: boolean;
+}
+
+interface ReceiverParts {
+  output: Output;
+  codec: Codec;
+  archive: Archive;
+  sync: TalkSync;
+  log: TalkLog;
+  preferences: { getState(): { muted: boolean; replaySpeed: number }; setState(change: { muted: boolean }): void };
+}
+
+const SAVE_POSITION_MS = 300;
+
+export type Receiver = Awaited<ReturnType<typeof openReceiver>>;
+
+/** The listening side. It takes in talks, live or late, and plays them all through one queue. */
+export async function openReceiver(context: AccountContext, groups: Groups, parts: ReceiverParts) {
+  const { connection, userId } = context;
+  const { output, codec, archive, sync, log, preferences } = parts;
+  const store = createStore<ReceiverState>(() => ({
+    live: null,
+    audible: null,
+    lateMs: 0,
+    behindSec: 0,
+    queuedIds: [],
+    requestedIds: [],
+    paused: false,
+    muted: preferences.getState().muted,
+    blocked: false,
+    playsElsewhere: false,
+  }));
+  const tuning = await openTuning(context, groups, () => store.getState().muted);
+  let listensToBroadcast = false;
+  let playsBroadcast = false;
+  let speaking = false;
+  let paused: PlayQueueState["paused"] = "nothing";
+  let updating = false;
+  let needsUpdate = false;
+
+  // Only a new value may notify, or every packet would render the screen.
+  function set(change: Partial<ReceiverState>) {
+    const state = store.getState();
+    const changed = Object.entries(change).filter(([key, value]) => !shallow(state[key as keyof ReceiverState], value));
+    if (changed.length > 0) store.setState(Object.fromEntries(changed));
+  }
+
+  const floor = followFloor(
+    context,
+    groups,
+    (talk) => talk.speakerId !== userId && (talk.mode === "ptt" || listensToBroadcast),
+  );
+  const receptions = createReceptions(context, archive);
+  const intake = createIntake(context, groups, { archive, receptions }, () => ({
+    listening: tuning.listening(),
+    muted: store.getState().muted,
+  }));
+  const downloads = createDownloads(context, receptions, () => !floor.live() && !speaking, update);
+  const player = createPlayer(context, output, codec, {
+    onAudible: (audible, lateMs) => set({ audible, lateMs }),
+    onBroadcastHeard: ({ id }) => log.notePlayed(id, 1),
+    onProgress(reception) {
+      if (reception.automatic) tuning.listening()?.notePosition(reception.talk, reception, SAVE_POSITION_MS);
+      update();
+    },
+    onStopped(reception) {
+      if (reception.automatic) tuning.listening()?.notePosition(reception.talk, reception);
+      log.notePlayed(reception.talk.id, reception.playedMs);
+    },
+  });
+  const replays = createReplays(archive, receptions, player);
+  const automaticOnes = () => receptions.all().filter(({ automatic }) => automatic);
+  const tooOld = new Set<Reception>();
+  const runner = createQueueRunner(
+    context,
+    groups,
+    { archive, receptions, floor, player, replays },
+    {
+      onTooOld(reception) {
+        if (reception.nextSeq < knownCountOf(reception)) tooOld.add(reception);
+        passOver(reception);
+      },
+      onRecheck: update,
+    },
+  );
+
+  /** It no longer plays by itself, so what is left of it is listed as missed. */
+  function passOver(reception: Reception) {
+    player.stopTalk(reception);
+    reception.automatic = false;
+    const atEnd = { nextSeq: knownCountOf(reception), playedMs: reception.playedMs };
+    if (!tuning.playsElsewhere()) tuning.listening()?.notePosition(reception.talk, atEnd);
+  }
+
+  function runQueue() {
+    const { blocked } = store.getState();
+    const playsElsewhere = tuning.playsElsewhere();
+    const live = floor.live();
+    const outcome = runner.run({
+      silenced: speaking || blocked,
+      paused,
+      link: !connection.isOnline() ? "offline" : sync.isCatchingUp() ? "catchingUp" : "online",
+      broadcast: listensToBroadcast && live?.mode === "broadcast" ? live : null,
+      playsElsewhere,
+      replaySpeed: preferences.getState().replaySpeed,
+    });
+    playsBroadcast = outcome.playsBroadcast;
+    if (tooOld.size > 0 && !playsElsewhere) output.cue("missed");
+    tooOld.clear();
+    downloads.downloadNext();
+    connection.holdCatchUp(!!tuning.listening() && (sync.isCatchingUp() || downloads.isFetchingToPlay()));
+
+    const { queued, behindMs } = outcome;
+    const isSounding = playsBroadcast || player.current()?.hasSoundQueued();
+    const requested = queued.filter(({ onReplayEnd }) => onReplayEnd);
+    // A pause ends with what it paused, or it would silence the next call too.
+    if (paused !== "nothing" && (paused === "replays" ? requested : queued).length === 0) setPaused("nothing");
+    set({
+      live,
+      playsElsewhere,
+      behindSec: behindMs > TALK_LIMITS.catchUpAfterMs ? Math.round(behindMs / 1000) : 0,
+      queuedIds: [...queued, ...outcome.queuedElsewhere].map(({ talk }) => talk.id),
+      requestedIds: requested.map(({ talk }) => talk.id),
+      paused: paused !== "nothing",
+      ...(!isSounding && !connection.isOnline() && { audible: null }),
+    });
+  }
+
+  /** What the queue does can call for another run, which then follows this one. */
+  function update() {
+    needsUpdate = true;
+    if (updating) return;
+    updating = true;
+    try {
+      while (needsUpdate) {
+        needsUpdate = false;
+        runQueue();
+      }
+    } finally {
+      updating = false;
+    }
+  }
+
+  function hear(talk: Talk, packet: RelayedPacket) {
+    const reception = receptions.find(talk.id);
+    if (!unpackFrames(packet.payload) || reception?.payloads[packet.seq] !== undefined) return;
+    player.noteArrival(talk, packet.seq);
+    if (talk.mode === "broadcast") return playsBroadcast && player.playBroadcast(talk, packet);
+    if (!reception) return;
+    receptions.addPackets(reception, [packet]);
+    update();
+  }
+
+  function admitAll() {
+    const live = floor.live();
+    if (live) intake.admitLive(live);
+    if (!sync.isCatchingUp())
+      for (const { talk } of archive.store.getState().entries) intake.admit(talk, { onlyIfFresh: true });
+    update();
+  }
+
+  function takeOver(listening: Listening) {
+    for (const reception of automaticOnes()) {
+      const position = listening.positionOf(reception.talk);
+      if (position.nextSeq > reception.nextSeq) Object.assign(reception, position);
+    }
+    admitAll();
+  }
+
+  function stopAll() {
+    player.stop();
+    receptions.closeWhere(() => true);
+  }
+
+  function setPaused(what: typeof paused) {
+    paused = what;
+    update();
+  }
+
+  floor.on("changed", (live) => {
+    if (live) intake.admitLive(live);
+    update();
+  });
+  floor.on("ended", (talk) => {
+    log.note([talk]);
+    if (receptions.find(talk.id)) receptions.open(talk);
+  });
+  floor.on("packet", hear);
+  sync.on("talks", (talks, packets) => {
+    for (const talk of talks) {
+      if (packets) runner.noteLateAudio(talk);
+      intake.admit(talk, { packets });
+    }
+    update();
+  });
+  sync.on("caughtUp", admitAll);
+  receptions.onChanged(update);
+  codec.onLoaded(update);
+  connection.store.subscribe(update);
+  tuning.on("tookOver", takeOver);
+  tuning.on("retuned", () => {
+    stopAll();
+    update();
+  });
+  groups.onGone((groupId) => receptions.closeWhere(({ talk }) => talk.groupId === groupId));
+  update();
+
+  return {
+    store,
+    counts: player.counts,
+    pause: () => setPaused(runner.isReplaying() ? "replays" : "everything"),
+    resume: () => setPaused("nothing"),
+
+    /** Plays a talk from its start, in place of any other replay. It waits for a voice that has begun. */
+    replay(id: SessionId) {
+      replays.stop();
+      const result = replays.request(id, passOver);
+      setPaused("nothing");
+      return result;
+    },
+
+    /** Works like `replay`, for audio that only this device has. */
+    replayUnlisted(...talk: Parameters<typeof replays.requestUnlisted>) {
+      replays.stop();
+      const result = replays.requestUnlisted(...talk);
+      setPaused("nothing");
+      return result;
+    },
+
+    /** Plays the active group's missed talks, in the order spoken. */
+    playAllMissed() {
+      const { entries } = archive.store.getState();
+      const missed = missedTalksOf(entries, groups.active()?.id, userId, store.getState().queuedIds);
+      const results = Promise.all(missed.map(({ talk }) => replays.request(talk.id, passOver)));
+      setPaused("nothing");
+      return results;
+    },
+
+    /** Stops that replay, or all of them. */
+    stopReplay(id?: SessionId) {
+      replays.stop(id);
+      update();
+    },
+
+    /** What is skipped is listed as missed. */
+    skipToLive() {
+      for (const reception of automaticOnes()) {
+        passOver(reception);
+        if (floor.isHolder(reception.talk))
+          Object.assign(reception, { automatic: true, nextSeq: knownCountOf(reception) });
+      }
+      setPaused("nothing");
+    },
+
+    /** Muted talk is still kept, and shows as missed. An emergency sounds anyway. */
+    setMuted(muted: boolean) {
+      if (muted === store.getState().muted) return;
+      set({ muted });
+      preferences.setState({ muted });
+      tuning.listening()?.setMuted(muted);
+      for (const reception of automaticOnes()) if (muted && !reception.talk.emergency) passOver(reception);
+      admitAll();
+    },
+
+    /** While the user speaks, playing pauses. */
+    setSpeaking(isSpeaking: boolean) {
+      speaking = isSpeaking;
+      update();
+    },
+
+    setBlocked(blocked: boolean) {
+      if (blocked === store.getState().blocked) return;
+      set({ blocked });
+      // The position is stored before another tab takes over from it.
+      update();
+      tuning.setCanPlay(!blocked);
+      update();
+    },
+
+    /** While it is off, a broadcast's audio that is still on its way is dropped, and its silence means nothing. */
+    setListeningToBroadcast(listens: boolean) {
+      listensToBroadcast = listens;
+      floor.watchForSilence();
+      update();
+    },
+
+    close() {
+      stopAll();
+      tuning.release();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import {
+  type AudioPacket,
+  audioPacketSchema,
+  FRAME_MS,
+  type SessionId,
+  TALK_LIMITS,
+  unpackFrames,
+} from "@pushtalk/protocol";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { AccountContext } from "../../context";
+import type { JsonStorage } from "../../storage/json-storage";
+import { steadyStartOf, type TalkEntry, talkEntrySchema } from "./log-entry";
+
+const KEPT_BYTES = 40 * 1024 * 1024;
+const KEPT_TALKS = 2_000;
+
+export type Archive = Awaited<ReturnType<typeof openArchive>>;
+
+/** The last day's talks on the device, newest first, with their audio while it fits under the cap. */
+export async function openArchive({ connection }: AccountContext, recordings: JsonStorage, capBytes = KEPT_BYTES) {
+  const store = createStore<{ entries: TalkEntry[] }>(() => ({ entries: [] }));
+  const entries = () => store.getState().entries;
+
+  function show(all: TalkEntry[], isUnwanted: (entry: TalkEntry) => boolean = () => false) {
+    const oldestKept = connection.serverTime.now() - TALK_LIMITS.keptOnDeviceMs;
+    const kept: TalkEntry[] = [];
+    let bytes = 0;
+    for (let entry of all.sort((a, b) => steadyStartOf(b.talk) - steadyStartOf(a.talk))) {
+      const { id, startedAt } = entry.talk;
+      if (isUnwanted(entry) || kept.length === KEPT_TALKS || Date.parse(startedAt) < oldestKept) {
+        void recordings.remove(`audio/${id}`).then(() => recordings.remove(`talk/${id}`));
+        continue;
+      }
+      bytes += entry.storedBytes;
+      if (bytes > capBytes && entry.storedBytes > 0) {
+        entry = { ...entry, storedMs: 0, storedBytes: 0 };
+        void recordings.remove(`audio/${id}`).then(() => recordings.writeInBackground(`talk/${id}`, entry));
+      }
+      kept.push(entry);
+    }
+    store.setState({ entries: kept });
+  }
+
+  function save(given: TalkEntry, packets: readonly AudioPacket[] = []) {
+    const { id } = given.talk;
+    const storedMs = packets.reduce((sum, { payload }) => sum + (unpackFrames(payload)?.length ?? 0) * FRAME_MS, 0);
+    const storedBytes = packets.reduce((sum, { payload }) => sum + payload.length, 0);
+    const entry = storedMs > given.storedMs ? { ...given, storedMs, storedBytes } : given;
+    recordings.writeInBackground(`talk/${id}`, entry);
+    if (entry !== given) recordings.writeInBackground(`audio/${id}`, packets);
+    return entry;
+  }
+
+  show(await recordings.readFolder("talk/", talkEntrySchema));
+
+  return {
+    store,
+    find: (id: SessionId) => entries().find(({ talk }) => talk.id === id),
+    readAudio: async (id: SessionId) => (await recordings.read(`audio/${id}`, z.array(audioPacketSchema))) ?? [],
+    dropWhere: (isUnwanted: (entry: TalkEntry) => boolean) => show([...entries()], isUnwanted),
+
+    /** Adds or replaces entries in one update. An entry's audio is replaced only by more. */
+    put(given: readonly { entry: TalkEntry; packets?: readonly AudioPacket[] }[]) {
+      const saved = given.map(({ entry, packets }) => save(entry, packets));
+      const byId = new Map([...entries(), ...saved].map((entry) => [entry.talk.id, entry]));
+      if (saved.length > 0) show([...byId.values()]);
+      return saved;
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { AccountContext } from "../../context";
+import type { Groups } from "../../groups/groups";
+import type { Receiver } from "../listening/receiver";
+import type { Transmitter } from "./transmitter";
+import type { TalkKind } from "./uplink";
+
+/** How long after "Channel busy" someone still wants to hear that it is free. */
+const WAITING_MS = 65_000;
+const FREE_NOTICE_MS = 6_000;
+/** A tap this soon after one that began or ended a talk is the second half of a double tap. */
+const DOUBLE_TAP_MS = 600;
+
+/** What the talk controls do: who may begin, and what several fingers and keys at once mean. */
+export function createTalkButton(
+  { connection, clock, app, duty }: AccountContext,
+  groups: Groups,
+  transmitter: Transmitter,
+  receiver: Receiver,
+  preferences: StoreApi<{ tapToTalk: boolean }>,
+) {
+  /** Whether the talk that is on goes on without a finger, until the next tap. */
+  const store = createStore(() => ({ handsFree: false }));
+  const holders = new Set<string>();
+  let busyAt = -Infinity;
+  let tappedAt = -Infinity;
+
+  function isSending(kind: TalkKind) {
+    const state = transmitter.store.getState();
+    return transmitter.isOn() && state.phase !== "idle" && state.kind === kind;
+  }
+
+  const isSecondTap = () => clock.elapsed() - tappedAt < DOUBLE_TAP_MS;
+
+  function begin(kind: TalkKind, handsFree: boolean) {
+    const group = groups.active();
+    if (!group) return;
+    if (!duty.isOn()) return transmitter.tell({ type: "off_duty" });
+    transmitter.end();
+    if (!connection.isOnline()) {
+      connection.check();
+      return transmitter.tell({ type: "offline" });
+    }
+    const { live } = receiver.store.getState();
+    const mayTakeOver = kind === "emergency" && !live?.emergency;
+    if (live && !mayTakeOver && !transmitter.isOwn(live.id)) {
+      connection.check();
+      return transmitter.tell({ type: "busy" });
+    }
+    store.setState({ handsFree });
+    if (handsFree) tappedAt = clock.elapsed();
+    transmitter.begin(group, kind);
+  }
+
+  /** Ends the talk whatever holds it. */
+  function stop() {
+    holders.clear();
+    transmitter.end();
+  }
+
+  function tellIfFree() {
+    const state = transmitter.store.getState();
+    const { live, audible } = receiver.store.getState();
+    if (state.phase !== "idle" || state.notice?.type !== "busy" || live || audible) return;
+    if (clock.elapsed() - busyAt < WAITING_MS && connection.isOnline()) transmitter.tell({ type: "channel_free" });
+    else transmitter.dismissNotice();
+  }
+
+  transmitter.store.subscribe((state) => {
+    if (state.phase !== "idle" || state.notice?.type !== "busy") return;
+    busyAt = clock.elapsed();
+    // The other talk may have ended while the refusal travelled.
+    clock.after(400, tellIfFree);
+  });
+  transmitter.store.subscribe((state) => {
+    if (state.phase !== "idle" || state.notice?.type !== "channel_free") return;
+    clock.after(FREE_NOTICE_MS, () => transmitter.store.getState() === state && transmitter.dismissNotice());
+  });
+  receiver.store.subscribe(({ live }, before) => {
+    const state = transmitter.store.getState();
+    if (live && !before.live && state.phase === "idle" && state.notice?.type === "channel_free")
+      transmitter.dismissNotice();
+    tellIfFree();
+  });
+  duty.store.subscribe(({ onDuty }) => (onDuty ? transmitter.dismissNotice() : stop()));
+  groups.onActiveChanged(() => {
+    stop();
+    const state = transmitter.store.getState();
+    // Being removed is itself what changes the group, so that notice has yet to be read.
+    const removed = state.phase === "idle" && state.notice?.type === "cut_short" && state.notice.why === "removed";
+    if (!removed) transmitter.dismissNotice();
+  });
+
+  function toggle(kind: TalkKind = "ptt") {
+    if (isSecondTap()) return;
+    if (!transmitter.isOn()) return begin(kind, true);
+    tappedAt = clock.elapsed();
+    stop();
+  }
+
+  /** For a lost focus or a hidden app. A broadcast is meant to outlast those. */
+  function interrupt() {
+    if (!isSending("broadcast")) stop();
+  }
+
+  const stopWatchingApp = app.subscribe(({ visible }) => visible || interrupt());
+
+  return {
+    store,
+    stop,
+    interrupt,
+    /** Begins a talk that needs no finger, or ends the one that is on. */
+    toggle,
+    /** Takes the floor for an emergency, hands free, whatever this device was sending. */
+    raiseEmergency() {
+      if (!isSending("emergency")) begin("emergency", true);
+    },
+
+    /** The talk lasts while any source, such as a finger or the space bar, is down. After it ends, all must lift first. */
+    press(source: string) {
+      const first = holders.size === 0;
+      holders.add(source);
+      if (!first || isSending("broadcast")) return;
+      const { tapToTalk } = preferences.getState();
+      if ((tapToTalk || transmitter.isOn()) && isSecondTap()) return;
+      if (!transmitter.isOn()) return begin("ptt", tapToTalk);
+      tappedAt = clock.elapsed();
+      transmitter.end();
+    },
+
+    release(source: string) {
+      if (holders.delete(source) && holders.size === 0 && !store.getState().handsFree) transmitter.end();
+    },
+
+    close() {
+      stopWatchingApp();
+      stop();
+    },
+  };
+}
