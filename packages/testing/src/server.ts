@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { readSettings, startServer } from "@pushtalk/server";
 import { RedisClient, SQL } from "bun";
-import { createTestClock } from "./clock";
+import { createTestClock, type TestClock } from "./clock";
 
 /** Creates a database on the test run's PostgreSQL, if it has one. */
 export async function newPostgresDatabase() {
@@ -32,13 +32,13 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 interface Options {
   durable?: boolean;
+  clock?: TestClock;
   env?: Record<string, string | undefined>;
 }
 
 /** Starts the real server in this process, on loopback. Its database is in memory unless it must be `durable`. */
-export async function startTestServer({ durable, env = {} }: Options = {}) {
+export async function startTestServer({ durable, clock = createTestClock(), env = {} }: Options = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "push-talk-"));
-  const clock = createTestClock();
   const DATABASE_URL = env.DATABASE_URL ?? (await newPostgresDatabase());
   const REDIS_URL = env.REDIS_URL ?? (DATABASE_URL && (await newRedisDatabase()));
   const settings = readSettings({ PORT: "0", DATA_DIR: dataDir, LOG_LEVEL: "silent", ...env, DATABASE_URL, REDIS_URL });
