@@ -261,7 +261,10 @@ describe("the queue", () => {
     expect([...new Set(wordsHeardBy(budi).filter((word) => word < 15))]).toEqual(wordsUpTo(8));
   });
 
-  test("keeps a paused live talk whole", async () => {
+  test.each([
+    ["the user resumes", (device) => receiverOf(device).resume()],
+    ["two minutes have passed", (device) => device.ports.clock.advance(2 * 60_000)],
+  ])("keeps a paused live talk whole until %s", async (_name, endPause) => {
     const { ani, budi } = await crew();
     const finish = await begin(ani, wordsUpTo(12));
     await hasHeardWord(budi, 0);
@@ -269,7 +272,7 @@ describe("the queue", () => {
     await finish();
     await until(() => !playingOf(budi).live);
     expect([playingOf(budi).behindSec > 0, wordsHeardBy(budi).includes(11), missedBy(budi)]).toEqual([true, false, []]);
-    receiverOf(budi).resume();
+    endPause(budi);
     await hasHeard(budi);
     expect(wordsHeardBy(budi)).toEqual(wordsUpTo(12));
   });

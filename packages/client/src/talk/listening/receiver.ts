@@ -1,4 +1,11 @@
-import { type RelayedPacket, type SessionId, type Talk, TALK_LIMITS, unpackFrames } from "@pushtalk/protocol";
+import {
+  createAlarm,
+  type RelayedPacket,
+  type SessionId,
+  type Talk,
+  TALK_LIMITS,
+  unpackFrames,
+} from "@pushtalk/protocol";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { AccountContext } from "../../context";
@@ -52,6 +59,8 @@ interface ReceiverParts {
 }
 
 const SAVE_POSITION_MS = 300;
+/** A phone that is paused and then pocketed must not stay silent. */
+const LONGEST_PAUSE_MS = 2 * 60_000;
 
 export type Receiver = Awaited<ReturnType<typeof openReceiver>>;
 
@@ -72,6 +81,7 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     playsElsewhere: false,
   }));
   const tuning = await openTuning(context, groups, () => store.getState().muted);
+  const pauseLimit = createAlarm(context.clock);
   let listensToBroadcast = false;
   let playsBroadcast = false;
   let speaking = false;
@@ -215,6 +225,8 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
 
   function setPaused(what: typeof paused) {
     paused = what;
+    if (what === "everything") pauseLimit.set(LONGEST_PAUSE_MS, () => setPaused("nothing"));
+    else pauseLimit.clear();
     update();
   }
 
