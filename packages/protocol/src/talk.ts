@@ -36,7 +36,10 @@ export const talkSchema = z
     follows: sessionIdSchema
       .optional()
       .describe("An earlier talk of its speaker, which was still unsent when it began"),
-    recipientIds: z.array(userIdSchema).optional().describe("For its speaker: the other members when it was spoken"),
+    recipientCount: z
+      .int()
+      .optional()
+      .describe("For its speaker: how many other members there were when it was spoken"),
   })
   .meta({ id: "TalkSession" });
 

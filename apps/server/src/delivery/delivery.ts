@@ -79,7 +79,7 @@ export function deliverToDevices({ db, events }: Context<"db" | "events">, { emi
     emit(speaker, ["talk.changed", { talk }]);
     // Who has heard a talk is news only to its speaker. The others just need the number, to see that they missed nothing.
     if (onlyHeardBy) return publish(rooms.channel(groupId), ["talk.rev", { groupId, rev }], speaker);
-    const withoutNames = { ...talk, heardBy: [], recipientIds: undefined };
+    const withoutNames = { ...talk, heardBy: [], recipientCount: undefined };
     const newcomers = late?.newcomerIds.map(rooms.user) ?? [];
     emit(newcomers, ["talk.changed", { talk: withoutNames }]);
     const change = { talk: withoutNames, packets: late?.packets };

@@ -46,10 +46,10 @@ test("every number is told once and in order, and only the speaker is told who h
   ]);
   expect(JSON.stringify(budi.all("talk.changed"))).not.toContain(citra.id);
   const { talk } = anisTablet.all("talk.changed").at(-1);
-  expect([talk.heardBy.toSorted(), talk.recipientIds]).toEqual([[budi.id, citra.id].toSorted(), [budi.id, citra.id]]);
+  expect([talk.heardBy.toSorted(), talk.recipientCount]).toEqual([[budi.id, citra.id].toSorted(), 2]);
 
   expect(await listed(ani, sessionId)).toEqual(talk);
-  expect(await listed(budi, sessionId)).toEqual({ ...talk, heardBy: [budi.id], recipientIds: undefined });
+  expect(await listed(budi, sessionId)).toEqual({ ...talk, heardBy: [budi.id], recipientCount: undefined });
   expect(await budi.ask("talk.list", { since: 3 })).toEqual({ ok: true, talks: [], rev: 3, hasMore: false });
   expect((await budi.ask("talk.list", { since: 90 })).rev).toBe(3);
 });
@@ -75,7 +75,7 @@ test("only a recipient who has played all of a talk has heard it, even if they s
   expect((await listed(ani, sessionId)).heardBy).toEqual([]);
   await sendFrames(ani, sessionId, [2]);
   await ani.ask("ptt.stop", { sessionId });
-  expect(await listed(ani, sessionId)).toMatchObject({ heardBy: [budi.id], recipientIds: [budi.id, citra.id] });
+  expect(await listed(ani, sessionId)).toMatchObject({ heardBy: [budi.id], recipientCount: 2 });
   expect((await ani.got("talk.heard")).heardBy).toEqual([budi.id]);
 
   server.clock.advance(3 * 24 * 3_600_000);

@@ -10,7 +10,7 @@ import { type StoredTalk, storedTalkColumns, toTalk } from "./stored-talk";
 import { talks } from "./tables";
 
 const CHANGES_PER_PAGE = 30;
-/** The caller's own talks name everyone in the group twice, so fewer of those fit on a page for a slow link. */
+/** The caller's own talks may name everyone in the group, so fewer of those fit on a page for a slow link. */
 const NAMES_PER_PAGE = 500;
 const MOST_WITHOUT_CURSOR = 500;
 

@@ -81,7 +81,7 @@ export function toTalk(stored: StoredTalk): Talk {
     heardBy,
     listenerCount: heardBy.length,
     follows: follows ?? undefined,
-    recipientIds: stillMembers ? [...new Set([...stillMembers, ...heardBy])] : undefined,
+    recipientCount: stillMembers ? new Set([...stillMembers, ...heardBy]).size : undefined,
   };
 }
 

@@ -105,7 +105,7 @@ function PartlyThrough({ reason, sessionId, deliveredMs, spokenMs }: PartlyThrou
 function Unheard({ sessionId }: { sessionId: SessionId }) {
   const { t } = useTranslation();
   const talk = useLoggedTalk(sessionId);
-  return talk?.spooled === false || talk?.recipientIds?.length === 0 ? (
+  return talk?.spooled === false || talk?.recipientCount === 0 ? (
     <Notice tone="error" icon={EarOff} message={t("talk.nobodyHeard")} />
   ) : (
     <Notice tone="warning" icon={EarOff} message={t("speaking.notHeardYet")} />

@@ -6,14 +6,14 @@ import Radio from "lucide-react-native/icons/radio";
 import Square from "lucide-react-native/icons/square";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "@/client";
 import { useFormat } from "@/i18n/useFormat";
-import { Icon, opacity, radius, size, space, Text, themedStyles } from "@/ui";
+import { radius, space, Text, themedStyles } from "@/ui";
 import { clockText } from "./clockText";
 import { HeardBy } from "./HeardBy";
 import { showReplayFailure } from "./showReplayFailure";
+import { TalkRowFrame } from "./TalkRowFrame";
 
 export function TalkRow({ entry }: { entry: TalkEntry }) {
   const { t } = useTranslation();
@@ -42,78 +42,53 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
   }
 
   return (
-    <View style={styles.row}>
-      <Pressable
-        role={isReplayable ? "button" : undefined}
-        aria-label={isReplayable ? t(requested ? "playback.stopTalk" : "playback.playTalk", { name, time }) : undefined}
-        disabled={!isReplayable}
-        onPress={() => void replay()}
-        style={({ pressed }) => [styles.replay, pressed && styles.pressed]}
-      >
-        <View style={[styles.disc, standsOut && styles.filled]}>
-          <Icon
-            glyph={isReplayable ? playGlyph : isGone ? CircleOff : Radio}
-            color={standsOut ? "onFill" : "secondary"}
-            size={16}
-          />
-        </View>
-        <View style={styles.lines}>
-          <Text variant="name" numberOfLines={1}>
-            {name}
-          </Text>
-          <Text variant="caption" color={emergency ? "errorText" : "muted"}>
-            {[kind, time, clockText(Math.max(1000, durationMs, entry.storedMs))].filter(Boolean).join(" · ")}
-          </Text>
-          {isGone && (
-            <Text variant="caption" color="muted">
-              {t("playback.notKept")}
+    <TalkRowFrame
+      glyph={isReplayable ? playGlyph : isGone ? CircleOff : Radio}
+      standsOut={standsOut}
+      playLabel={isReplayable ? t(requested ? "playback.stopTalk" : "playback.playTalk", { name, time }) : undefined}
+      disabled={!isReplayable}
+      onPress={() => void replay()}
+      trailing={
+        <>
+          {" "}
+          {turn ? (
+            <Text variant="tag" color="link" maxFontSizeMultiplier={1.3} style={[styles.tag, styles.turn]}>
+              {t(`playback.${turn}`)}
+            </Text>
+          ) : (
+            listeningStatus === "own" && <HeardBy entry={entry} />
+          )}
+          {missed && (
+            <Text
+              variant="tag"
+              color="errorText"
+              maxFontSizeMultiplier={1.3}
+              style={[styles.tag, styles.missed]}
+              onPress={isReplayable ? () => void replay() : undefined}
+            >
+              {t(`talk.${listeningStatus}`)}
             </Text>
           )}
-        </View>
-      </Pressable>
-      {turn ? (
-        <Text variant="tag" color="link" maxFontSizeMultiplier={1.3} style={[styles.tag, styles.turn]}>
-          {t(`playback.${turn}`)}
-        </Text>
-      ) : (
-        listeningStatus === "own" && <HeardBy entry={entry} />
-      )}
-      {missed && (
-        <Text
-          variant="tag"
-          color="errorText"
-          maxFontSizeMultiplier={1.3}
-          style={[styles.tag, styles.missed]}
-          onPress={isReplayable ? () => void replay() : undefined}
-        >
-          {t(`talk.${listeningStatus}`)}
+        </>
+      }
+    >
+      {" "}
+      <Text variant="name" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="caption" color={emergency ? "errorText" : "muted"}>
+        {[kind, time, clockText(Math.max(1000, durationMs, entry.storedMs))].filter(Boolean).join(" · ")}
+      </Text>
+      {isGone && (
+        <Text variant="caption" color="muted">
+          {t("playback.notKept")}
         </Text>
       )}
-    </View>
+    </TalkRowFrame>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-  },
-  replay: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 10 },
-  pressed: { opacity: opacity.pressed },
-  disc: {
-    width: size.avatar,
-    height: size.avatar,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.round,
-    backgroundColor: colors.sunken,
-  },
-  filled: { backgroundColor: colors.primary },
-  lines: { flex: 1 },
   tag: {
     maxWidth: "40%",
     overflow: "hidden",

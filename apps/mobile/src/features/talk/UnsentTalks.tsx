@@ -5,13 +5,13 @@ import Square from "lucide-react-native/icons/square";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useAccount } from "@/client";
 import { useFormat } from "@/i18n/useFormat";
-import { ConfirmSheet, Icon, IconButton, opacity, radius, size, space, Text, themedStyles } from "@/ui";
+import { ConfirmSheet, IconButton, Text } from "@/ui";
 import { clockText, partTexts } from "./clockText";
+import { TalkRowFrame } from "./TalkRowFrame";
 import { useUnsentReplay } from "./useUnsentReplay";
 
 /** Gives the ids of the talks that `UnsentTalks` draws, so that a list can leave out its own rows for them. */
@@ -33,7 +33,6 @@ export function UnsentTalks({ groupId }: { groupId: GroupId }) {
 
 function UnsentRow({ talk }: { talk: UnsentTalk }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { sessionId, emergency, spokenAt, sentMs, spokenMs, status } = talk;
   const { unsent } = useAccount().talk;
   const { playing, toggle } = useUnsentReplay(sessionId);
@@ -43,34 +42,32 @@ function UnsentRow({ talk }: { talk: UnsentTalk }) {
   const { part: sent, whole: spoken } = partTexts(sentMs, spokenMs);
 
   return (
-    <View style={styles.row}>
-      <Pressable
-        role="button"
-        aria-label={playing ? t("speaking.stopPlaying") : t("speaking.play", { time })}
+    <>
+      <TalkRowFrame
+        glyph={playing ? Square : Play}
+        standsOut={playing}
+        playLabel={playing ? t("speaking.stopPlaying") : t("speaking.play", { time })}
         disabled={status === "recording"}
         onPress={toggle}
-        style={({ pressed }) => [styles.replay, pressed && styles.pressed]}
+        trailing={
+          <IconButton
+            icon={X}
+            label={t(failed ? "chat.discard" : "speaking.cancel")}
+            disabled={status === "recording"}
+            onPress={() => setAsking(true)}
+          />
+        }
       >
-        <View style={[styles.disc, playing && styles.filled]}>
-          <Icon glyph={playing ? Square : Play} color={playing ? "onFill" : "secondary"} size={16} />
-        </View>
-        <View style={styles.lines}>
-          <Text variant="name" color={failed ? "errorText" : "announcementText"}>
-            {t(!failed ? "speaking.waiting" : sentMs > 0 ? "speaking.partlySent" : "speaking.notSent")}
-          </Text>
-          <Text variant="caption" color={emergency ? "errorText" : "muted"}>
-            {[emergency && t("talk.emergency"), time, t("speaking.progress", { sent, spoken })]
-              .filter(Boolean)
-              .join(" · ")}
-          </Text>
-        </View>
-      </Pressable>
-      <IconButton
-        icon={X}
-        label={t(failed ? "chat.discard" : "speaking.cancel")}
-        disabled={status === "recording"}
-        onPress={() => setAsking(true)}
-      />
+        {" "}
+        <Text variant="name" color={failed ? "errorText" : "announcementText"}>
+          {t(!failed ? "speaking.waiting" : sentMs > 0 ? "speaking.partlySent" : "speaking.notSent")}
+        </Text>
+        <Text variant="caption" color={emergency ? "errorText" : "muted"}>
+          {[emergency && t("talk.emergency"), time, t("speaking.progress", { sent, spoken })]
+            .filter(Boolean)
+            .join(" · ")}
+        </Text>
+      </TalkRowFrame>{" "}
       <ConfirmSheet
         destructive
         visible={asking}
@@ -84,29 +81,6 @@ function UnsentRow({ talk }: { talk: UnsentTalk }) {
           void unsent.cancel(sessionId);
         }}
       />
-    </View>
+    </>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-  },
-  replay: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 10 },
-  pressed: { opacity: opacity.pressed },
-  disc: {
-    width: size.avatar,
-    height: size.avatar,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.round,
-    backgroundColor: colors.sunken,
-  },
-  filled: { backgroundColor: colors.primary },
-  lines: { flex: 1 },
-}));

@@ -8,8 +8,7 @@ export function useAudience(entry: TalkEntry) {
   const { t } = useTranslation();
   const members = useStore(useAccount().members.store, (byGroup) => byGroup[entry.talk.groupId]);
   const { heard, notHeard } = audienceOf(entry, members ?? []);
-  const { heardBy, recipientIds = notHeard.map(({ userId }) => userId) } = entry.talk;
-  const total = new Set([...recipientIds, ...heardBy]).size;
+  const { heardBy, recipientCount: total = heardBy.length + notHeard.length } = entry.talk;
   return {
     heard: { members: heard, count: heardBy.length },
     notHeard: { members: notHeard, count: total - heardBy.length },

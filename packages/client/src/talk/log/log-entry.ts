@@ -55,14 +55,10 @@ export const packetCountOf = (talk: Talk) => talk.packetCount ?? Math.ceil(talk.
 export function mergeTalks(known: Talk, told: Talk): Talk {
   const [older, newer] = (told.rev ?? -1) >= (known.rev ?? -1) ? [known, told] : [told, known];
   const durationMs = Math.max(known.durationMs, told.durationMs);
-  // The speaker's devices are told of one change twice, and only one copy has everyone's names.
-  const lacksNames = older.rev === newer.rev && older.recipientIds && !newer.recipientIds;
-  const { heardBy, recipientIds = older.recipientIds } = lacksNames ? older : newer;
   return {
     ...newer,
     durationMs,
-    recipientIds,
-    heardBy: newer.durationMs < durationMs ? [] : heardBy,
+    heardBy: newer.durationMs < durationMs ? [] : newer.heardBy,
     packetCount: Math.max(packetCountOf(known), packetCountOf(told)),
     endedAt: newer.endedAt ?? older.endedAt,
     complete: known.complete || told.complete,
@@ -93,7 +89,8 @@ export const isPlayable = ({ talk, storedMs }: TalkEntry) =>
 /** The other people who were in the group when it was spoken. */
 export function audienceOf({ talk }: TalkEntry, members: readonly Member[]) {
   const heard = (member: Member) => talk.heardBy.includes(member.userId);
-  const wasMember = (member: Member) => talk.recipientIds?.includes(member.userId) ?? hadJoinedBy(talk, member);
-  const audience = members.filter((member) => member.userId !== talk.speakerId && (wasMember(member) || heard(member)));
+  const audience = members.filter(
+    (member) => member.userId !== talk.speakerId && (hadJoinedBy(talk, member) || heard(member)),
+  );
   return { heard: audience.filter(heard), notHeard: audience.filter((member) => !heard(member)) };
 }
