@@ -80,7 +80,7 @@ describe("a silent socket", () => {
 
 test("an attempt that is given up lets go of its connection, which a browser's next one waits for", async () => {
   const counts = { open: 0, closed: 0 };
-  const socket = { open: () => void counts.open++, close: () => void counts.closed++, data() {} };
+  const socket = { open: () => counts.open++, close: () => counts.closed++, data() {} };
   using silent = Bun.listen({ hostname: "127.0.0.1", port: 0, socket });
   const attempt = openSocket(systemClock, `http://127.0.0.1:${silent.port}`, { token: "", protocol: 2 });
   await until(() => counts.open === 1);
