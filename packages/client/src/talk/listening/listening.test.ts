@@ -50,6 +50,15 @@ function reconnect(device) {
   device.client.networkChanged();
 }
 
+async function openSecondTab(device, person) {
+  const { storage, secrets, audio } = device.ports;
+  const ports = { ...createTestPorts(device.ports.clock), storage, secrets };
+  Object.assign(ports.audio, { recordings: audio.recordings, claimAmongTabs: audio.claimAmongTabs });
+  const secondTab = await openDevice(device.link.url, person, ports);
+  onTestFinished(secondTab.close);
+  return secondTab;
+}
+
 function passTime(ms, ...devices) {
   for (const clock of [server.clock, ...devices.map(({ ports }) => ports.clock)]) clock.advance(ms);
 }
@@ -289,11 +298,7 @@ describe("the queue", () => {
 
   test("plays in one of two tabs, and the other goes on when that one closes", async () => {
     const { people, ani, budi } = await crew();
-    const { storage, secrets, audio } = budi.ports;
-    const ports = { ...createTestPorts(budi.ports.clock), storage, secrets };
-    Object.assign(ports.audio, { recordings: audio.recordings, claimAmongTabs: audio.claimAmongTabs });
-    const secondTab = await openDevice(budi.link.url, people[1], ports);
-    onTestFinished(secondTab.close);
+    const secondTab = await openSecondTab(budi, people[1]);
     const missedCounts = [];
     const stopCounting = secondTab.account.talk.log.store.subscribe(() =>
       queueMicrotask(() => missedCounts.push(missedBy(secondTab).length)),
@@ -312,6 +317,31 @@ describe("the queue", () => {
     const [first, second] = [wordsHeardBy(budi), wordsHeardBy(secondTab)];
     expect([...new Set([...first, ...second])]).toEqual(wordsUpTo(12));
     expect(second[0]).toBeGreaterThanOrEqual(first.at(-1) - 1);
+  });
+
+  test("does not repeat what one tab has played in a second that had no sound meanwhile", async () => {
+    const { people, ani, budi } = await crew();
+    const secondTab = await openSecondTab(budi, people[1]);
+    secondTab.ports.audio.speaker.setBlocked(true);
+    await say(ani, [0, 1]);
+    await Promise.all([hasHeard(budi), hasHeard(secondTab)]);
+    secondTab.ports.audio.speaker.setBlocked(false);
+    await sleep(100);
+    budi.close();
+    await say(ani, [2, 3]);
+    await hasHeard(secondTab, 2);
+    expect(wordsHeardBy(secondTab)).toEqual([2, 3]);
+  });
+
+  test("sounds the tone for a talk that grew old during a phone call", async () => {
+    const { ani, budi } = await crew();
+    budi.ports.audio.speaker.setBlocked(true);
+    await say(ani, [0, 1]);
+    await logged(budi);
+    passTime(6 * 60_000, ani, budi);
+    budi.ports.audio.speaker.setBlocked(false);
+    await until(() => cuesOf(budi).length > 0);
+    expect([missedBy(budi).length, wordsHeardBy(budi), cuesOf(budi)]).toEqual([1, [], ["missed"]]);
   });
 });
 

@@ -324,8 +324,9 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     setBlocked(blocked: boolean) {
       if (blocked === store.getState().blocked) return;
       set({ blocked });
-      // The position is stored before another tab takes over from it.
-      update();
+      // The position is stored before another tab takes over from it. A tab that gets its sound back must not play until
+      // it has taken over, since its own positions are out of date.
+      if (blocked) update();
       tuning.setCanPlay(!blocked);
       update();
     },
