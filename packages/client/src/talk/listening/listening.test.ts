@@ -253,6 +253,43 @@ describe("the queue", () => {
     expect(durationMs / (budi.ports.audio.speaker.recording().length / 48)).toBeWithin(1.4, 1.6);
   });
 
+  test("does not play late audio by itself once a replay has played it", async () => {
+    const { ani, budi } = await crew();
+    const finish = await begin(ani, wordsUpTo(6));
+    await hasHeardWord(budi, 1);
+    ani.link.cut();
+    await finish();
+    await hasHeard(budi);
+    const result = receiverOf(budi).replay(entriesOf(budi)[0].talk.id);
+    receiverOf(budi).pause();
+    reconnect(ani);
+    await until(() => entriesOf(budi)[0].talk.complete);
+    receiverOf(budi).resume();
+    expect([await result, statusesOf(budi)]).toEqual(["played", ["heard"]]);
+
+    budi.ports.audio.speaker.forget();
+    await budi.account.talk.log.refresh();
+    await isQuiet(budi);
+    expect(wordsHeardBy(budi)).toEqual([]);
+  });
+
+  test("counts a talk as heard when a replay played its start, and its late audio played by itself", async () => {
+    const { people, ani, budi } = await crew();
+    const finish = await begin(ani, wordsUpTo(10));
+    await hasHeardWord(budi, 0);
+    receiverOf(budi).pause();
+    await sleep(500);
+    ani.link.cut();
+    await finish();
+    await logged(budi);
+    expect(await receiverOf(budi).replay(entriesOf(budi)[0].talk.id)).toBe("played");
+    reconnect(ani);
+    await until(() => entriesOf(budi)[0].talk.complete);
+    await isQuiet(budi);
+    expect([wordsHeardBy(budi).at(-1), statusesOf(budi)]).toEqual([9, ["heard"]]);
+    await until(() => entriesOf(ani)[0].talk.heardBy.includes(people[1].id));
+  });
+
   test("plays a new call while a replay is paused, and then the rest of the replay", async () => {
     const { ani, budi } = await crew();
     receiverOf(budi).setMuted(true);

@@ -115,7 +115,8 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
       update();
     },
     onStopped(reception) {
-      if (reception.automatic) tuning.listening()?.notePosition(reception.talk, reception);
+      if (reception.automatic || isFurthestReplay(reception))
+        tuning.listening()?.notePosition(reception.talk, reception);
       log.notePlayed(reception.talk.id, reception.playedMs);
     },
   });
@@ -134,6 +135,14 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
       onRecheck: update,
     },
   );
+
+  /** Late audio goes on from where a replay got to, if the talk had got no further by itself. */
+  function isFurthestReplay({ talk, nextSeq, playedMs }: Reception) {
+    const listening = tuning.listening();
+    if (listening?.groupId !== talk.groupId || talk.speakerId === userId || tuning.playsElsewhere()) return false;
+    const position = listening.positionOf(talk);
+    return nextSeq >= position.nextSeq && playedMs >= position.playedMs;
+  }
 
   /** It no longer plays by itself, so what is left of it is listed as missed. */
   function passOver(reception: Reception) {
