@@ -33,8 +33,7 @@ export function createDownloads(
       .sort((a, b) => spokenAtOf(a) - spokenAtOf(b));
     for (const reception of open.filter(isAwaited)) {
       const fromSeq = firstMissing(reception, reception.nextSeq);
-      if (fromSeq === undefined || (reception.lacking?.seq === fromSeq && isGivenUp(reception, clock.elapsed())))
-        continue;
+      if (fromSeq === undefined || (reception.lacking?.seq === fromSeq && isGivenUp(reception))) continue;
       // Each answer may be twice what is waiting to be played, so that playing does not run out meanwhile.
       const limit = Math.min(Math.max(FIRST_PACKETS, 2 * (fromSeq - reception.nextSeq)), TALK_LIMITS.packetsPerRequest);
       return { reception, fromSeq, limit };
@@ -59,8 +58,9 @@ export function createDownloads(
       isGone = !isWorthRetrying(error);
     }
     if (reception.payloads[fromSeq] !== undefined) return;
-    if (isGone) reception.lacking = { seq: fromSeq, since: -Infinity };
-    else if (reception.lacking?.seq !== fromSeq) reception.lacking = { seq: fromSeq, since: clock.elapsed() };
+    const lastAskedAt = clock.elapsed();
+    const since = reception.lacking?.seq === fromSeq ? reception.lacking.since : lastAskedAt;
+    reception.lacking = { seq: fromSeq, since: isGone ? -Infinity : since, lastAskedAt };
     // The packet may be on another node, which has yet to store it.
     if (!isGone) pause.set(ASK_AGAIN_MS, onAnswer);
   }

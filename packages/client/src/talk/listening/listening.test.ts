@@ -128,6 +128,30 @@ describe("a listener on a bad link", () => {
     expect(cuesOf(budi)).toEqual(["missed"]);
   });
 
+  test("does not give up on a packet for the time that it spent offline", async () => {
+    const { ani, budi } = await crew();
+    const { connection } = budi.account;
+    const { request } = connection;
+    budi.link.cut();
+    const finish = await begin(ani, wordsUpTo(10));
+    await sleep(800);
+    // The first fetch finds nothing, as when the packets are still on another node. Then the link goes.
+    connection.request = async (event, payload) => {
+      if (event !== "talk.fetch") return request(event, payload);
+      await sleep(300);
+      connection.request = request;
+      budi.link.cut();
+      return { packets: [] };
+    };
+    reconnect(budi);
+    await finish();
+    await until(() => connection.request === request && !connection.isOnline());
+    await sleep(6_000);
+    reconnect(budi);
+    await hasHeardWord(budi, 9);
+    expect(wordsHeardBy(budi)).toEqual(wordsUpTo(10));
+  });
+
   test("goes on after a restart where it stopped, and does not play it again after the next", async () => {
     const { ani, budi } = await crew();
     const finish = await begin(ani, wordsUpTo(12));

@@ -18,7 +18,7 @@ export function startTalkPlayback(
   reception: Reception,
   listener: { onAudible(): void; onProgress(): void },
 ) {
-  const { clock, output } = parts;
+  const { output } = parts;
   const playout = startPlayout(parts, framesOf(reception.payloads[reception.nextSeq - 1]));
   let fedUpToSeq = reception.nextSeq;
   let stopped = false;
@@ -32,7 +32,7 @@ export function startTalkPlayback(
 
     feed(paceOf: (seq: number) => Pace) {
       while (output.queuedMs() < LOOKAHEAD_MS) {
-        const seq = nextPlayable(reception, fedUpToSeq, clock.elapsed());
+        const seq = nextPlayable(reception, fedUpToSeq);
         if (seq === undefined) return;
         const frames = framesOf(reception.payloads[seq]);
         if (!hasSoundQueued()) output.afterQueued((played) => played && !stopped && listener.onAudible());

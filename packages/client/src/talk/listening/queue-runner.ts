@@ -54,7 +54,7 @@ export function createQueueRunner(
   const isSounding = (reception: Reception) =>
     player.current()?.reception === reception && !!player.current()?.hasSoundQueued();
   const isReady = (reception: Reception) =>
-    isSounding(reception) || nextPlayable(reception, reception.nextSeq, clock.elapsed()) !== undefined;
+    isSounding(reception) || nextPlayable(reception, reception.nextSeq) !== undefined;
 
   // The device's own date says nothing of a talk's age.
   const ageMsOf = (reception: Reception) =>
@@ -63,7 +63,7 @@ export function createQueueRunner(
   function expectsMore(reception: Reception, link: QueueControls["link"]) {
     const { talk, nextSeq, lacking } = reception;
     if (isLive(reception)) return true;
-    const isLost = lacking?.seq === nextSeq && isGivenUp(reception, clock.elapsed());
+    const isLost = lacking?.seq === nextSeq && isGivenUp(reception);
     // Without a link nobody has said that the talk is over.
     return reception.loading || (nextSeq < knownCountOf(reception) && !isLost) || (!talk.endedAt && link !== "online");
   }

@@ -28,7 +28,7 @@ export interface Reception extends PlayPosition {
   knownSince: number;
   /** The server answered without this packet, and has gone on doing so since then. Audio that is gone for good has
    * been lacking for ever. */
-  lacking?: { seq: number; since: number };
+  lacking?: { seq: number; since: number; lastAskedAt: number };
 }
 
 /** A speaker's device sends a packet that the server lost within this time, if it can. */
@@ -45,14 +45,15 @@ export function firstMissing(reception: Reception, fromSeq: number) {
   return undefined;
 }
 
-/** The server has lacked a packet for so long that the talk goes on without it. */
-export const isGivenUp = ({ lacking }: Reception, now: number) => !!lacking && now - lacking.since >= LACK_TIMEOUT_MS;
+/** The server has lacked a packet for so long that the talk goes on without it. Only its answers can show that. */
+export const isGivenUp = ({ lacking }: Reception) =>
+  !!lacking && lacking.lastAskedAt - lacking.since >= LACK_TIMEOUT_MS;
 
 /** The packet that plays next, from there on. It is undefined while that one is missing. */
-export function nextPlayable(reception: Reception, fromSeq: number, now: number) {
+export function nextPlayable(reception: Reception, fromSeq: number) {
   const { payloads, lacking } = reception;
   if (payloads[fromSeq] !== undefined) return fromSeq;
-  if (lacking?.seq !== fromSeq || !isGivenUp(reception, now)) return undefined;
+  if (lacking?.seq !== fromSeq || !isGivenUp(reception)) return undefined;
   const seq = payloads.findIndex((payload, index) => index > fromSeq && payload !== undefined);
   return seq < 0 ? undefined : seq;
 }

@@ -35,9 +35,7 @@ export function createReceptions({ clock }: AccountContext, archive: Archive) {
   }
 
   const needsDownload = (reception: Reception) =>
-    reception.talk.spooled !== false &&
-    firstMissing(reception, 0) !== undefined &&
-    !isGivenUp(reception, clock.elapsed());
+    reception.talk.spooled !== false && firstMissing(reception, 0) !== undefined && !isGivenUp(reception);
 
   return {
     all: () => [...byId.values()],
