@@ -26,12 +26,14 @@ export function createDownloads(
   let inFlight = false;
   let isAwaitedInFlight = false;
 
-  function nextRequest() {
+  function nextRequest(chosen: Reception | undefined) {
     const open = receptions
       .all()
       .filter((reception) => !reception.loading)
       .sort((a, b) => spokenAtOf(a) - spokenAtOf(b));
-    for (const reception of open.filter(isAwaited)) {
+    // The talk whose turn it is goes first, and calls go before replays, as they do in the queue.
+    const rankOf = (reception: Reception) => (reception === chosen ? 0 : reception.automatic ? 1 : 2);
+    for (const reception of open.filter(isAwaited).sort((a, b) => rankOf(a) - rankOf(b))) {
       const fromSeq = firstMissing(reception, reception.nextSeq);
       if (fromSeq === undefined || (reception.lacking?.seq === fromSeq && isGivenUp(reception))) continue;
       // Each answer may be twice what is waiting to be played, so that playing does not run out meanwhile.
@@ -65,8 +67,8 @@ export function createDownloads(
     if (!isGone) pause.set(ASK_AGAIN_MS, onAnswer);
   }
 
-  function downloadNext() {
-    const request = inFlight || pause.pending || !connection.isOnline() ? undefined : nextRequest();
+  function downloadNext(chosen: Reception | undefined) {
+    const request = inFlight || pause.pending || !connection.isOnline() ? undefined : nextRequest(chosen);
     if (!request) return;
     inFlight = true;
     isAwaitedInFlight = isAwaited(request.reception);

@@ -152,6 +152,28 @@ describe("a listener on a bad link", () => {
     expect(wordsHeardBy(budi)).toEqual(wordsUpTo(10));
   });
 
+  test("fetches an emergency before the older talks that it interrupts", async () => {
+    const { group, ani, budi } = await crew();
+    await ani.account.groups.changeSettings(group.id, { allowEmergency: true });
+    budi.link.cut();
+    await say(ani, wordsUpTo(4));
+    await (
+      await begin(ani, [17, 18], ani.account.talk.button.raiseEmergency)
+    )();
+    ani.account.talk.button.stop();
+    await until(() => entriesOf(ani).filter(({ talk }) => talk.complete).length === 2);
+    const { connection } = budi.account;
+    const { request } = connection;
+    const fetchedIds = [];
+    connection.request = (event, payload) => {
+      if (event === "talk.fetch") fetchedIds.push(payload.sessionId);
+      return request(event, payload);
+    };
+    reconnect(budi);
+    await hasHeard(budi, 2);
+    expect([...new Set(fetchedIds)]).toEqual(entriesOf(ani).map(({ talk }) => talk.id));
+  });
+
   test("goes on after a restart where it stopped, and does not play it again after the next", async () => {
     const { ani, budi } = await crew();
     const finish = await begin(ani, wordsUpTo(12));

@@ -147,6 +147,7 @@ export function createQueueRunner(
       recheck.set(RECHECK_MS, listener.onRecheck);
     return {
       playsBroadcast: choice === "broadcast",
+      chosen,
       queued,
       queuedElsewhere: playsElsewhere ? queuedElsewhere() : [],
       behindMs: automatic.reduce((sum, one) => sum + unplayedMsOf(one), 0),

@@ -167,7 +167,7 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     playsBroadcast = outcome.playsBroadcast;
     if (tooOld.size > 0 && !playsElsewhere) output.cue("missed");
     tooOld.clear();
-    downloads.downloadNext();
+    downloads.downloadNext(outcome.chosen);
     connection.holdCatchUp(!!tuning.listening() && (sync.isCatchingUp() || downloads.isFetchingToPlay()));
 
     const { queued, behindMs } = outcome;
