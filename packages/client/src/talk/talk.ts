@@ -36,12 +36,12 @@ export async function openTalk(
 ) {
   const { connection, userData, ports } = context;
   const codec = createCodec(context);
-  const [archive, sync, silent, savedPreferences] = await Promise.all([
+  const [archive, silent, savedPreferences] = await Promise.all([
     openArchive(context, recordings),
-    openTalkSync(context, groups, recordings),
     openSilentTalks(context),
     userData.read("talk", preferencesSchema),
   ]);
+  const sync = await openTalkSync(context, groups, recordings, archive.store.getState().entries.length > 0);
   const preferences = createStore(() => savedPreferences ?? preferencesSchema.parse({}));
   preferences.subscribe((chosen) => userData.writeInBackground("talk", chosen));
 

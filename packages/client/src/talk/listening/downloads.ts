@@ -10,6 +10,13 @@ const FIRST_PACKETS = 5;
 const BACKGROUND_PACKETS = 20;
 const ASK_AGAIN_MS = 300;
 
+interface DownloadHooks {
+  isChannelQuiet(): boolean;
+  onAnswer(): void;
+  /** The server could not read a talk for so long that the queue has gone on without it. */
+  onServerAway(): void;
+}
+
 const isAwaited = (reception: Reception) => reception.automatic || !!reception.onReplayEnd;
 
 /**
@@ -19,8 +26,7 @@ const isAwaited = (reception: Reception) => reception.automatic || !!reception.o
 export function createDownloads(
   { connection, clock }: AccountContext,
   receptions: Receptions,
-  isChannelQuiet: () => boolean,
-  onAnswer: () => void,
+  { isChannelQuiet, onAnswer, onServerAway }: DownloadHooks,
 ) {
   const pause = createAlarm(clock);
   let inFlight = false;
@@ -52,17 +58,20 @@ export function createDownloads(
     const end = Math.min(fromSeq + most, knownCountOf(reception));
     while (fromSeq + limit < end && reception.payloads[fromSeq + limit] === undefined) limit++;
     let isGone = false;
+    let isAway = false;
     try {
       const { packets } = await connection.request("talk.fetch", { sessionId, groupId, fromSeq, limit });
       receptions.addPackets(reception, packets);
     } catch (error) {
       if (isUnreachable(error)) return;
-      isGone = !isWorthRetrying(error);
+      isAway = isWorthRetrying(error);
+      isGone = !isAway;
     }
     if (reception.payloads[fromSeq] !== undefined) return;
     const lastAskedAt = clock.elapsed();
     const since = reception.lacking?.seq === fromSeq ? reception.lacking.since : lastAskedAt;
     reception.lacking = { seq: fromSeq, since: isGone ? -Infinity : since, lastAskedAt };
+    if (isAway && isGivenUp(reception)) onServerAway();
     // The packet may be on another node, which has yet to store it.
     if (!isGone) pause.set(ASK_AGAIN_MS, onAnswer);
   }

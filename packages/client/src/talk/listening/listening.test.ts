@@ -1,5 +1,5 @@
 import { describe, expect, onTestFinished, test } from "bun:test";
-import { packFrames } from "@pushtalk/protocol";
+import { packFrames, Refusal } from "@pushtalk/protocol";
 import { openDevice } from "@pushtalk/testing/device";
 import { formCrew } from "@pushtalk/testing/people";
 import { createTestPorts } from "@pushtalk/testing/ports";
@@ -240,6 +240,54 @@ describe("a listener on a bad link", () => {
     expect(await receiverOf(budi).playAllMissed()).toEqual(["played"]);
     expect([statusesOf(budi), missedBy(budi)]).toEqual([["partly_missed"], []]);
   });
+});
+
+describe("a listener whose server cannot read its database", () => {
+  /** Answers the device's calls of these names in the server's place, until the returned function is called. */
+  function answerInstead(device, events, answer) {
+    const { connection } = device.account;
+    const { request } = connection;
+    connection.request = (event, payload) => (events.includes(event) ? answer() : request(event, payload));
+    return () => (connection.request = request);
+  }
+
+  test("hears live talk though the list of what was missed hangs", async () => {
+    const { ani, budi } = await crew();
+    budi.link.cut();
+    await until(() => !budi.account.connection.isOnline());
+    answerInstead(budi, ["talk.list"], () => new Promise(() => {}));
+    reconnect(budi);
+    await until(budi.account.connection.isOnline);
+    await say(ani, wordsUpTo(3));
+    await hasHeard(budi);
+    expect(wordsHeardBy(budi)).toEqual(wordsUpTo(3));
+  });
+
+  test("hears a missed talk once its audio can be read again", async () => {
+    const { ani, budi } = await crew();
+    budi.link.cut();
+    await say(ani, wordsUpTo(3));
+    const awayFrom = ["talk.fetch"];
+    const mend = answerInstead(budi, awayFrom, () => Promise.reject(new Refusal("unavailable", "away")));
+    reconnect(budi);
+    await until(() => playingOf(budi).queuedIds.length === 1);
+    awayFrom.push("talk.list");
+    await isQuiet(budi);
+    mend();
+    await hasHeard(budi);
+    expect(wordsHeardBy(budi)).toEqual(wordsUpTo(3));
+  });
+});
+
+test("talks are listed again after the device's date has jumped ahead", async () => {
+  const { ani, budi } = await crew();
+  await say(ani, [0]);
+  await hasHeard(budi);
+  budi.close();
+  budi.ports.clock.stepDate(48 * 3_600_000);
+  await budi.restart();
+  await hasHeard(budi);
+  expect(entriesOf(budi)).toHaveLength(1);
 });
 
 describe("the queue", () => {

@@ -14,8 +14,6 @@ import type { Replays } from "./replays";
 const EARLIER_TALK_TIMEOUT_MS = 10_000;
 /** Word that another tab has played a talk comes through the server, within this time. */
 const OTHER_TAB_REPORT_MS = 3_000;
-/** A tab that is the only one gets to play within this time. */
-const TAKE_OVER_MS = 3_000;
 /** Some waits end only by time passing. */
 const RECHECK_MS = 500;
 
@@ -47,8 +45,6 @@ export function createQueueRunner(
   const recheck = createAlarm(clock);
   const lateAudioAt = new Map<Talk["speakerId"], number>();
   let currentId: SessionId | undefined;
-  let silencedAt = -Infinity;
-  let wasSilenced = false;
 
   const isLive = ({ talk }: Reception) => floor.live()?.id === talk.id;
   const isSounding = (reception: Reception) =>
@@ -103,17 +99,13 @@ export function createQueueRunner(
 
   function run(controls: QueueControls) {
     const { link, silenced, paused, broadcast, playsElsewhere, replaySpeed } = controls;
-    if (wasSilenced) silencedAt = clock.elapsed();
-    wasSilenced = silenced;
-    // After a phone call this tab may be about to take over, and must then still tell the user what has grown old.
-    const mayPassOver = !silenced && !(playsElsewhere && clock.elapsed() - silencedAt < TAKE_OVER_MS);
     for (const reception of receptions.all()) {
       // Offline, a replay plays as much as the device has.
       const mayGoOn = () =>
         reception.loading || isReady(reception) || (link !== "offline" && expectsMore(reception, link));
       if (reception.onReplayEnd && !mayGoOn()) replays.skipGap(reception, link);
       const isOld = !isSounding(reception) && !isLive(reception) && ageMsOf(reception) > TALK_LIMITS.oldAfterMs;
-      if (reception.automatic && isOld && mayPassOver) listener.onTooOld(reception);
+      if (reception.automatic && isOld) listener.onTooOld(reception);
     }
     const queued = receptions
       .all()

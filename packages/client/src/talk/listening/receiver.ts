@@ -16,8 +16,9 @@ import { createDownloads } from "./downloads";
 import { followFloor } from "./floor";
 import { createIntake } from "./intake";
 import type { Listening } from "./listening";
-import { missedTalksOf } from "../log/log-entry";
+import { missedTalksOf, wasPlayed } from "../log/log-entry";
 import type { Output } from "../sound/output";
+import { createMissedTone } from "./missed-tone";
 import type { PlayQueueState } from "./play-queue";
 import { createPlayer } from "./player";
 import { createQueueRunner } from "./queue-runner";
@@ -106,7 +107,12 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     listening: tuning.listening(),
     muted: store.getState().muted,
   }));
-  const downloads = createDownloads(context, receptions, () => !floor.live() && !speaking, update);
+  const downloads = createDownloads(context, receptions, {
+    isChannelQuiet: () => !floor.live() && !speaking,
+    onAnswer: update,
+    // The list is retried until the server can answer, and then the talk is taken in again.
+    onServerAway: () => void sync.refresh(),
+  });
   const player = createPlayer(context, output, codec, {
     onAudible: (audible, lateMs) => set({ audible, lateMs }),
     onBroadcastHeard: ({ id }) => log.notePlayed(id, 1),
@@ -122,14 +128,15 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
   });
   const replays = createReplays(archive, receptions, player);
   const automaticOnes = () => receptions.all().filter(({ automatic }) => automatic);
-  const tooOld = new Set<Reception>();
+  const missedTone = createMissedTone(context.clock, output);
   const runner = createQueueRunner(
     context,
     groups,
     { archive, receptions, floor, player, replays },
     {
       onTooOld(reception) {
-        if (reception.nextSeq < knownCountOf(reception)) tooOld.add(reception);
+        const entry = archive.find(reception.talk.id);
+        if (reception.nextSeq < knownCountOf(reception) && !(entry && wasPlayed(entry))) missedTone.owe();
         passOver(reception);
       },
       onRecheck: update,
@@ -149,7 +156,7 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     player.stopTalk(reception);
     reception.automatic = false;
     const atEnd = { nextSeq: knownCountOf(reception), playedMs: reception.playedMs };
-    if (!tuning.playsElsewhere()) tuning.listening()?.notePosition(reception.talk, atEnd);
+    tuning.listeningIfPlaying()?.notePosition(reception.talk, atEnd);
   }
 
   function runQueue() {
@@ -165,8 +172,7 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
       replaySpeed: preferences.getState().replaySpeed,
     });
     playsBroadcast = outcome.playsBroadcast;
-    if (tooOld.size > 0 && !playsElsewhere) output.cue("missed");
-    tooOld.clear();
+    if (tuning.listeningIfPlaying() && !speaking) missedTone.soundIfOwed();
     downloads.downloadNext(outcome.chosen);
     connection.holdCatchUp(!!tuning.listening() && (sync.isCatchingUp() || downloads.isFetchingToPlay()));
 
@@ -256,6 +262,7 @@ export async function openReceiver(context: AccountContext, groups: Groups, part
     update();
   });
   sync.on("caughtUp", admitAll);
+  sync.on("stoppedWaiting", update);
   receptions.onChanged(update);
   codec.onLoaded(update);
   connection.store.subscribe(update);

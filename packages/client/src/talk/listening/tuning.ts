@@ -58,6 +58,8 @@ export async function openTuning(context: AccountContext, groups: Groups, isMute
   return {
     listening: () => listening,
     playsElsewhere: () => claim?.granted === false,
+    /** Only the tab that plays may store positions, since those of any other are out of date. */
+    listeningIfPlaying: () => (claim?.granted ? listening : undefined),
     release,
     on: <Event extends keyof TuningEvents>(event: Event, listener: TuningEvents[Event]) => events.on(event, listener),
 

@@ -9,22 +9,32 @@ import type { JsonStorage } from "../../storage/json-storage";
 
 /** Events from two nodes can cross, so a gap in the counter gets a moment to close by itself. */
 const GAP_TIMEOUT_MS = 250;
+const SLOW_LIST_MS = 3_000;
 
 interface TalkSyncEvents {
   /** Talks are new or changed. Late audio brings its packets along. */
   talks(talks: Talk[], packets?: AudioPacket[]): void;
   caughtUp(): void;
+  /** The server cannot say what was missed, as its database is away. Live talk must not wait for that. */
+  stoppedWaiting(): void;
 }
 
 export type TalkSync = Awaited<ReturnType<typeof openTalkSync>>;
 
 /** Keeps the device told of every change to the active group's talks, by the group's talk counter. */
-export async function openTalkSync(context: AccountContext, groups: Groups, recordings: JsonStorage) {
+export async function openTalkSync(
+  context: AccountContext,
+  groups: Groups,
+  recordings: JsonStorage,
+  hasTalks: boolean,
+) {
   const { connection, clock } = context;
   const events = createNanoEvents<TalkSyncEvents>();
   const gap = createAlarm(clock);
-  // The cursors are stored beside the talks, so that a device which loses the one loses the other too.
-  const cursors = new Map(Object.entries((await recordings.read("cursors", z.record(z.string(), z.int()))) ?? {}));
+  const slowList = createAlarm(clock);
+  // A device that has lost its talks, as it does when its date jumps ahead, lists them again.
+  const savedCursors = await recordings.read("cursors", z.record(z.string(), z.int()));
+  const cursors = new Map(Object.entries((hasTalks && savedCursors) || {}));
   const earlyRevs = new Set<number>();
   let catchingUp = true;
 
@@ -41,7 +51,7 @@ export async function openTalkSync(context: AccountContext, groups: Groups, reco
   async function listChanges(groupId: GroupId) {
     for (let hasMore = true; hasMore && groups.active()?.id === groupId;) {
       const since = cursors.get(groupId);
-      const page = await connection.request("talk.list", { groupId, since });
+      const page = await listPage(groupId, since);
       if (page.talks.length > 0) events.emit("talks", page.talks);
       // If the cursor was dropped meanwhile, the run that follows lists everything again.
       const cursor = cursors.get(groupId);
@@ -52,9 +62,27 @@ export async function openTalkSync(context: AccountContext, groups: Groups, reco
     }
   }
 
-  function finishCatchingUp() {
+  function finishCatchingUp(how: "caughtUp" | "stoppedWaiting") {
     catchingUp = false;
-    events.emit("caughtUp");
+    events.emit(how);
+  }
+
+  async function listPage(groupId: GroupId, since: number | undefined) {
+    let isAnswered = false;
+    // The clock is read without the database. If that answer overtakes the page, it is not the link that is slow.
+    slowList.set(SLOW_LIST_MS, () => {
+      const stopWaiting = () => catchingUp && !isAnswered && finishCatchingUp("stoppedWaiting");
+      connection.request("time", null).then(
+        () => clock.after(GAP_TIMEOUT_MS, stopWaiting),
+        () => {},
+      );
+    });
+    try {
+      return await connection.request("talk.list", { groupId, since });
+    } finally {
+      isAnswered = true;
+      slowList.clear();
+    }
   }
 
   const refresh = syncJob(context, async () => {
@@ -62,11 +90,10 @@ export async function openTalkSync(context: AccountContext, groups: Groups, reco
     try {
       if (groupId) await listChanges(groupId);
     } catch (error) {
-      // Live talk must not wait for a database that is away.
-      if (!isUnreachable(error)) finishCatchingUp();
+      if (!isUnreachable(error)) finishCatchingUp("stoppedWaiting");
       throw error;
     }
-    finishCatchingUp();
+    finishCatchingUp("caughtUp");
   });
 
   function listAgain(groupId: GroupId) {
