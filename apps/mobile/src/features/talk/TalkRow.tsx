@@ -50,7 +50,6 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
       onPress={() => void replay()}
       trailing={
         <>
-          {" "}
           {turn ? (
             <Text variant="tag" color="link" maxFontSizeMultiplier={1.3} style={[styles.tag, styles.turn]}>
               {t(`playback.${turn}`)}
@@ -72,7 +71,6 @@ export function TalkRow({ entry }: { entry: TalkEntry }) {
         </>
       }
     >
-      {" "}
       <Text variant="name" numberOfLines={1}>
         {name}
       </Text>

@@ -58,7 +58,6 @@ function UnsentRow({ talk }: { talk: UnsentTalk }) {
           />
         }
       >
-        {" "}
         <Text variant="name" color={failed ? "errorText" : "announcementText"}>
           {t(!failed ? "speaking.waiting" : sentMs > 0 ? "speaking.partlySent" : "speaking.notSent")}
         </Text>
@@ -67,7 +66,7 @@ function UnsentRow({ talk }: { talk: UnsentTalk }) {
             .filter(Boolean)
             .join(" · ")}
         </Text>
-      </TalkRowFrame>{" "}
+      </TalkRowFrame>
       <ConfirmSheet
         destructive
         visible={asking}
